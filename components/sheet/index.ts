@@ -1,0 +1,3 @@
+export * from './ConfirmSheet';
+export * from './OptionSheet';
+export * from './Sheet';

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ScreenHeaderProps {
+  variant?: 'stack' | 'tab';
+  title?: string;
+  subtitle?: string;
+  action?: ReactNode;
+  onTitlePress?: () => void;
+  onBack?: () => void;
+}
+
+/** The header does not scroll, so at full scale it would leave little room for the content. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+function navigateBack() {
+  // A screen opened by a link or a notification has no history.
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function ScreenHeader({
+  variant = 'stack',
+  title,
+  subtitle,
+  action,
+  onTitlePress,
+  onBack = navigateBack,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const isStack = variant === 'stack';
+  const titles = title ? (
+    <>
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant={isStack ? 'heading' : 'title'}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {onTitlePress && <Icon name="menu-down" size={32} />}
+      </View>
+      {subtitle ? (
+        <Text
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          numberOfLines={2}
+        >
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  ) : null;
+
+  return (
+    <View style={[styles.header, isStack && styles.stackHeader]}>
+      {isStack && (
+        <IconButton
+          icon="chevron-left"
+          variant="plain"
+          accessibilityLabel={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      {onTitlePress ? (
+        <Touchable onPress={() => onTitlePress()} style={styles.titles}>
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  stackHeader: { paddingLeft: spacing.sm },
+  titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,51 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import {
+  fontFamilies,
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  /** Equal-width digits, for times and counts. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  tabular,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        weight && { fontFamily: fontFamilies[weight] },
+        align && { textAlign: align },
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});
