@@ -1,0 +1,96 @@
+from typing import ClassVar
+
+from django.contrib.auth.models import AbstractBaseUser, PermissionsMixin, UserManager
+from django.db import models
+from django.db.models.functions import Upper
+from django.utils import timezone
+
+from gumleaf.centres.models import Room
+from gumleaf.common.models import BaseModel, SyncedModel
+
+
+class LoginKind(models.TextChoices):
+    STAFF = "staff"
+    PORTAL = "portal"
+
+
+class MfaMethod(models.TextChoices):
+    AUTHENTICATOR = "authenticator"
+    SMS = "sms", "SMS"
+
+
+class Role(models.TextChoices):
+    EDUCATOR = "educator"
+    ROOM_LEADER = "roomLeader", "Room leader"
+    MANAGER = "manager"
+
+
+class User(BaseModel, AbstractBaseUser, PermissionsMixin):
+    username = models.CharField(max_length=254, unique=True)
+    email = models.EmailField(blank=True)
+    display_name = models.CharField(max_length=100)
+    login_kind = models.CharField(max_length=10, choices=LoginKind, default=LoginKind.STAFF)
+    mobile = models.CharField(max_length=20, blank=True)
+    mfa_method = models.CharField("second factor", max_length=20, choices=MfaMethod, blank=True)
+    tour_done = models.BooleanField(default=False)
+    is_active = models.BooleanField(default=True)
+    is_staff = models.BooleanField("can use the admin site", default=False)
+
+    objects: ClassVar[UserManager["User"]] = UserManager()
+
+    USERNAME_FIELD = "username"
+    EMAIL_FIELD = "email"
+    REQUIRED_FIELDS = ["email", "display_name"]
+
+    class Meta:
+        ordering = ["display_name"]
+        constraints = [
+            models.UniqueConstraint(Upper("username"), name="user_unique_username"),
+            models.UniqueConstraint(
+                Upper("email"), condition=~models.Q(email=""), name="user_unique_email"
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return self.display_name
+
+    @property
+    def first_name(self) -> str:
+        return self.display_name.partition(" ")[0]
+
+    @property
+    def mfa_enabled(self) -> bool:
+        return bool(self.mfa_method)
+
+
+class CentreMembership(SyncedModel):
+    user = models.ForeignKey(User, models.PROTECT, related_name="memberships")
+    role = models.CharField(max_length=20, choices=Role, default=Role.EDUCATOR)
+    financial_access = models.BooleanField(default=False)
+    default_room = models.ForeignKey(
+        Room,
+        models.PROTECT,
+        null=True,
+        blank=True,
+        related_name="+",
+        help_text="Used when the staff member is neither signed in nor rostered.",
+    )
+    is_active = models.BooleanField(default=True)
+
+    class Meta:
+        constraints = [
+            *SyncedModel.Meta.constraints,
+            models.UniqueConstraint(fields=["user", "centre"], name="membership_unique_user"),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.user} at {self.centre}"
+
+
+class Session(BaseModel):
+    user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
+    token_hash = models.CharField(max_length=64, unique=True)
+    last_active_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return f"Session of {self.user}"

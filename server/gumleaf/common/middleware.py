@@ -1,0 +1,17 @@
+from collections.abc import Callable
+
+from django.http import HttpRequest, HttpResponse
+from django.utils import timezone
+
+Handler = Callable[[HttpRequest], HttpResponse]
+
+
+def add_server_time_header(get_response: Handler) -> Handler:
+    """Set X-Server-Time, from which the app corrects the device's clock skew."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        response["X-Server-Time"] = timezone.now().isoformat(timespec="milliseconds")
+        return response
+
+    return handle_request

@@ -1,0 +1,6 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("gumleaf.reports.day.urls")),
+    path("", include("gumleaf.reports.floor.urls")),
+]
