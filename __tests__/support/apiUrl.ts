@@ -1,0 +1,3 @@
+export function apiUrl(route: string) {
+  return `http://api.gumleaf.test${route}`;
+}

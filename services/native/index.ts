@@ -1,0 +1,15 @@
+import type { DeviceServices } from '../types';
+import { audioRecorder } from './audioRecorder';
+import { notifications } from './notifications';
+import { secureStorage } from './secureStorage';
+import { speechRecognizer } from './speechRecognizer';
+import { TimePicker } from './TimePicker';
+
+/** The crash reporter is separate because only release builds have a Firebase project. */
+export const nativeServices: Omit<DeviceServices, 'crashReporter'> = {
+  audioRecorder,
+  notifications,
+  secureStorage,
+  speechRecognizer,
+  TimePicker,
+};
