@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from gumleaf.ratios import views
+
+urlpatterns = [path("ratios", views.RatioListView.as_view())]
