@@ -20,6 +20,7 @@ interface ListRowProps extends RowContentProps {
   role?: 'button' | 'link' | 'checkbox' | 'radio';
   showChevron?: boolean;
   checked?: boolean;
+  expanded?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
   testID?: string;
@@ -34,6 +35,7 @@ export function ListRow({
   role = 'button',
   showChevron = Boolean(onPress) && role === 'button' && !trailing && !action,
   checked,
+  expanded,
   disabled,
   accessibilityLabel,
   testID,
@@ -59,6 +61,7 @@ export function ListRow({
             role={role}
             aria-label={accessibilityLabel}
             aria-checked={checked}
+            aria-expanded={expanded}
             disabled={disabled}
             onPress={() => onPress()}
             style={mainStyle}

@@ -1,0 +1,141 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { CheckboxMark } from '@/components/ui/CheckboxMark';
+import { DropdownBadge } from '@/components/ui/DropdownBadge';
+import { NoteList } from '@/components/ui/NoteList';
+import { RowContent } from '@/components/ui/RowContent';
+import { Touchable } from '@/components/ui/Touchable';
+import { sizes, spacing } from '@/constants/theme';
+import { toolAppearances } from '@/utils/actions/appearance';
+import { getRuleErrors, hasRuleError } from '@/utils/actions/recordGroups';
+import { describeEntry, formatItemTime } from '@/utils/actions/recordText';
+import { getRecordValue } from '@/utils/actions/recordValues';
+import type { RecordItem, Room } from '@/utils/actions/types';
+import { joinDetails } from '@/utils/format';
+
+import { FieldErrorList } from './FieldErrorList';
+
+interface ChecklistRowProps {
+  item: RecordItem;
+  rooms: readonly Room[];
+  timezone: string;
+  isSelected: boolean;
+  isLocked: boolean;
+  showTime: boolean;
+  /** An error message that the checklist shows once for all rows. */
+  sharedError?: string;
+  onSelectionChange: (itemId: string, isSelected: boolean) => void;
+  onValuePress: (item: RecordItem) => void;
+}
+
+export const ChecklistRow = memo(function ChecklistRow({
+  item,
+  rooms,
+  timezone,
+  isSelected,
+  isLocked,
+  showTime,
+  sharedError,
+  onSelectionChange,
+  onValuePress,
+}: ChecklistRowProps) {
+  const { t } = useTranslation();
+  const { skipReason, original } = item;
+  const name = item.subject?.name ?? '';
+  const subtitle = joinDetails([
+    original && describeEntry(original),
+    showTime && formatItemTime(item, timezone),
+  ]);
+  const value = getRecordValue(item, rooms);
+  const valueText = value?.text ?? t('actions.choose');
+  const errors = getRuleErrors(item).filter(({ message }) => message !== sharedError);
+  const toggleSelection = () => onSelectionChange(item.id, !isSelected);
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <Touchable
+          role="checkbox"
+          aria-label={joinDetails([name, subtitle])}
+          aria-checked={isSelected}
+          disabled={isLocked}
+          onPress={toggleSelection}
+          style={styles.child}
+        >
+          <Avatar name={name} size={36} />
+          <RowContent
+            title={name}
+            titleWeight="regular"
+            titleColor={isSelected ? 'text' : 'textMuted'}
+            subtitle={subtitle}
+          />
+        </Touchable>
+        <View style={styles.value}>
+          {!isSelected && skipReason && (
+            <Badge
+              label={skipReason.label}
+              {...(skipReason.code === 'asleep' && toolAppearances.start_sleep)}
+            />
+          )}
+          {isSelected && value && (
+            <DropdownBadge
+              label={valueText}
+              accessibilityLabel={t('actions.valueFor', {
+                label: value.label,
+                name,
+                value: valueText,
+              })}
+              tone={
+                hasRuleError(item, value.field)
+                  ? 'danger'
+                  : toolAppearances[item.arguments.tool].tone
+              }
+              disabled={isLocked}
+              onPress={() => onValuePress(item)}
+            />
+          )}
+        </View>
+        {/* A second touch target for the same checkbox, so it is hidden from screen readers. */}
+        <Touchable
+          aria-hidden
+          tabIndex={-1}
+          disabled={isLocked}
+          onPress={toggleSelection}
+          style={styles.mark}
+        >
+          <CheckboxMark checked={isSelected} />
+        </Touchable>
+      </View>
+      {isSelected && errors.length + item.notes.length > 0 && (
+        <View style={styles.messages}>
+          <FieldErrorList errors={errors} />
+          <NoteList notes={item.notes} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  child: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 6,
+  },
+  value: { maxWidth: '40%', paddingLeft: spacing.xs },
+  mark: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginRight: -spacing.sm,
+  },
+  messages: { gap: spacing.xs, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,73 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordEditorSheet } from '@/components/sheet/action/RecordEditorSheet';
+import { Divider } from '@/components/ui/Divider';
+import { NoteList } from '@/components/ui/NoteList';
+import { useActionController } from '@/hooks/useActionController';
+import { useRecordsEditor } from '@/hooks/useRecordsEditor';
+import { getRecordsContent, groupRecordItems } from '@/utils/actions/recordGroups';
+import { summariseRecords } from '@/utils/actions/recordText';
+import type { Action } from '@/utils/actions/types';
+
+import { ActionFrame } from './ActionFrame';
+import { RecordChecklist } from './RecordChecklist';
+import { SingleRecord } from './SingleRecord';
+
+interface RecordsCardProps {
+  action: Action;
+  onDone?: (action: Action) => void;
+  onCancel?: () => void;
+  onUndo?: () => void;
+}
+
+export function RecordsCard({ action, onDone, onCancel, onUndo }: RecordsCardProps) {
+  const { t } = useTranslation();
+  const controller = useActionController(action, { onDone });
+  const { items, notes } = getRecordsContent(controller.action);
+  const editor = useRecordsEditor(controller, items);
+
+  const groups = groupRecordItems(items);
+  const editableGroups = groups.filter(([item]) => item.arguments.tool !== 'void_record');
+  const selectedItems = items.filter(editor.isItemSelected);
+  const count = selectedItems.length;
+  const hasSeveralItems = items.length > 1;
+
+  return (
+    <ActionFrame
+      controller={controller}
+      summary={summariseRecords(items, editor.timezone)}
+      isValid={count > 0 && selectedItems.every((item) => item.fieldErrors.length === 0)}
+      confirmLabel={hasSeveralItems && count > 0 ? t('actions.confirmCount', { count }) : undefined}
+      onConfirm={() =>
+        controller.confirmAction({ selectedItemIds: selectedItems.map(({ id }) => id) })
+      }
+      onEdit={editableGroups.length > 0 ? () => editor.setEditedGroups(editableGroups) : undefined}
+      onCancel={onCancel}
+      onUndo={onUndo}
+    >
+      {groups.map((group, index) => {
+        const [item] = group;
+        const isChecklist = group.length > 1 || item.arguments.tool === 'record_headcount';
+        return (
+          <Fragment key={item.id}>
+            {index > 0 && <Divider />}
+            {isChecklist ? (
+              <RecordChecklist group={group} editor={editor} />
+            ) : (
+              <SingleRecord
+                item={item}
+                editor={editor}
+                hasCheckbox={hasSeveralItems || !item.isSelected}
+              />
+            )}
+          </Fragment>
+        );
+      })}
+      <NoteList notes={notes} />
+      {editor.editedGroups && (
+        <RecordEditorSheet groups={editor.editedGroups} editor={editor} controller={controller} />
+      )}
+    </ActionFrame>
+  );
+}

@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+
+import { CardHeader } from '@/components/ui/CardHeader';
+import { CheckboxMark } from '@/components/ui/CheckboxMark';
+import { NoteList } from '@/components/ui/NoteList';
+import { Touchable } from '@/components/ui/Touchable';
+import { sizes } from '@/constants/theme';
+import type { RecordsEditor } from '@/hooks/useRecordsEditor';
+import { toolAppearances } from '@/utils/actions/appearance';
+import { getToolTitle } from '@/utils/actions/recordText';
+import type { RecordItem } from '@/utils/actions/types';
+import { joinDetails } from '@/utils/format';
+
+import { RecordDetails } from './RecordDetails';
+import { RecordErrors } from './RecordErrors';
+
+interface SingleRecordProps {
+  item: RecordItem;
+  editor: RecordsEditor;
+  hasCheckbox: boolean;
+}
+
+export function SingleRecord({ item, editor, hasCheckbox }: SingleRecordProps) {
+  const { tool } = item.arguments;
+  const isSelected = editor.isItemSelected(item);
+  const header = (
+    <CardHeader
+      {...toolAppearances[tool]}
+      title={getToolTitle(tool)}
+      subtitle={joinDetails([item.subject?.name, item.subject?.roomName, item.skipReason?.label])}
+      trailing={hasCheckbox && <CheckboxMark checked={isSelected} />}
+    />
+  );
+
+  return (
+    <>
+      {hasCheckbox ? (
+        <Touchable
+          role="checkbox"
+          aria-checked={isSelected}
+          disabled={editor.isLocked}
+          onPress={() => editor.setItemSelected(item.id, !isSelected)}
+          style={styles.checkbox}
+        >
+          {header}
+        </Touchable>
+      ) : (
+        header
+      )}
+      {isSelected && (
+        <>
+          <RecordDetails item={item} editor={editor} />
+          {!editor.isFinal && <RecordErrors item={item} editor={editor} />}
+          <NoteList notes={item.notes} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { justifyContent: 'center', minHeight: sizes.touchTarget },
+});

@@ -1,0 +1,75 @@
+import { FormikProvider, useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RecordFields } from '@/components/form/action/RecordFields';
+import { FormSubmit } from '@/components/form/FormSubmit';
+import { Sheet } from '@/components/sheet/Sheet';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { spacing } from '@/constants/theme';
+import type { ActionController } from '@/hooks/useActionController';
+import type { RecordsEditor } from '@/hooks/useRecordsEditor';
+import { applyFormValues, getGroupFormValues, recordFormSchema } from '@/utils/actions/recordForm';
+import type { RecordGroup } from '@/utils/actions/types';
+
+interface RecordEditorSheetProps {
+  groups: RecordGroup[];
+  editor: RecordsEditor;
+  controller: ActionController;
+}
+
+export function RecordEditorSheet({ groups, editor, controller }: RecordEditorSheetProps) {
+  const { t } = useTranslation();
+  const { rooms, timezone } = editor;
+  const formik = useFormik({
+    initialValues: { groups: groups.map((group) => getGroupFormValues(group, rooms, timezone)) },
+    validationSchema: recordFormSchema,
+    onSubmit: (values) => {
+      const changedItems = groups.flatMap((group, index) => {
+        const groupValues = values.groups[index];
+        return groupValues ? applyFormValues(group, groupValues, rooms, timezone) : [];
+      });
+      editor.updateItems(changedItems);
+    },
+  });
+  const closeEditor = () => editor.setEditedGroups(null);
+
+  return (
+    <Sheet
+      isOpen
+      title={t('actions.editor.title')}
+      subtitle={t('actions.editor.subtitle')}
+      isDismissible={!formik.dirty}
+      onClose={closeEditor}
+    >
+      <FormikProvider value={formik}>
+        {groups.map((group, index) => (
+          <RecordFields
+            key={group[0].id}
+            name={`groups.${index}`}
+            group={group}
+            rooms={rooms}
+            timezone={timezone}
+          />
+        ))}
+        {formik.submitCount > 0 && controller.errorMessage ? (
+          <Callout tone="danger" title={t('actions.notChanged')} text={controller.errorMessage} />
+        ) : null}
+        <View style={styles.buttons}>
+          <Button label={t('common.back')} variant="outline" onPress={closeEditor} />
+          <FormSubmit
+            label={t('actions.editor.submit')}
+            loading={controller.isBusy}
+            style={styles.submit}
+          />
+        </View>
+      </FormikProvider>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+  submit: { flexGrow: 1 },
+});

@@ -1,0 +1,75 @@
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import * as Haptics from 'expo-haptics';
+
+import type { Action, ActionInput } from '@/utils/actions/types';
+import { createApiQueryOptions } from '@/utils/api/queryOptions';
+import { apiPatch, apiPost } from '@/utils/api/requests';
+import type { Schema } from '@/utils/api/types';
+
+const CONFIRM_MUTATION_NAME = 'confirmAction';
+
+/** Shorter than the default, so that a stalled Confirm offers Retry within 20 seconds. */
+const CONFIRM_TIMEOUT_MS = 15_000;
+
+export function createActionQueryOptions(id: string) {
+  return createApiQueryOptions('/actions/{id}', { path: { id } });
+}
+
+function useCacheAction() {
+  const queryClient = useQueryClient();
+  return (action: Action) => {
+    queryClient.setQueryData(createActionQueryOptions(action.id).queryKey, action);
+  };
+}
+
+export function useProposeAction() {
+  return useMutation({
+    mutationFn: (body: Schema<'ActionProposal'>) => apiPost('/actions', { body }),
+  });
+}
+
+export function useUpdateAction(id: string) {
+  return useMutation({
+    mutationFn: (content: ActionInput) =>
+      apiPatch('/actions/{id}', { path: { id }, body: { content } }),
+    onSuccess: useCacheAction(),
+  });
+}
+
+export function useConfirmAction(id: string) {
+  const queryClient = useQueryClient();
+  const cacheAction = useCacheAction();
+
+  return useMutation({
+    mutationKey: [CONFIRM_MUTATION_NAME, id],
+    mutationFn: (body: Schema<'ActionConfirmation'>) =>
+      apiPost('/actions/{id}/confirm', { path: { id }, body, timeoutMs: CONFIRM_TIMEOUT_MS }),
+    onSuccess: (action) => {
+      cacheAction(action);
+      // A record can change any report, and a correction changes an earlier card in the chat.
+      if (action.state === 'done') void queryClient.invalidateQueries();
+    },
+    onSettled: (action) => {
+      const { Success, Warning } = Haptics.NotificationFeedbackType;
+      void Haptics.notificationAsync(action?.state === 'done' ? Success : Warning);
+    },
+  });
+}
+
+export function useIsConfirming(id: string | null): boolean {
+  return useIsMutating({ mutationKey: [CONFIRM_MUTATION_NAME, id] }) > 0;
+}
+
+export function useCancelAction() {
+  return useMutation({
+    mutationFn: (id: string) => apiPost('/actions/{id}/cancel', { path: { id } }),
+    onSuccess: useCacheAction(),
+  });
+}
+
+/** Proposes a new action that voids the records of the action with the given id. */
+export function useUndoAction() {
+  return useMutation({
+    mutationFn: (id: string) => apiPost('/actions/{id}/undo', { path: { id } }),
+  });
+}

@@ -1,0 +1,84 @@
+import { useCallback, useState } from 'react';
+
+import { applyChanges } from '@/utils/actions/recordGroups';
+import { getRecordValue } from '@/utils/actions/recordValues';
+import { isFinalStatus } from '@/utils/actions/status';
+import type { RecordGroup, RecordItem, Room } from '@/utils/actions/types';
+
+import type { ActionController } from './useActionController';
+import { useMemberships } from './useMemberships';
+
+export interface RecordsEditor {
+  timezone: string;
+  rooms: readonly Room[];
+  /** True once the card is done, cancelled or expired. */
+  isFinal: boolean;
+  /** True while the card is saving, and once it is final. */
+  isLocked: boolean;
+  isItemSelected: (item: RecordItem) => boolean;
+  setItemSelected: (itemId: string, isSelected: boolean) => void;
+  updateItems: (changedItems: RecordItem[]) => void;
+  /** Applies a ValueOption to `group`, or opens the editor when the value has to be typed. */
+  chooseOption: (group: RecordGroup, optionValue: string) => void;
+  /** The groups that the editor sheet shows; null while it is closed. */
+  editedGroups: RecordGroup[] | null;
+  setEditedGroups: (groups: RecordGroup[] | null) => void;
+}
+
+const NO_ROOMS: readonly Room[] = [];
+
+/** The ticks and edits of a records card. Ticks stay on the device until an update or a Confirm. */
+export function useRecordsEditor(
+  controller: ActionController,
+  items: readonly RecordItem[],
+): RecordsEditor {
+  const { action, status, isBusy, submitUpdate } = controller;
+  const membership = useMemberships().find(({ centre }) => centre.id === action.centre.id);
+  const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
+  const [editedGroups, setEditedGroups] = useState<RecordGroup[] | null>(null);
+  const rooms = membership?.rooms ?? NO_ROOMS;
+  const isFinal = isFinalStatus(status);
+
+  const setItemSelected = useCallback((itemId: string, isSelected: boolean) => {
+    setSelectionById((selection) => ({ ...selection, [itemId]: isSelected }));
+  }, []);
+
+  function isItemSelected(item: RecordItem) {
+    return isFinal ? item.isSelected : (selectionById[item.id] ?? item.isSelected);
+  }
+
+  function updateItems(changedItems: RecordItem[]) {
+    // An update replaces every item, so a second one in flight would undo the first.
+    if (isBusy) return;
+
+    const inputs = items.map((item) => ({
+      id: item.id,
+      arguments: (changedItems.find(({ id }) => id === item.id) ?? item).arguments,
+      isSelected: isItemSelected(item),
+      isWholeRoom: item.isWholeRoom,
+      candidateIds: item.candidateIds,
+    }));
+    submitUpdate({ kind: 'records', items: inputs }, () => setEditedGroups(null));
+  }
+
+  function chooseOption(group: RecordGroup, optionValue: string) {
+    const option = getRecordValue(group[0], rooms)?.options.find(
+      ({ value }) => value === optionValue,
+    );
+    if (option?.changes) updateItems(applyChanges(group, option.changes));
+    else setEditedGroups([group]);
+  }
+
+  return {
+    timezone: action.centre.timezone,
+    rooms,
+    isFinal,
+    isLocked: isFinal || status === 'saving',
+    isItemSelected,
+    setItemSelected,
+    updateItems,
+    chooseOption,
+    editedGroups,
+    setEditedGroups,
+  };
+}

@@ -1,0 +1,24 @@
+import i18n from '@/i18n';
+import { formatTime } from '@/utils/format';
+
+import type { Action, ActionStatus, ActionSummary } from './types';
+
+export function getActionStatus({ state, isExpired }: Action): ActionStatus {
+  if (isExpired) return 'expired';
+  return state === 'confirmed' ? 'saving' : state;
+}
+
+export function isFinalStatus(status: ActionStatus): boolean {
+  return status === 'done' || status === 'cancelled' || status === 'expired';
+}
+
+/** Chooses between the copy that a parent loaded and the one that the last mutation returned. */
+export function getLatestAction(loadedAction: Action, cachedAction?: Action): Action {
+  if (!cachedAction || isFinalStatus(getActionStatus(loadedAction))) return loadedAction;
+  return loadedAction.version > cachedAction.version ? loadedAction : cachedAction;
+}
+
+export function getDoneLabel(action: Action, summary: ActionSummary): string {
+  const time = formatTime(action.confirmedAt ?? action.createdAt, action.centre.timezone);
+  return summary.doneLabel ?? i18n.t('actions.saved', { time });
+}
