@@ -6,6 +6,7 @@ import { nativeServices } from '@/services/native';
 import { setApiBaseUrl } from '@/utils/api/client';
 
 import { getDevApiUrl } from './devApi';
+import { DevPanel } from './panel/DevPanel';
 import { FakeCrashReporter } from './services/FakeCrashReporter';
 
 // The dev server runs on the computer that served this bundle.
@@ -14,4 +15,8 @@ setApiBaseUrl(getDevApiUrl(hostname));
 
 const services = { ...nativeServices, crashReporter: new FakeCrashReporter() };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <App services={services}>
+    <DevPanel />
+  </App>
+));

@@ -2,6 +2,7 @@ import { App } from '@/App';
 import { setApiBaseUrl } from '@/utils/api/client';
 
 import { getDevApiUrl } from '../devApi';
+import { DevPanel } from '../panel/DevPanel';
 import { createFakeServices } from '../services';
 import { AutomationBridge } from './AutomationBridge';
 
@@ -17,5 +18,7 @@ setApiBaseUrl(window.automationApiUrl ?? getDevApiUrl(window.location.hostname))
 const services = createFakeServices();
 
 export function PreviewApp() {
-  return <App services={services}>{window.automationApiUrl && <AutomationBridge />}</App>;
+  return (
+    <App services={services}>{window.automationApiUrl ? <AutomationBridge /> : <DevPanel />}</App>
+  );
 }

@@ -10,6 +10,7 @@ export interface RequestParameters {
 interface RequestOptions extends RequestParameters {
   body?: unknown;
   signal?: AbortSignal;
+  timeoutMs?: number;
   /** Authenticates with this token instead of the current session's. */
   token?: string;
 }
@@ -42,7 +43,7 @@ function buildUrl(route: string, pathParameters: object = {}): string {
 export async function sendRequest<Result>(
   method: HttpMethod,
   route: string,
-  { path, query, body, signal, token }: RequestOptions = {},
+  { path, query, body, signal, timeoutMs, token }: RequestOptions = {},
 ): Promise<Result> {
   const requestToken = token ?? getSessionToken();
   try {
@@ -52,6 +53,7 @@ export async function sendRequest<Result>(
       params: query,
       data: body,
       signal,
+      timeout: timeoutMs,
       headers: token ? { Authorization: `Bearer ${token}` } : undefined,
     });
     return response.data;

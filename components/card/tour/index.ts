@@ -1,1 +1,1 @@
-export {};
+export { TourPager } from './TourPager';

@@ -1,1 +1,2 @@
-export {};
+export { MicrophoneButton } from './MicrophoneButton';
+export { VoiceStatus } from './VoiceStatus';

@@ -1,0 +1,7 @@
+import { TourPager } from '@/components';
+import { useFinishTour } from '@/hooks/useFinishTour';
+
+export default function TourScreen() {
+  const finishTour = useFinishTour();
+  return <TourPager onFinish={finishTour} />;
+}

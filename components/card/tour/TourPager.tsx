@@ -1,0 +1,80 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewToken } from 'react-native';
+import Onboarding from 'react-native-onboarding-swiper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { ContentColumn } from '@/components/ui/ContentColumn';
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { PageDots } from './PageDots';
+import { TOUR_TOPICS, TourPage } from './TourPage';
+
+interface TourPagerProps {
+  onFinish: () => void;
+}
+
+export function TourPager({ onFinish }: TourPagerProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const pagerRef = useRef<Onboarding>(null);
+  const [pageIndex, setPageIndex] = useState(0);
+  const isLastPage = pageIndex === TOUR_TOPICS.length - 1;
+
+  // The whole page goes in the image slot, so that it scrolls as one when the text is large.
+  const pages = TOUR_TOPICS.map((topic) => ({
+    image: <TourPage topic={topic} />,
+    title: <></>,
+    subtitle: <></>,
+  }));
+
+  function showNextPage() {
+    pagerRef.current?.goToPage(pageIndex + 1, !isMotionReduced);
+    setPageIndex(pageIndex + 1);
+  }
+
+  function handleSwipe({ viewableItems }: { viewableItems: ViewToken[] }) {
+    const index = viewableItems.at(0)?.index;
+    if (typeof index === 'number') setPageIndex(index);
+  }
+
+  return (
+    <SafeAreaView
+      edges={['top', 'bottom']}
+      style={[styles.fill, { backgroundColor: colors.surface }]}
+    >
+      <ContentColumn style={styles.header}>
+        <Button label={t('tour.skip')} variant="muted" size="compact" onPress={onFinish} />
+      </ContentColumn>
+      <Onboarding
+        ref={pagerRef}
+        pages={pages}
+        showPagination={false}
+        controlStatusBar={false}
+        containerStyles={styles.page}
+        imageContainerStyles={styles.pageContent}
+        flatlistProps={{ onViewableItemsChanged: handleSwipe, initialNumToRender: pages.length }}
+      />
+      <ContentColumn style={styles.footer}>
+        <PageDots pageCount={pages.length} pageIndex={pageIndex} />
+        <Button
+          label={t(isLastPage ? 'tour.finish' : 'tour.next')}
+          onPress={isLastPage ? onFinish : showNextPage}
+        />
+      </ContentColumn>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { alignItems: 'flex-end', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  // The library gives each page the height of the window.
+  page: { maxHeight: '100%', paddingTop: 0 },
+  pageContent: { flex: 1, paddingBottom: 0, alignItems: 'stretch' },
+  footer: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+});

@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { Callout } from '@/components/ui/Callout';
+import type { VoiceInput } from '@/hooks/useVoiceInput';
+
+import { ListeningIndicator } from './ListeningIndicator';
+import { MicrophonePrompt } from './MicrophonePrompt';
+
+interface VoiceStatusProps {
+  voice: VoiceInput;
+}
+
+export function VoiceStatus({ voice: { phase, notice, dismissNotice } }: VoiceStatusProps) {
+  const { t } = useTranslation();
+  const noticeText = notice && t(`voice.notices.${notice}`);
+
+  // "Listening" is not announced, because the recogniser would transcribe the screen reader.
+  useEffect(() => {
+    if (noticeText) AccessibilityInfo.announceForAccessibility(noticeText);
+  }, [noticeText]);
+
+  if (phase === 'listening' || phase === 'finishing') {
+    return <ListeningIndicator label={t(`voice.${phase}`)} />;
+  }
+  if (notice === 'denied') return <MicrophonePrompt onDismiss={dismissNotice} />;
+  return noticeText ? <Callout tone="info" icon="microphone-outline" text={noticeText} /> : null;
+}
