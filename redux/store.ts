@@ -10,6 +10,7 @@ import { FLUSH, PERSIST, persistReducer, persistStore } from 'redux-persist';
 import type { DeviceServices } from '@/services/types';
 
 import { centreSlice } from './centreSlice';
+import { chatSlice } from './chatSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 
@@ -23,6 +24,7 @@ function createRootReducer() {
       sessionSlice.reducer,
     ),
     centre: persistReducer({ ...persistConfig, key: 'centre' }, centreSlice.reducer),
+    chat: chatSlice.reducer,
     preferences: persistReducer({ ...persistConfig, key: 'preferences' }, preferencesSlice.reducer),
   });
 }

@@ -2,7 +2,9 @@ export { createFakeServices } from '@/dev/services';
 
 export * from './api';
 export * from './apiUrl';
+export * from './appState';
 export * from './FakeWebSocket';
 export * from './network';
 export * from './render';
+export * from './time';
 export * from './users';

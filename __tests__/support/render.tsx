@@ -33,7 +33,6 @@ async function renderRoutes(routes, options = {}) {
   const { url = '/', user = buildUser(), services = createFakeServices() } = options;
   const { centreId = user?.memberships[0]?.centre.id, isDeviceTourDone = true } = options;
 
-  jest.useFakeTimers({ now: Date.now() });
   const { store, persistor } = await createRehydratedStore(services);
   if (user) {
     mockApi('get', '/me', user);
@@ -41,6 +40,9 @@ async function renderRoutes(routes, options = {}) {
       startTestSession({ token: SESSION_TOKEN, user, centreSelection: centreId, isDeviceTourDone }),
     );
   }
+
+  // renderRouter replaces the timers, which would strand a pending write.
+  await persistor.flush();
 
   const onMount = jest.fn();
   const result = renderRouter(routes, {
@@ -76,12 +78,17 @@ export function renderWithProviders(element, options) {
   return renderRoutes(routes, options);
 }
 
-/** A cold start: discards what is in memory and mounts the app from what is stored. */
-export async function restartApp(options) {
+/** Discards what is in memory and keeps what is stored. */
+export async function shutDownApp() {
   screen.unmount();
   // Both persisters throttle their writes.
   await jest.advanceTimersByTimeAsync(2000);
   setSessionToken(null);
   closeQueryCache();
+}
+
+/** A cold start: the session, if any, is the stored one. */
+export async function restartApp(options) {
+  await shutDownApp();
   return renderApp({ ...options, user: null });
 }

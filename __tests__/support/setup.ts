@@ -8,6 +8,7 @@ import { recordUserActivity } from '@/utils/userActivity';
 
 import { server } from './api';
 import { apiUrl } from './apiUrl';
+import { resetAppState } from './appState';
 import { FakeWebSocket } from './FakeWebSocket';
 import { resetNetwork } from './network';
 
@@ -27,6 +28,7 @@ beforeEach(async () => {
   jest.clearAllTimers();
   server.resetHandlers();
   resetNetwork();
+  resetAppState();
   FakeWebSocket.instances = [];
   setSessionToken(null);
   closeQueryCache();

@@ -8,6 +8,11 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
+// A multiline TextInput grows with its text on a phone; a textarea does so only when told to.
+const style = document.createElement('style');
+style.textContent = 'textarea { field-sizing: content; }';
+document.head.append(style);
+
 // Skia reads the CanvasKit global when it is imported, so the app is required only after that.
 const script = document.createElement('script');
 script.src = '/canvaskit/canvaskit.js';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { RequestBubble } from '@/components/chat/RequestBubble';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -42,11 +43,7 @@ export function TourPage({ topic }: TourPageProps) {
         ]}
       >
         <View aria-hidden style={styles.conversation}>
-          <View style={[styles.bubble, { backgroundColor: colors.primary }]}>
-            <Text variant="message" color="onPrimary">
-              {request}
-            </Text>
-          </View>
+          <RequestBubble text={request} />
           <Example />
         </View>
       </View>
@@ -77,11 +74,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   conversation: { gap: spacing.md, pointerEvents: 'none' },
-  bubble: {
-    alignSelf: 'flex-end',
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: 20,
-    borderBottomRightRadius: spacing.xs,
-  },
 });
