@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from gumleaf.communications import views
+
+urlpatterns = [path("screenshots", views.ScreenshotUploadView.as_view())]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from gumleaf.families import views
+
+urlpatterns = [
+    path("contacts", views.ContactListView.as_view()),
+    path("balances", views.BalanceListView.as_view()),
+]

@@ -1,0 +1,28 @@
+"""The wording that Gumleaf adds to a parent message. It states no fact of its own."""
+
+import re
+
+from gumleaf.accounts.models import CentreMembership
+from gumleaf.communications.text import format_sentence
+
+DEFAULT_GREETING = "Hi"
+HONORIFIC_PATTERN = re.compile(r"(mr|mrs|ms|miss|mx|dr)\b", re.IGNORECASE)
+
+
+def build_default_sign_off(membership: CentreMembership) -> str:
+    return f"Kind regards,\n{membership.user.display_name}, {membership.centre.name}"
+
+
+def format_message_body(request_text: str) -> str:
+    """Turn the rest of "Tell Ava's mum ..." into a sentence: "to pack a hat" is a request."""
+    return format_sentence(re.sub(r"^to (please )?", "please ", request_text.strip()))
+
+
+def compose_message(*, greeting: str, recipient_name: str, body: str, sign_off: str) -> str:
+    name = (
+        recipient_name
+        if HONORIFIC_PATTERN.match(recipient_name)
+        else recipient_name.partition(" ")[0]
+    )
+    salutation = f"{greeting.rstrip(',')} {name}".strip() + "," if greeting else ""
+    return "\n\n".join(part for part in (salutation, body, sign_off) if part)
