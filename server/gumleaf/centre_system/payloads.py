@@ -8,10 +8,10 @@ from uuid import UUID
 
 @dataclass(frozen=True, kw_only=True)
 class Person:
-    """A child, contact or staff member. external_id is empty for a row created in Gumleaf."""
+    """A child, contact or staff member. external_id is None for a row created in Gumleaf."""
 
     id: UUID
-    external_id: str
+    external_id: str | None
     name: str
 
 

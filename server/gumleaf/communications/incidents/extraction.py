@@ -25,8 +25,7 @@ SEGMENT_BOUNDARY_TAGS = {
     Tag.WITNESS_VERB,
     Tag.WITNESS_LABEL,
 }
-TRAILING_FILLER_TAGS = {Tag.FILLER, Tag.CHILD, Tag.PLACE_PREPOSITION}
-LEADING_FILLER_TAGS = {Tag.FILLER, Tag.CHILD, Tag.DETERMINER, *PREPOSITION_TAGS}
+FILLER_TAGS = {Tag.FILLER, Tag.CHILD, Tag.DETERMINER, *PREPOSITION_TAGS}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -101,9 +100,9 @@ def _find_treatment_start(phrases: Sequence[Phrase], segment: range) -> int:
         for index in segment
         if index == treatment_index or phrases[index].tag is Tag.TREATMENT_VERB
     )
-    preceding = phrases[skip_tags(phrases, segment.start, LEADING_FILLER_TAGS) : start]
+    preceding = phrases[skip_tags(phrases, segment.start, FILLER_TAGS) : start]
     # In "the arm was elevated", the body part belongs to the treatment.
-    is_passive = {phrase.tag for phrase in preceding} <= {Tag.BODY_PART, Tag.FILLER}
+    is_passive = {phrase.tag for phrase in preceding} == {Tag.BODY_PART, Tag.FILLER}
     if is_passive or not _states_injury(preceding):
         return segment.start
     return skip_tags(phrases, start - 1, {Tag.NEGATION}, step=-1) + 1
@@ -115,8 +114,8 @@ def _states_injury(phrases: Sequence[Phrase]) -> bool:
 
 def _trim_fillers(phrases: Sequence[Phrase], span: range) -> range:
     return range(
-        skip_tags(phrases, span.start, LEADING_FILLER_TAGS),
-        skip_tags(phrases, span.stop - 1, TRAILING_FILLER_TAGS, step=-1) + 1,
+        skip_tags(phrases, span.start, FILLER_TAGS),
+        skip_tags(phrases, span.stop - 1, FILLER_TAGS, step=-1) + 1,
     )
 
 

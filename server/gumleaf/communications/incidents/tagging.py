@@ -26,8 +26,10 @@ _TIME = (
     r"(this|in the) (morning|afternoon|arvo)|yesterday|today|just now|\w+ (minutes|mins?) ago|"
     r"at (lunch|(morning|afternoon) tea|pick ?up|drop ?off|noon|midday|\w+ ?time)( time)?(?! table)"
 )
+_FIELD_LABEL = r"(injury|injuries|first aid|treatment|location):"
 _WORD_PATTERN = re.compile(
-    rf"(?P<time>({_TIME})\b)|\d+\.\d+|\w+(['-]\w+)*|[&+]|(?P<punctuation>[^\w \t])", re.IGNORECASE
+    rf"(?P<time>({_TIME})\b)|(?P<punctuation>{_FIELD_LABEL}|[^\w \t&+])|\d+\.\d+|\w+(['-]\w+)*|[&+]",
+    re.IGNORECASE,
 )
 
 

@@ -6,7 +6,8 @@ from gumleaf.communications.incidents.tagging import Phrase, Tag, get_tag, skip_
 
 LIST_CONJUNCTIONS = {"and", "&", "+", "n", "/"}
 # Words that may stand between the people and their cue: "Jess was right there".
-LINKING_WORDS = {"a", "actually", "also", "by", "playing", "right", "sitting", "the", ":", "-"}
+LINKING_WORDS = {"actually", "also", "by", "right", "sitting", "who", ":", "-"}
+LINKING_TAGS = {Tag.FILLER, Tag.DETERMINER}
 
 
 def find_witness_spans(phrases: Sequence[Phrase]) -> list[range]:
@@ -25,7 +26,7 @@ def find_witness_spans(phrases: Sequence[Phrase]) -> list[range]:
 def _read_people(phrases: Sequence[Phrase], cue_index: int, step: int) -> range | None:
     """Return the list of people next to the cue, reading in the direction of step."""
     index = cue_index + step
-    while get_tag(phrases, index) is Tag.FILLER or _get_text(phrases, index) in LINKING_WORDS:
+    while get_tag(phrases, index) in LINKING_TAGS or _get_text(phrases, index) in LINKING_WORDS:
         index += step
 
     indexes: list[int] = []
@@ -55,9 +56,11 @@ def _belongs_to_other_clause(phrases: Sequence[Phrase], index: int, step: int) -
 
 
 def _is_person(phrases: Sequence[Phrase], index: int) -> bool:
-    """A capitalised unknown word is taken for the name of a visitor."""
+    """A capitalised unknown word is a visitor's name, except for the verb in "Sat with her"."""
     tag = get_tag(phrases, index)
-    return tag in (Tag.PERSON, Tag.CHILD) or (tag is Tag.OTHER and phrases[index].text.istitle())
+    if tag is Tag.OTHER and not _get_text(phrases, index + 1).startswith("with"):
+        return phrases[index].text.istitle()
+    return tag in (Tag.PERSON, Tag.CHILD)
 
 
 def _get_text(phrases: Sequence[Phrase], index: int) -> str:

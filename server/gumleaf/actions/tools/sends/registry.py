@@ -1,5 +1,5 @@
 from gumleaf.accounts.models import CentreMembership
-from gumleaf.accounts.permissions import Permission, require_permission
+from gumleaf.accounts.permissions import Permission
 from gumleaf.actions.models import ActionKind, PendingAction
 from gumleaf.actions.schemas.sends import (
     IncidentContent,
@@ -50,7 +50,6 @@ SEND_TOOLS = {
 
 def evaluate_send(membership: CentreMembership, send: SendInput) -> SendContent:
     """Return the card's content, with its field errors and notes. It writes nothing."""
-    require_permission(membership, SEND_TOOLS[ActionKind(send.kind)].permission)
     match send:
         case MessageInput():
             return evaluate_message(membership, send)
