@@ -2,6 +2,7 @@ import pytest
 
 from gumleaf.accounts.models import Role
 from gumleaf.centres.models import AgeBand, State
+from gumleaf.ratios.services import restore_published_rules
 from tests.clients import create_client
 from tests.clock import NOW
 from tests.factories import CentreFactory, ChildFactory, MembershipFactory, RoomFactory
@@ -16,6 +17,8 @@ def clock(time_machine):
 
 @pytest.fixture
 def centre(db, clock):
+    # A transactional test flushes the rules that the migration seeded.
+    restore_published_rules()
     return CentreFactory(name="Banksia Street")
 
 

@@ -1,9 +1,13 @@
+import datetime as dt
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
 from gumleaf.accounts.models import User
 from gumleaf.common.models import CentreOwnedModel
+
+SEND_TIMEOUT = dt.timedelta(seconds=60)
 
 
 class ActionKind(models.TextChoices):
@@ -49,3 +53,16 @@ class PendingAction(CentreOwnedModel):
     @property
     def is_expired(self) -> bool:
         return self.state == ActionState.PROPOSED and self.expires_at <= timezone.now()
+
+    @property
+    def is_stalled(self) -> bool:
+        """Whether a send has run for longer than SEND_TIMEOUT, which means its worker died."""
+        return (
+            self.state in (ActionState.CONFIRMED, ActionState.SAVING)
+            and self.confirmed_at is not None
+            and self.confirmed_at + SEND_TIMEOUT <= timezone.now()
+        )
+
+    @property
+    def current_state(self) -> ActionState:
+        return ActionState.FAILED if self.is_stalled else ActionState(self.state)

@@ -1,25 +1,36 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.utils import timezone
 
 from gumleaf.accounts.models import CentreMembership, User
 from gumleaf.accounts.permissions import Permission, require_permission
 from gumleaf.accounts.scoping import get_permitted_row
 from gumleaf.actions.models import ActionKind, PendingAction
 from gumleaf.actions.schemas.action import Action, ActionContent, ActionPayload
-from gumleaf.centres.clock import get_local_date
+from gumleaf.actions.schemas.arguments import CorrectionArguments, RollArguments
+from gumleaf.actions.schemas.records import RecordsContent
+from gumleaf.actions.tools.sends.registry import SEND_TOOLS
 from gumleaf.centres.schemas import CentreReference
 from gumleaf.common.serializers import parse_schema
 
+STALLED_SEND_MESSAGE = "Sending was interrupted."
+
+
+def get_required_permission(kind: str) -> Permission:
+    tool = SEND_TOOLS.get(ActionKind(kind))
+    return tool.permission if tool else Permission.DAILY_TASKS
+
 
 def get_own_action(
-    user: User, action_id: UUID, queryset: QuerySet[PendingAction] | None = None
+    user: User, action_id: UUID, *, for_update: bool = False
 ) -> tuple[PendingAction, CentreMembership]:
-    actions = PendingAction.objects.all() if queryset is None else queryset
-    action, membership = get_permitted_row(user, actions.filter(user=user), action_id)
+    """Return the user's own action, if they still have the permission that it needs."""
+    actions = PendingAction.objects.filter(user=user)
+    if for_update:
+        actions = actions.select_for_update(no_key=True)
+    action, membership = get_permitted_row(user, actions, action_id)
+    require_permission(membership, get_required_permission(action.kind))
     action.user = user
-    if action.kind == ActionKind.MESSAGE:
-        require_permission(membership, Permission.PARENT_MESSAGES)
     return action, membership
 
 
@@ -28,20 +39,26 @@ def get_content(action: PendingAction) -> ActionContent:
 
 
 def describe_action(action: PendingAction) -> Action:
-    is_from_today = get_local_date(action.centre, action.created_at) == get_local_date(
-        action.centre
-    )
+    content = get_content(action)
     return Action(
         id=action.id,
         centre=CentreReference.from_centre(action.centre),
-        state=action.state,
+        state=action.current_state,
         version=action.version,
-        content=get_content(action),
-        error=action.error,
+        content=content,
+        error=STALLED_SEND_MESSAGE if action.is_stalled else action.error,
         user_name=action.user.display_name,
         created_at=action.created_at,
         confirmed_at=action.confirmed_at,
         is_expired=action.is_expired,
         is_corrected=action.is_corrected,
-        can_undo=bool(action.record_ids) and not action.is_corrected and is_from_today,
+        can_undo=can_undo_action(action, content),
+    )
+
+
+def can_undo_action(action: PendingAction, content: ActionContent) -> bool:
+    if not action.record_ids or action.is_corrected or action.expires_at <= timezone.now():
+        return False
+    return isinstance(content, RecordsContent) and not any(
+        isinstance(item.arguments, CorrectionArguments | RollArguments) for item in content.items
     )

@@ -97,7 +97,7 @@ def _validate_new_event(
     child: Child, event: AttendanceEvent, other_events: Sequence[AttendanceEvent]
 ) -> None:
     if event.type == AttendanceEventType.ABSENCE:
-        # Families report absences ahead of time, so this is the one event that may be in the future.
+        # Families report absences ahead of time, so an absence may be in the future.
         _validate_absence(child, event, other_events)
     else:
         validate_not_future(child.centre, event.occurred_at)

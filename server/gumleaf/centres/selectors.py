@@ -10,9 +10,13 @@ from gumleaf.centres.models import AgeBand, Centre, Room
 from gumleaf.common.collections import group_by
 
 
-def get_rooms_by_centre(centres: Sequence[Centre]) -> defaultdict[UUID, list[Room]]:
-    """Return each centre's active rooms, youngest age band first."""
-    rooms = Room.objects.filter(centre__in=centres, is_active=True)
+def get_rooms_by_centre(
+    centres: Sequence[Centre], *, include_inactive: bool = False
+) -> defaultdict[UUID, list[Room]]:
+    """Return each centre's rooms, youngest age band first."""
+    rooms = Room.objects.filter(centre__in=centres)
+    if not include_inactive:
+        rooms = rooms.filter(is_active=True)
     ordered_rooms = sorted(rooms, key=lambda room: AgeBand.values.index(room.age_band))
     return group_by(ordered_rooms, lambda room: room.centre_id)
 

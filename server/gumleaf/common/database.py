@@ -2,6 +2,6 @@ from django.db import connection
 
 
 def release_connection() -> None:
-    """Return the connection to the pool before a slow outbound call, unless a transaction is open."""
+    """Return the connection to the pool before a slow call, unless a transaction is open."""
     if not connection.in_atomic_block:
         connection.close()

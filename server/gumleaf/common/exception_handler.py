@@ -1,6 +1,5 @@
 """Renders every error as an ErrorResponse."""
 
-import math
 from collections.abc import Iterator
 from http import HTTPStatus
 from typing import Any
@@ -24,7 +23,7 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
 
     response = exception_handler(exception, context)
     if response is not None:
-        response.data = serialize_schema(_describe_api_exception(exception, response.data))
+        response.data = serialize_schema(_describe_api_exception(exception, response))
     return response
 
 
@@ -41,7 +40,7 @@ def flatten_field_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[Fi
         yield build_field_error(".".join(path), detail.code, str(detail))
 
 
-def _describe_api_exception(exception: Exception, data: Any) -> ErrorResponse:
+def _describe_api_exception(exception: Exception, response: Response) -> ErrorResponse:
     if isinstance(exception, exceptions.ValidationError):
         field_errors = list(flatten_field_errors(exception.detail))
         first = field_errors[0]
@@ -54,9 +53,10 @@ def _describe_api_exception(exception: Exception, data: Any) -> ErrorResponse:
         return ErrorResponse(
             code="throttled",
             message="Too many requests. Wait a moment, then try again.",
-            retry_after_seconds=math.ceil(exception.wait or 0),
+            retry_after_seconds=int(response.get("Retry-After", "0")),
         )
-    return ErrorResponse(code=data["detail"].code, message=str(data["detail"]))
+    detail = response.data["detail"]
+    return ErrorResponse(code=detail.code, message=str(detail))
 
 
 def render_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:

@@ -8,7 +8,7 @@ from rest_framework.fields import ChoiceField
 from gumleaf.attendance.models import AttendanceEventType
 from gumleaf.care.models import CareDetail, CareEventType, MealPortion, MealType
 from gumleaf.centres.schemas import CentreReference, RoomReference
-from gumleaf.families.models import HealthAlertKind
+from gumleaf.families.schemas import HealthAlertSummary
 from gumleaf.staffing.models import StaffEventType
 
 RECORD_TYPES = [*AttendanceEventType.values, *CareEventType.values, *StaffEventType.values]
@@ -44,13 +44,6 @@ class CareTask(StrEnum):
     SLEEP_CHECK = "sleepCheck"
     NAPPY = "nappy"
     SUNSCREEN = "sunscreen"
-
-
-@dataclass(frozen=True, kw_only=True)
-class HealthAlertSummary:
-    kind: HealthAlertKind
-    title: str
-    instructions: str
 
 
 @dataclass(frozen=True, kw_only=True)

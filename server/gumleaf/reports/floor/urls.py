@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from gumleaf.reports.floor import views
+
+urlpatterns = [
+    path("room-status", views.RoomStatusListView.as_view()),
+    path("children/<uuid:pk>/status", views.ChildStatusView.as_view()),
+]
