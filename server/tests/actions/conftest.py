@@ -20,3 +20,9 @@ def propose_card(educator_client, centre):
 @pytest.fixture
 def save_card(educator_client, centre):
     return partial(save_records, educator_client, centre)
+
+
+@pytest.fixture
+def outbox_enabled(settings):
+    """Select the HTTP gateway, the only one under which records are queued."""
+    settings.CENTRE_SYSTEM_GATEWAY = "gumleaf.centre_system.http_gateway.HttpGateway"

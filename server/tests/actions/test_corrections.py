@@ -107,7 +107,7 @@ def test_update_keeps_the_original_value_on_the_voided_record(save_card, bottle)
     assert CareEvent.all_objects.get(id=bottle.id, voided_at=NOW).amount_ml == 120
 
 
-def test_update_tells_the_centre_system_in_order(save_card, bottle):
+def test_update_tells_the_centre_system_in_order(outbox_enabled, save_card, bottle):
     save_card(build_update_item(bottle, amountMl=150))
 
     assert [entry.kind for entry in OutboxEntry.objects.order_by("pk")] == ["void", "care"]

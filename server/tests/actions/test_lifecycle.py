@@ -31,7 +31,7 @@ def test_proposal_saves_no_record(bottle_card):
     assert not CareEvent.all_objects.exists()
 
 
-def test_proposal_sends_nothing_to_the_centre_system(bottle_card):
+def test_proposal_sends_nothing_to_the_centre_system(outbox_enabled, bottle_card):
     assert not OutboxEntry.objects.exists()
 
 
@@ -42,7 +42,9 @@ def test_confirm_saves_the_record(educator_client, educator, bottle_card):
     assert (event.amount_ml, event.recorded_by) == (120, educator.user)
 
 
-def test_confirm_queues_the_record_for_the_centre_system(educator_client, bottle_card):
+def test_confirm_queues_the_record_for_the_centre_system(
+    outbox_enabled, educator_client, bottle_card
+):
     post_confirm(educator_client, bottle_card)
 
     entry = OutboxEntry.objects.get()
