@@ -181,6 +181,192 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /auth/login:
+    post:
+      operationId: auth_login_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginInput'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoginChallenge'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/logout:
+    post:
+      operationId: auth_logout_create
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/password-reset:
+    post:
+      operationId: auth_password_reset_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetInput'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/resend:
+    post:
+      operationId: auth_resend_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResendInput'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoginChallenge'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/verify:
+    post:
+      operationId: auth_verify_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyInput'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionGrant'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /balances:
+    get:
+      operationId: balances_list
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      - in: query
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        description: Limits the result to this child, at the child's centre.
+      tags:
+      - balances
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/BalanceReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /briefing:
+    get:
+      operationId: briefing_list
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Defaults to each centre's current date.
+      tags:
+      - briefing
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/BriefingReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /centres:
     get:
       operationId: centres_list
@@ -196,6 +382,165 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /children/{id}/status:
+    get:
+      operationId: children_status_retrieve
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Defaults to each centre's current date.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - children
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChildStatusReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts:
+    get:
+      operationId: contacts_list
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      - in: query
+        name: childId
+        schema:
+          type: string
+          format: uuid
+        description: Limits the result to this child, at the child's centre.
+      - in: query
+        name: relation
+        schema:
+          type: string
+          maxLength: 40
+        description: Contacts with this relation, such as mother, come first.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: The start of a child's, room's or contact's name.
+      tags:
+      - contacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ContactsReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /emergency-roll:
+    get:
+      operationId: emergency_roll_list
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      tags:
+      - emergency-roll
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/EmergencyRollReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /help/articles:
+    get:
+      operationId: help_articles_list
+      tags:
+      - help
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/HelpSource'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /help/search:
+    get:
+      operationId: help_search_retrieve
+      parameters:
+      - in: query
+        name: question
+        schema:
+          type: string
+          maxLength: 2000
+          minLength: 1
+        required: true
+      tags:
+      - help
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HelpAnswer'
           description: ''
         default:
           description: An error with a stable code.
@@ -241,6 +586,209 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /ratios:
+    get:
+      operationId: ratios_list
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      tags:
+      - ratios
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RatioReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /room-status:
+    get:
+      operationId: room_status_list
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      - in: query
+        name: roomId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every room.
+      tags:
+      - room-status
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RoomStatusReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /roster:
+    get:
+      operationId: roster_list
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any date in the week. Defaults to this week.
+      tags:
+      - roster
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RosterReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /screenshots:
+    post:
+      operationId: screenshots_create
+      description: Store a picture for a ticket. It is deleted unless a ticket with
+        its id is confirmed.
+      tags:
+      - screenshots
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ScreenshotUpload'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Screenshot'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /summary:
+    get:
+      operationId: summary_list
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Defaults to each centre's current date.
+      - in: query
+        name: roomId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every room.
+      tags:
+      - summary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SummaryReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /team:
+    get:
+      operationId: team_list
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any date in the week. Defaults to this week.
+      tags:
+      - team
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TeamReport'
           description: ''
         default:
           description: An error with a stable code.
@@ -366,6 +914,36 @@ components:
               ticket: '#/components/schemas/TicketInput'
       required:
       - content
+    AgeBandCount:
+      type: object
+      properties:
+        ageBand:
+          enum:
+          - under2
+          - 2to3
+          - over3preschool
+          - schoolAge
+          type: string
+        childCount:
+          type: integer
+        childrenPerEducator:
+          type: integer
+          nullable: true
+      required:
+      - ageBand
+      - childCount
+      - childrenPerEducator
+    AmbiguousChild:
+      type: object
+      properties:
+        candidateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - candidateIds
     AttendanceArguments:
       type: object
       properties:
@@ -406,6 +984,117 @@ components:
           maxLength: 100
       required:
       - tool
+    AuthenticatorEnrolment:
+      type: object
+      properties:
+        secret:
+          type: string
+        uri:
+          type: string
+      required:
+      - secret
+      - uri
+    BalanceReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        totalOwingCents:
+          type: integer
+        accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/FamilyBalance'
+      required:
+      - accounts
+      - centre
+      - totalOwingCents
+    BriefingFlag:
+      type: object
+      properties:
+        kind:
+          enum:
+          - noResponsiblePerson
+          - missingRule
+          - forecastBreach
+          - vacantShift
+          - expiredCertificate
+          - expiringCertificate
+          - childSignOut
+          - staffSignOut
+          - rejectedDelivery
+          - delayedDelivery
+          type: string
+        tone:
+          enum:
+          - info
+          - warning
+          - danger
+          type: string
+        title:
+          type: string
+        text:
+          type: string
+        date:
+          type: string
+          format: date
+          nullable: true
+        hour:
+          type: integer
+          nullable: true
+        roomId:
+          type: string
+          format: uuid
+          nullable: true
+        staffId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - kind
+      - text
+      - title
+      - tone
+    BriefingReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        generatedAt:
+          type: string
+          format: date-time
+        today:
+          type: string
+          format: date
+        date:
+          type: string
+          format: date
+        isWholeCentre:
+          type: boolean
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/BriefingFlag'
+        bookedCount:
+          type: integer
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForecastHour'
+        rooms:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoomForecast'
+      required:
+      - bookedCount
+      - centre
+      - date
+      - flags
+      - generatedAt
+      - hours
+      - isWholeCentre
+      - rooms
+      - today
     CareArguments:
       type: object
       properties:
@@ -472,6 +1161,31 @@ components:
           nullable: true
       required:
       - tool
+    CareTotals:
+      type: object
+      properties:
+        sleepCount:
+          type: integer
+        sleepMinutes:
+          type: integer
+        mealCount:
+          type: integer
+        bottleCount:
+          type: integer
+        bottleMl:
+          type: integer
+        nappyCount:
+          type: integer
+        toiletCount:
+          type: integer
+      required:
+      - bottleCount
+      - bottleMl
+      - mealCount
+      - nappyCount
+      - sleepCount
+      - sleepMinutes
+      - toiletCount
     CentreReference:
       type: object
       properties:
@@ -498,6 +1212,155 @@ components:
       - name
       - state
       - timezone
+    ChildDaySummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        signedInAt:
+          type: string
+          format: date-time
+        signedOutAt:
+          type: string
+          format: date-time
+          nullable: true
+        usualLeave:
+          type: string
+          format: time
+        isSignOutMissing:
+          type: boolean
+        care:
+          $ref: '#/components/schemas/CareTotals'
+      required:
+      - care
+      - id
+      - isSignOutMissing
+      - name
+      - signedInAt
+      - signedOutAt
+      - usualLeave
+    ChildProfile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        firstName:
+          type: string
+        roomName:
+          type: string
+        ageMonths:
+          type: integer
+      required:
+      - ageMonths
+      - firstName
+      - id
+      - name
+      - roomName
+    ChildStatus:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        firstName:
+          type: string
+        ageMonths:
+          type: integer
+        presence:
+          enum:
+          - here
+          - expected
+          - absent
+          - gone
+          - notBooked
+          type: string
+        signedInAt:
+          type: string
+          format: date-time
+          nullable: true
+        signedOutAt:
+          type: string
+          format: date-time
+          nullable: true
+        asleepSince:
+          type: string
+          format: date-time
+          nullable: true
+        lastWokeAt:
+          type: string
+          format: date-time
+          nullable: true
+        lastNappyAt:
+          type: string
+          format: date-time
+          nullable: true
+        lastFeed:
+          allOf:
+          - $ref: '#/components/schemas/Feed'
+          nullable: true
+        dueTasks:
+          type: array
+          items:
+            enum:
+            - sleepCheck
+            - nappy
+            - sunscreen
+            type: string
+        healthAlerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/HealthAlertSummary'
+      required:
+      - ageMonths
+      - asleepSince
+      - dueTasks
+      - firstName
+      - healthAlerts
+      - id
+      - lastFeed
+      - lastNappyAt
+      - lastWokeAt
+      - name
+      - presence
+      - signedInAt
+      - signedOutAt
+    ChildStatusReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        generatedAt:
+          type: string
+          format: date-time
+        date:
+          type: string
+          format: date
+        hasHealthData:
+          type: boolean
+        room:
+          $ref: '#/components/schemas/RoomReference'
+        child:
+          $ref: '#/components/schemas/ChildStatus'
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
+      required:
+      - centre
+      - child
+      - date
+      - generatedAt
+      - hasHealthData
+      - room
+      - timeline
     Collector:
       type: object
       properties:
@@ -512,6 +1375,70 @@ components:
       - contactId
       - name
       - relation
+    ContactSheet:
+      type: object
+      properties:
+        child:
+          $ref: '#/components/schemas/ChildProfile'
+        healthAlerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/HealthAlertSummary'
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactSummary'
+      required:
+      - child
+      - contacts
+      - healthAlerts
+    ContactSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        relation:
+          type: string
+        phone:
+          type: string
+        isParent:
+          type: boolean
+        isEmergency:
+          type: boolean
+        canCollect:
+          type: boolean
+        collectionRestriction:
+          type: string
+        isRequested:
+          type: boolean
+      required:
+      - canCollect
+      - collectionRestriction
+      - id
+      - isEmergency
+      - isParent
+      - isRequested
+      - name
+      - phone
+      - relation
+    ContactsReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        hasHealthData:
+          type: boolean
+        sheets:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactSheet'
+      required:
+      - centre
+      - hasHealthData
+      - sheets
     CorrectionArguments:
       type: object
       properties:
@@ -607,6 +1534,51 @@ components:
           type: boolean
       required:
       - tourDone
+    DueTask:
+      type: object
+      properties:
+        task:
+          enum:
+          - sleepCheck
+          - nappy
+          - sunscreen
+          type: string
+        childIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        lastDoneAt:
+          type: string
+          format: date-time
+      required:
+      - childIds
+      - lastDoneAt
+      - task
+    EmergencyRollReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        generatedAt:
+          type: string
+          format: date-time
+        hasHealthData:
+          type: boolean
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/RollGroup'
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+      required:
+      - centre
+      - generatedAt
+      - groups
+      - hasHealthData
+      - notes
     ErrorResponse:
       type: object
       properties:
@@ -628,6 +1600,52 @@ components:
       - code
       - fieldErrors
       - message
+    FamilyBalance:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        childNames:
+          type: array
+          items:
+            type: string
+        balanceCents:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - balanceCents
+      - childNames
+      - id
+      - name
+      - updatedAt
+    Feed:
+      type: object
+      properties:
+        occurredAt:
+          type: string
+          format: date-time
+        amountMl:
+          type: integer
+          nullable: true
+        mealType:
+          enum:
+          - breakfast
+          - morning_tea
+          - lunch
+          - afternoon_tea
+          - late_snack
+          - null
+          type: string
+          nullable: true
+      required:
+      - amountMl
+      - mealType
+      - occurredAt
     FieldError:
       type: object
       properties:
@@ -641,6 +1659,112 @@ components:
       - code
       - field
       - message
+    ForecastHour:
+      type: object
+      properties:
+        hour:
+          type: integer
+        childCount:
+          type: integer
+        rosteredCount:
+          type: integer
+        requiredCount:
+          type: integer
+          nullable: true
+        missingCount:
+          type: integer
+      required:
+      - childCount
+      - hour
+      - missingCount
+      - requiredCount
+      - rosteredCount
+    ForgottenSignOut:
+      type: object
+      properties:
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        date:
+          type: string
+          format: date
+        signedInAt:
+          type: string
+          format: date-time
+      required:
+      - date
+      - signedInAt
+      - staffId
+      - staffName
+    HealthAlertSummary:
+      type: object
+      properties:
+        kind:
+          enum:
+          - allergy
+          - dietary
+          - medical
+          type: string
+        title:
+          type: string
+        instructions:
+          type: string
+      required:
+      - instructions
+      - kind
+      - title
+    HelpAnswer:
+      type: object
+      properties:
+        question:
+          type: string
+        summary:
+          type: string
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/HelpStep'
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/HelpSource'
+      required:
+      - notes
+      - question
+      - sources
+      - steps
+      - summary
+    HelpSource:
+      type: object
+      properties:
+        slug:
+          type: string
+        title:
+          type: string
+        category:
+          type: string
+        url:
+          type: string
+      required:
+      - category
+      - slug
+      - title
+      - url
+    HelpStep:
+      type: object
+      properties:
+        spans:
+          type: array
+          items:
+            $ref: '#/components/schemas/TextSpan'
+      required:
+      - spans
     IncidentContent:
       type: object
       properties:
@@ -650,6 +1774,14 @@ components:
           type: string
         arguments:
           $ref: '#/components/schemas/IncidentInput'
+        child:
+          allOf:
+          - $ref: '#/components/schemas/ChildProfile'
+          nullable: true
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildProfile'
         fieldErrors:
           type: array
           items:
@@ -660,6 +1792,8 @@ components:
             $ref: '#/components/schemas/Note'
       required:
       - arguments
+      - candidates
+      - child
       - fieldErrors
       - kind
       - notes
@@ -670,20 +1804,87 @@ components:
           enum:
           - incident
           type: string
+        description:
+          type: string
+          maxLength: 4000
         childId:
           type: string
           format: uuid
+          nullable: true
+        candidateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        date:
+          type: string
+          format: date
           nullable: true
         time:
           type: string
           format: time
           nullable: true
-        description:
+        location:
           type: string
-          maxLength: 2000
+          maxLength: 200
+        injury:
+          type: string
+          maxLength: 500
+        firstAid:
+          type: string
+          maxLength: 500
+        witnesses:
+          type: string
+          maxLength: 500
       required:
       - description
       - kind
+    LoginChallenge:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        method:
+          enum:
+          - authenticator
+          - sms
+          type: string
+        mobileSuffix:
+          type: string
+          nullable: true
+        resendAfterSeconds:
+          type: integer
+          nullable: true
+        enrolment:
+          allOf:
+          - $ref: '#/components/schemas/AuthenticatorEnrolment'
+          nullable: true
+      required:
+      - challengeId
+      - enrolment
+      - method
+      - mobileSuffix
+      - resendAfterSeconds
+    LoginInput:
+      type: object
+      properties:
+        username:
+          type: string
+          maxLength: 254
+        password:
+          type: string
+          maxLength: 1024
+        loginKind:
+          enum:
+          - staff
+          - portal
+          type: string
+      required:
+      - loginKind
+      - password
+      - username
     Membership:
       type: object
       properties:
@@ -728,6 +1929,20 @@ components:
           type: string
         arguments:
           $ref: '#/components/schemas/MessageInput'
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildProfile'
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildProfile'
+        recipients:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageRecipient'
+        preview:
+          type: string
         fieldErrors:
           type: array
           items:
@@ -738,9 +1953,13 @@ components:
             $ref: '#/components/schemas/Note'
       required:
       - arguments
+      - candidates
+      - children
       - fieldErrors
       - kind
       - notes
+      - preview
+      - recipients
     MessageInput:
       type: object
       properties:
@@ -753,13 +1972,57 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 500
         body:
           type: string
-          maxLength: 2000
+          maxLength: 4000
+        ambiguousChildren:
+          type: array
+          items:
+            $ref: '#/components/schemas/AmbiguousChild'
+          maxItems: 500
+        contactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          maxItems: 2000
+        relation:
+          type: string
+          maxLength: 40
+        greeting:
+          type: string
+          nullable: true
+          maxLength: 40
+        signOff:
+          type: string
+          nullable: true
+          maxLength: 500
       required:
       - body
       - childIds
       - kind
+    MessageRecipient:
+      type: object
+      properties:
+        contactId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        relation:
+          type: string
+        childName:
+          type: string
+        isSelected:
+          type: boolean
+      required:
+      - childName
+      - contactId
+      - isSelected
+      - name
+      - relation
     Note:
       type: object
       properties:
@@ -780,6 +2043,85 @@ components:
       - text
       - title
       - tone
+    PasswordResetInput:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
+    Ratio:
+      type: object
+      properties:
+        status:
+          enum:
+          - breach
+          - missingRule
+          - atLimit
+          - ok
+          - noChildren
+          type: string
+        childCount:
+          type: integer
+        educatorCount:
+          type: integer
+        requiredCount:
+          type: integer
+          nullable: true
+        missingCount:
+          type: integer
+        spareCount:
+          type: integer
+        fractionSumCount:
+          type: integer
+          nullable: true
+        ageBands:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgeBandCount'
+      required:
+      - ageBands
+      - childCount
+      - educatorCount
+      - fractionSumCount
+      - missingCount
+      - requiredCount
+      - spareCount
+      - status
+    RatioReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        generatedAt:
+          type: string
+          format: date-time
+        service:
+          $ref: '#/components/schemas/Ratio'
+        rooms:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoomRatio'
+        hasBreach:
+          type: boolean
+        responsiblePerson:
+          allOf:
+          - $ref: '#/components/schemas/ResponsiblePerson'
+          nullable: true
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+      required:
+      - centre
+      - generatedAt
+      - hasBreach
+      - notes
+      - responsiblePerson
+      - rooms
+      - service
     RecordInput:
       type: object
       properties:
@@ -967,6 +2309,29 @@ components:
       required:
       - items
       - kind
+    ResendInput:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+      required:
+      - challengeId
+    ResponsiblePerson:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        since:
+          type: string
+          format: date-time
+      required:
+      - id
+      - name
+      - since
     RollArguments:
       type: object
       properties:
@@ -1005,6 +2370,76 @@ components:
       - addedNames
       - tool
       - unaccountedIds
+    RollGroup:
+      type: object
+      properties:
+        room:
+          allOf:
+          - $ref: '#/components/schemas/RoomReference'
+          nullable: true
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactSheet'
+        staff:
+          type: array
+          items:
+            $ref: '#/components/schemas/RollStaffMember'
+      required:
+      - children
+      - room
+      - staff
+    RollStaffMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        activity:
+          enum:
+          - inRoom
+          - onBreak
+          - nonContact
+          type: string
+      required:
+      - activity
+      - id
+      - name
+    RoomForecast:
+      type: object
+      properties:
+        room:
+          $ref: '#/components/schemas/RoomReference'
+        bookedCount:
+          type: integer
+        absentCount:
+          type: integer
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForecastHour'
+      required:
+      - absentCount
+      - bookedCount
+      - hours
+      - room
+    RoomRatio:
+      type: object
+      properties:
+        room:
+          $ref: '#/components/schemas/RoomReference'
+        ratio:
+          $ref: '#/components/schemas/Ratio'
+        spareEducators:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpareEducators'
+      required:
+      - ratio
+      - room
+      - spareEducators
     RoomReference:
       type: object
       properties:
@@ -1024,6 +2459,238 @@ components:
       - ageBand
       - id
       - name
+    RoomStatus:
+      type: object
+      properties:
+        room:
+          $ref: '#/components/schemas/RoomReference'
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildStatus'
+        dueTasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/DueTask'
+        nextSleepCheckAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - children
+      - dueTasks
+      - nextSleepCheckAt
+      - room
+    RoomStatusReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        generatedAt:
+          type: string
+          format: date-time
+        hasHealthData:
+          type: boolean
+        rooms:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoomStatus'
+      required:
+      - centre
+      - generatedAt
+      - hasHealthData
+      - rooms
+    RoomSummary:
+      type: object
+      properties:
+        room:
+          $ref: '#/components/schemas/RoomReference'
+        missingSignOutCount:
+          type: integer
+        care:
+          $ref: '#/components/schemas/CareTotals'
+        children:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChildDaySummary'
+      required:
+      - care
+      - children
+      - missingSignOutCount
+      - room
+    RosterDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterShift'
+        leave:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffLeave'
+      required:
+      - date
+      - leave
+      - shifts
+    RosterReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        generatedAt:
+          type: string
+          format: date-time
+        today:
+          type: string
+          format: date
+        presence:
+          allOf:
+          - $ref: '#/components/schemas/StaffPresence'
+          nullable: true
+        currentRoom:
+          allOf:
+          - $ref: '#/components/schemas/RoomReference'
+          nullable: true
+        currentShift:
+          allOf:
+          - $ref: '#/components/schemas/RosterShift'
+          nullable: true
+        currentLeave:
+          allOf:
+          - $ref: '#/components/schemas/StaffLeave'
+          nullable: true
+        breakMinutes:
+          type: integer
+          nullable: true
+        signedOutAt:
+          type: string
+          format: date-time
+          nullable: true
+        breakAnswer:
+          allOf:
+          - $ref: '#/components/schemas/Note'
+          nullable: true
+        responsiblePerson:
+          allOf:
+          - $ref: '#/components/schemas/ResponsiblePerson'
+          nullable: true
+        forgottenSignOuts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForgottenSignOut'
+        week:
+          $ref: '#/components/schemas/RosterWeek'
+      required:
+      - breakAnswer
+      - breakMinutes
+      - centre
+      - currentLeave
+      - currentRoom
+      - currentShift
+      - forgottenSignOuts
+      - generatedAt
+      - presence
+      - responsiblePerson
+      - signedOutAt
+      - today
+      - week
+    RosterShift:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        roomId:
+          type: string
+          format: uuid
+          nullable: true
+        roomName:
+          type: string
+          nullable: true
+        staffId:
+          type: string
+          format: uuid
+          nullable: true
+        staffName:
+          type: string
+          nullable: true
+        coverage:
+          enum:
+          - filled
+          - vacant
+          - onLeave
+          type: string
+      required:
+      - coverage
+      - endsAt
+      - id
+      - roomId
+      - roomName
+      - staffId
+      - staffName
+      - startsAt
+    RosterWeek:
+      type: object
+      properties:
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterDay'
+        rosteredMinutes:
+          type: integer
+      required:
+      - days
+      - endsOn
+      - rosteredMinutes
+      - startsOn
+    Screenshot:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+      required:
+      - id
+    ScreenshotUpload:
+      type: object
+      properties:
+        centreId:
+          type: string
+          format: uuid
+        image:
+          type: string
+          format: binary
+          description: JPEG, PNG or WebP, up to 10 MB and 40 megapixels.
+      required:
+      - centreId
+      - image
+    SessionGrant:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/CurrentUser'
+      required:
+      - token
+      - user
     SkipReason:
       type: object
       properties:
@@ -1034,6 +2701,16 @@ components:
       required:
       - code
       - label
+    SpareEducators:
+      type: object
+      properties:
+        roomName:
+          type: string
+        educatorCount:
+          type: integer
+      required:
+      - educatorCount
+      - roomName
     StaffArguments:
       type: object
       properties:
@@ -1066,6 +2743,73 @@ components:
           type: boolean
       required:
       - tool
+    StaffDeparture:
+      type: object
+      properties:
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        signedInAt:
+          type: string
+          format: date-time
+        signedOutAt:
+          type: string
+          format: date-time
+      required:
+      - signedInAt
+      - signedOutAt
+      - staffId
+      - staffName
+    StaffLeave:
+      type: object
+      properties:
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        type:
+          type: string
+        endsOn:
+          type: string
+          format: date
+      required:
+      - endsOn
+      - staffId
+      - staffName
+      - type
+    StaffPresence:
+      type: object
+      properties:
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        activity:
+          enum:
+          - inRoom
+          - onBreak
+          - nonContact
+          type: string
+        roomName:
+          type: string
+          nullable: true
+        signedInAt:
+          type: string
+          format: date-time
+        activityStartedAt:
+          type: string
+          format: date-time
+      required:
+      - activity
+      - activityStartedAt
+      - roomName
+      - signedInAt
+      - staffId
+      - staffName
     Subject:
       type: object
       properties:
@@ -1085,6 +2829,93 @@ components:
       - id
       - name
       - roomName
+    SummaryReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        generatedAt:
+          type: string
+          format: date-time
+        date:
+          type: string
+          format: date
+        rooms:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoomSummary'
+      required:
+      - centre
+      - date
+      - generatedAt
+      - rooms
+    TeamReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        generatedAt:
+          type: string
+          format: date-time
+        today:
+          type: string
+          format: date
+        date:
+          type: string
+          format: date
+        signedIn:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffPresence'
+        signedOut:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffDeparture'
+        lateShifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterShift'
+        upcomingShifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/RosterShift'
+        onLeave:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffLeave'
+        responsiblePerson:
+          allOf:
+          - $ref: '#/components/schemas/ResponsiblePerson'
+          nullable: true
+        forgottenSignOuts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForgottenSignOut'
+        week:
+          $ref: '#/components/schemas/RosterWeek'
+      required:
+      - centre
+      - date
+      - forgottenSignOuts
+      - generatedAt
+      - lateShifts
+      - onLeave
+      - responsiblePerson
+      - signedIn
+      - signedOut
+      - today
+      - upcomingShifts
+      - week
+    TextSpan:
+      type: object
+      properties:
+        text:
+          type: string
+        isBold:
+          type: boolean
+      required:
+      - isBold
+      - text
     TicketContent:
       type: object
       properties:
@@ -1094,6 +2925,12 @@ components:
           type: string
         arguments:
           $ref: '#/components/schemas/TicketInput'
+        ticketNumber:
+          type: string
+          nullable: true
+        receiptEmail:
+          type: string
+          nullable: true
         fieldErrors:
           type: array
           items:
@@ -1107,6 +2944,8 @@ components:
       - fieldErrors
       - kind
       - notes
+      - receiptEmail
+      - ticketNumber
     TicketInput:
       type: object
       properties:
@@ -1119,7 +2958,20 @@ components:
           maxLength: 200
         description:
           type: string
-          maxLength: 2000
+          maxLength: 4000
+        category:
+          enum:
+          - technical
+          - account
+          - billing
+          - enrolments
+          - staffing
+          - other
+          type: string
+        screenshotId:
+          type: string
+          format: uuid
+          nullable: true
       required:
       - description
       - kind
@@ -1212,6 +3064,18 @@ components:
       - recordedByName
       - roomName
       - type
+    VerifyInput:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          pattern: ^[0-9]{6}$
+      required:
+      - challengeId
+      - code
   securitySchemes:
     tokenAuth:
       type: http
