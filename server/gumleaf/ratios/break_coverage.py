@@ -12,6 +12,7 @@ from gumleaf.staffing.models import StaffActivity, StaffInterval
 from gumleaf.staffing.selectors import list_open_staff_intervals
 
 MAX_NAMED_OPTION_COUNT = 3
+OFF_FLOOR_CODE = "break_off_floor"
 
 _OFF_FLOOR_TITLES: dict[str | None, str] = {
     None: "You're not signed in.",
@@ -95,7 +96,7 @@ def _list_cover_options(
 
 def _build_off_floor_answer(own: StaffInterval | None) -> Note:
     return Note(
-        code="break_off_floor",
+        code=OFF_FLOOR_CODE,
         tone=NoteTone.INFO,
         title=_OFF_FLOOR_TITLES[own.activity if own else None],
         text="You aren't counted in a room's ratio right now.",

@@ -2,7 +2,6 @@
 
 import math
 from collections.abc import Mapping
-from fractions import Fraction
 
 AGE_BANDS_YOUNGEST_FIRST = ("under2", "2to3", "over3preschool", "schoolAge")
 
@@ -19,27 +18,30 @@ def calculate_required_educators(
     educator_count = 0
     spare_capacity = 0
     for age_band in AGE_BANDS_YOUNGEST_FIRST:
-        spare_capacity -= child_counts.get(age_band, 0)
-        if spare_capacity < 0:
-            group_size = children_per_educator[age_band]
-            unassigned_count = -spare_capacity
-            added_count = (unassigned_count + group_size - 1) // group_size
-            educator_count += added_count
-            spare_capacity += added_count * group_size
-    return educator_count
+        child_count = child_counts.get(age_band, 0)
+        if child_count == 0:
+            continue
+        group_size = children_per_educator[age_band]
+        unassigned_count = max(child_count - spare_capacity, 0)
+        added_count = _divide_rounding_up(unassigned_count, group_size)
+        educator_count += added_count
+        spare_capacity += added_count * group_size - child_count
+    # The fraction sum is higher only if a rule gives an older band a stricter ratio.
+    return max(educator_count, calculate_fraction_sum(child_counts, children_per_educator))
 
 
 def calculate_fraction_sum(
     child_counts: Mapping[str, int], children_per_educator: Mapping[str, int]
 ) -> int:
-    """Return the sum of each band's fraction of an educator, rounded up.
-
-    It is a lower bound of calculate_required_educators, shown for comparison.
-    """
-    return math.ceil(
-        sum(
-            Fraction(child_count, children_per_educator[age_band])
-            for age_band, child_count in child_counts.items()
-            if child_count
-        )
+    """Return the sum of each band's fraction of an educator, rounded up."""
+    age_bands = [age_band for age_band, child_count in child_counts.items() if child_count]
+    denominator = math.lcm(*(children_per_educator[age_band] for age_band in age_bands))
+    numerator = sum(
+        child_counts[age_band] * denominator // children_per_educator[age_band]
+        for age_band in age_bands
     )
+    return _divide_rounding_up(numerator, denominator)
+
+
+def _divide_rounding_up(dividend: int, divisor: int) -> int:
+    return (dividend + divisor - 1) // divisor

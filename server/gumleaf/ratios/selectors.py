@@ -30,7 +30,7 @@ from gumleaf.staffing.selectors import list_current_responsible_persons
 
 def build_ratio_reports(centres: Sequence[Centre]) -> list[RatioReport]:
     """Return one report for each centre, in the order of centres."""
-    rooms_by_centre = get_rooms_by_centre(centres)
+    rooms_by_centre = get_rooms_by_centre(centres, include_inactive=True)
     rule_table = load_rule_table(centres)
     child_counts = _count_children_by_room(centres)
     educator_counts = _count_educators_by_room(centres)

@@ -6,11 +6,10 @@ from functools import lru_cache
 from uuid import UUID
 
 from channels.db import database_sync_to_async
-from django.utils import timezone
 
 from gumleaf.accounts.models import Session
 from gumleaf.accounts.scoping import get_active_memberships
-from gumleaf.accounts.sessions import IDLE_TIMEOUT, find_active_session
+from gumleaf.accounts.sessions import filter_active_sessions, find_active_session
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -41,6 +40,6 @@ def _start_recipient_query(event_id: str, centre_id: str) -> asyncio.Future[set[
 
 def _get_member_session_ids(centre_id: str) -> set[UUID]:
     sessions = Session.objects.filter(
-        last_active_at__gt=timezone.now() - IDLE_TIMEOUT, user__is_active=True
-    ).filter(user__memberships__centre_id=centre_id, user__memberships__is_active=True)
-    return set(sessions.values_list("id", flat=True))
+        user__memberships__centre_id=centre_id, user__memberships__is_active=True
+    )
+    return {session.id for session in filter_active_sessions(sessions)}
