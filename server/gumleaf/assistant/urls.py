@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from gumleaf.assistant import views
+
+urlpatterns = [
+    path("capabilities", views.CapabilitiesView.as_view()),
+    path("chat", views.ChatView.as_view()),
+    path("chat/messages", views.MessageListView.as_view()),
+    path("transcriptions", views.TranscriptionView.as_view()),
+]

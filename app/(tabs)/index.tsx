@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { ChatHeader, Composer, Conversation, Screen } from '@/components';
+import { useChatHistory } from '@/hooks/useChatHistory';
+
+export default function ChatScreen() {
+  const { query } = useChatHistory();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Screen
+        testID="chat-screen"
+        headerVariant="tab"
+        header={<ChatHeader />}
+        scrollable={false}
+        updatedAt={query.dataUpdatedAt}
+      >
+        <Conversation />
+        <Composer />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

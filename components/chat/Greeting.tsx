@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CentreSections } from '@/components/ui/CentreSections';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/theme';
+import { useCentreQuery } from '@/hooks/useCentreQuery';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useSelectedCentre } from '@/hooks/useSelectedCentre';
+import { useServerTime } from '@/hooks/useServerTime';
+import { formatLongDate, getFirstName, getLocalDate, getLocalHour } from '@/utils/format';
+
+import { BriefingTile } from './BriefingTile';
+import { StatusTiles } from './StatusTiles';
+
+function getDayPeriod(hour: number) {
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'afternoon' : 'evening';
+}
+
+export function Greeting() {
+  const { t } = useTranslation();
+  const { timezone } = useSelectedCentre();
+  const now = useServerTime(60_000);
+  const name = getFirstName(useCurrentUser()?.displayName ?? '');
+  const ratiosQuery = useCentreQuery('/ratios');
+
+  return (
+    <View testID="greeting" style={styles.greeting}>
+      <View>
+        <Text role="heading" variant="title">
+          {t(`chat.greeting.${getDayPeriod(getLocalHour(now, timezone))}`, { name })}
+        </Text>
+        <Text color="textMuted">{formatLongDate(getLocalDate(now, timezone))}</Text>
+      </View>
+      <BriefingTile />
+      {ratiosQuery.isLoading && <Skeleton height={116} radius={radii.card} />}
+      {ratiosQuery.data && (
+        <CentreSections reports={ratiosQuery.data}>
+          {(report) => <StatusTiles report={report} />}
+        </CentreSections>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { gap: spacing.md, paddingTop: spacing.md },
+});

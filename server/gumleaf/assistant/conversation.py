@@ -1,0 +1,76 @@
+"""The user's latest requests, which give meaning to "actually 150" and "she's asleep now"."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from pydantic import TypeAdapter
+
+from gumleaf.actions.models import ActionState, PendingAction
+from gumleaf.assistant.history import get_actions_by_id
+from gumleaf.assistant.interpreter import HistoryEntry, Interpretation, ToolCall
+from gumleaf.assistant.models import Message, MessageRole
+from gumleaf.assistant.scope import ChatScope
+from gumleaf.centres.clock import get_day_start, get_local_date
+
+RECENT_MESSAGE_COUNT = 8
+
+_calls_adapter = TypeAdapter(tuple[ToolCall, ...])
+
+
+@dataclass(frozen=True, kw_only=True)
+class Exchange:
+    reply: Message
+    entry: HistoryEntry
+
+
+def dump_calls(calls: tuple[ToolCall, ...]) -> Any:
+    return _calls_adapter.dump_python(calls, mode="json", exclude_defaults=True)
+
+
+def load_calls(reply: Message) -> tuple[ToolCall, ...]:
+    return _calls_adapter.validate_python(reply.calls)
+
+
+def list_recent_exchanges(scope: ChatScope) -> list[Exchange]:
+    """Return today's latest exchanges at the selected centre, oldest first.
+
+    An exchange whose cards were all cancelled is left out.
+    """
+    centre = scope.memberships[0].centre
+    messages = list(
+        Message.objects.filter(
+            user=scope.user,
+            centre=scope.selected_centre,
+            created_at__gte=get_day_start(centre, get_local_date(centre)),
+        ).order_by("-id")[:RECENT_MESSAGE_COUNT]
+    )
+    texts = {row.request_id: row.content["text"] for row in messages if _is_request(row)}
+    replies = [row for row in reversed(messages) if not _is_request(row)]
+    actions_by_id = get_actions_by_id(replies)
+
+    exchanges = []
+    for reply in replies:
+        actions = [actions_by_id[action_id] for action_id in reply.action_ids]
+        if not _are_all_cancelled(actions):
+            is_confirmed = any(action.state == ActionState.DONE for action in actions)
+            entry = HistoryEntry(texts[reply.request_id], load_calls(reply), is_confirmed)
+            exchanges.append(Exchange(reply=reply, entry=entry))
+    return exchanges
+
+
+def find_corrected_reply(
+    exchanges: Sequence[Exchange], interpretation: Interpretation
+) -> Message | None:
+    for exchange in reversed(exchanges):
+        if any(call in (exchange.entry.calls or ()) for call in interpretation.replaced_calls):
+            return exchange.reply
+    return None
+
+
+def _is_request(message: Message) -> bool:
+    return message.role == MessageRole.USER
+
+
+def _are_all_cancelled(actions: Sequence[PendingAction]) -> bool:
+    return {action.state for action in actions} == {ActionState.CANCELLED}

@@ -1,0 +1,99 @@
+from gumleaf.accounts.permissions import Permission, has_permission
+from gumleaf.assistant.cards import BriefingCard, SummaryCard
+from gumleaf.assistant.reads.definition import ReadRequest, answer_for_each_centre
+from gumleaf.assistant.reads.topics import Topic
+from gumleaf.assistant.reply import Reply, format_grant
+from gumleaf.assistant.wording import format_day, format_names, format_subject
+from gumleaf.centres.models import Centre
+from gumleaf.common.text import format_count, join_names
+from gumleaf.reports.day.briefing import build_briefing_reports
+from gumleaf.reports.day.schemas import BriefingReport, FlagKind, SummaryReport
+from gumleaf.reports.day.summary import build_summary_reports
+
+
+def answer_briefing(request: ReadRequest) -> Reply:
+    reply = answer_for_each_centre(
+        request,
+        build_briefing_reports(request.memberships, request.call.date),
+        lambda report: BriefingCard(report=report),
+        _describe_briefing,
+    )
+    reply.required_grants |= {
+        format_grant(membership, Permission.FULL_BRIEFING)
+        for membership in request.memberships
+        if has_permission(membership, Permission.FULL_BRIEFING)
+    }
+    return reply
+
+
+def answer_room_summary(request: ReadRequest) -> Reply:
+    room_id = request.room.id if request.room else None
+    return answer_for_each_centre(
+        request,
+        build_summary_reports(request.centres, request.call.date, room_id),
+        lambda report: SummaryCard(report=report),
+        _describe_summary,
+    )
+
+
+def _describe_briefing(request: ReadRequest, centre: Centre, report: BriefingReport) -> str:
+    if Topic.CERTIFICATE in request.topics:
+        return _describe_certificates(report)
+    day = format_day(centre, report.date)
+    room_names = join_names(forecast.room.name for forecast in report.rooms)
+    if not (report.is_whole_centre or room_names):
+        return f"You aren't rostered in a room {day}, so your briefing has no bookings."
+    setting = day if report.is_whole_centre else f"in {room_names} {day}"
+
+    if Topic.VACANCY in request.topics:
+        vacant_count = _count_flags(report, FlagKind.VACANT_SHIFT)
+        shifts = format_count(vacant_count, "shift is", "shifts are")
+        return f"{shifts if vacant_count else 'No shift is'} vacant {setting}."
+    if Topic.FORECAST in request.topics:
+        return _describe_forecast(report, day, setting)
+    bookings = f"{format_count(report.booked_count, 'child is', 'children are')} booked {setting}"
+    if Topic.BOOKING in request.topics:
+        return f"{bookings}."
+    flags = format_count(len(report.flags), "thing needs", "things need")
+    return f"{bookings}, and {flags if report.flags else 'nothing needs'} action."
+
+
+def _describe_forecast(report: BriefingReport, day: str, setting: str) -> str:
+    shortfalls = [
+        f"{forecast.room.name} from {short_hours[0]:02}:00"
+        for forecast in report.rooms
+        if (short_hours := [hour.hour for hour in forecast.hours if hour.missing_count])
+    ]
+    if shortfalls:
+        return f"The forecast {day} is short of educators in {format_names(shortfalls)}."
+    if _count_flags(report, FlagKind.MISSING_RULE):
+        return "The forecast can't be checked, because a ratio rule is missing."
+    return f"The forecast is within ratio for every hour {setting}."
+
+
+def _describe_certificates(report: BriefingReport) -> str:
+    clauses = []
+    if expired_count := _count_flags(report, FlagKind.EXPIRED_CERTIFICATE):
+        clauses.append(
+            f"{format_count(expired_count, 'certificate has', 'certificates have')} expired"
+        )
+    if expiring_count := _count_flags(report, FlagKind.EXPIRING_CERTIFICATE):
+        expiring = format_count(expiring_count, "certificate expires", "certificates expire")
+        clauses.append(f"{expiring} soon")
+    if clauses:
+        return f"{join_names(clauses)}."
+    subject = "No staff certificate" if report.is_whole_centre else "None of your certificates"
+    return f"{subject} has expired or expires soon."
+
+
+def _count_flags(report: BriefingReport, kind: FlagKind) -> int:
+    return sum(flag.kind == kind for flag in report.flags)
+
+
+def _describe_summary(request: ReadRequest, centre: Centre, report: SummaryReport) -> str:
+    children = [child for room in report.rooms for child in room.children]
+    subject = format_count(len(children), "child", "children") if children else "No children"
+    attendance = f"{subject} attended{request.room_phrase} {format_day(centre, report.date)}"
+    if names := [child.name for child in children if child.is_sign_out_missing]:
+        return f"{attendance}, and {format_subject(names, 'has', 'have')} no sign-out."
+    return f"{attendance}."

@@ -1,0 +1,69 @@
+from gumleaf.assistant.cards import BalanceCard, ContactsCard
+from gumleaf.assistant.reads.definition import ReadRequest
+from gumleaf.assistant.reads.topics import Topic
+from gumleaf.assistant.reply import Reply
+from gumleaf.assistant.wording import format_names, format_subject
+from gumleaf.centres.schemas import CentreReference
+from gumleaf.families.schemas import ContactSheet
+from gumleaf.families.selectors import build_contacts_reports
+
+
+def answer_contacts(request: ReadRequest) -> Reply:
+    if not request.children:
+        return Reply(lines=["Whose contacts? Ask again with the child's name, or open Families."])
+    reports = build_contacts_reports(
+        request.centres,
+        child_ids=[child.id for child in request.children],
+        relation=request.call.relation or "",
+    )
+    return Reply(
+        lines=[_describe_sheet(request, sheet) for report in reports for sheet in report.sheets],
+        cards=[ContactsCard(report=report) for report in reports],
+    )
+
+
+def answer_balance(request: ReadRequest) -> Reply:
+    """The reply is stored, so it states no amount, nor whether a family owes."""
+    if not request.children:
+        return Reply(
+            lines=["Here are the family balances, highest amount first."],
+            cards=[
+                BalanceCard(centre=CentreReference.from_centre(centre), child_id=None)
+                for centre in request.centres
+            ],
+        )
+    names = format_names([child.full_name for child in request.children])
+    # Siblings share an account.
+    children = {child.family_account_id or child.id: child for child in request.children}.values()
+    return Reply(
+        lines=[f"Here's the family balance for {names}."],
+        cards=[
+            BalanceCard(centre=CentreReference.from_centre(child.centre), child_id=child.id)
+            for child in children
+        ],
+    )
+
+
+def _describe_sheet(request: ReadRequest, sheet: ContactSheet) -> str:
+    name = sheet.child.first_name if len(request.children) == 1 else sheet.child.name
+    if not sheet.contacts:
+        return f"{name} has no contacts on record."
+    if Topic.COLLECTION in request.topics:
+        return _describe_collectors(name, sheet)
+
+    contact = sheet.contacts[0]
+    is_emergency = request.call.relation == "emergency"
+    if request.call.relation and not contact.is_requested:
+        relation = "emergency contact" if is_emergency else request.call.relation
+        return f"{name} has no {relation} on record. These are the other contacts."
+    relation = "emergency contact" if is_emergency else contact.relation.lower()
+    phone = f"on {contact.phone}" if contact.phone else "who has no phone number on record"
+    return f"{name}'s {relation} is {contact.name}, {phone}."
+
+
+def _describe_collectors(name: str, sheet: ContactSheet) -> str:
+    collectors = [contact.name for contact in sheet.contacts if contact.can_collect]
+    sentence = f"{format_subject(collectors)} authorised to collect {name}."
+    if restricted := [row.name for row in sheet.contacts if row.collection_restriction]:
+        return f"{sentence} {format_subject(restricted, 'has', 'have')} a collection restriction."
+    return sentence

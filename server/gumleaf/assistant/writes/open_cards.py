@@ -1,0 +1,80 @@
+"""Handles "cancel that", "undo that" and "yes", which refer to the user's latest card."""
+
+from collections.abc import Sequence
+
+from django.db.models import QuerySet
+from django.db.models.functions import Coalesce
+from django.utils import timezone
+
+from gumleaf.accounts.models import User
+from gumleaf.accounts.permissions import has_permission
+from gumleaf.actions.models import ActionKind, ActionState, PendingAction
+from gumleaf.actions.selectors import can_undo_action, get_content, get_required_permission
+from gumleaf.actions.services import cancel_action, propose_undo
+from gumleaf.assistant.reply import Reply
+from gumleaf.assistant.scope import ChatScope
+
+OPEN_STATES = (ActionState.PROPOSED, ActionState.FAILED)
+CANCELLED_TEXT = "Cancelled. Nothing was saved."
+
+_IRREVERSIBLE_TEXTS: dict[str, str] = {
+    ActionKind.RECORDS: "I can't undo your last change. To remove another record, name it, or "
+    "open the child's timeline from Room.",
+    ActionKind.MESSAGE: "That message has gone, so it can't be undone. You can send a follow-up.",
+    ActionKind.INCIDENT: "That draft is now in your centre system. Change or delete it there.",
+    ActionKind.TICKET: "That ticket has been logged, so it can't be undone.",
+}
+
+
+def is_open(action: PendingAction) -> bool:
+    return action.current_state in OPEN_STATES
+
+
+def cancel_actions(user: User, actions: Sequence[PendingAction]) -> Reply:
+    return Reply(cancelled_actions=[cancel_action(user, action.id) for action in actions])
+
+
+def revert_latest_card(scope: ChatScope, verb: str) -> Reply:
+    """Cancel the latest card if it is open, and otherwise propose undoing it."""
+    action = _find_latest_action(scope)
+    if action is None:
+        return Reply(lines=[f"There's nothing to {verb}."])
+    if is_open(action):
+        reply = cancel_actions(scope.user, [action])
+        reply.lines.append(CANCELLED_TEXT if action.confirmed_at is None else "Cancelled.")
+        return reply
+    if can_undo_action(action, get_content(action)):
+        return Reply(proposed_actions=[propose_undo(scope.user, action.id)])
+    return Reply(lines=[_IRREVERSIBLE_TEXTS[action.kind]])
+
+
+def explain_confirmation(scope: ChatScope) -> Reply:
+    """Words never confirm: a misheard "yes" must not save anything."""
+    if _list_actions_of_today(scope).filter(state__in=OPEN_STATES).exists():
+        return Reply(lines=["Tap Confirm on the card. Nothing is saved until you do."])
+    return Reply(lines=["There's no card waiting to be confirmed."])
+
+
+def _list_actions_of_today(scope: ChatScope) -> QuerySet[PendingAction]:
+    return PendingAction.objects.filter(
+        user=scope.user,
+        centre__in=[membership.centre_id for membership in scope.memberships],
+        expires_at__gt=timezone.now(),
+    )
+
+
+def _find_latest_action(scope: ChatScope) -> PendingAction | None:
+    """Lock and return the uncancelled card that was last proposed or confirmed, on any screen."""
+    permitted_kinds = [
+        kind
+        for kind in ActionKind
+        if all(has_permission(row, get_required_permission(kind)) for row in scope.memberships)
+    ]
+    return (
+        _list_actions_of_today(scope)
+        .filter(kind__in=permitted_kinds)
+        .exclude(state=ActionState.CANCELLED)
+        .select_for_update(no_key=True)
+        .order_by(Coalesce("confirmed_at", "created_at"))
+        .last()
+    )
