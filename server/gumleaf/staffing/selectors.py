@@ -1,12 +1,11 @@
 from collections.abc import Sequence
 
-from django.utils import timezone
-
 from gumleaf.accounts.models import CentreMembership
-from gumleaf.centres.clock import get_day_end, get_day_start, get_local_date
 from gumleaf.centres.models import Centre, Room
 from gumleaf.centres.selectors import build_day_filter
-from gumleaf.staffing.models import ResponsiblePersonLog, StaffInterval, StaffShift
+from gumleaf.staffing.models import ResponsiblePersonLog, StaffInterval
+from gumleaf.staffing.roster import get_roster_days, get_user_room_ids, select_current_shift
+from gumleaf.staffing.schemas import RosterShift
 
 
 def list_open_staff_intervals(centres: Sequence[Centre]) -> list[StaffInterval]:
@@ -23,30 +22,12 @@ def list_current_responsible_persons(centres: Sequence[Centre]) -> list[Responsi
     return list(periods.select_related("user"))
 
 
-def find_current_shift(membership: CentreMembership) -> StaffShift | None:
-    """Return today's first shift that has not ended, else today's last."""
-    centre = membership.centre
-    today = get_local_date(centre)
-    shifts = list(
-        StaffShift.objects.select_related("room").filter(
-            centre=centre,
-            user_id=membership.user_id,
-            starts_at__gte=get_day_start(centre, today),
-            starts_at__lt=get_day_end(centre, today),
-        )
-    )
-    last_shift = shifts[-1] if shifts else None
-    return next((shift for shift in shifts if shift.ends_at > timezone.now()), last_shift)
+def find_current_shift(membership: CentreMembership) -> RosterShift | None:
+    days = get_roster_days([membership.centre], user_ids=[membership.user_id])
+    return select_current_shift(days[membership.centre_id], membership.user_id)
 
 
 def find_user_room(membership: CentreMembership) -> Room | None:
-    """Return the room that the user is signed in to, else is rostered in, else their default."""
-    interval = (
-        StaffInterval.objects.select_related("room")
-        .filter(build_day_filter([membership.centre]), user_id=membership.user_id, ended_at=None)
-        .first()
-    )
-    if interval and interval.room:
-        return interval.room
-    shift = find_current_shift(membership)
-    return shift.room if shift and shift.room else membership.default_room
+    days = get_roster_days([membership.centre], user_ids=[membership.user_id])
+    room_id = get_user_room_ids([membership], days)[membership.centre_id]
+    return Room.objects.get(id=room_id) if room_id else None
