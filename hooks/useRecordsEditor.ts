@@ -8,6 +8,12 @@ import type { RecordGroup, RecordItem, Room } from '@/utils/actions/types';
 import type { ActionController } from './useActionController';
 import { useMemberships } from './useMemberships';
 
+export interface EditorTarget {
+  groups: RecordGroup[];
+  /** Opens with "Someone else" chosen, so that the field for the collector's name is shown. */
+  asksForCollectorName?: boolean;
+}
+
 export interface RecordsEditor {
   timezone: string;
   rooms: readonly Room[];
@@ -20,9 +26,10 @@ export interface RecordsEditor {
   updateItems: (changedItems: RecordItem[]) => void;
   /** Applies a ValueOption to `group`, or opens the editor when the value has to be typed. */
   chooseOption: (group: RecordGroup, optionValue: string) => void;
-  /** The groups that the editor sheet shows; null while it is closed. */
-  editedGroups: RecordGroup[] | null;
-  setEditedGroups: (groups: RecordGroup[] | null) => void;
+  /** What the editor sheet shows; null while it is closed. */
+  target: EditorTarget | null;
+  openEditor: (groups: RecordGroup[]) => void;
+  closeEditor: () => void;
 }
 
 const NO_ROOMS: readonly Room[] = [];
@@ -35,7 +42,7 @@ export function useRecordsEditor(
   const { action, status, isBusy, submitUpdate } = controller;
   const membership = useMemberships().find(({ centre }) => centre.id === action.centre.id);
   const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
-  const [editedGroups, setEditedGroups] = useState<RecordGroup[] | null>(null);
+  const [target, setTarget] = useState<EditorTarget | null>(null);
   const rooms = membership?.rooms ?? NO_ROOMS;
   const isFinal = isFinalStatus(status);
 
@@ -58,15 +65,16 @@ export function useRecordsEditor(
       isWholeRoom: item.isWholeRoom,
       candidateIds: item.candidateIds,
     }));
-    submitUpdate({ kind: 'records', items: inputs }, () => setEditedGroups(null));
+    submitUpdate({ kind: 'records', items: inputs }, () => setTarget(null));
   }
 
   function chooseOption(group: RecordGroup, optionValue: string) {
     const option = getRecordValue(group[0], rooms)?.options.find(
       ({ value }) => value === optionValue,
     );
+    const isSignOut = group[0].arguments.tool === 'sign_out_child';
     if (option?.changes) updateItems(applyChanges(group, option.changes));
-    else setEditedGroups([group]);
+    else setTarget({ groups: [group], asksForCollectorName: isSignOut });
   }
 
   return {
@@ -78,7 +86,8 @@ export function useRecordsEditor(
     setItemSelected,
     updateItems,
     chooseOption,
-    editedGroups,
-    setEditedGroups,
+    target,
+    openEditor: (groups) => setTarget({ groups }),
+    closeEditor: () => setTarget(null),
   };
 }

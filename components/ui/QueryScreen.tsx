@@ -21,8 +21,7 @@ export function QueryScreen<Data>({
 
   return (
     <Screen
-      // A refetch is paused while offline, which would leave the refresh indicator spinning.
-      onRefresh={() => isOnline && query.refetch()}
+      onRefresh={query.refetch}
       updatedAt={query.dataUpdatedAt}
       notice={
         hasRefreshFailed && (

@@ -42,6 +42,7 @@ export * from './Skeleton';
 export * from './Stat';
 export * from './StatTile';
 export * from './Text';
+export * from './TextLink';
 export * from './TileRow';
 export * from './toastConfig';
 export * from './Touchable';

@@ -34,9 +34,14 @@ export function applyChanges(items: readonly RecordItem[], changes: ArgumentChan
   return items.map((item) => ({ ...item, arguments: { ...item.arguments, ...changes } }));
 }
 
-/** Leaves out missing values, which the card asks for with chips instead of an error. */
+/** True when the card asks for the value with a control, so that no red message is needed. */
+function isPrompt({ code, field }: FieldError, item: RecordItem): boolean {
+  if (code !== 'required') return code === 'unchanged';
+  return field === 'childId' ? item.candidates.length > 0 : field !== 'time';
+}
+
 export function getRuleErrors(item: RecordItem): FieldError[] {
-  return item.fieldErrors.filter((error) => error.code !== 'required');
+  return item.fieldErrors.filter((error) => !isPrompt(error, item));
 }
 
 export function hasRuleError(item: RecordItem, field: keyof ArgumentChanges): boolean {

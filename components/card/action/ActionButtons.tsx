@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { ActionController } from '@/hooks/useActionController';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useIsSharedDevice } from '@/hooks/useIsSharedDevice';
 
 export interface ActionButtonsProps {
   controller: ActionController;
@@ -30,7 +29,6 @@ export function ActionButtons({
 }: ActionButtonsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isSharedDevice = useIsSharedDevice();
   const { action, status, isBusy } = controller;
   const isSaving = status === 'saving';
 
@@ -41,7 +39,7 @@ export function ActionButtons({
 
   return (
     <>
-      {isSharedDevice && (
+      {action.userName === '' && (
         <View style={styles.author}>
           <Avatar name={action.userName} size={28} />
           <Text variant="caption" color="textMuted" style={styles.authorName}>

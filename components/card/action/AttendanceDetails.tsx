@@ -55,7 +55,7 @@ export function AttendanceDetails({ args, ...props }: AttendanceDetailsProps) {
           text={t('actions.arrival.text')}
           action={{
             label: t('actions.arrival.add'),
-            onPress: () => editor.setEditedGroups([[item]]),
+            onPress: () => editor.openEditor([[item]]),
           }}
         />
       )}

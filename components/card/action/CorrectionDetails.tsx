@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Callout } from '@/components/ui/Callout';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Divider';
 import { describeEntry } from '@/utils/actions/recordText';
@@ -17,6 +18,7 @@ export function CorrectionDetails({ args, item, editor }: CorrectionDetailsProps
   const { t } = useTranslation();
   const { original } = item;
   const isUpdate = args.tool === 'update_record';
+  const isUnchanged = item.fieldErrors.some(({ code }) => code === 'unchanged');
 
   if (!original) return null;
 
@@ -36,6 +38,7 @@ export function CorrectionDetails({ args, item, editor }: CorrectionDetailsProps
         <>
           <Divider />
           <CareDetails args={args} item={item} editor={editor} />
+          {isUnchanged && <Callout text={t('actions.chooseCorrection')} />}
         </>
       )}
     </>

@@ -16,7 +16,7 @@ export function EditableRow({ item, editor, field, label, value }: EditableRowPr
       label={label}
       value={value}
       invalid={hasRuleError(item, field)}
-      onPress={editor.isLocked ? undefined : () => editor.setEditedGroups([[item]])}
+      onPress={editor.isLocked ? undefined : () => editor.openEditor([[item]])}
     />
   );
 }

@@ -42,7 +42,7 @@ export function RecordsCard({ action, onDone, onCancel, onUndo }: RecordsCardPro
       onConfirm={() =>
         controller.confirmAction({ selectedItemIds: selectedItems.map(({ id }) => id) })
       }
-      onEdit={editableGroups.length > 0 ? () => editor.setEditedGroups(editableGroups) : undefined}
+      onEdit={editableGroups.length > 0 ? () => editor.openEditor(editableGroups) : undefined}
       onCancel={onCancel}
       onUndo={onUndo}
     >
@@ -65,8 +65,8 @@ export function RecordsCard({ action, onDone, onCancel, onUndo }: RecordsCardPro
         );
       })}
       <NoteList notes={notes} />
-      {editor.editedGroups && (
-        <RecordEditorSheet groups={editor.editedGroups} editor={editor} controller={controller} />
+      {editor.target && (
+        <RecordEditorSheet {...editor.target} editor={editor} controller={controller} />
       )}
     </ActionFrame>
   );

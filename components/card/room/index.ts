@@ -1,1 +1,10 @@
-export {};
+export * from './AttendanceCard';
+export * from './ChildOverview';
+export * from './ChildStatusCard';
+export * from './DueCareCard';
+export * from './HealthAlertBadge';
+export * from './HealthAlertList';
+export * from './HealthAlertsCard';
+export * from './RoomPickerSheet';
+export * from './RoomView';
+export * from './Timeline';

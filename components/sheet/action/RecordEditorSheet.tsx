@@ -9,21 +9,30 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { spacing } from '@/constants/theme';
 import type { ActionController } from '@/hooks/useActionController';
-import type { RecordsEditor } from '@/hooks/useRecordsEditor';
+import type { EditorTarget, RecordsEditor } from '@/hooks/useRecordsEditor';
 import { applyFormValues, getGroupFormValues, recordFormSchema } from '@/utils/actions/recordForm';
-import type { RecordGroup } from '@/utils/actions/types';
+import { OTHER_OPTION } from '@/utils/actions/recordValues';
 
-interface RecordEditorSheetProps {
-  groups: RecordGroup[];
+interface RecordEditorSheetProps extends EditorTarget {
   editor: RecordsEditor;
   controller: ActionController;
 }
 
-export function RecordEditorSheet({ groups, editor, controller }: RecordEditorSheetProps) {
+export function RecordEditorSheet({
+  groups,
+  asksForCollectorName,
+  editor,
+  controller,
+}: RecordEditorSheetProps) {
   const { t } = useTranslation();
-  const { rooms, timezone } = editor;
+  const { rooms, timezone, closeEditor } = editor;
   const formik = useFormik({
-    initialValues: { groups: groups.map((group) => getGroupFormValues(group, rooms, timezone)) },
+    initialValues: {
+      groups: groups.map((group) => ({
+        ...getGroupFormValues(group, rooms, timezone),
+        ...(asksForCollectorName && { option: OTHER_OPTION }),
+      })),
+    },
     validationSchema: recordFormSchema,
     onSubmit: (values) => {
       const changedItems = groups.flatMap((group, index) => {
@@ -33,7 +42,6 @@ export function RecordEditorSheet({ groups, editor, controller }: RecordEditorSh
       editor.updateItems(changedItems);
     },
   });
-  const closeEditor = () => editor.setEditedGroups(null);
 
   return (
     <Sheet

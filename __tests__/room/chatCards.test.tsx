@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl } from '@/__tests__/actions/renderCard';
+import { renderWithProviders } from '@/__tests__/support';
+import {
+  AttendanceCard,
+  ChildStatusCard,
+  DueCareCard,
+  HealthAlertsCard,
+} from '@/components/card/room';
+
+import { buildChildReport, buildRoomReport } from './fixtures';
+
+test('the attendance card names who is here and who is expected', async () => {
+  await renderWithProviders(<AttendanceCard report={buildRoomReport()} />);
+
+  expect(await screen.findByText('Leo Papadopoulos, Noah Williams')).toBeOnTheScreen();
+  expect(screen.getByText('Expected · 1')).toBeOnTheScreen();
+});
+
+test('the due care card says since when a child has been asleep', async () => {
+  await renderWithProviders(<DueCareCard report={buildRoomReport()} />);
+
+  expect(await screen.findByText('Leo Papadopoulos (since 09:26)')).toBeOnTheScreen();
+});
+
+test('the health card lists each alert', async () => {
+  await renderWithProviders(<HealthAlertsCard report={buildRoomReport()} />);
+
+  expect(await screen.findByText("Cow's milk allergy.")).toBeOnTheScreen();
+});
+
+test('the health card does not claim "no alerts" for a centre without health data', async () => {
+  await renderWithProviders(
+    <HealthAlertsCard report={buildRoomReport({ hasHealthData: false, rooms: [] })} />,
+  );
+
+  expect(await screen.findByText("Health information isn't loaded.")).toBeOnTheScreen();
+  expect(screen.queryByText(/No health alerts/)).toBeNull();
+});
+
+test("the child status card opens that day's timeline", async () => {
+  const { getPathnameWithParams } = await renderWithProviders(
+    <ChildStatusCard report={buildChildReport()} />,
+  );
+
+  await pressControl('button', 'Open timeline');
+
+  expect(getPathnameWithParams()).toBe('/child/noah?date=2027-02-09');
+});

@@ -1,0 +1,85 @@
+import { NOW } from '@/__tests__/actions/fixtures';
+import { banksia } from '@/__tests__/support';
+import type {
+  ChildStatus,
+  ChildStatusReport,
+  RoomStatus,
+  RoomStatusReport,
+} from '@/utils/room/types';
+
+export function buildInstant(time: string): string {
+  return `2027-02-09T${time}:00+11:00`;
+}
+
+export function buildChild(name: string, overrides: Partial<ChildStatus> = {}): ChildStatus {
+  const [firstName] = name.split(' ');
+  return {
+    id: firstName.toLowerCase(),
+    name,
+    firstName,
+    ageMonths: 14,
+    presence: 'here',
+    signedInAt: buildInstant('07:40'),
+    signedOutAt: null,
+    asleepSince: null,
+    lastWokeAt: null,
+    lastNappyAt: null,
+    lastFeed: null,
+    dueTasks: [],
+    healthAlerts: [],
+    ...overrides,
+  };
+}
+
+export const noah = buildChild('Noah Williams', {
+  lastNappyAt: buildInstant('07:55'),
+  lastFeed: { occurredAt: buildInstant('09:30'), amountMl: 120, mealType: null },
+  dueTasks: ['nappy'],
+  healthAlerts: [
+    { kind: 'allergy', title: "Cow's milk allergy", instructions: 'Own formula only.' },
+  ],
+});
+
+export function buildRoom(name: string, overrides: Partial<RoomStatus> = {}): RoomStatus {
+  return {
+    room: { id: name.toLowerCase(), name, ageBand: 'under2' },
+    children: [],
+    dueTasks: [],
+    nextSleepCheckAt: null,
+    ...overrides,
+  };
+}
+
+export const possums = buildRoom('Possums', {
+  children: [
+    buildChild('Ava Thompson', { presence: 'expected', signedInAt: null }),
+    buildChild('Leo Papadopoulos', { asleepSince: buildInstant('09:26') }),
+    noah,
+  ],
+  dueTasks: [{ task: 'nappy', childIds: ['noah'], lastDoneAt: buildInstant('07:55') }],
+  nextSleepCheckAt: buildInstant('10:09'),
+});
+
+export function buildRoomReport(overrides: Partial<RoomStatusReport> = {}): RoomStatusReport {
+  return {
+    centre: banksia,
+    generatedAt: NOW,
+    hasHealthData: true,
+    userRoomId: 'possums',
+    rooms: [buildRoom('Koalas'), possums],
+    ...overrides,
+  };
+}
+
+export function buildChildReport(overrides: Partial<ChildStatusReport> = {}): ChildStatusReport {
+  return {
+    centre: banksia,
+    generatedAt: NOW,
+    date: '2027-02-09',
+    hasHealthData: true,
+    room: possums.room,
+    child: noah,
+    timeline: [],
+    ...overrides,
+  };
+}

@@ -1,0 +1,69 @@
+import i18n from '@/i18n';
+import { getServerTime } from '@/utils/api/serverClock';
+import { formatRecentTime, joinDetails } from '@/utils/format';
+
+import type { CentreRoom, ChildStatus, Presence, RoomStatus, RoomStatusReport } from './types';
+
+export type RoomListItem =
+  | { type: 'heading'; key: string; presence: Presence; childCount: number }
+  | { type: 'child'; key: string; child: ChildStatus; isFirst: boolean; isLast: boolean };
+
+const PRESENCE_ORDER: Presence[] = ['here', 'expected', 'gone', 'absent', 'notBooked'];
+
+export function listRooms(reports: readonly RoomStatusReport[]): CentreRoom[] {
+  return reports.flatMap((report) => report.rooms.map((status) => ({ report, status })));
+}
+
+export function isUserRoom({ report, status }: CentreRoom): boolean {
+  return status.room.id === report.userRoomId;
+}
+
+/** The room with `roomId`, else the user's own room, else the first. */
+export function findOpenRoom(
+  rooms: readonly CentreRoom[],
+  roomId?: string,
+): CentreRoom | undefined {
+  return (
+    rooms.find(({ status }) => status.room.id === roomId) ?? rooms.find(isUserRoom) ?? rooms[0]
+  );
+}
+
+export function listChildren(status: RoomStatus, presence: Presence): ChildStatus[] {
+  return status.children.filter((child) => child.presence === presence);
+}
+
+export function listSleepingChildren(status: RoomStatus): ChildStatus[] {
+  return status.children.filter((child) => child.asleepSince !== null);
+}
+
+export function describeOccupancy(status: RoomStatus): string {
+  const asleepCount = listSleepingChildren(status).length;
+  return joinDetails([
+    i18n.t('room.hereCount', { count: listChildren(status, 'here').length }),
+    asleepCount > 0 && i18n.t('room.asleepCount', { count: asleepCount }),
+  ]);
+}
+
+export function buildRoomListItems(status: RoomStatus): RoomListItem[] {
+  return PRESENCE_ORDER.flatMap((presence): RoomListItem[] => {
+    const children = listChildren(status, presence);
+    if (children.length === 0) return [];
+
+    const rows = children.map((child, index): RoomListItem => ({
+      type: 'child',
+      key: child.id,
+      child,
+      isFirst: index === 0,
+      isLast: index === children.length - 1,
+    }));
+    return [{ type: 'heading', key: presence, presence, childCount: children.length }, ...rows];
+  });
+}
+
+export function describeReportTime({
+  centre,
+  generatedAt,
+}: Pick<RoomStatusReport, 'centre' | 'generatedAt'>): string {
+  const time = formatRecentTime(generatedAt, centre.timezone, getServerTime());
+  return joinDetails([centre.name, i18n.t('room.asAt', { time })]);
+}
