@@ -1,7 +1,9 @@
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
+import { useUserRoomReminder } from '@/hooks/useSleepCheckReminder';
 
 /** Runs the background work of a session. Mounted while a user is signed in. */
 export function SessionEffects() {
   useAccountRefresh();
+  useUserRoomReminder();
   return null;
 }
