@@ -5,6 +5,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 # Makes generic classes such as ModelAdmin[Child] subscriptable at runtime.
 django_stubs_ext.monkeypatch()
@@ -30,7 +31,7 @@ INSTALLED_APPS = [
     "gumleaf.actions",
     "gumleaf.assistant",
     "gumleaf.sync",
-    "django.contrib.admin",
+    "gumleaf.accounts.apps.GumleafAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.messages",
@@ -43,6 +44,8 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "gumleaf.config.health.answer_health_checks",
+    "gumleaf.config.request_logging.log_requests",
     "django.middleware.security.SecurityMiddleware",
     "gumleaf.common.middleware.add_server_time_header",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
@@ -60,6 +63,7 @@ ASGI_APPLICATION = "gumleaf.config.asgi.application"
 TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "DIRS": [BASE_DIR / "gumleaf" / "config" / "templates"],
         "APP_DIRS": True,
         "OPTIONS": {
             "context_processors": [
@@ -82,6 +86,10 @@ AUTH_PASSWORD_VALIDATORS: list[dict[str, Any]] = [
     {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
 ]
 
+# The admin site has the same idle expiry as the app.
+SESSION_COOKIE_AGE = 12 * 60 * 60
+SESSION_SAVE_EVERY_REQUEST = True
+
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 LANGUAGE_CODE = "en-au"
 # Local times always come from Centre.timezone.
@@ -95,6 +103,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "gumleaf.common.openapi.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "gumleaf.common.exception_handler.handle_exception",
+    "NUM_PROXIES": 0,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "TIME_FORMAT": "%H:%M",
 }
@@ -109,6 +118,70 @@ SPECTACULAR_SETTINGS = {
         "drf_spectacular.hooks.postprocess_schema_enum_id_removal",
     ],
 }
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"()": "gumleaf.config.request_logging.JsonFormatter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    # Libraries stay at WARNING: at INFO, httpx and Twilio log URLs and phone numbers.
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {
+        "django": {"handlers": [], "level": "ERROR"},
+        "gumleaf": {"level": env.str("LOG_LEVEL", default="INFO")},
+    },
+}
+
+CELERY_TIMEZONE = "Australia/Brisbane"
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BEAT_SCHEDULE = {
+    "deliver-outbox": {
+        "task": "gumleaf.centre_system.tasks.deliver_outbox",
+        "schedule": 15,
+        "options": {"expires": 15},
+    },
+    "purge-unconfirmed-screenshots": {
+        "task": "gumleaf.communications.tasks.purge_unconfirmed_screenshots",
+        "schedule": crontab(minute=10),
+    },
+    "purge-unapplied-imports": {
+        "task": "gumleaf.sync.tasks.purge_unapplied_imports",
+        "schedule": crontab(minute=20),
+    },
+    "update-usual-times": {
+        "task": "gumleaf.attendance.tasks.update_usual_times",
+        "schedule": crontab(hour=3, minute=0),
+    },
+    "purge-chat-history": {
+        "task": "gumleaf.assistant.tasks.purge_chat_history",
+        "schedule": crontab(hour=3, minute=15),
+    },
+    "purge-credentials": {
+        "task": "gumleaf.accounts.tasks.purge_credentials",
+        "schedule": crontab(hour=3, minute=30),
+    },
+    "purge-delivered-entries": {
+        "task": "gumleaf.centre_system.tasks.purge_delivered_entries",
+        "schedule": crontab(hour=3, minute=45),
+    },
+}
+
+SMS_BACKEND = "gumleaf.accounts.sms.TwilioSmsSender"
+TWILIO_ACCOUNT_SID = env.str("TWILIO_ACCOUNT_SID", default="")
+TWILIO_AUTH_TOKEN = env.str("TWILIO_AUTH_TOKEN", default="")
+TWILIO_FROM_NUMBER = env.str("TWILIO_FROM_NUMBER", default="")
+
+CENTRE_SYSTEM_URL = env.str("CENTRE_SYSTEM_URL", default="")
+CENTRE_SYSTEM_GATEWAY = (
+    "gumleaf.centre_system.http_gateway.HttpGateway"
+    if CENTRE_SYSTEM_URL
+    else "gumleaf.centre_system.email_gateway.EmailGateway"
+)
+CENTRE_SYSTEM_KEY = env.str("CENTRE_SYSTEM_KEY", default="")
+CENTRE_SYSTEM_TIMEOUT_SECONDS = 5.0
+SUPPORT_EMAIL = env.str("SUPPORT_EMAIL", default="")
+EMAIL_TIMEOUT = 5
 
 # Optional endpoints that the operator hosts. An empty URL disables the feature.
 ASSISTANT_MODEL_URL = env.str("ASSISTANT_MODEL_URL", default="")

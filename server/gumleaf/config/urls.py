@@ -1,6 +1,8 @@
+from django.contrib import admin
 from django.urls import include, path
 
 urlpatterns = [
+    path("admin/", admin.site.urls),
     path("", include("gumleaf.accounts.urls")),
     path("", include("gumleaf.actions.urls")),
     path("", include("gumleaf.assistant.urls")),

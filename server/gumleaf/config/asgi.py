@@ -1,0 +1,23 @@
+import os
+from importlib import import_module
+
+from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
+from django.core.asgi import get_asgi_application
+
+
+def create_application() -> ProtocolTypeRouter:
+    os.environ.setdefault("DJANGO_SETTINGS_MODULE", "gumleaf.config.settings")
+    http_application = get_asgi_application()
+
+    # These modules import models, which requires the set-up above.
+    from gumleaf.realtime.routing import websocket_urlpatterns
+
+    # Otherwise each worker's first request would import every view and fit the classifier.
+    import_module(settings.ROOT_URLCONF)
+    return ProtocolTypeRouter(
+        {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+    )
+
+
+application = create_application()
