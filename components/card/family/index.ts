@@ -1,1 +1,2 @@
-export {};
+export { ChildContacts } from './ChildContacts';
+export { FamilyDirectory } from './FamilyDirectory';

@@ -1,1 +1,1 @@
-export {};
+export { SendActionCard } from './SendActionCard';

@@ -1,1 +1,1 @@
-export {};
+export { SendScreen } from './SendScreen';

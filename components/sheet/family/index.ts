@@ -1,1 +1,1 @@
-export {};
+export { FamilyContactSheet } from './FamilyContactSheet';
