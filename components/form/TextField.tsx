@@ -7,6 +7,7 @@ import { InsideSheetContext } from '@/components/sheet/InsideSheetContext';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { fontFamilies, MAX_FONT_SCALE, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { recordUserActivity } from '@/utils/userActivity';
 
 import { FieldBox } from './FieldBox';
 import { FieldFrame } from './FieldFrame';
@@ -39,7 +40,11 @@ export function TextField({ name, label, icon, hint, trailing, ref, ...props }: 
     placeholderTextColor: colors.textMuted,
     selectionColor: colors.brand,
     style: [styles.input, props.multiline && styles.multiline, { color: colors.text }],
-    onChangeText: (text) => void setValue(text),
+    onChangeText: (text) => {
+      // Presses on the soft keyboard are not touches on the app.
+      recordUserActivity();
+      void setValue(text);
+    },
     onFocus: () => setIsFocused(true),
     onBlur: () => {
       setIsFocused(false);

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { ActionController } from '@/hooks/useActionController';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsSharedDevice } from '@/hooks/useIsSharedDevice';
 
 export interface ActionButtonsProps {
   controller: ActionController;
@@ -29,6 +30,7 @@ export function ActionButtons({
 }: ActionButtonsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isSharedDevice = useIsSharedDevice();
   const { action, status, isBusy } = controller;
   const isSaving = status === 'saving';
 
@@ -39,7 +41,7 @@ export function ActionButtons({
 
   return (
     <>
-      {action.userName === '' && (
+      {isSharedDevice && (
         <View style={styles.author}>
           <Avatar name={action.userName} size={28} />
           <Text variant="caption" color="textMuted" style={styles.authorName}>
