@@ -16,9 +16,21 @@ from gumleaf.assistant.interpreter.context import (
     RoomEntry,
     StaffEntry,
 )
+from gumleaf.assistant.interpreter.entities.resolution import (
+    resolve_centre,
+    resolve_child,
+    resolve_room,
+    resolve_staff,
+)
+from gumleaf.assistant.interpreter.pipeline import (
+    MAX_REQUEST_LENGTH,
+    interpret_request,
+    load_interpreter,
+)
 from gumleaf.assistant.interpreter.tools import READ_TOOLS, WRITE_TOOLS, Tool
 
 __all__ = [
+    "MAX_REQUEST_LENGTH",
     "READ_TOOLS",
     "WRITE_TOOLS",
     "CentreEntry",
@@ -34,4 +46,10 @@ __all__ = [
     "Tool",
     "ToolCall",
     "UnmatchedPart",
+    "interpret_request",
+    "load_interpreter",
+    "resolve_centre",
+    "resolve_child",
+    "resolve_room",
+    "resolve_staff",
 ]

@@ -1,0 +1,1 @@
+"""Measures the interpreter against labelled cases. It imports nothing from Django."""

@@ -1,0 +1,1 @@
+"""Marks what tokens mean: concepts, negation and intention, exclusions and self-corrections."""

@@ -1,0 +1,46 @@
+"""Tags the phrases of concepts.yaml, so that "conked out" and "asleep" look alike later on."""
+
+from collections import defaultdict
+from functools import cache, lru_cache
+
+from gumleaf.assistant.interpreter.phrases import load_matcher
+from gumleaf.assistant.interpreter.tokens import Mood, Token, Tokens
+from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists
+
+
+def tag_concepts(tokens: Tokens) -> list[Token]:
+    concepts_by_index = defaultdict(set)
+    continuing_indexes: set[int] = set()
+    for match in load_matcher("concepts.yaml").find_all(tokens):
+        concepts_by_index[match.indexes[0]].add(match.name)
+        continuing_indexes.update(range(match.indexes[0] + 1, match.end))
+    for index, token in enumerate(tokens):
+        if word_classes := get_word_class_concepts(token.text):
+            concepts_by_index[index].update(word_classes)
+    result = list(tokens)
+    for index in continuing_indexes.union(concepts_by_index):
+        result[index] = tokens[index]._replace(
+            concepts=tokens[index].concepts.union(concepts_by_index.get(index, ())),
+            continues_phrase=index in continuing_indexes,
+        )
+    return result
+
+
+@cache
+def get_concept_group(name: str) -> frozenset[str]:
+    return frozenset(load_lists("concept_groups.yaml").get(name, ()))
+
+
+@lru_cache(maxsize=4096)
+def get_word_class_concepts(word: str) -> frozenset[str]:
+    return frozenset(name for name in get_concept_group("word_class") if word in get_words(name))
+
+
+def collect_concepts(tokens: Tokens, *moods: Mood) -> set[str]:
+    """Return the concepts of the tokens in `moods`, or of every token when none is given."""
+    return {
+        concept
+        for token in tokens
+        if not moods or token.mood in moods
+        for concept in token.concepts
+    }

@@ -1,0 +1,44 @@
+"""Marks the children that a request leaves out: "except Leo", "not Ava", "take Mia off"."""
+
+from gumleaf.assistant.interpreter.annotation.name_lists import find_name_lists
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    Token,
+    Tokens,
+    get_token,
+    has_concept,
+    has_kind,
+)
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
+
+
+def has_room_target(tokens: Tokens) -> bool:
+    return has_concept(tokens, "whole_room", "my_room") or has_kind(tokens, Kind.ROOM)
+
+
+def find_exclusion_marker(tokens: Tokens, first_child_index: int) -> int | None:
+    """Return the index of the phrase that excludes the list at `first_child_index`."""
+    index = skip_words(tokens, first_child_index - 1, "exclusion_link", step=-1)
+    while get_token(tokens, index).continues_phrase:
+        index -= 1
+    marker = get_token(tokens, index)
+    if "except" in marker.concepts or marker.text == "not":
+        return index
+    preceding = tokens[: max(index, 0)]
+    is_after_room = has_room_target(preceding) and not has_kind(preceding, Kind.CHILD)
+    return index if is_word(marker, "weak_exception") and is_after_room else None
+
+
+def mark_exclusions(tokens: Tokens) -> list[Token]:
+    result = list(tokens)
+    for indexes in find_name_lists(tokens):
+        marker_index = find_exclusion_marker(tokens, indexes[0])
+        if marker_index is None:
+            continue
+        # "Not Leo, Isla" rejects one child and names another; "not Leo or Isla" rejects both.
+        is_contrast = tokens[marker_index].text == "not" and not (
+            has_room_target(tokens) or has_word(tokens[indexes[0] : indexes[-1]], "conjunction")
+        )
+        for index in range(marker_index, indexes[0 if is_contrast else -1] + 1):
+            result[index] = tokens[index]._replace(is_excluded=True)
+    return result

@@ -1,0 +1,108 @@
+"""Marks the scope of negations, intentions and questions. Only asserted events are recorded."""
+
+from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
+from gumleaf.assistant.interpreter.annotation.name_lists import is_inside_list
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    Mood,
+    Token,
+    Tokens,
+    get_text,
+    get_token,
+    has_concept,
+)
+from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
+
+
+def is_inside_period(tokens: Tokens, index: int) -> bool:
+    """Tell whether `index` links the times of "12 - 2" or "between 12 and 2"."""
+    is_link = tokens[index].text == "-" or get_text(tokens, index - 2) == "between"
+    return is_link and all(get_token(tokens, index + step).kind is Kind.TIME for step in (-1, 1))
+
+
+def is_separator(tokens: Tokens, index: int) -> bool:
+    token = tokens[index]
+    return (
+        (token.kind is Kind.PUNCTUATION or is_word(token, "conjunction"))
+        and not token.continues_phrase
+        and not is_inside_list(tokens, index)
+        and not is_inside_period(tokens, index)
+    )
+
+
+def starts_question(tokens: Tokens, index: int) -> bool:
+    """Tell "did Ava sleep" (a question) from "did Ava's nappy" and "can you sign her in"."""
+    token, subject = get_token(tokens, index), get_token(tokens, index + 1)
+    if not token.concepts.isdisjoint(("polite", "exclamation")):
+        return False
+    if is_word(token, "question_word"):
+        return True
+    if not is_word(token, "auxiliary") or not is_word(subject, "question_subject"):
+        return False
+    if token.text not in ("did", "do", "have", "had"):
+        return True
+    if subject.kind is Kind.CHILD:
+        after_names = skip_words(tokens, index + 1, "child_list")
+        is_possessive = get_text(tokens, after_names) == "'s"
+        is_relative = is_word(get_token(tokens, after_names + 1), "relative")
+        return token.text in ("did", "have") and (is_relative or not is_possessive)
+    return not is_word(subject, "possible_object")
+
+
+def starts_negation(tokens: Tokens, index: int) -> bool:
+    if "negator" not in tokens[index].concepts:
+        return False
+    if tokens[index].text != "no" or get_token(tokens, index + 1).continues_phrase:
+        return get_token(tokens, index + 1).kind is not Kind.CHILD
+    noun = get_token(tokens, skip_words(tokens, index + 1, "intensifier"))
+    return not noun.concepts.isdisjoint(get_concept_group("negated_by_no"))
+
+
+def choose_opening_mood(stretch: Tokens, previous_mood: Mood, terminator: str) -> Mood:
+    """Return the mood at the start of `stretch`, which runs from one separator to the next."""
+    first_index = skip_words(stretch, 0, "opener")
+    first = get_token(stretch, first_index)
+    if starts_question(stretch, first_index) and stretch[0].text != "so":
+        return Mood.QUESTION
+    if has_concept(stretch, "question_tag") or (
+        terminator == "?" and not has_concept(stretch, "polite") and not is_word(first, "command")
+    ):
+        return Mood.QUESTION
+    if has_concept(stretch, "deferred"):
+        return Mood.FUTURE
+    if has_concept(stretch, "not_yet"):
+        return Mood.NEGATED
+    is_continuation = stretch[0].text in ("and", "or", "then") and not (
+        is_word(first, "subject") or has_concept(stretch, "polite")
+    )
+    if is_continuation and (previous_mood is not Mood.NEGATED or stretch[0].text == "or"):
+        is_command = previous_mood is Mood.QUESTION and is_word(first, "command")
+        return Mood.ASSERTED if is_command else previous_mood
+    return Mood.ASSERTED
+
+
+def update_mood(stretch: Tokens, index: int, mood: Mood) -> Mood:
+    token = stretch[index]
+    if mood is Mood.QUESTION or "indirect_question" in token.concepts:
+        return Mood.QUESTION
+    if starts_negation(stretch, index):
+        return Mood.NEGATED
+    if "future" in token.concepts:
+        return Mood.FUTURE
+    if mood is Mood.NEGATED and is_word(token, "negation_end"):
+        return Mood.ASSERTED
+    return mood
+
+
+def mark_moods(tokens: Tokens) -> list[Token]:
+    starts = [index for index in range(len(tokens)) if index == 0 or is_separator(tokens, index)]
+    result = []
+    mood = Mood.ASSERTED
+    for start, end in zip(starts, [*starts[1:], len(tokens)], strict=False):
+        stretch = tokens[start:end]
+        mood = choose_opening_mood(stretch, mood, get_text(tokens, end))
+        for index, token in enumerate(stretch):
+            if token.concepts or mood is Mood.NEGATED:
+                mood = update_mood(stretch, index, mood)
+            result.append(token if token.mood is mood else token._replace(mood=mood))
+    return result

@@ -1,0 +1,1 @@
+"""Stage 5: fills in the arguments of each call."""

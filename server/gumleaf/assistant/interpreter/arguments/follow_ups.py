@@ -1,0 +1,155 @@
+"""Reads a request in the light of the earlier ones."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from typing import NamedTuple
+
+from gumleaf.assistant.interpreter.arguments import corrections
+from gumleaf.assistant.interpreter.arguments.inheritance import (
+    inherit_target,
+    list_stated_fields,
+    repeat_call,
+)
+from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls, build_tool_calls
+from gumleaf.assistant.interpreter.arguments.reconciliation import list_exceptions
+from gumleaf.assistant.interpreter.calls import DialogueAct, ToolCall
+from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.clauses.ellipsis import is_elliptical
+from gumleaf.assistant.interpreter.clauses.tool_relations import (
+    describe_same_event,
+    find_period_tools,
+)
+from gumleaf.assistant.interpreter.context import RequestContext
+from gumleaf.assistant.interpreter.tokens import has_concept
+from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, DRAFT_TOOLS, READ_TOOLS, Tool
+from gumleaf.assistant.interpreter.vocabulary import has_word
+
+Calls = Sequence[ToolCall]
+
+
+class FollowUp(NamedTuple):
+    calls: Calls
+    replaced_calls: Calls = ()
+    split_calls: Calls = ()
+    """The parts of `replaced_calls` that are for other children and stay as they were."""
+
+
+def adopt_earlier_tool(
+    clause: Clause, earlier: Calls, request_text: str, context: RequestContext
+) -> Clause:
+    """Give "actually 150" or "and Kangaroos?" the earlier tool whose arguments it states."""
+    for call in reversed(earlier):
+        adopted = replace(clause, label=call.tool, score=0.0, is_elliptical=True)
+        if call.tool in DRAFT_TOOLS and has_concept(clause.tokens, "append", "witness"):
+            return replace(adopted, is_elliptical=False)
+        if call.tool is Tool.SEARCH_HELP or not is_elliptical(clause, call.tool):
+            continue
+        stated_calls = build_tool_calls(adopted, request_text, context)
+        if any(set(list_stated_fields(stated)) - {"text"} for stated in stated_calls):
+            has_bottle = any(other.tool is Tool.RECORD_BOTTLE for other in earlier)
+            bottle = replace(adopted, label=Tool.RECORD_BOTTLE)
+            has_amount = build_tool_calls(bottle, request_text, context)[0].amount_ml
+            return bottle if has_bottle and has_amount else adopted
+        if call.tool in READ_TOOLS and clause.children:
+            return replace(clause, label=Tool.GET_CHILD_STATUS)
+    return clause
+
+
+def is_correction(stated: ToolCall, earlier: ToolCall, clause: Clause) -> bool:
+    tokens = clause.tokens
+    is_addition = has_concept(tokens, "same", "another") or has_word(clause.openers, "addition")
+    is_marked = has_concept(tokens, "correction", "edit")
+    if stated.tool in READ_TOOLS or earlier.tool in READ_TOOLS or has_concept(tokens, "another"):
+        return False
+    is_same_target = not (stated.room or stated.staff) and all(
+        corrections.share_candidate(child, earlier.children) for child in stated.children
+    )
+    if not clause.is_elliptical and stated.tool is not earlier.tool:
+        is_related = describe_same_event(stated.tool, earlier.tool) or (
+            stated.tool in (find_period_tools(earlier.tool) or ())
+            and not (stated.time or has_concept(tokens, "now"))
+        )
+        is_replacement = is_related or has_concept(tokens, "meant")
+        return is_marked and is_same_target and is_replacement and not is_addition
+    if is_same_target:
+        is_later_event = is_addition and stated.time and earlier.time and not is_marked
+        is_answer = clause.is_elliptical or corrections.fills_gap(earlier, stated)
+        return (is_marked or is_answer) and not is_later_event
+    names_only = set(list_stated_fields(stated)) <= {"children", "excluded_children", "room"}
+    is_answer = clause.is_elliptical and (names_only or corrections.is_unresolved(earlier))
+    return (is_marked or is_answer) and not is_addition
+
+
+def narrow_by_room(stated: ToolCall, earlier: ToolCall, context: RequestContext) -> ToolCall:
+    """Read "the one in Koalas" as the answer to "which Mia?"."""
+    if stated.room is None or all(len(each.candidate_ids) < 2 for each in earlier.children):
+        return stated
+    ids = tuple(each.id for each in context.children if each.room_id in stated.room.candidate_ids)
+    return replace(stated, room=None, children=(replace(stated.room, candidate_ids=ids),))
+
+
+def exclude_from_room(entry: ClauseCalls, earlier: Calls) -> FollowUp | None:
+    """Read "Leo didn't" or "Leo's was soiled" as an exception to an open whole-room card."""
+    room_call = earlier[-1]
+    if room_call.room is None or room_call.tool not in CHILD_RECORD_TOOLS:
+        return None
+    own_calls = [call for call in entry.calls if describe_same_event(call.tool, room_call.tool)]
+    is_other_event = entry.calls and not own_calls and entry.clause.tool != Tool.MARK_CHILD_ABSENT
+    is_bare_name = any(list_stated_fields(call) == ["children"] for call in own_calls)
+    exceptions = list_exceptions(room_call, entry)
+    if not exceptions or is_other_event or (is_bare_name and entry.clause.is_elliptical):
+        return None
+    own_calls = [
+        replace(call, meal_type=call.meal_type or room_call.meal_type) for call in own_calls
+    ]
+    if all(corrections.share_candidate(each, room_call.excluded_children) for each in exceptions):
+        return FollowUp(own_calls)
+    corrected = replace(room_call, excluded_children=(*room_call.excluded_children, *exceptions))
+    return FollowUp([corrected, *own_calls], [room_call])
+
+
+def resolve_follow_up(entry: ClauseCalls, earlier: Calls, context: RequestContext) -> FollowUp:
+    clause, calls = entry
+    if follow_up := exclude_from_room(entry, earlier):
+        return follow_up
+    if not calls or clause.act is DialogueAct.CANCEL:
+        return FollowUp(calls)
+    if clause.is_elliptical:
+        calls = [narrow_by_room(replace(call, text=None), earlier[-1], context) for call in calls]
+    result: list[ToolCall] = []
+    replaced: list[ToolCall] = []
+    split_calls: list[ToolCall] = []
+    for stated in calls:
+        if stated.tool is Tool.UPDATE_RECORD and stated.record_tool in {c.tool for c in earlier}:
+            stated = replace(stated, tool=stated.record_tool or stated.tool, record_tool=None)
+        sources = corrections.select_corrected_calls(earlier, stated)
+        if is_correction(stated, sources[-1], clause):
+            result += [corrections.correct_call(source, stated, clause) for source in sources]
+            replaced += sources
+            split_calls += corrections.split_off_others(sources[-1], stated)
+        elif clause.is_elliptical or (
+            has_concept(clause.tokens, "same") and stated.tool is sources[-1].tool
+        ):
+            result += [repeat_call(source, stated, clause) for source in sources]
+        else:
+            result.append(stated)
+    return FollowUp(result, replaced, split_calls)
+
+
+def inherit_earlier_target(entry: ClauseCalls, earlier: Calls) -> ClauseCalls:
+    """Resolve "she" or "his mum" to the child of the latest request that had one."""
+    clause, calls = entry
+    is_singular = has_word(clause.tokens, "singular_reference")
+    sources = [
+        call
+        for call in earlier
+        if call.children or call.staff or (not is_singular and (call.room or call.destination_room))
+    ]
+    has_reference = has_concept(clause.tokens, "child_pronoun", "there", "same", "relative")
+    is_continuation = has_word(clause.openers, "addition") or clause.tool is Tool.END_SLEEP
+    follows_question = (
+        bool(sources) and sources[-1] is earlier[-1] and earlier[-1].tool in READ_TOOLS
+    )
+    if not sources or not (has_reference or is_continuation or follows_question):
+        return entry
+    return ClauseCalls(clause, [inherit_target(call, sources[-1], clause) for call in calls])

@@ -1,0 +1,74 @@
+"""Fills in what a call leaves unsaid from an earlier call."""
+
+from dataclasses import fields, replace
+
+from gumleaf.assistant.interpreter.arguments.read_calls import CHILD_READ_TOOLS
+from gumleaf.assistant.interpreter.calls import ToolCall
+from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.tokens import has_concept
+from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, STAFF_TOOLS, Tool
+
+ROOM_TARGET_TOOLS = CHILD_RECORD_TOOLS | {Tool.CREATE_MESSAGE_DRAFT}
+CHILD_TARGET_TOOLS = ROOM_TARGET_TOOLS | {
+    *CHILD_READ_TOOLS,
+    Tool.CREATE_INCIDENT_DRAFT,
+    Tool.VOID_RECORD,
+    Tool.UPDATE_RECORD,
+}
+OPTIONAL_TARGET_TOOLS = (Tool.GET_BALANCE, Tool.VOID_RECORD, Tool.RECORD_SLEEP_CHECK)
+
+
+def has_target(call: ToolCall) -> bool:
+    return bool(call.children or call.room)
+
+
+def has_value(call: ToolCall) -> bool:
+    return bool(call.detail or call.meal_portion) or call.amount_ml is not None
+
+
+def list_stated_fields(call: ToolCall) -> list[str]:
+    return [
+        field.name
+        for field in fields(call)
+        if field.name != "tool" and getattr(call, field.name) != field.default
+    ]
+
+
+def overlay_call(base: ToolCall, stated: ToolCall) -> ToolCall:
+    """Return `base` with every argument that `stated` has."""
+    if has_target(stated):
+        base = replace(base, children=(), room=None, excluded_children=())
+    if stated.centre or stated.all_centres:
+        base = replace(base, centre=None, all_centres=False)
+    if stated.amount_ml is not None:
+        base = replace(base, amount_oz=None)
+    if stated.destination_room:
+        base = replace(base, non_contact=False)
+    return replace(base, **{name: getattr(stated, name) for name in list_stated_fields(stated)})
+
+
+def repeat_call(source: ToolCall, stated: ToolCall, clause: Clause) -> ToolCall:
+    """ "Same for Kai" copies the time too; "and Kai had 90" is an event with its own time."""
+    if has_value(stated) and not has_concept(clause.tokens, "same") and not source.room:
+        source = replace(source, time=None)
+    return overlay_call(source, stated)
+
+
+def inherit_target(call: ToolCall, source: ToolCall, clause: Clause) -> ToolCall:
+    """Give `call` the children, room or colleague of `source` when it names none."""
+    has_pronoun = has_concept(clause.tokens, "child_pronoun")
+    if has_concept(clause.tokens, "there") and not call.destination_room:
+        room = source.destination_room or source.room
+        is_move = call.tool in (Tool.MOVE_CHILD, Tool.MOVE_STAFF)
+        if is_move or call.tool not in CHILD_TARGET_TOOLS | STAFF_TOOLS:
+            call = replace(call, destination_room=room) if is_move else replace(call, room=room)
+    if call.tool in STAFF_TOOLS and has_pronoun and not has_concept(clause.tokens, "first_person"):
+        return replace(call, staff=call.staff or source.staff)
+    if call.tool not in CHILD_TARGET_TOOLS or has_target(call):
+        return call
+    if call.tool in OPTIONAL_TARGET_TOOLS and not has_pronoun and not source.room:
+        return call
+    if source.children or call.tool not in ROOM_TARGET_TOOLS:
+        return replace(call, children=source.children)
+    excluded = call.excluded_children or source.excluded_children
+    return replace(call, room=source.room, excluded_children=excluded)

@@ -1,0 +1,123 @@
+"""Builds the calls of each clause, sharing arguments between the clauses of one request."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from typing import NamedTuple
+
+from gumleaf.assistant.interpreter.arguments.inheritance import (
+    has_target,
+    has_value,
+    inherit_target,
+    repeat_call,
+)
+from gumleaf.assistant.interpreter.arguments.read_calls import build_read_calls
+from gumleaf.assistant.interpreter.arguments.timing import add_minutes, find_write_date
+from gumleaf.assistant.interpreter.arguments.write_calls import (
+    UNTIMED_TOOLS,
+    build_write_calls,
+    set_target,
+)
+from gumleaf.assistant.interpreter.calls import ToolCall
+from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.context import RequestContext
+from gumleaf.assistant.interpreter.tokens import Kind, has_concept, has_kind, select_kind
+from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, READ_TOOLS, Tool
+
+
+class ClauseCalls(NamedTuple):
+    clause: Clause
+    calls: list[ToolCall]
+
+
+def build_tool_calls(clause: Clause, request_text: str, context: RequestContext) -> list[ToolCall]:
+    """Return the calls of `clause` with only the arguments that it states."""
+    if clause.tool is None:
+        return []
+    build_calls = build_read_calls if clause.tool in READ_TOOLS else build_write_calls
+    return build_calls(clause.tokens, clause.tool, request_text, context)
+
+
+def find_antecedent(earlier: Sequence[ClauseCalls], context: RequestContext) -> ToolCall | None:
+    """Return the latest call with a target. A clause with no call still lends its child."""
+    for clause, calls in reversed(earlier):
+        if not calls and clause.children:
+            date = find_write_date(clause.tokens, Tool.GET_CHILD_STATUS, context.local_now.date())
+            return set_target(ToolCall(Tool.GET_CHILD_STATUS, date=date), clause.tokens, context)[0]
+        if calls and (has_target(calls[-1]) or calls[-1].destination_room or calls[-1].staff):
+            return calls[-1]
+    return None
+
+
+def inherit_occasion(
+    call: ToolCall, clause: Clause, previous: ClauseCalls, context: RequestContext
+) -> ToolCall:
+    """Carry the day, the meal and a leading time over from the previous clause."""
+    source, tokens = previous.calls[-1], clause.tokens
+    if {call.tool, source.tool} & {*READ_TOOLS, *UNTIMED_TOOLS} or has_concept(tokens, "now"):
+        return call
+    if not has_kind(tokens, Kind.DATE) and source.tool is not Tool.MARK_CHILD_ABSENT:
+        call = replace(call, date=call.date or source.date)
+    if call.tool is Tool.RECORD_MEAL:
+        call = replace(call, meal_type=call.meal_type or source.meal_type)
+    if call.time or not source.time:
+        return call
+    if has_concept(tokens, "afterwards") and (durations := select_kind(tokens, Kind.DURATION)):
+        minutes = durations[0].number or 0
+        return replace(call, time=add_minutes(source.time, minutes, context.local_now))
+    leading = select_kind(previous.clause.tokens, Kind.TIME, Kind.CHILD)
+    is_heading = call.tool is source.tool and (not leading or leading[-1].kind is Kind.CHILD)
+    is_shared = is_heading or has_concept(tokens, "same_time")
+    return replace(call, time=source.time) if is_shared else call
+
+
+def link_to_earlier(
+    entry: ClauseCalls, earlier: Sequence[ClauseCalls], context: RequestContext
+) -> list[ToolCall]:
+    clause, calls = entry
+    previous = next((each for each in reversed(earlier) if each.calls), None)
+    antecedent = find_antecedent(earlier, context)
+    if antecedent and antecedent.excluded_children and not has_concept(clause.tokens, "they"):
+        is_about_excluded = clause.tool is antecedent.tool or has_concept(
+            clause.tokens, "child_pronoun", "who"
+        )
+        if is_about_excluded or not clause.openers:
+            antecedent = ToolCall(antecedent.tool, children=antecedent.excluded_children)
+    if antecedent:
+        calls = [inherit_target(call, antecedent, clause) for call in calls]
+    if previous is None:
+        return calls
+    if clause.is_elliptical and len(calls) == 1:
+        sources = previous.calls[-1:] if calls[0].time else previous.calls
+        return [repeat_call(source, calls[0], clause) for source in sources]
+    return [inherit_occasion(call, clause, previous, context) for call in calls]
+
+
+def link_to_next(entry: ClauseCalls, following: ClauseCalls) -> list[ToolCall]:
+    """Share a trailing target or meal: "wet nappy and sunscreen for Ava"."""
+    clause, calls = entry
+    if not following.calls or clause.tool not in CHILD_RECORD_TOOLS:
+        return calls
+    source = following.calls[0]
+    if source.tool is clause.tool:
+        calls = [replace(call, meal_type=call.meal_type or source.meal_type) for call in calls]
+    if source.tool in CHILD_RECORD_TOOLS and following.clause.first_word.kind is not Kind.CHILD:
+        return [inherit_target(call, source, clause) for call in calls]
+    is_heading = source.tool is clause.tool and has_value(source) and bool(source.children)
+    return [
+        call
+        for call in calls
+        if call.children or call.excluded_children or has_value(call) or not is_heading
+    ]
+
+
+def link_clauses(
+    clauses: Sequence[Clause], request_text: str, context: RequestContext
+) -> list[ClauseCalls]:
+    entries: list[ClauseCalls] = []
+    for clause in clauses:
+        entry = ClauseCalls(clause, build_tool_calls(clause, request_text, context))
+        entries.append(entry._replace(calls=link_to_earlier(entry, entries, context)))
+    for index in reversed(range(len(entries) - 1)):
+        calls = link_to_next(entries[index], entries[index + 1])
+        entries[index] = entries[index]._replace(calls=calls)
+    return entries

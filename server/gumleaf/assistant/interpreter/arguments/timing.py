@@ -1,0 +1,79 @@
+"""Sets the time and date of a write, and expands a period into its two ends."""
+
+import datetime as dt
+from dataclasses import replace
+
+from gumleaf.assistant.interpreter.arguments.quantities import select_times
+from gumleaf.assistant.interpreter.calls import ToolCall
+from gumleaf.assistant.interpreter.clauses.tool_relations import find_period_tools
+from gumleaf.assistant.interpreter.entities.dates import resolve_date
+from gumleaf.assistant.interpreter.entities.times import resolve_clock
+from gumleaf.assistant.interpreter.tokens import (
+    Clock,
+    Kind,
+    Mood,
+    Token,
+    Tokens,
+    has_concept,
+    select_kind,
+)
+from gumleaf.assistant.interpreter.tools import Tool
+
+ARRIVAL_TOOLS = (Tool.SIGN_IN_CHILD, Tool.SIGN_IN_STAFF)
+
+
+def find_write_date(tokens: Tokens, tool: Tool, today: dt.date) -> dt.date | None:
+    """Ignore the day in a remark such as "see you tomorrow" or "won't be in on Friday"."""
+    for token in tokens:
+        date = resolve_date(token, today, is_past=tool is not Tool.MARK_CHILD_ABSENT)
+        if date is None or (token.continues_phrase and token.kind is Kind.DATE):
+            continue
+        if date < today or token.mood is Mood.ASSERTED or tool is Tool.MARK_CHILD_ABSENT:
+            return date
+    return None
+
+
+def set_time(call: ToolCall, token: Token, tokens: Tokens, now: dt.datetime) -> ToolCall:
+    clock = token.clock or Clock(0, 0)
+    is_morning = call.tool in ARRIVAL_TOOLS or has_concept(tokens, "morning", "breakfast")
+    is_evening = call.date is not None or has_concept(tokens, "evening")
+    latest = dt.time.max if is_evening else now.time()
+    return replace(call, time=resolve_clock(clock, latest=latest, is_arrival=is_morning))
+
+
+def add_minutes(time: dt.time | None, minutes: float, now: dt.datetime) -> dt.time:
+    start = dt.datetime.combine(now.date(), time or now.time())
+    return (start + dt.timedelta(minutes=minutes)).time().replace(second=0, microsecond=0)
+
+
+def expand_sleep_duration(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[ToolCall]:
+    durations = [t for t in select_kind(tokens, Kind.DURATION) if not t.continues_phrase]
+    if not durations or not has_concept(tokens, "sleep", "sleep_start", "slept", "down"):
+        return [call]
+    minutes = durations[0].number or 0
+    start, end = replace(call, tool=Tool.START_SLEEP), replace(call, tool=Tool.END_SLEEP)
+    if call.tool is Tool.END_SLEEP:
+        return [replace(start, time=add_minutes(call.time, -minutes, now)), end]
+    if call.time:
+        return [start, replace(end, time=add_minutes(call.time, minutes, now))]
+    start = replace(start, time=add_minutes(None, -minutes, now))
+    return [start, end] if has_concept(tokens, "slept", "sleep") else [call]
+
+
+def apply_timing(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[ToolCall]:
+    """Return `call` with its time, or two calls for "slept 12 to 1:30"."""
+    call = replace(call, date=find_write_date(tokens, call.tool, now.date()))
+    times = select_times(tokens, call.record_tool or call.tool)
+    durations = select_kind(tokens, Kind.DURATION)
+    period_tools = find_period_tools(call.tool)
+    if period_tools and len(times) > 1:
+        return [
+            set_time(replace(call, tool=period_tools[index % 2]), token, tokens, now)
+            for index, token in enumerate(times)
+        ]
+    if times:
+        call = set_time(call, times[-1 if call.tool is Tool.UPDATE_RECORD else 0], tokens, now)
+    elif durations and has_concept(tokens, "ongoing"):
+        return [replace(call, time=add_minutes(None, -(durations[0].number or 0), now))]
+    is_sleep = call.tool in (Tool.START_SLEEP, Tool.END_SLEEP)
+    return expand_sleep_duration(call, tokens, now) if is_sleep else [call]

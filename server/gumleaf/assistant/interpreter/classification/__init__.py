@@ -1,0 +1,1 @@
+"""Stage 4: chooses the tool for a clause."""

@@ -1,0 +1,62 @@
+"""Turns a clause into weighted word, character and concept n-grams."""
+
+from itertools import combinations, groupby, pairwise
+
+from gumleaf.assistant.interpreter.annotation.name_lists import is_inside_list
+from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens
+from gumleaf.assistant.interpreter.vocabulary import get_words
+
+CHARACTER_WEIGHT = 0.5
+WORD_WEIGHT = 1.0
+CONCEPT_WEIGHT = 2.0
+PAIR_WEIGHT = 1.0
+MAX_PAIRED_CONCEPTS = 8
+
+
+def select_content_tokens(tokens: Tokens) -> list[Token]:
+    """Drop fillers, punctuation, exclusions and the separators of name lists."""
+    fillers = get_words("filler")
+    return [
+        token
+        for index, token in enumerate(tokens)
+        if token.kind is not Kind.PUNCTUATION
+        and token.text not in fillers
+        and not token.is_excluded
+        and not (token.text == "and" and (index == 0 or is_inside_list(tokens, index)))
+    ]
+
+
+def list_symbols(token: Token) -> list[str]:
+    """Return the token's concepts and placeholder, each prefixed with a mood unless asserted."""
+    prefix = "#" if token.mood is Mood.ASSERTED else f"#{token.mood}:"
+    symbols = [prefix + concept for concept in sorted(token.concepts)]
+    return symbols if token.kind is Kind.WORD else [*symbols, token.kind.placeholder]
+
+
+def list_bigrams(words: list[str]) -> list[str]:
+    distinct_words = [word for word, _ in groupby(["^", *words, "$"])]
+    return [f"{left} {right}" for left, right in pairwise(distinct_words)]
+
+
+def extract_features(tokens: Tokens) -> dict[str, float]:
+    words, symbols, outline = [], [], []
+    features = {}
+    for token in select_content_tokens(tokens):
+        words.append(token.text)
+        if len(token.text) > 4 and token.kind is Kind.WORD:
+            features[f"{token.text[:4]}-"] = features[f"-{token.text[-3:]}"] = CHARACTER_WEIGHT
+        if token.mood is not Mood.ASSERTED:
+            features[f"#{token.mood}"] = CONCEPT_WEIGHT
+        if token.concepts or token.kind is not Kind.WORD:
+            features.update((f"#any:{concept}", CONCEPT_WEIGHT) for concept in token.concepts)
+            token_symbols = list_symbols(token)
+            symbols += token_symbols
+            outline += token_symbols
+        elif not token.continues_phrase:
+            outline.append(token.text)
+    paired_symbols = sorted(list(dict.fromkeys(symbols))[:MAX_PAIRED_CONCEPTS])
+    pairs = map("+".join, combinations(paired_symbols, 2))
+    features.update(dict.fromkeys(words + list_bigrams(words) + list_bigrams(outline), WORD_WEIGHT))
+    features.update(dict.fromkeys(pairs, PAIR_WEIGHT))
+    features.update(dict.fromkeys(symbols, WORD_WEIGHT))
+    return features

@@ -1,0 +1,1 @@
+"""Stage 3: divides the tokens into one clause for each request."""

@@ -1,0 +1,58 @@
+"""A run of tokens with its label."""
+
+from dataclasses import dataclass
+
+from gumleaf.assistant.interpreter.annotation.moods import mark_moods
+from gumleaf.assistant.interpreter.calls import DialogueAct
+from gumleaf.assistant.interpreter.classification.classifier import classify_clause
+from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, get_token
+from gumleaf.assistant.interpreter.tools import Tool
+from gumleaf.assistant.interpreter.vocabulary import skip_words
+
+MIN_SCORE = -0.7
+CONFIDENT_SCORE = -0.25
+UNSUPPORTED = "unsupported"
+FOLLOW_UP = "follow_up"
+TOOLS_BY_LABEL = {tool.value: tool for tool in Tool}
+ACTS_BY_LABEL = {act.value: act for act in DialogueAct}
+
+
+@dataclass(frozen=True)
+class Clause:
+    tokens: Tokens
+    label: str
+    score: float
+    is_elliptical: bool = False
+    """The clause borrows its tool from the one before: "and Kai at 12:25"."""
+    unsupported_fragments: tuple[Tokens, ...] = ()
+
+    @property
+    def tool(self) -> Tool | None:
+        return TOOLS_BY_LABEL.get(self.label)
+
+    @property
+    def act(self) -> DialogueAct | None:
+        return ACTS_BY_LABEL.get(self.label)
+
+    @property
+    def is_confident_tool(self) -> bool:
+        return self.tool is not None and self.score >= CONFIDENT_SCORE
+
+    @property
+    def children(self) -> list[Token]:
+        return [t for t in self.tokens if t.kind is Kind.CHILD and not t.is_excluded]
+
+    @property
+    def openers(self) -> Tokens:
+        """The punctuation, conjunctions and fillers before the first content word."""
+        return self.tokens[: skip_words(self.tokens, 0, "opener")]
+
+    @property
+    def first_word(self) -> Token:
+        return get_token(self.tokens, len(self.openers))
+
+
+def build_clause(tokens: Tokens) -> Clause:
+    marked_tokens = mark_moods(tokens)
+    label, score = classify_clause(marked_tokens)[0]
+    return Clause(marked_tokens, label if score >= MIN_SCORE else UNSUPPORTED, score)

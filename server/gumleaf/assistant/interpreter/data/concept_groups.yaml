@@ -1,0 +1,42 @@
+# Named sets of the concepts in concepts.yaml.
+
+# Word classes that count as concepts, even inside a longer phrase.
+word_class: child_pronoun, they, first_person, relative, who, question_word, now, child_noun
+
+detail: wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing
+meal_portion: portion_all, portion_most, portion_some, portion_none, implied_all, implied_some
+meal_type: breakfast, morning_tea, lunch, afternoon_tea, late_snack
+scope: whole_room, my_room, all_centres, other_centre
+
+# "No" negates only these: "no sleep" is a negation and "no it was Leo" is not.
+negated_by_no: >
+  nappy, change, wet, soiled, toilet, accident, sleep, sleep_start, rest, bottle, sunscreen, meal,
+  breakfast, morning_tea, lunch, afternoon_tea, late_snack, injury, illness, incident, break,
+  headcount, sleep_check, message, ticket, wake, arrive, sign_in, sign_out
+
+# Concepts that state no event.
+neutral: >
+  child_pronoun, they, first_person, relative, who, question_word, now, child_noun, whole_room,
+  others, my_room, there, except, leave_out, negator, polite, exclamation, correction, meant, same,
+  same_time, another, morning, evening, background, pleasantry, confirm, mistake, edit, log, entry,
+  both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel, afterwards
+
+# The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
+after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change
+after record_toilet: wet, soiled, dry, wet_and_soiled, nothing, portion_none, accident
+after record_meal: >
+  portion_all, portion_most, portion_some, portion_none, implied_all, implied_some, half, nothing,
+  finish, breakfast, morning_tea, lunch, afternoon_tea, late_snack
+after record_bottle: portion_none, nothing, drink, offer, leftover
+after move_child: in, move
+after move_staff: in, move
+after sign_in_staff: in
+after sign_in_child: in
+after sign_out_child: out
+after record_headcount: in
+after get_ratios: in
+after get_attendance: in
+after get_due_care_tasks: in
+after get_health_alerts: in
+after get_room_summary: in
+after create_message_draft: all_families

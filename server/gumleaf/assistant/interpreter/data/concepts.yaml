@@ -1,0 +1,399 @@
+# Each key is a concept and lists the phrases that express it, in normalised words. The phrase
+# syntax is described in phrases.py. A phrase inside a longer listed phrase does not count.
+
+# Nappies and toileting
+nappy: >
+  nappy, nappies, pull up/ups changed/was/wet/dry, wet/dry/soiled/dirty/his/her pull up/ups, pullup, pullups, pampers,
+  bum/bottom/bums/butt change/changed/changes, change table/mat, fresh/clean bum/bottom, bums,
+  poonami, blowout, blow out, poosplosion, pooplosion, poocano, 's pull up/ups, nappy round/run/rounds, all nappies
+change: change, changed, changing, changes, freshened * up, cleaned * up
+wet: >
+  wet, wee, weed, weeing, peed, peeing, urine, urinated, urinate, soaked, soaking, sopping, soggy,
+  damp, drenched, saturated, sodden, tinkle, tinkled, piddle, widdle, wees, number 1, number ones,
+  wet pull up/ups, wettie, pissed, piss, leaked, wizz, whizz, pipi, wets,
+  $wet_word and/$slash/plus a? $soiled_word, $soiled_word and/$slash/plus a? $wet_word
+soiled: >
+  soiled, dirty, poo, pooed, pooped, pooey, poopy, pooy, pooing, pooping, poohey, pooie, bm, bowel,
+  bowels, bowel movement/motion, stool, stools, faeces, feces, number 2/3, number twos/threes,
+  poonami, blowout, blow out, poosplosion, pooplosion, poocano, stinky, stinker, smelly, code brown,
+  crap, crapped, shit, dump, motion, messy, explosion, soiled/dirty pull up/ups, kaka, caca, nugget,
+  nuggets, pongy, whiffy, filled $own, turd, explosive, $wet_word and/$slash/plus a? $soiled_word,
+  $soiled_word and/$slash/plus a? $wet_word
+dry: dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet
+wet_and_soiled: the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty
+both: both
+nothing: >
+  nothing, nil, nada, zilch, no luck/result/results/success/joy/go/action/output/dice, did/could not go,
+  did/could not do anything, not a drop/thing/sausage, unsuccessful, false alarm, empty, without success/luck/result,
+  did not produce, only/just sat, no anything
+toilet: >
+  toilet, toilets, toileting, toileted, potty, loo, dunny, bathroom, lavatory, pottie, wc, throne, potties, washroom,
+  toilet round/run
+accident: accident, accidents
+toilet_accident: >
+  wet/weed/peed/soiled/pooed/pooped/wee/poo/soaked/dirtied/messed in/through? his/her/their/the $clothes,
+  wet/weed/peed/soiled/pooed/pooped/wee/poo himself/herself/themselves, wet/soiled/dirty $clothes,
+  wee/poo/weed/peed/pooed in $clothes, $clothes $be? all? wet/soaked/soiled, did not quite? make it, not make it,
+  did not get there in time, not reach, did not reach, too late to/for the toilet/loo/potty,
+  toilet/toileting/wee/poo/wet/potty/wetting accident/accidents, puddle, wet $own bed, missed the toilet/potty/loo,
+  wee/weed/peed/pooed on/over the floor/carpet/mat
+
+# Sleep and rest
+sleep_start: >
+  asleep, sleeping, napping, snoozing, dozing, snoring, fell/fallen/fall/falls asleep/sleep,
+  $go off/back/down? to/for a/his/her? sleep/bed/nap/sleeps/snooze/kip, $put/got/rocked/patted/settled * off? to sleep/bed,
+  conked/conk/zonked/flaked/crashed/sparked/konked/knocked/tuckered out, conked, zonked, crashed, flaked, sparko,
+  nodded/dozed/drifted/nod/doze/drift/nodding/drifting off, dropped/drifted/nodded off to sleep, out like a light, out cold, out for the count,
+  land of nod, dreamland, sleepy land, dead to the world, catching some? zs/zzz/z, out to it,
+  dropped off in/on $own cot/bed/mat/pram/arms, off to sleep/bed, sleepy byes, beddy byes, ni nighs, nigh nighs, night night,
+  $go sleep, passed out in/on $own cot/bed/mat/pram, off with the fairies, sleeps, lights out
+down: down, $go down, $put/laid/settled/got * down, settled, tucked * in, down for $own? nap/sleep/snooze/kip
+sleep: sleep, nap, naps, snooze, kip, zzz, zz, zzzz, siesta, catnap, shut eye, shuteye, sleeps, a wink
+slept: slept, napped, snoozed, kipped, dozed, sleeped
+wake: >
+  awake, woke, woken, wake, wakes, waking, waked, awoke, awoken, awakened, wakeup, wakey, woke/woken/wake/wakes/waking/waked * up,
+  up from/after $own? sleep/nap/kip/snooze/naps/sleeps, out of/from $own? cot/bed/cots, surfaced, resurfaced, eyes open, opened $own eyes,
+  land of the living, up and about/running, up and at them, bright eyed, rise and shine, risen, back with us
+up: up, $get * up
+rest: >
+  rest, rested, resting, rests, quiet time, lie/lay/laid/lying/lied/laying down, liedown, laydown, down time, downtime, relaxed,
+  relaxing, relaxation, chilled, chill, chilling, lay/lying/laid/lie/laying quietly/awake/there/still, quiet activities/activity/play,
+  lay/lying/laid/lie/laying on $own mat/bed/stretcher/cushions
+sleep_check: >
+  sleep/sleeping/cot/cots/sids/breathing/bed/sleeper/sleepers/nap/safety/rest room? check/checks/checked/checking/obs/round,
+  safe sleep, {duration} check/checks, check/checked/checking on? all? the/my/our? sleepers/cots/sleeping/sleep,
+  check/checked the cot/sleep room
+check: >
+  check, checks, checked, checking, looked/look in? on/at, peeked, peek, squiz, sighted, observed,
+  stuck/popped/poked my head, eyeballed, did the rounds
+breathing: breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising, colour $be? good, good colour
+cot: cot, cots, bed, beds, mat, mats, stretcher, cot/sleep room, sleepers, crib, bassinet
+ongoing: been, for the last/past
+unchanged: >
+  still wide? awake/up/here/playing/eating/going/outside/there, stayed/stay/stays/staying/remained awake/up/down/asleep,
+  fighting sleep/it, fighting $own sleep/nap, still fast/sound? asleep/sleeping/down/napping/snoozing/out,
+  refused/refusing/refuses/resisting to? $own? sleep/nap/settle/rest/sunscreen, trying to sleep/settle
+
+# Meals and bottles
+eat: >
+  $eat, fed, feed, munched, nibbled, scoffed, gobbled, devoured, demolished, inhaled, wolfed, hoovered, smashed,
+  polished * off, picked at, tucked into, did/would/does/do/will not eat/touch, no/not eat, barely/hardly ate/touched,
+  did not eat/have much/all, not eat much/all, only picked
+meal: >
+  meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
+  servings, helping, helpings, cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
+  clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty
+food: >
+  pasta, rice, sandwich, sandwiches, sanga, sangas, fruit, toast, cereal, porridge, weetbix, yoghurt, yogurt, puree, veggies, vegies,
+  vegetables, banana, apple, crackers, cheese, spag bol, spaghetti, curry, soup, chicken, noodles, muffin, mash, pikelets, lasagne,
+  watermelon, bolognese, risotto, sausages, pizza, wrap, oats, biscuit, bikkies, sushi
+breakfast: breakfast
+morning_tea: morning tea/snack/fruit, fruit time/break, recess, little lunch
+lunch: lunch, lunches, lunchtime, lunch time
+afternoon_tea: afternoon tea/snack, after school snack
+late_snack: late snack/snacks, late afternoon snack/tea, evening/last snack, late tea, supper
+portion_all: >
+  all, everything, the lot, the whole thing/lot,
+  every last/single? bite/bit/crumb/mouthful/scrap/drop/spoonful/morsel, seconds, thirds,
+  second/2/3 serve/serves/helping/helpings/serving/servings/bowl/bowls,
+  cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
+  clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty, nothing left, left nothing,
+  not a crumb/scrap left, did not leave a/any/anything, completely, fully,
+  whole/entire/full ($meal_noun/serve/serving/morning/afternoon/late/bottle)
+implied_all: >
+  finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed, scoffed, gobbled, hoovered,
+  annihilated, destroyed, ate * up
+portion_most: >
+  most, mostly, majority, nearly/almost/practically/basically all/everything/finished/finish, nearly/almost the whole/lot,
+  nearly/almost the whole thing/lot, nearly/almost ate/eat it? all/everything, pretty much all/everything, just about all/everything,
+  3 quarters, 2 thirds, a good amount/bit/chunk/portion, a fair bit/amount/chunk, all but/except a/the/1/2, not quite all,
+  left only/just? a little/tiny? bit/little/few/couple/mouthful/spoonful/bite, left only/just? a few/couple of? bites/mouthfuls/spoonfuls, left the crusts,
+  a little? bit/little left, a lot, the bulk, ate well, heaps
+portion_some: >
+  half, a little/tiny/small? bit, little/tiny/small bit/amount/portion, a little, bit of, a few,
+  few, a couple, couple, nibbled, nibble, nibbles, picked at, only picked, pecked,
+  1/2/3/4/5 or? 2/3/4? bite/bites/spoon/spoons/spoonful/spoonfuls/mouthful/mouthfuls/pieces,
+  a bite/mouthful/spoonful/taste/quarter/third, barely/hardly ate/touched/any/anything, not much,
+  did not eat/have much, not eat much, part of, partial, partly, only little, small small,
+  little little, tasted, ate/eat little, very little, a smidge, not a lot,
+  a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites
+implied_some: some, did not eat/have all, not eat all, did not finish
+portion_none: >
+  none, nothing, nil, refused, refuse, refuses, refusing, refusal, rejected, declined,
+  did/would/does/do/will not even? eat/touch/drink/take/want/try, no/not eat/drink/want/touch,
+  did/would not have any/anything/it, not a/1 single? bite/drop/thing/mouthful/crumb/sip/spoonful,
+  not even a/1 bite/drop/mouthful/sip/spoon/taste, turned $own nose up, turned up $own nose,
+  not have/having a bar, not having it/any, not interested, no interest, untouched, pushed * away,
+  spat * out, said no, never touched, hunger strike, wanted nothing, 0 bites, ate 0, zilch, nada,
+  knocked * back $own? (lunch/breakfast/morning/afternoon),
+  pushed $own (morning/afternoon?) ($meal_noun/bottle) away
+half: half
+bottle: bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, top up
+drink: >
+  $drink, sculled, skulled, guzzled, downed, chugged, necked, drained, sipped, gulped, knocked back, sucked * down, slurped,
+  did/would/does/do/will not even? drink, no/not drink
+offer: offered, offer, made, made up, prepared, warmed, out of
+leftover: left, left over, leftover, remaining, all but, leaving, remained, tipped out, short of
+
+sunscreen: >
+  sunscreen, sunscreened, sunscreening, suncreamed, spf, spf {number}, zinc, zinced,
+  slip slop slap/slapped, slip slop, slopped, sun protection/safe, creamed * up, screened * up,
+  sun screened/creamed, sunnies cream, lathered * up, uv cream, sunscreened * up
+
+# Attendance
+sign_in: >
+  $sign/check/checked/checking/tick/ticked/tap/tapped/book/mark/marked/log/logged/scan * in/into, $sign * on, checkin,
+  mark/marked/put/tick/log/record * down/off? as? here/present/arrived/attending, on the roll, put * in at/from,
+  mark/put * down? as in
+sign_out: >
+  $sign/check/checked/checking/tick/ticked/tap/tapped/mark/marked/log/logged/scan * out, $sign/log/logging * off, checkout,
+  mark/marked/put/log/record * down/off? as? gone/left/collected/departed, off the roll, put * out at, mark/put * down? as out
+arrive: >
+  arrived, arrive, arrives, arrival, arrivals, arriving, rocked/turned/showed/shown/rolled/fronted/rock up, rocked/rolled/walked/strolled/wandered/toddled/waltzed/bounced/walk in,
+  $come/got/get in/here, came, come, dropped/drop/drops/dropping * off/in, dropped/drop {child}/him/her/them, dropoff, was/got/been dropped,
+  brought/bring/brings/bought * in, brought/bring, landed, in/through the door/gate, off the school? bus, made it in, reached,
+  and $own? $relative $have? just? arrived/came, and $own? $relative are here, in the building/house, is with us, joined us, $come to the? centre/school/daycare
+here: here, present, on site, onsite, attending, attended
+in: in
+out: out
+depart: >
+  left, leave, leaves, leaving, departed, departure, depart, gone, $go/$head/off back? home, home, $take/sent/bring * home, hometime,
+  $go/done/off/out/left for the/today? day/{date}, $head/took/taken/shot/choofed/nicked/buggered/toddled off, shot through, out the door, out of here, bailed,
+  went with, left the building, said bye/goodbye
+collect: >
+  picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting, fetched, fetch, picked,
+  $come and/to got/get/grabbed/grab/took/take/collected/collect/fetched/picked/pick, $come for {child}/him/her/them,
+  $relative $have? just? took/taken/take/got/grabbed/nabbed/scooped, scooped * up, whisked
+relative_arrives: >
+  $relative $be/$have? just/already? here/arrived/came/come/rang/called/phoned/said/says, $relative $be at the door/gate,
+  $relative $have? just? rocked/turned/showed up, $relative $have? just? came/walked/popped in
+move: >
+  move, moved, moving, moves, transfer, transferred, transferring, transition, transitioned, transitioning, shifted, shifting, shift {child}/me/him/her, swap, swapped, swapping, relocate,
+  relocated, $go/$head/$come/$put/sent/send/$take/brought/walked/jumped/jumping/wandered/hopped * over/across/into/to, $go/$head/$come/sent/send * up/down/back to/into, visiting, visit, shunted, reassign,
+  reassigned, over/across/back in/to/into/with, joined, joining, join, hanging out? in/with, playing in/with, spending, floating, helping out? in, bumped * up/to,
+  change/update my room, jumping/jumped in, sent, pulled * into, now in/with
+absent: >
+  absent, absence, absences, not coming in?, will not be in/here/coming/attending, not in/attending/here {date}, away, off/home sick, sick {date}, no show,
+  staying/stayed/kept/keeping * at? home, on holiday/holidays, not attending, not come {date}, at home {date}, called in sick, day off
+return: >
+  returned, return, returns, $be/$come/got back, $sign * back in, back from, brought/dropped * back, back again, re sign, back on site
+headcount: >
+  headcount, count/counted/counting the/some? heads/noses, roll call, rollcall, count/counted/counting all? the/my/our? $children_noun/room/everyone/them/{room},
+  a/quick/do count, call/mark/take/do the roll, face to name, name to face, heads counted, accounted for, counted, count, head check, recount, counting, muster
+
+# Changing records
+undo: >
+  undo, delete, remove, void, erase, scrap, scrub, bin, wipe, reverse, revert, get rid of, take * back, roll * back, rollback, strike, ditch,
+  unlog, retract, nuke, trash, take that/it off/out, take {child} 's, cross * out/off, clear, deleted, removed, removing, deleting, undone, unsave, chuck that/it
+cancel: >
+  cancel, never mind, nevermind, nvm, forget it/that, forget about it/that, scratch that/it, discard, dismiss, abort, disregard, ignore that/it/this,
+  do not worry/bother, do not save/send/log/record it/that/this, leave it
+retraction: just kidding, only joking, never mind, nevermind, nvm
+mistake: >
+  mistake, mistakenly, wrong, wrongly, by accident, accidentally, error, in error, twice, duplicate, double/doubled up, stuffed/messed/mucked/buggered * up, incorrect,
+  did not mean, should not have/be
+entry: record, records, entry, entries, log, logs, logged, saved, recorded, entered, last/previous 1/thing/action, card, what i just
+edit: >
+  update, edit, amend, correct, adjust, fix, alter, modify, should $have? be/been/say/read, change the time/amount/portion, change that/it to,
+  make that/it
+log: log, record, note, enter, add, put/mark/jot/write/note * down as/for, put/jot/write/note down a/that, mark, tick, tick * off
+
+# Staff
+clock_in: >
+  $clock * in/on/into, $start my/the? shift/work/day/working, shift $have? $start, reporting for duty, on deck, on the clock, here for my/the shift/work,
+  arrived/come/came/got/am at/to/for work, i $have/am? just? $start, log/logging/tap me? on, i am on duty/shift, kicking off
+clock_out: >
+  $clock * out/off, knock/knocked/knocking * off, $finish my/the? shift/work/working, shift/work $have? $finish, end of my? shift,
+  done/finished/finishing/off/out/leaving/me/it for the/today? day/{date}/night, calling it a day/night, off the clock, that is me done/out, i am out/off/done/finished,
+  i $have? finished/finish, finishing up, home time, i am out of here, wrapping up
+break: >
+  $break_noun, lunch/tea/meal/coffee/rest/toilet/loo/bathroom break, my lunch/tea/10/{number}/{duration}, my morning/afternoon tea,
+  $go/off/$head/out on/to/for lunch, $take lunch/10/5/tea, on/at lunch now, from/off lunch, am/is/'s on/at lunch, a coffee, my lunch time, grab/grabbing some/a? lunch/bite/feed
+back: back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty, back to/at work/it, back from, $be/$come/got back, back in/with
+start: $start
+finish: $finish, close, wrap * up
+cover: cover, covering, covered, coverage, relieve, relieving, relief, filling/fill/stepping in
+non_contact: >
+  non contact, noncontact, programming, planning, office, off the? floor, admin, paperwork, kitchen, meeting, documentation, prep time, study time
+responsible_person: >
+  rp, responsible person/persons/educator/officer, person responsible, responsible, in charge, nominated/certified supervisor, supervisor, running the show/place/joint/centre,
+  the boss, holding the fort, at the helm, calling the shots, 2 ic, incharge, take/taking/took charge, responsibility, the reins, acting director
+take_over: $take * over, takeover, handed/handing/hand * over, handover, stepping up
+step_away: >
+  step/pop/duck/nip/nick/slip/sneak/head/run/dash out/off/away, leave/left/leaving the/my/this? floor/room, off the floor, without me, spare/lose me, if i go/leave/left/went/take/step/pop/duck,
+  i go/leave, me to go/leave, right/okay/good/clear/free/safe to go/leave, duck/pop/nip/run to
+
+# Drafts
+message: >
+  message, messages, text, email, e mail, write/draft/compose to, a/quick note, note to/for/home, reminder, notice, announcement, notification, heads up,
+  drop * a line, a line, dm, ping, send/write/draft an? update, broadcast, letter, memo
+tell: >
+  tell, let * know, know, notify, inform, remind, advise, ask, send, write, flick, shoot, update {child}/the/all/his/her, alert {child}/the/all, warn, thank {child}, say to, pass on
+all_families: families, parents, mums and dads, all/every/each the/our/my? families/parents/family/parent
+append: add that/in, also say/mention, and say/mention, mention, put in that, include that, add to it/that, add we/she/he/i
+incident: >
+  incident, incidents, incident/accident/injury/illness/trauma/bite/biting report/form/record/draft/log, write * up, ouch report, injury, report an? accident/injury
+injury: >
+  fell, fall, fallen, falls, fell/fall/fallen down/over/off/out/backwards, tripped, trip, slipped, stumbled, tumbled, tumble, toppled, stacked, stack, faceplanted, face planted, came a cropper, came off the/a/his/her,
+  bumped, bump, banged, bang, bonked, knocked, knock, whacked, smacked, hit, grazed, graze, grazes, scraped, scrape, skinned, scratched, scratch, scratches, cut, gash, split,
+  bruise, bruised, bruising, swollen, swelling, lump, egg on, bleeding, bled, blood, bleed, nosebleed, bloody nose/lip, bitten, bit, bite mark/marks, teeth marks, red mark, left a mark, stung, sting,
+  burn, burnt, burned, scalded, jammed, caught/shut/trapped/squashed/slammed his/her, pinched, splinter, sprained, twisted, rolled his/her, hurt, hurts, injured, injure, collided, ran into, crashed into, clashed,
+  choked, choking, choke, swallowed, fracture, fractured, dislocated, broke/broken his/her, concussion, chipped, poked, sand in his/her, up his/her nose, sunburnt, sunburn, blister, limping, fat lip, black eye,
+  went flying, took a spill/dive, wiped out, was/got pushed/kicked/punched, went missing, is missing, locked in, escaped, wound, donked, clonked, a bite on, got a bite, sconed, welt, shiner
+illness: >
+  vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing, puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish, rash, hives, welts,
+  diarrhoea, diarrhea, seizure, convulsion, convulsing, a fit, fainted, collapsed, unconscious, wheezing, wheezy, asthma attack, allergic/anaphylactic reaction, reaction, pale, lethargic, floppy,
+  trouble/difficulty breathing, struggling to breathe, not breathing, sore, pain, ache, headache, earache, burning up, coughing, spots
+aggression: $aggression_verb, threw, thrown, throw, ran/crashed/rode/bumped/banged into/over, stepped/stood/stomped/trod/landed/jumped on, chunk/bite out, swung, sank, slammed, shut, dropped a, tipped
+body_part: >
+  head, forehead, knee, knees, elbow, lip, lips, chin, nose, eye, eyes, eyebrow, cheek, arm, leg, finger, fingers, thumb, toe, hand, hands, wrist, ankle, foot, face, mouth, tooth,
+  teeth, tongue, shin, shoulder, ear, neck, noggin, skin, palm, palms, forearm, hair, thigh, scone
+first_aid: ice, icepack, iced, cold pack/compress/cloth/washer, bandaid, bandage, first aid, ambulance, hospital, plaster, saline, triple 0
+witness: saw it, witnessed, witness, witnesses
+ticket: >
+  ticket, tickets, helpdesk, support, tech/it/technical support/team/people/guys/help/department, support team/request/case/ticket/people, report a/the/this? bug/fault/problem/issue/glitch,
+  bug report, log/raise/lodge/open a/an job/fault/bug/issue/case/problem, feature request, service desk, techs, techies, developers, software people/company/team, tell/contact it, with it about
+technology: >
+  kiosk, ipad, ipads, tablet, app, system, software, screen, printer, wifi, wi fi, internet, login, password, portal, website, computer, laptop, page, sync, syncing, upload, uploading, button, pin, pins, qr
+fault: >
+  frozen, freezing, freezes, froze, crash, crashes, crashing, broken, glitch, glitching, glitchy, bug, error, errors, playing up, carked it, on the blink/fritz, offline, stuck, slow, blank, cactus, kaput, busted, dead, died,
+  not working/loading/syncing/printing/uploading/saving/showing/responding/opening/sending/work/load/sync/print/upload/save/open/connect/accept/let, keeps, failed, failing, locked out, can not log/login, timing out
+
+# Reads
+ratio: >
+  ratio, ratios, breach, breaching, breaches, breached, compliant, compliance, understaffed, overstaffed, under/short/over staffed, enough $staff_noun, legal, short on/of $staff_noun,
+  $staff_noun to/per $child_noun, $child_noun per/to $staff_noun, over numbers, we over/under/short, staffing, need another/more/extra $staff_noun, at the? limit, $staff_noun do/does we/{room} need, for numbers
+numbers: numbers, how many, number of, total
+briefing: >
+  briefing, brief, briefings, rundown, run down, outlook, day ahead, look/looking/looks like, shaping up, in store, need to know, lay of the land, lowdown, morning report/update/overview/summary,
+  game plan, needs/need my? attention/action, what is on, up to speed, should know
+booking: booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments
+forecast: forecast, forecasts, hourly, hour by hour, projected, projection, predicted, busiest, peak, each/every hour, which/what hours/hour
+vacancy: >
+  vacant, vacancy, vacancies, unfilled, uncovered, open/empty/spare/unassigned shift/shifts, gap, gaps, holes, need/needs/needing filling/covering/cover, to fill, be filled, not filled/covered
+certificate: >
+  certificate, certificates, cert, certs, certification, certifications, qualification, qualifications, quals, wwcc, wwc, wwccs, blue/ochre card/cards, cpr, working with children check/checks?,
+  expiring, expired, expire, expires, expiry, lapse, lapsed, lapsing, out of date, renewal, renew, renewing, police check/checks, wwvp
+summary: >
+  summary, summaries, summarise, summarize, recap, wrap, wrap up, wrapup, end of the? day, eod, daily/day/room report/sheet/log, overview, round up, roundup, some up, day 's report, debrief, day sheet
+attendance: attendance, roll, still to come/arrive, yet to come/arrive, waiting on/for, still here, have we got, do we have, we got, do i have, have i got, missing
+due: >
+  due, overdue, needs, need, needing, next, outstanding, coming up, to do, todo, tasks, task, jobs, ready for, waiting for $own, owed a, pending, reapply, reapplying, up for
+health: >
+  allergy, allergies, allergic, allergen, allergens, anaphylaxis, anaphylactic, epipen, asthma, asthmatic, asthmatics, medical, health, dietary, dietaries, diet, diets, intolerance, intolerances, intolerant,
+  coeliac, celiac, gluten, dairy, lactose, nut, nuts, peanut, peanuts, egg, eggs, sesame, soy, vegetarian, vegan, halal, kosher, diabetes, diabetic, epilepsy, epileptic, eczema, action/management plan/plans,
+  alert, alerts, conditions, condition, restrictions, can not eat/have, not allowed
+status: >
+  how old, age, birthday, born, dob, date of birth, last, timeline, status, 's day, his/her day, update on, up to, been, doing, so far, tell me about, history, info, details, profile, latest
+roster: >
+  roster, rosters, rostered, shift, shifts, schedule, scheduled, timetable, my hours, hours, working, work, works, am i on/in/off, i am on, the early/late/open/close, an early, a late, opening, closing, earlies, lates,
+  day/days off, rdo, on open/close
+team: >
+  $staff_noun, on annual/sick/personal? leave, annual/sick leave, sickie, sickies, called in sick,
+  full/whole/entire/everyone/complete/centre/master 's? weekly/week? roster/shifts/schedule,
+  who is else? on/working/rostered/opening/closing, who else,
+  who works/opens/closes/starts/finishes, on duty, on shift, all the? shifts/rosters,
+  leave list/calendar, who is off
+contact: >
+  call, ring, phone, dial, contact, contacts, number, numbers for, mobile, telephone, buzz, a bell/tingle, get a? hold of, get in touch, reach, get onto/on to?, emergency, on the phone/blower/line, digits, ph,
+  speak/talk to/with, next of kin, authorised, authorized, allowed to collect/pick, can collect/pick
+money: >
+  balance, balances, owe, owes, owing, owed, fee, fees, account, accounts, arrears, debt, debts, debtors, money, paid, pay, paying, unpaid, payment, payments, bill, bills, invoice, invoices, in credit, credit, in the red, coughed up, square
+how_to: >
+  how do/can/would/should/does/could/will i/we/you/one/someone/parents/families/staff/a, how to, how i/we can/do/should?, where do/can/would/should i/we/you, where i/we can, where to, where in/on the, steps, instructions, guide, tutorial, procedure, process,
+  walk/talk/take/run me through, teach me, explain, show me how, way to, is it possible, help article/articles/guide/page/with/on/for/me, manual, what do i do/press/tap/click, which button/menu/screen, what button, help adding/setting/changing, what happens if/when,
+  how does, where is the, what does
+help: help
+capability: >
+  what can/do you do/help/handle/know, what else can/do you/i, what you can, what i can,
+  what can i do/ask/say/use/log/record/tell, capabilities, abilities, features, commands, functions,
+  options, menu, examples, able to do, capable, good for,
+  sort/sorts/kind/kinds/type/types of things/stuff/questions/thing, what are you, who are you,
+  what can/does this, how does this app/thing? work, how do you work, how do i use you/this,
+  what things/stuff, tricks, skills, can you do, everything/things/stuff you can,
+  what/everything/things can/you you/can help me? with?, you can help with what,
+  what do you know how to do, what should i ask/say/type, things i can ask/say/do,
+  what is this app/assistant/thing? for, how can you help, what to ask/say
+switch: switch, switching, swap, change, flip, flick, jump, toggle, select, go to, take me, over to, back to, hop, open, set, use, view, load
+centre: $centre_noun
+all_centres: >
+  all/both/every/each of? my/our/the? 2/3/4? $centre_noun, across the/my/our? centres/services/sites/board/group/company/business/organisation, across all/both, everywhere, any/either of? my/our/the? $centre_noun, company wide,
+  which $centre_noun, my/our centres/services/sites
+other_centre: other $centre_noun
+
+# Not recorded
+medication: >
+  medication, medications, medicine, meds, panadol, paracetamol, nurofen, neurofen, ibuprofen, antibiotic, antibiotics, amoxicillin, amoxil, penicillin, antihistamine, zyrtec, claratyne, phenergan, ventolin,
+  puffer, inhaler, puffs, puff, spacer, preventer, dose, doses, dosed, syrup, drops, bonjela, teething gel, insulin, mg, dymadon, tylenol, advil, prednisone, redipred, infacol, gripe water, vitamin, vitamins, probiotic,
+  tablets, ritalin, melatonin, steroid, cortisone, hydralyte, losec, omeprazole, gaviscon, keflex, cephalexin, cough mixture, pan a dol/doll, new/neuro fen/rofen, eczema cream, ointment, his/her tablet, prescription, administered, iron supplement, laxative, movicol, osmolax
+temperature: temperature, temp, temps, temperatures, degrees, thermometer, celsius
+other_drink: water, juice, cordial
+
+# Scope
+whole_room: >
+  everyone, whole/entire/full room/group/class/gang/crew/mob/bunch,
+  all of? the/my/our/these? little? $children_noun/ones/{room}/room/child/baby, all of them,
+  them all, every/each single? $child_noun/1, every/each single? (nappy/cot),
+  the whole? lot of them, (they/we) ($be/$have?) all,
+  all ($be/$have/$eat/$go/$drink/did/got/asleep/awake/down/up/sleeping/rested/resting/woke/slept/sunscreened/changed/refused/finished/fell/napping/wet/dry/soiled/dirty),
+  (for/on/to) all, for/on/to the room/group, the room ($be/$have/ate/went),
+  ({room}) ($children_noun/room?) ($be/$have?) all, nappy/toilet round/run/rounds, all round,
+  all the? nappies, my/this whole? lot, my kids/children/mob/crew,
+  the $children_noun ($be/$have/ate/went), the $children_noun all, all (except/but/bar/apart),
+  room wide, for/on the whole? lot, all my/our/the? families/parents, the rest of them,
+  the rest of the room/group/$children_noun/{room}, the others, all the others/rest, everyone else,
+  the rest ($be/$have/ate/wet/went/did/all/slept)
+others: >
+  everyone else, the others, the rest of them, the rest of the room/group/$children_noun/{room},
+  all the others/rest, the rest ($be/$have/ate/wet/went/did/all/slept)
+my_room: my/this/our own? room/group/class/classroom, in here, into here, my/this lot, my kids/children
+with_me: with me/us, to me/us, over here
+there: there
+except: >
+  except, excepting, excluding, exclude, apart/aside from, other than, bar, barring, minus, besides, but not, without, save for, skip, skipping, leave/leaving out/off, not including/counting,
+  with the exception, untick, take off/out, just not, only not, omit, less
+leave_out: leave/take/leaving {child}/him/her/them off/out, missed out, was not here/there, sat out
+
+# Grammar
+negator: not, never, no, nobody, without, neither, nor, no need, no 1, instead of, rather than, unable, yet to, skipped, missed, failed to
+not_yet: yet, not yet
+future: >
+  will, going to/2 do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab,
+  about to, might, may, maybe, should, planning to/on, plan to, thinking of/about, hoping, hope, hopefully, needs, due, nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake, wants, getting ready, ready for/to, trying to, supposed to, meant to,
+  warming, heating, preparing, making, waiting, if, remind me, time for/to, is/'s/are coming/picking/collecting, on $own way, running late, still have/need/got to, better, must, usually, normally, always, getting sleepy/tired, looks/seems tired/sleepy, wish
+deferred: >
+  soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple, in about? {duration}, after this, eventually, afterwards, next week/month/year/term
+polite: >
+  can/could/would/will you, can/could we/i please? get/log/record/have/sign/put/add/mark/do/send/raise/undo/start a/an/the/that/{child}, would you mind, do you mind, i need/want/have to log/record/sign/report/raise/undo/clock/message/send/write/delete/remove/tell/let/lodge,
+  i would like to, need you to, let us
+exclamation: >
+  what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
+  ({child}) ($comma?) who
+question_tag: or not, or not yet, is that okay/alright/fine/right, yes or no, or what, or no, do you know
+indirect_question: tell/show me if/whether/when/who/what/how/which, check/see/know/wondering/wonder if/whether/when/who/what/how, whether, find out, not sure if/whether, remind me when/what/who/how
+correction: >
+  actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction, wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on, scratch that, not
+meant: meant, i mean, instead, should $have? be/been
+same: same, too, also, as well, aswell, ditto, likewise, so did/is/has/was/does/are/have, add, plus, include, do not forget, forgot {child}, repeat
+same_time: same time
+another: another, again, second, more, extra, a further
+afterwards: "{duration} later/after"
+morning: this morning, in the morning
+evening: this evening/afternoon, in the evening/afternoon
+background: >
+  after/before/during/since/until/for/through/over/despite $own? morning/afternoon? nap/rest/sleep/quiet/group/mat/story time,
+  after/before/during/since/until/following $own? lunch/breakfast/bottle/nap/sleep/rest/feed/snack/change/milk/lunchtime/meal/tea/break/eating,
+  after/before/during/since/until $own? morning/afternoon tea,
+  after/before/during $own? nappy change,
+  after/before he/she/they $have? ate/woke/left/slept/arrived/went/goes/wakes/leaves,
+  with $own bottle/dummy/milk, see you/everyone all? {date}, back {date}, sleeping bag,
+  drink/water bottle, refused/left the rest, refused it? at first, at all,
+  all good/day/morning/afternoon/over/by/done/fine/okay/right/clean/smiles/sorted/fresh/well,
+  that is all, after all, nappy cream/rash/bag/bin, barrier cream, a bit of a,
+  a bit late/early/upset/teary/grumpy/red/sad/runny/tired/grizzly/cranky/unsettled/loose,
+  rest of the day/afternoon/shift/morning/week, for a little? bit/while, hang/hold on, at home,
+  from home, no worries/problem/dramas/fuss/tears, in time, of course, little 1, come on, with lunch
+pleasantry: >
+  thanks, hello, hi, hey, hiya, gday, g'day, good morning/afternoon/evening/night/job/work, bye, goodbye, see you, legend, awesome, great, perfect, lovely, cool, nice, brilliant, lol, haha, how are you, no worries
+confirm: yes, yeah, confirm, confirmed, go ahead, go for it, save/send/do/submit it/that, that is right/correct/it, looks/sounds good/right/fine, approve, sure, save, okay
+show: show, display, list, view, pull/bring up, look up, give me, get me, open, see

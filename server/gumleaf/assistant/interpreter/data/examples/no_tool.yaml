@@ -1,0 +1,769 @@
+# Requests and remarks that call no tool. `follow_up` borrows the tool of an earlier request,
+# and `unsupported` asks for something that Gumleaf does not do.
+
+small_talk: |
+  hi
+  hello
+  hey there
+  good morning
+  morning
+  g'day
+  good evening
+  hi how are you
+  how's it going
+  how are you {date}
+  thanks
+  thank you so much
+  thanks heaps
+  cheers mate
+  ta
+  great thanks
+  you're a star
+  awesome
+  perfect
+  nice one
+  cool
+  lovely
+  good job
+  no worries
+  all good
+  bye
+  see you {date}
+  see you later
+  goodnight
+  have a good weekend
+  lol
+  haha
+  oops
+  sorry
+  hmm
+  um
+  test
+  testing
+  hang on
+  one sec
+  wait
+  what a day
+  it's so hot {date}
+  it's raining again
+  it's freezing outside
+  lovely weather
+  I'm exhausted
+  I need a coffee
+  I'm starving
+  my feet hurt
+  my back is killing me
+  I have a headache
+  is it {date} yet
+  roll on the weekend
+  can't wait for home time
+  long day
+  I love this job
+  the kids are wild {date}
+  it's chaos in here
+  so noisy
+  it's quiet for once
+  lunch smells good
+  the lunch was yummy
+  I could sleep for a week
+  I slept badly
+  I had a sandwich
+  tell me a joke
+  are you a robot
+  you're useless
+  this app is great
+  what's the weather
+  what's the time
+  what day is it
+  who won the footy
+  what's for dinner
+  what's the capital of France
+  did you watch the game
+  {child} is so cute
+  {child} is happy {date}
+  {child}'s being cheeky
+  {child} is grumpy
+  {child} is crying
+  {child} loves the sandpit
+  {child} is playing with the blocks
+  {child} painted a picture
+  {child} took her first steps
+  {child} said my name
+  {child} has new shoes
+  {child} is teething
+  {child} looks tired
+  {child}'s mum is lovely
+  {child}'s dad says hi
+  it's {child}'s birthday
+  happy birthday {child}
+  {child} come here please
+  {child} sit down
+  {child} put that down
+  {child} get down from there
+  {child} stop that
+  gentle hands {child}
+  good girl {child}
+  well done {child}
+  {child} use your walking feet
+  {child} wash your hands
+  come on {child} eat your lunch
+  {child} drink your water please
+  lie down {child}
+  shoes on everyone
+  pack away time everyone
+  sit on the mat please
+  hang on darling
+  it's okay sweetheart
+  shh
+  nearly done
+  she's happy
+  he was a bit upset
+  she's fine now
+  he's okay
+  poor thing
+  bless him
+  what a champ
+  so proud of her
+  good on him
+  finally
+  at last
+  yay
+  took ages
+  no tears
+  he was starving
+  she loved it
+  he was so tired
+  she was exhausted
+  in a great mood
+  a bit teary
+  all smiles
+  with his teddy
+  with her dummy
+  in the cot
+  on the mat
+  outside
+  in the yard
+  by himself
+  all by herself
+  first time ever
+  cream applied
+  put some cream on
+  no rash
+  a bit red
+  changed his clothes
+  she's in spare clothes
+  cleaned up
+  washed hands
+  it was huge
+  it went everywhere
+  mum forgot
+  dad was in a rush
+  the kiosk was busy
+  she had her hands full
+  for an appointment
+  he has swimming
+  mum is here
+  dad's at the door
+  her mum is asking
+  mum rang
+  I forgot
+  I forgot to log it
+  forgot to put it in
+  sorry it's late
+  we were busy
+  please log it
+  can you record that
+  put it in please
+  log that
+  write that down
+  for me
+  if you can
+  when you get a sec
+  just so you know
+  quick one
+  quick question
+  catching up
+  that's all
+  that's it
+  done
+  all fine
+  all okay
+  all settled
+  we're going outside
+  we're heading out to play
+  before we go outside
+  we just came inside
+  it's her own one
+  the UV is high
+  I'm new here
+  it's my first day
+  {staff} is here
+  {staff} is covering
+  {staff} said so
+  {staff} did it
+  I told {staff}
+  thank goodness
+  as usual
+  like always
+  for once
+  go figure
+  not bad
+  happy days
+  he did really well
+  she did great
+  had a great sleep
+  a good long one
+  he needed it
+  she's having a cuddle
+  he's playing now
+  we're out of wipes
+  we ran out of gloves
+  the nappy bin stinks
+  where's my pen
+  where did I put the sunscreen
+  someone left the gate open
+  the bottles are in the fridge
+  lunch is late
+  the cot sheets are in the wash
+  sorry wrong chat
+  ignore me
+  I was talking to a child
+  pocket dial
+  just checking this works
+  nothing
+  I love nap time
+  {child} slept badly at home
+  mum says {child} was up all night
+  {child} had breakfast at home
+  roll on summer
+  hope you're well
+  it may rain
+
+intention: |
+  I'll change {child} soon
+  I'll change {child} in a sec
+  I will do {child}'s nappy next
+  I'm going to change {child}
+  about to change {child}
+  {child} needs a nappy change
+  {child} needs changing
+  I need to change {child}
+  I still have to do {child}'s nappy
+  {child} is due for a change
+  I think {child} might have done a poo
+  we'll do nappies after lunch
+  going to start nappies soon
+  I'll take {child} to the toilet shortly
+  {child} needs the toilet
+  {child} wants to try the potty later
+  I'll put {child} down soon
+  I'm going to put {child} to sleep
+  about to put {child} down
+  {child} will go down after lunch
+  {child} should sleep soon
+  {child} is nearly asleep
+  {child} is almost asleep
+  {child} is getting sleepy
+  {child} needs a nap
+  {child} is ready for bed
+  trying to get {child} to sleep
+  {child} might have a sleep later
+  {child} should wake up soon
+  I'll wake {child} at {time}
+  {child} will be up in {duration}
+  we'll have rest time later
+  I'll do a sleep check in {duration}
+  I'll check the cots in a minute
+  {child} will have lunch later
+  we're about to have lunch
+  lunch will be at {time}
+  {child} is going to eat after her sleep
+  getting ready for afternoon tea
+  I'll give {child} a bottle soon
+  {child} needs a bottle
+  {child} is due for a bottle at {time}
+  I'm making {child}'s bottle
+  heating up {amount} for {child}
+  going to give {child} {amount}
+  {child} will have her bottle when she wakes
+  {child} usually has {amount}
+  {child} normally sleeps at {time}
+  I'll put sunscreen on them later
+  we need to do sunscreen soon
+  about to do sunscreen
+  {child} needs sunscreen
+  {child} will be here at {time}
+  {child} is coming in later
+  {child} is running late
+  {child}'s on her way
+  {child} should arrive soon
+  {child} will be picked up at {time}
+  {child}'s dad is picking her up at {time}
+  {child}'s mum is coming at {time}
+  {child} is leaving early later
+  {child} might go home early
+  nan will collect {child} {date}
+  {child} is getting picked up soon
+  I'll sign {child} out when dad comes
+  I'll sign her in later
+  {child} will move to {room} next month
+  we might move {child} to {room}
+  thinking of moving {child} up to {room}
+  I'll do a headcount in a bit
+  we'll count them later
+  I'll go on break soon
+  I'm going on break in {duration}
+  I'll take my lunch later
+  I might take my break at {time}
+  I'll be back in {duration}
+  I'll clock off soon
+  I'll be leaving at {time}
+  I'm finishing soon
+  I'll be in {room} later
+  I might go to {room} after lunch
+  I'll be RP next week
+  I'll message {child}'s mum later
+  I'll tell her dad at pickup
+  I'll ring {child}'s mum later
+  I'll write the incident up later
+  I might log a ticket if it happens again
+  remind me to change {child}
+  I'll log it later
+  I will give to him after
+  after I will change her
+  later {child} will sleep
+  hopefully she sleeps
+  I hope he eats
+  he'll need a bottle soon
+  will do it in a minute
+  I'll try again later
+  we plan to go outside
+  {child} is about to wake up
+  {child} is going to fall if she keeps climbing
+  I'll change {child} and put her down
+  time for {child}'s bottle soon
+  I should change {child}
+  better get {child} to bed
+  {child} may need a change
+  she may go home early
+
+negation: |
+  {child} isn't asleep
+  {child} is not sleeping
+  {child} didn't sleep
+  {child} hasn't slept
+  {child} hasn't slept yet
+  {child} won't go to sleep
+  {child} wouldn't settle
+  {child} didn't go down
+  {child} didn't have a nap
+  no sleep for {child}
+  {child} is still awake
+  {child} is still up
+  {child}'s fighting sleep
+  {child} hasn't woken
+  {child} isn't awake yet
+  {child} is not up yet
+  {child} is still asleep
+  {child}'s still sleeping
+  don't wake {child}
+  {child} didn't rest
+  I haven't changed {child}
+  {child} hasn't been changed yet
+  didn't change {child}
+  {child} doesn't need a change
+  no nappy for {child} yet
+  {child} hasn't done a poo {date}
+  {child} hasn't been to the toilet
+  {child} didn't have an accident
+  no accidents {date}
+  {child} hasn't eaten yet
+  {child} hasn't had lunch
+  {child} hasn't had morning tea yet
+  we haven't had lunch
+  {child} hasn't had a bottle
+  I didn't give {child} a bottle
+  no bottle for {child} yet
+  {child} didn't have his bottle yet
+  haven't done sunscreen
+  {child} hasn't had sunscreen
+  didn't put sunscreen on {child}
+  no sunscreen on {child}
+  {child} hasn't arrived
+  {child} isn't here yet
+  {child} is not in yet
+  {child} hasn't come
+  don't sign {child} in
+  don't sign her in yet
+  {child} hasn't left
+  {child} hasn't been picked up
+  {child} didn't go home
+  {child} is still here
+  do not sign out {child}
+  she's still here
+  don't move {child}
+  {child} didn't go to {room}
+  {child} is not moving rooms
+  I haven't done the sleep check
+  didn't do a headcount
+  no headcount yet
+  I haven't had my break
+  I didn't take a break
+  no break for me
+  don't start my break
+  I'm not on break
+  I'm not back yet
+  don't clock me out
+  I'm not leaving yet
+  I'm not finished
+  I haven't started yet
+  I'm not the RP
+  I'm not moving to {room}
+  don't message {child}'s mum
+  don't tell her dad
+  no need to call {child}'s mum
+  don't log a ticket
+  no need for an incident report
+  {child} didn't get hurt
+  {child} nearly fell but didn't
+  nobody was hurt
+  no injury
+  don't delete that
+  don't undo it
+  don't log a nappy for {child}
+  don't record {child}'s bottle
+  {child} not sleep yet
+  {child} not yet eat
+  {child} no come yet
+  he didn't sleep
+  she hasn't had it yet
+  not yet
+  didn't sleep
+  no sleep
+  nobody signed him in
+  it wasn't logged
+  she didn't
+  {child} didn't
+  {child} hasn't
+  {child} wasn't
+  {child} never went to sleep
+  he's still awake
+  stayed awake
+  {child} refused to sleep
+  {child} wouldn't let me put sunscreen on
+
+medication: |
+  gave {child} panadol
+  {child} had {amount} of panadol
+  {child} had {amount} nurofen at {time}
+  gave {child} {amount} paracetamol
+  {child} had her antibiotics
+  {child} took his medicine
+  administered {amount} of amoxicillin to {child}
+  log medication for {child}
+  record {child}'s medication
+  {child} had 2 puffs of ventolin
+  gave {child} her puffer
+  {child} used his inhaler
+  {child} had a dose of antihistamine
+  {amount} zyrtec for {child}
+  {child} had his eye drops
+  put teething gel on {child}
+  {child} had bonjela
+  gave {child} his insulin
+  {child}'s meds given at {time}
+  medicine for {child} {amount}
+  {child} had {amount} of cough syrup
+  I give medicine to {child}
+  {child} drink the medicine {amount}
+  she had panadol
+  gave him {amount} of ibuprofen
+  {amount} of panadol
+  {child} had her reflux medication
+  {child} had vitamin drops
+  applied {child}'s eczema cream
+  {child} is due for antibiotics at {time}
+  mum gave {child} panadol this morning
+  gave {child} panadol for her fever
+  {child} had {amount} of nurofen for teething pain
+  {child} had his tablet with lunch
+
+temperature: |
+  {child}'s temp is {number}
+  {child}'s temperature was {number} at {time}
+  {child} temp {number}
+  took {child}'s temperature, {number}
+  {child} has a temp of {number}
+  {child} is {number} degrees
+  temperature check for {child} {number}
+  log a temperature for {child}
+  record {child}'s temp
+  checked {child}'s temperature
+  her temp is {number}
+  temp {number}
+  {child}'s temperature is normal
+  the thermometer says {number} for {child}
+  I check temperature of {child}, {number}
+  temp check on everyone
+  cot room temperature is {number}
+  fridge temp 4 degrees
+
+cancel: |
+  cancel
+  cancel that
+  cancel it
+  cancel the card
+  cancel please
+  no cancel that
+  actually cancel that
+  never mind
+  nevermind that
+  forget it
+  forget that
+  forget about it
+  scratch that
+  discard that
+  dismiss it
+  abort
+  disregard that
+  ignore that
+  don't worry about it
+  don't bother
+  don't save that
+  don't send it
+  don't log that
+  leave it
+  oh never mind, cancel
+  cancel that one
+  cancel the message
+  cancel this
+
+confirm: |
+  yes
+  yes please
+  yep
+  yeah
+  yes that's right
+  that's correct
+  confirm
+  confirm it
+  confirm that
+  confirmed
+  yes confirm
+  please confirm
+  go ahead
+  go for it
+  save
+  save it
+  save that
+  yes save it
+  send it
+  yes send it
+  do it
+  submit it
+  looks good
+  looks right
+  sounds good
+  okay
+  ok save
+  sure
+  approve
+  all good, confirm
+  yes go ahead and save
+
+follow_up: |
+  {child}
+  {child} and {child}
+  {child} too
+  {child} as well
+  and {child}
+  also {child}
+  plus {child}
+  add {child}
+  same for {child}
+  same for {child} and {child}
+  same with {child}
+  same again for {child}
+  ditto {child}
+  do the same for {child}
+  {child} the same
+  so did {child}
+  so is {child}
+  {child} did too
+  {child} was too
+  and one for {child}
+  don't forget {child}
+  it was {child}
+  it's for {child}
+  for {child}
+  I meant {child}
+  sorry, {child}
+  no, {child}
+  not {child}, {child}
+  {child} not {child}
+  wrong child, it was {child}
+  that should be {child}
+  the {child} one
+  I mean {child}
+  make that {child}
+  actually it was {child}
+  except {child}
+  but not {child}
+  not {child}
+  apart from {child}
+  leave out {child}
+  leave {child} off
+  take {child} off
+  minus {child}
+  without {child}
+  skip {child}
+  everyone except {child}
+  the whole room
+  for everyone
+  {time}
+  at {time}
+  it was at {time}
+  that was {time}
+  make it {time}
+  make that {time}
+  actually {time}
+  sorry {time}
+  no {time}
+  I meant {time}
+  change it to {time}
+  change the time to {time}
+  should be {time}
+  about {time}
+  more like {time}
+  that was {date}
+  it was {date} at {time}
+  {number}
+  {amount}
+  actually {number}
+  actually {amount}
+  make it {number}
+  make that {amount}
+  sorry it was {number}
+  no {number}
+  I meant {amount}
+  it was only {number}
+  should have been {number}
+  change that to {number}
+  oops typo, {number}
+  {child} at {time}
+  and {child} at {time}
+  {child} {time}
+  {child} {number}
+  and {child} {number}
+  same for {child} but {amount}
+  again at {time}
+  and at {time}
+  {room}
+  in {room}
+  and {room}
+  and in {room}?
+  what about {room}
+  how about {room}
+  same for {room}
+  no {room}
+  I meant {room}
+  sorry, {room} not {room}
+  make it {room}
+  just {room}
+  my room
+  what about my room
+  {centre}?
+  and {centre}
+  and at {centre}?
+  what about {centre}
+  same for {centre}
+  and all centres
+  what about the other centre
+  {date}
+  and {date}
+  what about {date}
+  how about {date}?
+  and for {date}
+  and next week
+  what about next week
+  what about {child}
+  and {child}?
+  how about {child}
+  what about {staff}
+  and {staff}?
+  most
+  most of it
+  all of it
+  some
+  half
+  none
+  only a bit
+  actually most
+  {child} most
+  {child} all
+  {child} some
+  {child} none
+  {child} half
+  {child} nothing
+  both
+  it was both
+
+unsupported: |
+  order more nappies
+  order some paint
+  we need to buy wipes
+  add gloves to the shopping list
+  take a photo
+  upload a photo of {child}
+  post this to the parents' feed
+  write an observation for {child}
+  add a learning story
+  write a reflection
+  plan an activity for {date}
+  give me craft ideas
+  suggest a song
+  play some music
+  set a timer for {duration}
+  set an alarm for {time}
+  turn on the aircon
+  open the gate
+  print the roll
+  print this
+  book {child} in for {date}
+  add a casual day for {child}
+  cancel {child}'s booking for {date}
+  enrol a new child
+  update {child}'s address
+  add an allergy for {child}
+  change my password
+  apply for leave on {date}
+  I want {date} off
+  swap my shift with {staff}
+  give {staff} a shift on {date}
+  call a casual
+  approve my timesheet
+  when do I get paid
+  charge a late fee
+  take a payment
+  refund the family
+  what's on the menu
+  what's for lunch
+  change the menu
+  book the bus
+  call a plumber
+  the tap is leaking
+  the toilet is blocked
+  log a fire drill
+  record the cleaning
+  note that {child} lost her hat
+  add a note for {child}
+  {child} brushed her teeth
+  {child} had a bath
+  {child} had some water
+  {child} drank {amount} of water
+  weigh {child}
+  translate this
+  do the thing
+  sort it out
+  fix it
+  do something about {child}

@@ -1,0 +1,169 @@
+# Each key is the standard form of the contractions, abbreviations and dictation errors it lists.
+i am: i'm, im, iam
+i have: i've, ive
+i will: i'll
+i will do: ill do
+i will change: ill change
+i will put: ill put
+i will give: ill give
+i will sign: ill sign
+i will go: ill go
+i will take: ill take
+i will be: ill be
+i will get: ill get
+i will check: ill check
+i will try: ill try
+i will move: ill move
+i will tell: ill tell/message/ring/call
+i would: i'd
+we are: we're
+we have: we've, weve
+we will: we'll
+we would: we'd
+they are: they're, theyre
+they have: they've, theyve
+they will: they'll, theyll
+you are: you're, youre
+he is: he 's, hes
+she is: she 's, shes
+it is: it 's, its
+that is: that 's, thats
+there is: there 's, theres
+who is: who 's, whos
+what is: what 's, whats, wats, wots
+where is: where 's, wheres
+when is: when 's, whens
+how is: how 's, hows
+how did: how'd, howd
+how are: how're
+what did: what'd
+when did: when'd
+he will: he'll
+she will: she'll
+he had: he'd
+she had: she'd
+let us: let 's, lets
+should have: should've, shouldve, shoulda, should of
+did not: didn't, didnt, dint, didn, didnot, dident, didint
+does not: doesn't, doesnt, dosnt
+do not: don't, dont
+has not: hasn't, hasnt
+have not: haven't, havent
+had not: hadn't, hadnt
+is not: isn't, isnt, ain't, aint
+are not: aren't, arent
+was not: wasn't, wasnt
+were not: weren't, werent
+will not: won't, wont
+would not: wouldn't, wouldnt
+could not: couldn't, couldnt
+should not: shouldn't, shouldnt
+can not: can't, cant, cannot
+going to: gonna, gunna, gona
+want to: wanna
+got to: gotta
+give me: gimme, gimmie, gis, giz, gizza
+let me: lemme
+out of: outta
+do not know: dunno, idk
+everyone: everybody, every one/body, every 1
+everyone 's: everyones, everybodys
+anyone: anybody, any one/body, any 1
+anyone 's: anyones
+someone: somebody, some one
+nobody: noone
+and: n, $and_symbol, aand, aaand, aaaand, adn, nad
+at: $at_symbol
+you: u, ya, yas, youse
+your: ur
+are: r
+with: w, w $slash, wiv
+them: em
+please: pls, plz, plse, pleas, kindly
+thanks: ta, thx, thanx, ty, thank you, thankyou, cheers, tks, thnx
+okay: ok, k, kk, okey, oki, okie
+yes: yep, yup, yeh, yea, yess
+"no": nope, nah, naw
+sorry: soz, sry, sory
+oops: whoops, woops, oop, oopsie, opps
+actually: actualy, acually, actully
+because: cos, coz, cause, cuz, bc, bcoz
+about: abt, bout
+before: b 4
+though: tho
+through: thru
+until: till, til, untill
+what: wat, wot, wht
+now: rn, atm
+tomorrow: tmrw, tmr, tmw, tomoz, tomorow, tommorow, tommorrow, tomo, tmoz, 2 moro/morrow, tomoro
+tomorrow 's: tomorrows, tmrws
+yesterday: yday, yest, yesty, ystrday
+yesterday 's: yesterdays
+today: 2 day, tday, tdy, to day
+today 's: todays
+afternoon: arvo, arvy, after noon, aftn, avo, aft
+morning tea: morning tee/t/tree, mourning tea/tee, mt, m $slash t, mtea, m tea, morn tea, morno, mornos, am tea
+afternoon tea: afternoon/arvo tee/t/tree, after noon tee, a $slash t, atea, pm tea
+breakfast: brekkie, brekky, breaky, brekki, bfast, break fast, brecky, breakie, brekie
+oclock: o'clock, o clock, oclk
+message: msg, mssg, massage, sms, txt
+nappy: nappie, diaper, napi, nap e/pee/he, nappi, napkin
+nappies: diapers, nappys, nappy 's done
+wet: whet
+wet and soiled: w $slash s, ws, w $and_symbol s, wet and sold/spoiled/soil, wet in/an soiled
+soiled: spoiled, spoilt, soil, soyled, soild, oiled
+soiled nappy: sold/solid/boiled nappy
+poo: pooh, poop, pu, poos, poops, poohs, $poo_symbol
+wee: wii, whee, oui, wees, pee, pees, pea, weewee
+did a wee: did/done a we
+wee and poo: we and/n a? poo/pooh/poop
+poo and wee: poo/pooh and a? we
+sign: sine, sighn, sgin, sigh, sien
+signed: sined, signd, sighed
+sign in: signin, sing in, sign inn
+sign out: signout, sing out
+in: inn
+some: sum
+none: nun
+whole: hole
+break: brake
+check: cheque, czech, chk, chq
+checks: cheques, czechs, chex
+due: dew, jew
+ring: wring
+week: weak, wk
+mat: matt
+ratio: ray show/shio/sheo, ratio 's
+ratios: ray shows/shios, radios, racios
+roster: rooster, rosta, rota
+headcount: head count/counts, headcounts, hc, head counted
+sunscreen: >
+  sun/son screen/cream/block/scream/lotion/screens, suncream, sunblock, sunscream, sunscreens,
+  $sunscreen_symbol
+asleep: $sleep_symbol
+is asleep: is a sleep
+"'s asleep": "'s a sleep"
+are asleep: are a sleep
+all asleep: all/both a sleep
+fell asleep: fell/fallen/fall/feel/felt a sleep, feel/felt asleep
+still asleep: still a sleep
+fast asleep: fast/sound a sleep
+awake: a wake
+woke up: wokeup, work up
+had a rest: had arrest
+bottle: bot bot, botty, bottie, btl, bott, $bottle_symbol
+helpdesk: help desk
+kiosk: key osk/ask
+anaphylaxis: anna/ana phylaxis/filaxis/phylactic
+epipen: epi/eppy/epic pen/pens, epipens
+bandaid: band aid/aide
+rp: are pee/p/pea, r p, ar pee, our p, arpy
+preschool: pre school
+preschoolers: pre schoolers
+picked up: pickedup, p $slash u
+undo: un do, undue
+accident: axe ident/dent
+incident: insident
+".": full stop, fullstop, new line/paragraph, exclamation mark/point
+",": comma
+"?": question mark

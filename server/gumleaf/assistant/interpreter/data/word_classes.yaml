@@ -1,0 +1,173 @@
+# Closed classes of normalised words, separated by spaces. `$name` includes another class.
+
+# Units and times
+millilitre: ml mls mil mils mill mills millilitre millilitres milliliter milliliters millimetres millimeters mk mll mld lm mm cc kl nl mlz
+ounce: oz ozs ounce ounces floz
+hour: hour hours hr hrs h
+minute: minute minutes min mins mn
+ago: ago back earlier before
+spoken_zero: oh o
+time_suffix: oclock ish sharp hrs
+ordinal_suffix: st nd rd th
+approximation: about around approx approximately roughly like maybe only just nearly almost probably um uh er round a the another good full
+approximation_suffix: or so ish
+time_preposition: at since from by until between
+range_link: to until -
+range_cue: from slept sleep nap napped asleep sleeping rested rest break
+before_hour: to before until
+after_hour: past after passed
+counted_noun: >
+  bite bites spoon spoons spoonful spoonfuls mouthful mouthfuls serve serves servings bowl bowls
+  helpings piece pieces slices times nappies children kids babies heads puff puffs sips degrees mg
+  days weeks months years year more staff educators percent present plus
+consumed: $drink $take had managed finished
+after_bare_time: and then but this so please with when today
+before_bare_time: >
+  . , : - {child} {date} about around approx roughly was is it that to and asleep sleep nap down up
+  awake woke woken in out arrived left home on off collected meant mean actually sorry no say for
+  like lunch tea wet soiled dry sunscreen break start started finished oops slept rest
+
+# People
+mother: mum mums mom moms mummy mommy mother mothers mama mumma mam stepmum
+father: dad dads daddy father fathers papa stepdad
+parent: parent parents family families folks fam
+grandmother: grandma grandmother nan nana nanna gran granny nonna oma yiayia grandmum grandparent grandparents
+grandfather: grandpa grandfather grandad granddad pop poppy pa nonno opa gramps
+aunt: aunt aunty auntie
+uncle: uncle
+sibling: brother sister cousin
+carer: carer carers guardian guardians nanny babysitter neighbour caregiver
+emergency: emergency
+relative: $mother $father $parent $grandmother $grandfather $aunt $uncle $sibling $carer
+child_noun: child children childs childrens kid kids kiddos kiddo kiddies babies baby bubs bub bubbas bubbies littlies munchkins tackers cherubs kidlets toddlers preschoolers
+children_noun: children childrens kids kiddos kiddies babies bubs bubbas bubbies littlies munchkins tackers cherubs kidlets toddlers preschoolers
+staff_noun: staff staffs educator educators team teacher teachers colleague colleagues employee employees worker workers casuals coworkers adults crew
+sibling_group: twins kids children boys girls siblings brothers sisters triplets
+surname_cue: $sibling_group family child kid boy girl twin baby bub account one
+child_pronoun: he she him her his hers himself herself $they
+they: they them their theirs
+singular_reference: he she him her his hers who whose
+first_person_singular: i me my myself mine
+first_person: $first_person_singular
+who: who whose
+now: now just currently
+
+# Name lists and their surroundings
+list_separator: ", and"
+list_link: ", and or / plus also um uh"
+child_list: "{child} $list_separator"
+object: >
+  {child} {staff} {room} 's him her them me us myself everyone both all it that this the little baby
+  bub kids children twins room whole back straight miss mr
+object_start: $object $list_separator
+article: the a an our little baby
+generic_site_word: room rooms class classroom group centre service campus site the early learning childcare child care education elc street st road rd avenue parade kids children 's
+room_qualifier: in from of the ,
+never_before_child: $relative the a an his her their some my our this that as by dr doctor mrs ms thanks hi hey hello any no very all of
+companion_marker: with by than as like from beside behind near
+takes_child: for on to with of and little baby miss mr the by changed change put gave give move moved sign signed fed tell call ring message let offered checked took
+object_marker: for on to changed fed sunscreened
+agent_marker: by with
+aggression_verb: >
+  bit bite bites bitten biting hit hits pushed push shoved scratched scratch kicked kick pinched
+  punched slapped smacked whacked poked tripped knocked bumped hurt headbutted chomped clocked
+  donged clobbered tackled pulled grabbed elbowed clonked struck belted walloped nipped bonked
+  clipped yanked clawed decked thumped
+impact_preposition: at into on onto over of in
+origin_marker: from of left leaving leave not than
+destination_marker: to into in
+colleague_marker: for from with of by so as because while until than
+exclusion_link: for on from little baby the of um uh to miss
+weak_exception: but
+
+# Clause structure
+punctuation: ". , : ? - /"
+conjunction: and but then so because or plus although however meanwhile while whereas
+filler: um uh er ah oh hmm lol haha tbh please just really well okay righto yeah literally finally like the a an at omg ugh hey
+opener: $punctuation $conjunction um uh er ah oh hmm okay righto right alright well hey hi also now please yeah sorry actually quick quickly anyway gumleaf
+addition: and also then plus
+topic_change_word: also then plus separately
+topic_change: $topic_change_word .
+question_word: who whose what when where which why how
+question_opener: who what which how did has does is can
+auxiliary: did does do has have is are was were am can could will would should may shall had
+question_subject: "{child} {staff} {room} {centre} he she they we i you there anyone anybody any everyone someone it my our all his her their"
+possible_object: my our all his her their it everyone {room}
+subject_pronoun: he she they i
+subject: $subject_pronoun we {child} {staff} everyone it there you his her
+continues_clause: >
+  $auxiliary $question_word $relative that if whether after before until as since once think said say says
+  saying know hope time long much often old days day hours shift shifts room {child} not nappy
+  bottle one thing entry record reckon sure
+singular_verb: is was has 's
+predicate_start: >
+  $singular_verb are were have had ate drank did went fell woke got took refused slept arrived
+  left came only just finished saw rested wet needs
+incomplete_ending: >
+  $takes_child $auxiliary $subject $subject_pronoun a an his her their my some most all half just
+  only after before from during while when at in into 's not went got been being fell up's am now
+  also but so then still already finally
+time_phrase: at {time} {number} {amount} about around
+negation_end: just only instead he she they i
+intensifier: more actual real proper
+command: >
+  sign clock log record move put mark start end show give get tell message text send email call
+  ring phone make do add switch check list undo delete remove raise open create draft write let
+  note enter set bring pull lodge submit report notify remind ask inform flick shoot change
+  update fix tick chuck pop find display view cancel take count
+past_tense: was were did worked came attended had
+"no": "no"
+repair_cue: sorry mean meant actually wait oops correction rather make scratch
+repair_link: $repair_cue , . - no not i that it um uh oh er at hang on or
+
+# Free text
+recipient: $relative lot everyone them
+recipient_link: and , or / 's
+message_lead_end: $recipient {child} {room} know message note text email reminder up writing room home update
+message_lead: >
+  $message_lead_end 's a an the to for of in all and , his her their my our this both quick whole
+  every each heads out off with him new short children kids
+instruction_word: >
+  log raise open create start write draft lodge submit file send make do put prepare compose fill
+  record flick shoot get new a an the in up out with to for it this that please can could would you
+  i we need want like help me quick also and so then let us now must
+body_opener: ", . : - that saying say and because know"
+append_lead: $opener add mention say that put in include can you tell her him them
+
+function_word: >
+  $filler $opener $auxiliary $subject $child_pronoun $first_person $approximation 's it that this those these
+  to for of in on with from by as be been being one ones make mean meant said say no not yes
+  too same again what how about only instead rather room time got went there here now then
+  though thanks sorry wait oops actually put down log record add change our us kids lot done also
+  both all so them do does did ish was were little baby child boy girl talking surname name last
+slash: /
+comma: ","
+and_symbol: "& +"
+at_symbol: "@"
+poo_symbol: 💩
+sleep_symbol: 😴 💤
+bottle_symbol: 🍼
+sunscreen_symbol: 🧴
+
+# Shorthand for concepts.yaml
+own: his her their my the a an our its
+be: is are was were 's am been be
+have: has have had having 's is
+go: go goes going gone went
+come: come comes coming came
+get: get gets getting got gotten
+take: take takes taking took taken
+put: put puts putting pop popped popping chuck chucked
+head: head heads heading headed duck ducking ducked nip nipping nicking popping stepping step stepped
+eat: eat eats eating ate eaten eated
+drink: drink drinks drinking drank drunk drinked
+sign: sign signs signed signing
+clock: clock clocks clocked clocking punch punched bundy
+start: start starts started starting begin begins began begun beginning commence commenced commencing
+finish: finish finishes finished finishing end ends ended ending done over complete completed stop stopped
+break_noun: break breaks smoko cuppa breather lunchbreak
+centre_noun: centre centres center centers service services site sites location locations campus campuses
+meal_noun: lunch breakfast tea snack meal food lunches dinner plate bowl it
+clothes: pants undies shorts trousers knickers underwear leggings jocks clothes dress underpants trackies skirt
+wet_word: wet wee weed peed urine
+soiled_word: soiled dirty poo pooed pooped pooey poopy bm stool

@@ -1,0 +1,1 @@
+"""Stage 2: replaces names, times, dates and amounts with typed tokens."""

@@ -1,0 +1,186 @@
+"""Looks up children, staff, rooms and centres by any form of their names."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Iterator, Sequence
+from enum import IntEnum, auto
+from functools import cache, lru_cache
+from typing import NamedTuple
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from gumleaf.assistant.interpreter.context import (
+    CentreEntry,
+    ChildEntry,
+    RequestContext,
+    RoomEntry,
+    StaffEntry,
+)
+from gumleaf.assistant.interpreter.entities.phonetics import (
+    build_phonetic_key,
+    score_sound,
+    score_spelling,
+)
+from gumleaf.assistant.interpreter.text.normalization import split_tokens
+from gumleaf.assistant.interpreter.text.numbers import load_number_words
+from gumleaf.assistant.interpreter.tokens import Kind, Tokens
+from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists
+
+SHORTLIST_SIMILARITY = 0.5
+SHORTLIST_LENGTH = 8
+CLEAR_LEAD = 0.04
+"""A name that scores within this of the best one is plausible too, so the card asks."""
+
+
+class Form(IntEnum):
+    """How a key names its owner. Where two owners share a key, the earlier form wins."""
+
+    FULL = auto()
+    GIVEN = auto()
+    INITIALLED = auto()
+    NICKNAME = auto()
+    PARTIAL = auto()
+    """A surname, or some of the words of a room or centre."""
+    SHORTENED = auto()
+
+
+class NameKey(NamedTuple):
+    key: str
+    form: Form
+    kind: Kind
+    id: str
+
+
+class NameMatch(NamedTuple):
+    kind: Kind
+    form: Form
+    ids: tuple[str, ...]
+    score: float = 1.0
+
+
+def list_key_parts(tokens: Tokens) -> list[str]:
+    words = [token.text.replace("'", "") for token in tokens if token.kind is not Kind.PUNCTUATION]
+    return words[:1] + [str(load_number_words().get(word, word)) for word in words[1:]]
+
+
+def split_name(name: str) -> list[str]:
+    return list_key_parts(split_tokens(name))
+
+
+@cache
+def load_nicknames() -> dict[str, set[str]]:
+    """Index by sound, so that Jaxon has the nicknames of Jackson."""
+    nicknames = defaultdict(set)
+    for name, entries in load_lists("nicknames.yaml").items():
+        nicknames[build_phonetic_key(name)] |= {entry.replace(" ", "") for entry in entries}
+    return dict(nicknames)
+
+
+def list_person_keys(given_name: str, surname: str) -> Iterator[tuple[str, Form]]:
+    given_parts, surname_parts = split_name(given_name), split_name(surname)
+    given, family = "".join(given_parts), "".join(surname_parts)
+    nicknames = set(load_nicknames().get(build_phonetic_key(given), ()))
+    if len(given_parts) > 1:
+        nicknames |= {given_parts[0], "".join(part[:1] for part in given_parts)}
+        yield given_parts[-1], Form.SHORTENED
+    yield given, Form.GIVEN
+    yield from ((nickname, Form.NICKNAME) for nickname in nicknames)
+    for part in filter(None, {family, *surname_parts}):
+        yield part, Form.PARTIAL
+        for name in {given, *nicknames}:
+            yield name + part, Form.FULL
+            yield name + part[0], Form.INITIALLED
+    yield from ((given[:length], Form.SHORTENED) for length in range(3, len(given)))
+    for stem in {given[:3], given[:3] + given[2:3], given[:4], given[:5], given}:
+        yield from ((stem + suffix, Form.SHORTENED) for suffix in ("ie", "y", "o", "sy"))
+
+
+def list_site_keys(name: str) -> Iterator[tuple[str, Form]]:
+    """Yield the keys of a room or centre: "Sugar Gliders Room" is also "gliders"."""
+    parts = split_name(name)
+    yield "".join(parts), Form.FULL if len(parts) > 1 else Form.GIVEN
+    distinctive = [part for part in parts if part not in get_words("generic_site_word")]
+    key = "".join(distinctive)
+    if not key.isdigit() and len(key) > 1:
+        yield key, Form.FULL if len(distinctive) > 1 else Form.GIVEN
+        yield key.removesuffix("s") if key.endswith("s") else f"{key}s", Form.NICKNAME
+    yield from ((part, Form.PARTIAL) for part in distinctive if len(part) > 3)
+
+
+class NameIndex:
+    def __init__(self, name_keys: Iterable[NameKey]) -> None:
+        owners_by_key = defaultdict(list)
+        for name_key in name_keys:
+            owners_by_key[name_key.key].append(name_key)
+        self._matches = {key: self._choose_owners(owners) for key, owners in owners_by_key.items()}
+        self._fuzzy_keys = sorted(
+            key
+            for key, match in self._matches.items()
+            if match.form not in (Form.INITIALLED, Form.SHORTENED) and len(key) > 1
+        )
+        self._phonetic_keys = [build_phonetic_key(key) for key in self._fuzzy_keys]
+
+    @staticmethod
+    def _choose_owners(owners: Sequence[NameKey]) -> NameMatch:
+        best = min(owners, key=lambda owner: owner.form)
+        ids = (owner.id for owner in owners if (owner.form, owner.kind) == (best.form, best.kind))
+        return NameMatch(best.kind, best.form, tuple(dict.fromkeys(ids)))
+
+    def find_exact(self, key: str) -> NameMatch | None:
+        return self._matches.get(key)
+
+    def _shortlist_keys(self, key: str) -> list[str]:
+        searches = ((key, self._fuzzy_keys), (build_phonetic_key(key), self._phonetic_keys))
+        return [
+            self._fuzzy_keys[index]
+            for query, choices in searches
+            for _, _, index in process.extract(
+                query,
+                choices,
+                scorer=OSA.normalized_similarity,
+                score_cutoff=SHORTLIST_SIMILARITY,
+                limit=SHORTLIST_LENGTH,
+            )
+        ]
+
+    def find_similar(self, key: str, *, by_sound_only: bool = False) -> NameMatch | None:
+        """Return the closest name, with the ids of every owner that is about as close."""
+        matches = []
+        for candidate in dict.fromkeys(self._shortlist_keys(key)):
+            match = self._matches[candidate]
+            spelling_score = 0.0 if by_sound_only else score_spelling(key, candidate)
+            score = max(score_sound(key, candidate), spelling_score)
+            penalty = 0.0 if match.form <= Form.GIVEN else 1.5 * CLEAR_LEAD
+            matches.append(match._replace(score=score - penalty))
+        if not matches:
+            return None
+        best = max(matches, key=lambda match: match.score)
+        ids = (
+            owner_id
+            for match in matches
+            if match.kind is best.kind and match.score > best.score - CLEAR_LEAD
+            for owner_id in match.ids
+        )
+        return best._replace(ids=tuple(dict.fromkeys(ids)))
+
+
+@lru_cache(maxsize=64)
+def build_name_index(
+    children: tuple[ChildEntry, ...] = (),
+    rooms: tuple[RoomEntry, ...] = (),
+    centres: tuple[CentreEntry, ...] = (),
+    staff: tuple[StaffEntry, ...] = (),
+) -> NameIndex:
+    owners = [
+        *((Kind.CHILD, c.id, list_person_keys(c.first_name, c.last_name)) for c in children),
+        *((Kind.ROOM, room.id, list_site_keys(room.name)) for room in rooms),
+        *((Kind.CENTRE, centre.id, list_site_keys(centre.name)) for centre in centres),
+        *((Kind.STAFF, s.id, list_person_keys(*s.name.partition(" ")[::2])) for s in staff),
+    ]
+    return NameIndex(
+        NameKey(key, form, kind, owner_id) for kind, owner_id, keys in owners for key, form in keys
+    )
+
+
+def get_name_index(context: RequestContext) -> NameIndex:
+    return build_name_index(context.children, context.rooms, context.centres, context.staff)

@@ -1,0 +1,150 @@
+"""Replaces the names that are spelt as in the name index."""
+
+import math
+from dataclasses import dataclass
+
+from gumleaf.assistant.interpreter.calls import Reference
+from gumleaf.assistant.interpreter.entities.name_index import (
+    Form,
+    NameIndex,
+    NameMatch,
+    list_key_parts,
+)
+from gumleaf.assistant.interpreter.phrases import load_matcher
+from gumleaf.assistant.interpreter.text.language_model import (
+    get_english_frequency,
+    load_language_model,
+)
+from gumleaf.assistant.interpreter.text.spelling import find_correction
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    SpanMatch,
+    Token,
+    Tokens,
+    get_token,
+    merge_tokens,
+    quote_tokens,
+)
+from gumleaf.assistant.interpreter.vocabulary import is_word
+
+MAX_NAME_LENGTH = 5
+COMMON_WORD_FREQUENCY = 5000
+CAPITAL_BONUS = 4.0
+WORD_COUNT_WEIGHT = 0.4
+FORM_BONUSES = {
+    Form.GIVEN: 2.5,
+    Form.NICKNAME: 0.0,
+    Form.PARTIAL: -1.5,
+    Form.SHORTENED: -2.5,
+}
+
+
+def build_name_token(span: Tokens, kind: Kind, ids: tuple[str, ...], request_text: str) -> Token:
+    reference = Reference(quote_tokens(span, request_text), ids)
+    return merge_tokens(span, kind)._replace(reference=reference)
+
+
+def is_capitalised_mid_sentence(tokens: Tokens, index: int) -> bool:
+    return tokens[index].is_capitalised and get_token(tokens, index - 1).text not in ".?"
+
+
+def is_used_as_name(tokens: Tokens, index: int, match: NameMatch) -> bool:
+    """Tell the child in "will had 140 ml" from the verb in "will you sign May out"."""
+    model = load_language_model()
+    word = tokens[index].text
+    name_fit = model.score_fit(match.kind.placeholder, tokens, index, index + 1)
+    if word not in model.vocabulary and get_english_frequency(word) < COMMON_WORD_FREQUENCY:
+        correction = find_correction(tokens, index) if match.form is not Form.GIVEN else None
+        return correction is None or correction.fit < max(name_fit, 0) + 2
+    if match.form is Form.SHORTENED and word in model.vocabulary:
+        return False
+    cue = "surname_cue" if match.kind is Kind.CHILD else "generic_site_word"
+    if is_word(get_token(tokens, index + 1), cue) and not model.has_pair(
+        word, tokens[index + 1].text
+    ):
+        return True
+    name_fit += FORM_BONUSES[match.form]
+    name_fit += CAPITAL_BONUS * is_capitalised_mid_sentence(tokens, index)
+    word_fit = model.score_fit(word, tokens, index, index + 1)
+    return name_fit > word_fit + WORD_COUNT_WEIGHT * math.log(model.get_count(word) + 1)
+
+
+def ends_with_initial(tokens: Tokens, end: int) -> bool:
+    """Tell the initial in "Mia A is asleep" from the article in "gave Mia a bottle"."""
+    letter, following = tokens[end - 1], get_token(tokens, end)
+    if len(letter.text) > 1:
+        return False
+    is_word_too = letter.text in ("a", "i") and following.kind is not Kind.PUNCTUATION
+    return not is_word_too or not load_language_model().has_pair(letter.text, following.text)
+
+
+@dataclass(frozen=True)
+class ExactNameMatcher:
+    name_index: NameIndex
+    request_text: str
+
+    def _find_longest(self, tokens: Tokens, index: int) -> tuple[int, NameMatch] | None:
+        for end in range(min(index + MAX_NAME_LENGTH, len(tokens)), index, -1):
+            span = tokens[index:end]
+            if any(token.kind not in (Kind.WORD, Kind.NUMBER) for token in span):
+                continue
+            match = self.name_index.find_exact("".join(list_key_parts(span)))
+            if match and self._is_valid_span(tokens, index, end, match):
+                return end, match
+        return None
+
+    def _is_valid_span(self, tokens: Tokens, index: int, end: int, match: NameMatch) -> bool:
+        if tokens[end - 1].text == "'s":
+            return match.kind is Kind.ROOM and match.form <= Form.GIVEN
+        if match.form is Form.INITIALLED:
+            return end - index > 1 and ends_with_initial(tokens, end)
+        if end - index == 1 or match.form is Form.FULL:
+            return True
+        is_phrase = load_language_model().has_pair(tokens[index].text, tokens[index + 1].text)
+        return match.form is not Form.SHORTENED and not is_phrase
+
+    def match_certain_name(self, tokens: Tokens, index: int) -> SpanMatch | None:
+        """Match a name that cannot be an ordinary word, before any word is rewritten."""
+        end, match = self._find_longest(tokens, index) or (index, None)
+        if match is None or match.form > Form.INITIALLED:
+            return None
+        word = tokens[index].text
+        replacement = load_matcher("replacements.yaml").match_longest(tokens, index)
+        if end - index == 1 and (
+            word in load_language_model().vocabulary
+            or get_english_frequency(word) >= COMMON_WORD_FREQUENCY
+            or (replacement and replacement.end > end)
+        ):
+            return None
+        return end, build_name_token(tokens[index:end], match.kind, match.ids, self.request_text)
+
+    def match_name(self, tokens: Tokens, index: int) -> SpanMatch | None:
+        end, match = self._find_longest(tokens, index) or (index, None)
+        if match is None:
+            return None
+        is_single_word = end - index == 1 and match.form is not Form.FULL
+        if is_single_word and not is_used_as_name(tokens, index, match):
+            return None
+        return end, build_name_token(tokens[index:end], match.kind, match.ids, self.request_text)
+
+    def split_possessives(self, tokens: Tokens) -> list[Token]:
+        """Restore the apostrophe in "avas mum"."""
+        result = []
+        for token in tokens:
+            if self._is_bare_possessive(token):
+                result.append(token._replace(text=token.text[:-1], end=token.end - 1))
+                result.append(Token("'s", token.end - 1, token.end))
+            else:
+                result.append(token)
+        return result
+
+    def _is_bare_possessive(self, token: Token) -> bool:
+        if not token.text.endswith("s") or token.text in load_language_model().vocabulary:
+            return False
+        whole = self.name_index.find_exact(token.text)
+        stem = self.name_index.find_exact(token.text[:-1])
+        return (
+            stem is not None
+            and stem.form in (Form.GIVEN, Form.NICKNAME, Form.PARTIAL)
+            and (whole is None or whole.form in (Form.INITIALLED, Form.SHORTENED))
+        )

@@ -1,0 +1,142 @@
+"""Reads times of day, and chooses between am and pm."""
+
+import datetime as dt
+
+from gumleaf.assistant.interpreter.entities.amounts import read_phrase_value
+from gumleaf.assistant.interpreter.tokens import (
+    Clock,
+    Kind,
+    SpanMatch,
+    Token,
+    Tokens,
+    get_text,
+    get_token,
+    merge_tokens,
+)
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
+
+OPENING_TIME = dt.time(6)
+CLOSING_TIME = dt.time(19)
+FRACTION_MINUTES = {"quarter": 15, "half": 30}
+SPOKEN_OFFSETS = (5, 10, 20, 25)
+
+
+def build_time(span: Tokens, clock: Clock) -> Token:
+    return merge_tokens(span, Kind.TIME)._replace(clock=clock)
+
+
+def match_relative_time(tokens: Tokens, index: int, now: dt.datetime) -> SpanMatch | None:
+    """Match "ten minutes ago". The subtraction is in UTC, so that it spans a clock change."""
+    duration = tokens[index]
+    if duration.kind is not Kind.DURATION or duration.number is None:
+        return None
+    last_index = skip_words(tokens, index + 1, "approximation_suffix")
+    if not is_word(get_token(tokens, last_index), "ago"):
+        return None
+    instant = now.astimezone(dt.UTC) - dt.timedelta(minutes=duration.number)
+    local = instant.astimezone(now.tzinfo)
+    token = build_time(tokens[index : last_index + 1], Clock(local.hour, local.minute, True))
+    return last_index + 1, token._replace(date=None if local.date() == now.date() else local.date())
+
+
+def read_hour(tokens: Tokens, index: int) -> tuple[int, Clock] | None:
+    if named_hour := read_phrase_value("clock.yaml", "hour", tokens, index):
+        return named_hour[0], Clock(named_hour[1], 0, is_exact=True)
+    token = get_token(tokens, index)
+    return (index + 1, token.clock) if token.kind is Kind.NUMBER and token.clock else None
+
+
+def get_preceding_word(tokens: Tokens, index: int) -> Token:
+    return get_token(tokens, skip_words(tokens, index - 1, "approximation", step=-1))
+
+
+def is_range_start(tokens: Tokens, index: int) -> bool:
+    """Tell "slept ten to twelve" (a range) from "at ten to twelve" (11:50)."""
+    token = tokens[index]
+    if token.kind is not Kind.NUMBER or token.number in (20, 25):
+        return False
+    if token.number not in SPOKEN_OFFSETS:
+        return True
+    preceding = get_preceding_word(tokens, index)
+    is_one_end = is_word(preceding, "range_link") or is_word(
+        get_token(tokens, index + 3), "range_link"
+    )
+    if preceding.text == "at" or is_one_end or token.number == 5:
+        return False
+    return has_word(tokens[max(index - 4, 0) : index], "range_cue")
+
+
+def read_offset_time(tokens: Tokens, index: int) -> tuple[int, Clock] | None:
+    """Read "quarter past one", "five to two" and "half twelve"."""
+    token, direction = tokens[index], get_token(tokens, index + 1)
+    minutes = FRACTION_MINUTES.get(token.text) or token.number
+    if not minutes or minutes > 30 or token.kind is Kind.AMOUNT:
+        return None
+    is_before = is_word(direction, "before_hour")
+    has_direction = is_before or is_word(direction, "after_hour")
+    if not has_direction and token.text != "half":
+        return None
+    end, clock = read_hour(tokens, index + 1 + has_direction) or (index, None)
+    if clock is None or clock.minute or (tokens[end - 1].number or 0) > 12:
+        return None
+    if not is_before:
+        return end, clock._replace(minute=int(minutes))
+    if is_range_start(tokens, index):
+        return None
+    return end, Clock((clock.hour - 1) % 24 or 12, 60 - max(int(minutes), 1), clock.is_exact)
+
+
+def has_time_context(tokens: Tokens, index: int) -> bool:
+    """Tell whether the words around a bare number make it a time."""
+    token, following = tokens[index], get_token(tokens, index + 1)
+    preceding = get_preceding_word(tokens, index)
+    if is_word(following, "counted_noun"):
+        return False
+    if token.number is None or is_word(preceding, "time_preposition"):
+        return True
+    other_end = get_token(tokens, skip_words(tokens, index + 2, "approximation"))
+    if is_word(following, "range_link") and (other_end.clock or other_end.text in FRACTION_MINUTES):
+        return token.number <= 24
+    link_index = skip_words(tokens, index - 1, "approximation", step=-1)
+    is_linked = is_word(preceding, "range_link") or get_text(tokens, link_index - 2) == "between"
+    return is_linked and get_token(tokens, link_index - 1).clock is not None and token.number <= 24
+
+
+def match_time(tokens: Tokens, index: int) -> SpanMatch | None:
+    reading = read_offset_time(tokens, index) or read_hour(tokens, index)
+    if reading is None:
+        return None
+    end, clock = reading
+    end = skip_words(tokens, end, "time_suffix")
+    meridiem = read_phrase_value("clock.yaml", "meridiem", tokens, end)
+    is_bare_number = end == index + 1 and tokens[index].kind is Kind.NUMBER and not meridiem
+    if is_bare_number and not has_time_context(tokens, index):
+        return None
+    if meridiem := meridiem or read_phrase_value("clock.yaml", "daypart", tokens, end):
+        end, hour_offset = meridiem
+        if clock.hour <= 12 and not (clock.hour == 12 and tokens[end - 1].text == "morning"):
+            clock = Clock(clock.hour % 12 + hour_offset, clock.minute, is_exact=True)
+    return end, build_time(tokens[index:end], clock)
+
+
+def match_hourless_time(tokens: Tokens, index: int, now: dt.datetime) -> SpanMatch | None:
+    """Match "at ten past" and "at quarter to", which mean the latest such time."""
+    token, direction = tokens[index], get_text(tokens, index + 1)
+    minutes = FRACTION_MINUTES.get(token.text) or token.number or (token.clock and token.clock.hour)
+    is_last = get_token(tokens, index + 2).kind is Kind.PUNCTUATION
+    if not minutes or minutes > 30 or not (direction == "past" or (direction == "to" and is_last)):
+        return None
+    minute = int(minutes if direction == "past" else 60 - minutes)
+    hour = (now.hour - (minute > now.minute)) % 24
+    return index + 2, build_time(tokens[index : index + 2], Clock(hour, minute, is_exact=True))
+
+
+def resolve_clock(clock: Clock, *, latest: dt.time, is_arrival: bool = False) -> dt.time:
+    """Choose the reading within opening hours; of two, the last one not after `latest`."""
+    if clock.is_exact:
+        return dt.time(clock.hour, clock.minute)
+    morning = dt.time(clock.hour % 12, clock.minute)
+    evening = dt.time(clock.hour % 12 + 12, clock.minute)
+    if morning < OPENING_TIME:
+        return evening
+    return morning if is_arrival or evening > min(CLOSING_TIME, latest) else evening

@@ -1,0 +1,74 @@
+"""Splits a request into lower-case tokens and expands contractions and abbreviations."""
+
+import re
+import unicodedata
+
+from gumleaf.assistant.interpreter.phrases import load_matcher
+from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens
+
+LETTER = r"(?:[^\W\d_]|[\u0300-\u036f])"
+TOKEN_PATTERN = re.compile(
+    rf"""
+    (?P<number>[0-9]{{1,2}}[:;][0-9]{{2}}(?![0-9]) | [0-9]{{1,9}}(?:\.[0-9]{{1,2}}(?![0-9]))?)
+    | (?P<meridiem>(?<!{LETTER})[ap]\.m\b\.?)
+    | (?P<word>'s\b | {LETTER}+(?:'(?!s\b){LETTER}+)* | [&+@\u2600-\u27bf\U0001f300-\U0001faff])
+    | (?P<punctuation>[.,;:!?\n()/] | (?<!{LETTER})- | -(?!{LETTER}))
+    """,
+    re.VERBOSE | re.IGNORECASE,
+)
+TYPOGRAPHY = str.maketrans("’‘`–—…|", "'''--.,")
+PUNCTUATION = {"!": ".", "\n": ".", ";": ".", "(": ",", ")": ","}
+
+
+def fold_text(text: str) -> str:
+    """Return `text` in lower case and without accents."""
+    if text.isascii():
+        return text.lower()
+    decomposed = unicodedata.normalize("NFKD", text.casefold())
+    return "".join(character for character in decomposed if not unicodedata.combining(character))
+
+
+def build_token(match: re.Match[str]) -> Token:
+    text = match.group()
+    if match.lastgroup == "punctuation":
+        return Token(PUNCTUATION.get(text, text), *match.span(), Kind.PUNCTUATION)
+    if match.lastgroup == "number":
+        return Token(text.replace(";", ":"), *match.span(), Kind.NUMBER)
+    word = fold_text(text)
+    if word != "'s":
+        word = word.replace(".", "")
+    return Token(word, *match.span(), is_capitalised=text[0].isupper() and not text.isupper())
+
+
+def split_tokens(text: str) -> list[Token]:
+    return [build_token(match) for match in TOKEN_PATTERN.finditer(text.translate(TYPOGRAPHY))]
+
+
+def apply_replacements(tokens: Tokens) -> list[Token]:
+    """Rewrite each phrase of replacements.yaml as its standard form."""
+    matcher = load_matcher("replacements.yaml")
+    matches = {match.indexes[0]: match for match in matcher.find_all(tokens)}
+    result: list[Token] = []
+    index = 0
+    while index < len(tokens):
+        if match := matches.get(index):
+            start, end = tokens[index].start, tokens[match.end - 1].end
+            result.extend(Token(word, start, end) for word in match.name.split())
+            index = match.end
+        else:
+            result.append(tokens[index])
+            index += 1
+    return result
+
+
+def is_symbol(token: Token) -> bool:
+    return token.kind is Kind.WORD and not any(map(str.isalnum, token.text))
+
+
+def normalize_tokens(tokens: Tokens) -> list[Token]:
+    """Apply the replacements and drop the emoji that have none."""
+    return [token for token in apply_replacements(tokens) if not is_symbol(token)]
+
+
+def normalize_text(text: str) -> list[Token]:
+    return normalize_tokens(split_tokens(text))

@@ -1,0 +1,102 @@
+"""Corrects typing and dictation errors against the domain vocabulary."""
+
+import math
+from typing import NamedTuple
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from gumleaf.assistant.interpreter.text.language_model import (
+    get_english_frequency,
+    load_language_model,
+)
+from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens
+from gumleaf.assistant.interpreter.vocabulary import load_lists
+
+MIN_LENGTH_FOR_TWO_EDITS = 6
+EDIT_PENALTY = 4.0
+SAME_LETTERS_BONUS = 1.5
+FIRST_LETTER_BONUS = 1.0
+FREQUENCY_WEIGHT = 0.6
+MIN_FIT_TO_REPLACE_ENGLISH = 3.0
+HOMOPHONE_MARGIN = 1.5
+
+
+class Correction(NamedTuple):
+    score: float
+    words: tuple[str, ...]
+    edit_count: int
+    fit: float
+
+
+def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
+    model = load_language_model()
+    word = tokens[index].text
+    max_edits = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+    corrections = []
+    for candidate, edit_count, _ in process.extract(
+        word, model.spellings, scorer=OSA.distance, score_cutoff=max_edits, limit=None
+    ):
+        fit = model.score_fit(candidate, tokens, index, index + 1)
+        score = (
+            fit
+            + FREQUENCY_WEIGHT * math.log(model.get_count(candidate) + 10)
+            + SAME_LETTERS_BONUS * (set(word) <= set(candidate))
+            + FIRST_LETTER_BONUS * (word[0] == candidate[0])
+            - EDIT_PENALTY * edit_count
+        )
+        corrections.append(Correction(score, (candidate,), int(edit_count), fit))
+    return corrections
+
+
+def find_missing_space(word: str) -> Correction | None:
+    model = load_language_model()
+    for offset in range(2, len(word) - 1):
+        if model.has_pair(word[:offset], word[offset:]):
+            return Correction(0.0, (word[:offset], word[offset:]), edit_count=1, fit=2.0)
+    return None
+
+
+def find_correction(tokens: Tokens, index: int) -> Correction | None:
+    """Return the likeliest correction of a word that is outside the domain vocabulary."""
+    word = tokens[index].text
+    best = max(list_corrections(tokens, index), default=None)
+    is_one_edit = best is not None and best.edit_count == 1
+    if get_english_frequency(word):
+        is_clear = is_one_edit and best is not None and best.fit >= MIN_FIT_TO_REPLACE_ENGLISH
+        return best if is_clear and len(word) > 3 else None
+    return best if is_one_edit else find_missing_space(word) or best
+
+
+def is_unknown_word(token: Token) -> bool:
+    return (
+        token.kind is Kind.WORD
+        and len(token.text) > 1
+        and token.text not in load_language_model().vocabulary
+    )
+
+
+def choose_homophone(tokens: Tokens, index: int) -> str:
+    """Return the word at `index`, or a word that sounds the same and fits clearly better."""
+    model = load_language_model()
+    word = tokens[index].text
+    alternatives = load_lists("homophones.yaml").get(word)
+    if not alternatives:
+        return word
+
+    def score_word(candidate: str) -> float:
+        margin = HOMOPHONE_MARGIN if candidate == word else 0.0
+        return model.score_fit(candidate, tokens, index, index + 1) + margin
+
+    return max((word, *alternatives), key=score_word)
+
+
+def correct_spelling(tokens: Tokens) -> list[Token]:
+    result = list(tokens)
+    for index in reversed(range(len(result))):
+        token = result[index]
+        if is_unknown_word(token) and (correction := find_correction(result, index)):
+            result[index : index + 1] = [token._replace(text=word) for word in correction.words]
+    return [
+        token._replace(text=choose_homophone(result, index)) for index, token in enumerate(result)
+    ]

@@ -1,0 +1,113 @@
+"""The token that every stage reads and returns."""
+
+import datetime as dt
+from collections.abc import Callable, Sequence
+from enum import StrEnum, auto
+from typing import NamedTuple
+
+from gumleaf.assistant.interpreter.calls import Reference
+
+
+class Kind(StrEnum):
+    WORD = auto()
+    PUNCTUATION = auto()
+    NUMBER = auto()
+    AMOUNT = auto()
+    TIME = auto()
+    DURATION = auto()
+    DATE = auto()
+    CHILD = auto()
+    STAFF = auto()
+    ROOM = auto()
+    CENTRE = auto()
+
+    @property
+    def placeholder(self) -> str:
+        return f"{{{self.value}}}"
+
+
+class Mood(StrEnum):
+    ASSERTED = auto()
+    NEGATED = auto()
+    FUTURE = auto()
+    QUESTION = auto()
+
+
+class Clock(NamedTuple):
+    """A time as stated. Unless `is_exact`, `hour` may mean am or pm."""
+
+    hour: int
+    minute: int
+    is_exact: bool = False
+
+
+class Token(NamedTuple):
+    text: str
+    """The normalised word, or the placeholder of an entity."""
+    start: int = 0
+    end: int = 0
+    """`start` and `end` are offsets into the original request."""
+    kind: Kind = Kind.WORD
+    is_capitalised: bool = False
+    reference: Reference | None = None
+    number: float | None = None
+    """The value of a NUMBER, the millilitres of an AMOUNT or the minutes of a DURATION."""
+    ounces: float | None = None
+    clock: Clock | None = None
+    date: dt.date | None = None
+    concepts: frozenset[str] = frozenset()
+    """The concepts of the vocabulary phrases that begin at this token."""
+    continues_phrase: bool = False
+    mood: Mood = Mood.ASSERTED
+    is_excluded: bool = False
+
+
+Tokens = Sequence[Token]
+SpanMatch = tuple[int, Token]
+"""The index after a matched span, and the token that replaces the span."""
+
+BOUNDARY = Token(".", kind=Kind.PUNCTUATION)
+
+
+def get_token(tokens: Tokens, index: int) -> Token:
+    """Return the token at `index`, or a full stop beyond either end."""
+    return tokens[index] if 0 <= index < len(tokens) else BOUNDARY
+
+
+def get_text(tokens: Tokens, index: int) -> str:
+    return get_token(tokens, index).text
+
+
+def select_kind(tokens: Tokens, *kinds: Kind) -> list[Token]:
+    return [token for token in tokens if token.kind in kinds]
+
+
+def has_kind(tokens: Tokens, *kinds: Kind) -> bool:
+    return any(token.kind in kinds for token in tokens)
+
+
+def has_concept(tokens: Tokens, *concepts: str) -> bool:
+    return any(not token.concepts.isdisjoint(concepts) for token in tokens)
+
+
+def merge_tokens(tokens: Tokens, kind: Kind) -> Token:
+    """Return one placeholder token of `kind` that spans `tokens`."""
+    return Token(kind.placeholder, tokens[0].start, tokens[-1].end, kind)
+
+
+def replace_spans(
+    tokens: Tokens, match_span: Callable[[Tokens, int], SpanMatch | None]
+) -> list[Token]:
+    """Scan from left to right and replace each span that `match_span` finds at an index."""
+    result = []
+    index = 0
+    while index < len(tokens):
+        index, token = match_span(tokens, index) or (index + 1, tokens[index])
+        result.append(token)
+    return result
+
+
+def quote_tokens(tokens: Tokens, request_text: str) -> str:
+    """Return the user's own words for `tokens`, without the punctuation around them."""
+    words = [token for token in tokens if token.kind is not Kind.PUNCTUATION]
+    return request_text[words[0].start : words[-1].end] if words else ""
