@@ -4,6 +4,7 @@ from django.contrib.auth.models import AbstractBaseUser, PermissionsMixin, UserM
 from django.db import models
 from django.db.models.functions import Upper
 from django.utils import timezone
+from django.utils.crypto import constant_time_compare
 
 from gumleaf.centres.models import Room
 from gumleaf.common.models import BaseModel, SyncedModel
@@ -45,9 +46,16 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     class Meta:
         ordering = ["display_name"]
         constraints = [
-            models.UniqueConstraint(Upper("username"), name="user_unique_username"),
             models.UniqueConstraint(
-                Upper("email"), condition=~models.Q(email=""), name="user_unique_email"
+                Upper("username"),
+                name="user_unique_username",
+                violation_error_message="Another user already has that username.",
+            ),
+            models.UniqueConstraint(
+                Upper("email"),
+                condition=~models.Q(email=""),
+                name="user_unique_email",
+                violation_error_message="Another user already has that email.",
             ),
         ]
 
@@ -87,10 +95,61 @@ class CentreMembership(SyncedModel):
         return f"{self.user} at {self.centre}"
 
 
-class Session(BaseModel):
+class PasswordBoundModel(BaseModel):
+    """A credential that is valid only while the user's password is unchanged."""
+
+    # User.get_session_auth_hash() at creation, as in Django's own sessions.
+    auth_hash = models.CharField(max_length=64, default="")
+
+    class Meta:
+        abstract = True
+
+    def matches_password_of(self, user: User) -> bool:
+        return constant_time_compare(self.auth_hash, user.get_session_auth_hash())
+
+
+class Session(PasswordBoundModel):
     user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
     token_hash = models.CharField(max_length=64, unique=True)
     last_active_at = models.DateTimeField(default=timezone.now)
 
     def __str__(self) -> str:
         return f"Session of {self.user}"
+
+
+class MfaState(BaseModel):
+    """A user's authenticator secret and lockout. Code checks lock this row."""
+
+    user = models.OneToOneField(User, models.CASCADE, related_name="mfa_state")
+    encrypted_secret = models.TextField(blank=True)
+    # The TOTP time step of the last accepted code. Codes up to this step are replays.
+    last_used_step = models.BigIntegerField(default=0)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+    locked_until = models.DateTimeField(null=True, blank=True)
+
+    def __str__(self) -> str:
+        return f"Second factor of {self.user}"
+
+
+class MfaChallenge(PasswordBoundModel):
+    """A sign-in whose password was accepted and whose code is outstanding."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="mfa_challenges")
+    method = models.CharField(max_length=20, choices=MfaMethod)
+    expires_at = models.DateTimeField()
+    sms_code_hash = models.CharField(max_length=64, blank=True)
+    sms_sent_at = models.DateTimeField(null=True, blank=True)
+    # Set when the user has no second factor. It moves to MfaState once a code is accepted.
+    encrypted_enrolment_secret = models.TextField(blank=True)
+
+    def __str__(self) -> str:
+        return f"Challenge for {self.user}"
+
+
+class ThrottleCounter(models.Model):
+    key = models.CharField(max_length=64, primary_key=True)
+    count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return self.key

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from gumleaf.help_guide import views
+
+urlpatterns = [
+    path("help/search", views.HelpSearchView.as_view()),
+    path("help/articles", views.HelpArticleListView.as_view()),
+    path("guide", views.render_index_page, name="help_index"),
+    path("guide/<slug:slug>", views.render_article_page, name="help_article"),
+]

@@ -1,0 +1,3 @@
+{% extends "pages/base.html" %}
+
+{% block body_class %}narrow{% endblock %}
