@@ -10,9 +10,11 @@ import { FLUSH, PERSIST, persistReducer, persistStore } from 'redux-persist';
 import type { DeviceServices } from '@/services/types';
 
 import { centreSlice } from './centreSlice';
+import { challengeSlice } from './challengeSlice';
 import { chatSlice } from './chatSlice';
 import { preferencesSlice } from './preferencesSlice';
-import { sessionSlice } from './sessionSlice';
+import { rollSlice } from './rollSlice';
+import { PERSISTED_SESSION_KEYS, sessionSlice } from './sessionSlice';
 
 // With a timeout, a slow read at launch would be replaced by the initial state.
 const persistConfig = { storage: AsyncStorage, timeout: 0 };
@@ -20,9 +22,11 @@ const persistConfig = { storage: AsyncStorage, timeout: 0 };
 function createRootReducer() {
   return combineReducers({
     session: persistReducer(
-      { ...persistConfig, key: 'session', whitelist: ['user'] },
+      { ...persistConfig, key: 'session', whitelist: PERSISTED_SESSION_KEYS },
       sessionSlice.reducer,
     ),
+    challenge: challengeSlice.reducer,
+    roll: persistReducer({ ...persistConfig, key: 'roll' }, rollSlice.reducer),
     centre: persistReducer({ ...persistConfig, key: 'centre' }, centreSlice.reducer),
     chat: chatSlice.reducer,
     preferences: persistReducer({ ...persistConfig, key: 'preferences' }, preferencesSlice.reducer),

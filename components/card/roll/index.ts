@@ -1,1 +1,1 @@
-export {};
+export { CentreRoll } from './CentreRoll';

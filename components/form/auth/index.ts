@@ -1,1 +1,10 @@
-export {};
+export { AuthenticatorSetup } from './AuthenticatorSetup';
+export { AuthScreen } from './AuthScreen';
+export { CodeForm } from './CodeForm';
+export { LockedUserList } from './LockedUserList';
+export { PasswordResetForm } from './PasswordResetForm';
+export { PinSetup } from './PinSetup';
+export { SessionEndNotice } from './SessionEndNotice';
+export { SessionFrame } from './SessionFrame';
+export { SharedDeviceRow } from './SharedDeviceRow';
+export { SignInForm } from './SignInForm';

@@ -1,0 +1,64 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { hoursToMilliseconds } from 'date-fns';
+
+import {
+  buildUser,
+  mockApi,
+  mockApiError,
+  renderApp,
+  restartApp,
+  SESSION_TOKEN,
+  setOnline,
+} from '@/__tests__/support';
+import { apiGet } from '@/utils/api/requests';
+import { endSession } from '@/utils/session';
+
+test('an expired session returns to sign-in with an explanation', async () => {
+  await renderApp({ url: '/settings' });
+  mockApiError('get', '/team', 401, { code: 'session_expired' });
+
+  await act(() => Promise.allSettled([apiGet('/team')]));
+
+  expect(await screen.findByText(/after 12 hours without use/)).toBeOnTheScreen();
+});
+
+test('a session idle for 12 hours expires with no connection', async () => {
+  await renderApp({ url: '/settings' });
+  await setOnline(false);
+  jest.setSystemTime(Date.now() + hoursToMilliseconds(12));
+
+  await restartApp();
+
+  expect(await screen.findByText(/after 12 hours without use/)).toBeOnTheScreen();
+});
+
+test('signing out revokes the token on the server', async () => {
+  const requests = mockApi('post', '/auth/logout', undefined);
+  const { store } = await renderApp({ url: '/settings' });
+
+  await act(() => store.dispatch(endSession('signedOut')));
+
+  await waitFor(() => expect(requests[0]?.headers.authorization).toBe(`Bearer ${SESSION_TOKEN}`));
+});
+
+test('signing out with no connection still erases the token', async () => {
+  const { store } = await renderApp({ url: '/settings' });
+  await setOnline(false);
+
+  await act(() => store.dispatch(endSession('signedOut')));
+
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toContain(SESSION_TOKEN);
+});
+
+test('a manager who is made an educator loses Team on the next refused request', async () => {
+  await renderApp({ url: '/more', user: buildUser({ role: 'manager' }) });
+  await screen.findByText('Team');
+  mockApi('get', '/me', buildUser({ role: 'educator' }));
+  mockApiError('get', '/team', 403);
+
+  await act(() => Promise.allSettled([apiGet('/team')]));
+
+  await waitFor(() => expect(screen.queryByText('Team')).toBeNull());
+});

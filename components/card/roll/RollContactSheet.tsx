@@ -1,0 +1,23 @@
+import { ContactList } from '@/components/card/family/ContactList';
+import { HealthAlertList } from '@/components/card/room/HealthAlertList';
+import { Sheet } from '@/components/sheet/Sheet';
+import { formatAge, joinDetails } from '@/utils/format';
+import type { RollChild } from '@/utils/roll/types';
+
+interface RollContactSheetProps {
+  sheet: RollChild;
+  onClose: () => void;
+}
+
+/** Shows the contacts that came with the roll, so it needs no connection. */
+export function RollContactSheet({ sheet, onClose }: RollContactSheetProps) {
+  const { child, healthAlerts, contacts } = sheet;
+  const subtitle = joinDetails([formatAge(child.ageMonths), child.roomName]);
+
+  return (
+    <Sheet isOpen onClose={onClose} title={child.name} subtitle={subtitle}>
+      <HealthAlertList alerts={healthAlerts} />
+      <ContactList contacts={contacts} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HealthAlertList } from '@/components/card/room/HealthAlertList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCell } from '@/components/ui/ListCell';
+import { NoteList } from '@/components/ui/NoteList';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { spacing } from '@/constants/theme';
+import type { RollCallController } from '@/hooks/useRollCall';
+import { buildRollRows, type RollFilter, type RollRow } from '@/utils/roll/rows';
+import type { RollChild, RollReport } from '@/utils/roll/types';
+
+import { EarlierRollCallCard } from './EarlierRollCallCard';
+import { RollContactSheet } from './RollContactSheet';
+import { RollEntryRow } from './RollEntryRow';
+import { RollProgress } from './RollProgress';
+
+interface RollListProps {
+  report: RollReport;
+  controller: RollCallController;
+}
+
+export function RollList({ report, controller }: RollListProps) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<RollFilter>('everyone');
+  const [contactSheet, setContactSheet] = useState<RollChild | null>(null);
+  const hasPeople = report.groups.length > 0;
+
+  function renderRow({ item: row }: { item: RollRow }) {
+    return row.type === 'heading' ? (
+      <View style={styles.heading}>
+        <SectionHeading title={row.title} detail={row.detail} />
+      </View>
+    ) : (
+      <ListCell isFirst={row.isFirst} isLast={row.isLast}>
+        <RollEntryRow entry={row} controller={controller} onOpenContacts={setContactSheet} />
+      </ListCell>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <NoteList notes={report.notes} />
+      {hasPeople && (
+        <>
+          <HealthAlertList alerts={[]} hasHealthData={report.hasHealthData} />
+          <SegmentedControl
+            accessibilityLabel={t('roll.filter.label')}
+            options={[
+              { value: 'everyone', label: t('roll.filter.everyone') },
+              { value: 'unaccounted', label: t('roll.filter.unaccounted') },
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      )}
+      {controller.earlierRollCalls.map((rollCall) => (
+        <EarlierRollCallCard
+          key={rollCall.startedAt}
+          rollCall={rollCall}
+          timezone={report.centre.timezone}
+          controller={controller}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <>
+      <View style={styles.progress}>
+        <RollProgress rollCall={controller.rollCall} />
+      </View>
+      <FlashList
+        data={buildRollRows(report.groups, controller.rollCall, filter)}
+        renderItem={renderRow}
+        keyExtractor={({ type, id }) => `${type}:${id}`}
+        getItemType={({ type }) => type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          hasPeople ? (
+            <EmptyState icon="check-circle-outline" message={t('roll.allAccounted')} />
+          ) : (
+            <EmptyState icon="account-group-outline" message={t('roll.empty')} />
+          )
+        }
+      />
+      {contactSheet && (
+        <RollContactSheet sheet={contactSheet} onClose={() => setContactSheet(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: { padding: spacing.lg, paddingTop: spacing.xs },
+  header: { gap: spacing.md },
+  heading: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '@/components/ui/Callout';
+import type { CodeVerification } from '@/hooks/useCodeVerification';
+import { getErrorMessage } from '@/utils/api/errors';
+
+interface CodeNoticeProps {
+  verification: CodeVerification;
+}
+
+export function CodeNotice({ verification }: CodeNoticeProps) {
+  const { t } = useTranslation();
+  const { error, attemptsRemaining, lockout, isClosed, isResent } = verification;
+
+  if (lockout.isRunning) {
+    const text = t('auth.code.lockedText', { time: lockout.remainingTime });
+    return <Callout tone="danger" icon="lock-clock" title={t('auth.code.locked')} text={text} />;
+  }
+  if (isClosed) return <Callout tone="warning" text={t('auth.code.timedOut')} />;
+  if (attemptsRemaining) {
+    const text = t('auth.attemptsRemaining', { count: attemptsRemaining });
+    return <Callout tone="danger" title={t('auth.code.rejected')} text={text} />;
+  }
+  if (error) return <Callout tone="danger" text={getErrorMessage(error)} />;
+  return isResent ? <Callout tone="primary" text={t('auth.code.resent')} /> : null;
+}
