@@ -1,8 +1,12 @@
 import { RecordsActionCard } from '@/components/card/action/RecordsActionCard';
+import { BalanceCard } from '@/components/card/family/BalanceCard';
+import { ContactsCard } from '@/components/card/family/ContactsCard';
+import { HelpAnswerCard } from '@/components/card/help/HelpAnswerCard';
 import { AttendanceCard } from '@/components/card/room/AttendanceCard';
 import { ChildStatusCard } from '@/components/card/room/ChildStatusCard';
 import { DueCareCard } from '@/components/card/room/DueCareCard';
 import { HealthAlertsCard } from '@/components/card/room/HealthAlertsCard';
+import { SendActionCard } from '@/components/card/send/SendActionCard';
 import type { ChatCard } from '@/utils/chat/types';
 
 import { CapabilitiesCard } from './CapabilitiesCard';
@@ -14,7 +18,11 @@ interface ReplyCardProps {
 export function ReplyCard({ card }: ReplyCardProps) {
   switch (card.type) {
     case 'action':
-      return <RecordsActionCard action={card.action} />;
+      return card.action.content.kind === 'records' ? (
+        <RecordsActionCard action={card.action} />
+      ) : (
+        <SendActionCard action={card.action} />
+      );
     case 'attendance':
       return <AttendanceCard report={card.report} />;
     case 'dueCare':
@@ -23,6 +31,12 @@ export function ReplyCard({ card }: ReplyCardProps) {
       return <HealthAlertsCard report={card.report} />;
     case 'childStatus':
       return <ChildStatusCard report={card.report} />;
+    case 'contacts':
+      return <ContactsCard report={card.report} />;
+    case 'balance':
+      return <BalanceCard centreId={card.centre.id} childId={card.childId} />;
+    case 'help':
+      return <HelpAnswerCard answer={card.answer} />;
     case 'capabilities':
       return <CapabilitiesCard examples={card.examples} />;
   }
