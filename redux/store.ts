@@ -12,6 +12,7 @@ import type { DeviceServices } from '@/services/types';
 import { centreSlice } from './centreSlice';
 import { challengeSlice } from './challengeSlice';
 import { chatSlice } from './chatSlice';
+import { liveUpdatesSlice } from './liveUpdatesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { rollSlice } from './rollSlice';
 import { PERSISTED_SESSION_KEYS, sessionSlice } from './sessionSlice';
@@ -29,6 +30,7 @@ function createRootReducer() {
     roll: persistReducer({ ...persistConfig, key: 'roll' }, rollSlice.reducer),
     centre: persistReducer({ ...persistConfig, key: 'centre' }, centreSlice.reducer),
     chat: chatSlice.reducer,
+    liveUpdates: liveUpdatesSlice.reducer,
     preferences: persistReducer({ ...persistConfig, key: 'preferences' }, preferencesSlice.reducer),
   });
 }

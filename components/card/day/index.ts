@@ -1,1 +1,17 @@
-export {};
+export { BreakCoverageCard } from './BreakCoverageCard';
+export { CentreBriefing } from './briefing/CentreBriefing';
+export { BriefingCard } from './BriefingCard';
+export { DayPicker } from './DayPicker';
+export { RatioCard } from './RatioCard';
+export { CentreRatios } from './ratios/CentreRatios';
+export { LiveBadge } from './ratios/LiveBadge';
+export { ResponsiblePersonCard } from './ResponsiblePersonCard';
+export { CentreOwnDay } from './roster/CentreOwnDay';
+export { WeekBrowser } from './roster/WeekBrowser';
+export { RosterCard } from './RosterCard';
+export { CentreSummary } from './summary/CentreSummary';
+export { SummaryCard } from './SummaryCard';
+export { CentreTeamToday } from './team/CentreTeamToday';
+export { type TeamView, TeamViewControl } from './team/TeamViewControl';
+export { TeamWeek } from './team/TeamWeek';
+export { TeamCard } from './TeamCard';

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+
+interface SignOutButtonProps {
+  /** The child or staff member whose sign-out is missing. */
+  name: string;
+  onPress: () => void;
+}
+
+export function SignOutButton({ name, onPress }: SignOutButtonProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      variant="tonal"
+      size="compact"
+      label={t('summary.signOut')}
+      accessibilityLabel={t('summary.signOutName', { name })}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { Ratio } from '@/utils/day/types';
+
+interface EducatorIconsProps {
+  ratio: Ratio;
+}
+
+const MAX_ICON_COUNT = 8;
+
+/** One figure for each educator, present or missing. It repeats the counts, so it is decorative. */
+export function EducatorIcons({ ratio }: EducatorIconsProps) {
+  const isLargeText = useIsLargeText();
+  const iconCount = ratio.educatorCount + ratio.missingCount;
+  if (isLargeText || iconCount > MAX_ICON_COUNT) return null;
+
+  return (
+    <View style={styles.icons}>
+      {Array.from({ length: iconCount }, (_, index) =>
+        index < ratio.educatorCount ? (
+          <Icon key={index} name="account" size={22} color="brand" />
+        ) : (
+          <Icon key={index} name="account-alert-outline" size={22} color="danger" />
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  icons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+});
