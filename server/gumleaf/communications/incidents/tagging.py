@@ -28,7 +28,8 @@ _TIME = (
 )
 _FIELD_LABEL = r"(injury|injuries|first aid|treatment|location):"
 _WORD_PATTERN = re.compile(
-    rf"(?P<time>({_TIME})\b)|(?P<punctuation>{_FIELD_LABEL}|[^\w \t&+])|\d+\.\d+|\w+(['-]\w+)*|[&+]",
+    rf"(?P<time>({_TIME})\b)|(?P<punctuation>{_FIELD_LABEL}|[^\w \t&+])|"
+    r"\d+\.\d+|\w+(['-]\w+)*|[&+]",
     re.IGNORECASE,
 )
 
