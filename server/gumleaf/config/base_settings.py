@@ -95,6 +95,7 @@ LANGUAGE_CODE = "en-au"
 # Local times always come from Centre.timezone.
 TIME_ZONE = "UTC"
 STATIC_URL = "static/"
+STATICFILES_DIRS = [BASE_DIR / "gumleaf" / "config" / "static"]
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["gumleaf.accounts.authentication.BearerAuthentication"],

@@ -65,7 +65,7 @@ def parse_cents(text: str) -> int:
 
 
 def parse_phone(text: str) -> str:
-    """Return E.164. A number without a country code is Australian, and its leading 0 is optional."""
+    """Return E.164. The default country is Australia, where the leading 0 is optional."""
     with suppress(phonenumbers.NumberParseException):
         number = phonenumbers.parse(text, "AU")
         if phonenumbers.is_valid_number(number):
