@@ -8,6 +8,7 @@ import {
   ReplayTourRow,
   Screen,
   Section,
+  SharedDeviceRow,
   SignOutButton,
   Text,
   VoiceLanguageRow,
@@ -25,6 +26,7 @@ export default function SettingsScreen() {
       <Section title={t('settings.device')}>
         <ListGroup>
           <VoiceLanguageRow />
+          <SharedDeviceRow />
           <ReplayTourRow />
         </ListGroup>
       </Section>

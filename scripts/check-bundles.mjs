@@ -7,8 +7,15 @@ import path from 'node:path';
 const OUTPUT_DIRECTORY = 'dist/bundles';
 const MAX_BUNDLE_BYTES = 9_000_000;
 const DEVELOPMENT_SOURCE = /^\/(dev|e2e|__tests__|node_modules\/(msw|react-native-web))\//;
-const EXPECTED_FONT =
-  /\/(Inter_(400Regular|500Medium|600SemiBold|700Bold)|MaterialCommunityIcons)\.ttf$/;
+const EXPECTED_FONTS = [
+  'Inter_400Regular.ttf',
+  'Inter_500Medium.ttf',
+  'Inter_600SemiBold.ttf',
+  'Inter_700Bold.ttf',
+  'MaterialCommunityIcons.ttf',
+  // expo-router imports this one on Android.
+  'MaterialSymbols_400Regular.ttf',
+];
 
 function exportBundles() {
   execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
@@ -21,10 +28,13 @@ function readJson(fileName) {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
 }
 
+function isUnexpectedFont(source) {
+  return source.endsWith('.ttf') && !EXPECTED_FONTS.includes(path.basename(source));
+}
+
 function findProblems(sources, byteCount) {
   const unexpectedSources = sources.filter(
-    (source) =>
-      DEVELOPMENT_SOURCE.test(source) || (source.endsWith('.ttf') && !EXPECTED_FONT.test(source)),
+    (source) => DEVELOPMENT_SOURCE.test(source) || isUnexpectedFont(source),
   );
   const problems = unexpectedSources.map((source) => `contains ${source}`);
   // Guards the patterns above against a change in how source maps spell paths.

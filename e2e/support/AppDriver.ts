@@ -45,6 +45,24 @@ export class AppDriver {
     }
   }
 
+  /** Signs in through the Sign-in and Code screens. Sign-in must be on screen. */
+  async signInWithForm(username: string) {
+    const [{ password }] = await this.callDevRoute('logins');
+    await this.page.getByLabel('Username or email').fill(username);
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await this.page.getByRole('button', { name: 'Continue' }).click();
+
+    const codeField = this.page.getByLabel('6-digit code');
+    await codeField.waitFor();
+    await codeField.fill(await this.readSmsCode());
+  }
+
+  async signOut() {
+    await this.navigate('/settings');
+    await this.page.getByRole('button', { name: 'Sign out', exact: true }).click();
+    await this.page.getByRole('button', { name: 'Yes, sign out' }).click();
+  }
+
   async navigate(url: string) {
     await this.page.evaluate((href) => window.automation.router.navigate(href), url);
   }

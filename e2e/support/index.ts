@@ -37,13 +37,17 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   page: async ({ page, apiServer }, provide, testInfo) => {
     const uncaughtErrors: string[] = [];
+    const consoleErrors: string[] = [];
+    page.on('console', (entry) => entry.type() === 'error' && consoleErrors.push(entry.text()));
     page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
     await page.context().addInitScript((url) => (window.automationApiUrl = url), apiServer.url);
 
     await provide(page);
 
     const serverOutput = apiServer.drainOutput();
-    if (testInfo.status !== testInfo.expectedStatus) console.error(serverOutput);
+    if (testInfo.status !== testInfo.expectedStatus) {
+      console.error([serverOutput, ...consoleErrors].join('\n'));
+    }
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },
 

@@ -38,8 +38,14 @@ export async function startApiServer() {
   const command = path.join(rootDirectory, 'scripts/with-server-env.sh');
   const options = {
     cwd: path.join(rootDirectory, 'server'),
-    // A shared Redis would carry one worker's live updates to the others.
-    env: { ...process.env, DATABASE_URL: databaseUrl.href, PUBLIC_URL: url, REDIS_URL: undefined },
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl.href,
+      PUBLIC_URL: url,
+      // Shared services would carry one worker's events to the others.
+      CENTRE_SYSTEM_URL: undefined,
+      REDIS_URL: undefined,
+    },
   };
 
   const serverArguments = ['python', '-m', 'dev', '--host', '127.0.0.1', '--port', String(port)];

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewToken } from 'react-native';
 import Onboarding from 'react-native-onboarding-swiper';
@@ -37,10 +37,10 @@ export function TourPager({ onFinish }: TourPagerProps) {
     setPageIndex(pageIndex + 1);
   }
 
-  function handleSwipe({ viewableItems }: { viewableItems: ViewToken[] }) {
+  const handleSwipe = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
     const index = viewableItems.at(0)?.index;
     if (typeof index === 'number') setPageIndex(index);
-  }
+  }, []);
 
   return (
     <SafeAreaView
