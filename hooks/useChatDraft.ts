@@ -1,11 +1,15 @@
 import { draftChanged, selectDraft } from '@/redux/chatSlice';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
-
-import { useCurrentUser } from './useCurrentUser';
+import { recordUserActivity } from '@/utils/userActivity';
 
 export function useChatDraft(): [draft: string, setDraft: (text: string) => void] {
   const dispatch = useAppDispatch();
-  const userId = useCurrentUser()?.id ?? '';
-  const draft = useAppSelector((state) => selectDraft(state, userId));
-  return [draft, (text) => dispatch(draftChanged({ userId, text }))];
+
+  function setDraft(text: string) {
+    // Key presses are not touches, so a shared device would otherwise lock mid-sentence.
+    recordUserActivity();
+    dispatch(draftChanged(text));
+  }
+
+  return [useAppSelector(selectDraft), setDraft];
 }

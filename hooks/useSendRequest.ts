@@ -10,7 +10,6 @@ import { apiPost } from '@/utils/api/requests';
 import { appendToHistory } from '@/utils/chat/history';
 import type { ChatReply, ChatRequest } from '@/utils/chat/types';
 
-import { useCurrentUser } from './useCurrentUser';
 import { useIsOnline } from './useIsOnline';
 import { ALL_CENTRES, useSelectedCentre } from './useSelectedCentre';
 
@@ -36,7 +35,6 @@ export function useSendRequest() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const dispatch = useAppDispatch();
-  const userId = useCurrentUser()?.id ?? '';
   const { centreId: selectedCentreId, selectCentre } = useSelectedCentre();
   const { pendingRequest, failedRequest } = useLatestRequest();
   const isOnline = useIsOnline();
@@ -56,7 +54,7 @@ export function useSendRequest() {
       if (token === getSessionToken()) await showReply(reply);
     },
     onError: (_error, { text }, token) => {
-      if (token === getSessionToken()) dispatch(requestFailed({ userId, text }));
+      if (token === getSessionToken()) dispatch(requestFailed(text));
     },
   });
 

@@ -6,12 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useCentreQuery } from '@/hooks/useCentreQuery';
+import { useBriefing } from '@/hooks/useDayReports';
 import { joinDetails } from '@/utils/format';
 
 export function BriefingTile() {
   const { t } = useTranslation();
-  const reports = useCentreQuery('/briefing').data;
+  const reports = useBriefing().data;
   const bookedCount = reports?.reduce((total, report) => total + report.bookedCount, 0);
   const flagCount = reports?.reduce((total, report) => total + report.flags.length, 0);
   const detail = reports

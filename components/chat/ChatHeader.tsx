@@ -10,7 +10,7 @@ import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
-import { useCentreQuery } from '@/hooks/useCentreQuery';
+import { useRoster } from '@/hooks/useDayReports';
 import { useMemberships } from '@/hooks/useMemberships';
 import { useSelectedCentre } from '@/hooks/useSelectedCentre';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,7 +21,7 @@ const MAX_FONT_SCALE = 1.4;
 function useSubtitle(): string | undefined {
   const { t } = useTranslation();
   const { isAllCentres, memberships } = useSelectedCentre();
-  const roster = useCentreQuery('/roster').data?.at(0);
+  const roster = useRoster().data?.at(0);
 
   if (isAllCentres) return t('chat.header.centreCount', { count: memberships.length });
   if (!roster) return undefined;

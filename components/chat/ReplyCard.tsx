@@ -1,4 +1,11 @@
 import { RecordsActionCard } from '@/components/card/action/RecordsActionCard';
+import { BreakCoverageCard } from '@/components/card/day/BreakCoverageCard';
+import { BriefingCard } from '@/components/card/day/BriefingCard';
+import { RatioCard } from '@/components/card/day/RatioCard';
+import { ResponsiblePersonCard } from '@/components/card/day/ResponsiblePersonCard';
+import { RosterCard } from '@/components/card/day/RosterCard';
+import { SummaryCard } from '@/components/card/day/SummaryCard';
+import { TeamCard } from '@/components/card/day/TeamCard';
 import { BalanceCard } from '@/components/card/family/BalanceCard';
 import { ContactsCard } from '@/components/card/family/ContactsCard';
 import { HelpAnswerCard } from '@/components/card/help/HelpAnswerCard';
@@ -10,6 +17,7 @@ import { SendActionCard } from '@/components/card/send/SendActionCard';
 import type { ChatCard } from '@/utils/chat/types';
 
 import { CapabilitiesCard } from './CapabilitiesCard';
+import { LinkCard } from './LinkCard';
 
 interface ReplyCardProps {
   card: ChatCard;
@@ -23,6 +31,20 @@ export function ReplyCard({ card }: ReplyCardProps) {
       ) : (
         <SendActionCard action={card.action} />
       );
+    case 'ratios':
+      return <RatioCard report={card.report} />;
+    case 'responsiblePerson':
+      return <ResponsiblePersonCard report={card.report} />;
+    case 'breakCoverage':
+      return <BreakCoverageCard report={card.report} />;
+    case 'briefing':
+      return <BriefingCard report={card.report} />;
+    case 'summary':
+      return <SummaryCard report={card.report} />;
+    case 'roster':
+      return <RosterCard report={card.report} />;
+    case 'team':
+      return <TeamCard report={card.report} />;
     case 'attendance':
       return <AttendanceCard report={card.report} />;
     case 'dueCare':
@@ -37,6 +59,8 @@ export function ReplyCard({ card }: ReplyCardProps) {
       return <BalanceCard centreId={card.centre.id} childId={card.childId} />;
     case 'help':
       return <HelpAnswerCard answer={card.answer} />;
+    case 'link':
+      return <LinkCard screen={card.screen} />;
     case 'capabilities':
       return <CapabilitiesCard examples={card.examples} />;
   }

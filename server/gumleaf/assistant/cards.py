@@ -106,6 +106,14 @@ class CapabilitiesCard:
     examples: list[Suggestion]
 
 
+@dataclass(frozen=True, kw_only=True)
+class LinkCard:
+    """Opens the screen that can do what the request asked."""
+
+    type: Literal["link"] = "link"
+    screen: Literal["emergencyRoll", "families", "room"]
+
+
 Card = (
     ActionCard
     | RatioCard
@@ -120,4 +128,5 @@ Card = (
     | BalanceCard
     | HelpCard
     | CapabilitiesCard
+    | LinkCard
 )

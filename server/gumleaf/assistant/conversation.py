@@ -35,7 +35,7 @@ def load_calls(reply: Message) -> tuple[ToolCall, ...]:
 def list_recent_exchanges(scope: ChatScope) -> list[Exchange]:
     """Return today's latest exchanges at the selected centre, oldest first.
 
-    An exchange whose cards were all cancelled is left out.
+    An exchange that was corrected, or whose cards were all cancelled, is left out.
     """
     centre = scope.memberships[0].centre
     messages = list(
@@ -54,9 +54,10 @@ def list_recent_exchanges(scope: ChatScope) -> list[Exchange]:
         actions = [actions_by_id[action_id] for action_id in reply.action_ids]
         if not _are_all_cancelled(actions):
             is_confirmed = any(action.state == ActionState.DONE for action in actions)
-            entry = HistoryEntry(texts[reply.request_id], load_calls(reply), is_confirmed)
+            entry = HistoryEntry(texts.get(reply.request_id, ""), load_calls(reply), is_confirmed)
             exchanges.append(Exchange(reply=reply, entry=entry))
-    return exchanges
+    corrected_ids = {exchange.reply.corrected_reply_id for exchange in exchanges}
+    return [exchange for exchange in exchanges if exchange.reply.id not in corrected_ids]
 
 
 def find_corrected_reply(

@@ -1,7 +1,6 @@
 """Replies to the parts of a request that call no tool."""
 
-from collections.abc import Sequence
-
+from gumleaf.assistant.cards import LinkCard
 from gumleaf.assistant.interpreter import DialogueAct, Interpretation, SkippedPart, UnmatchedPart
 from gumleaf.assistant.reads.topics import Topic, find_topics
 from gumleaf.assistant.reply import Reply
@@ -11,6 +10,7 @@ from gumleaf.assistant.wording import format_quote
 from gumleaf.assistant.writes.open_cards import explain_confirmation
 from gumleaf.common.schemas import Note, NoteTone
 
+_CONVERSATIONAL_ACTS = {DialogueAct.CONFIRM, DialogueAct.SMALL_TALK}
 _UNSUPPORTED_RECORD_NOTES = {
     DialogueAct.MEDICATION: Note(
         code="medication_not_recorded",
@@ -37,17 +37,28 @@ def answer_remaining_parts(interpretation: Interpretation, scope: ChatScope) -> 
         elif part.act in (DialogueAct.INTENTION, DialogueAct.NEGATION):
             reply.extend(Reply(lines=[_describe_non_event(part, has_other_answer)]))
 
-    if interpretation.unmatched_parts and interpretation.calls:
-        reply.extend(_report_unmatched_parts(interpretation.unmatched_parts))
-    elif interpretation.unmatched_parts:
-        quotes = " or ".join(format_quote(part.text) for part in interpretation.unmatched_parts)
-        reply.lines.append(
-            f"I didn't understand {quotes}. Say it another way, or pick one of these."
-        )
-    elif interpretation.acts <= {DialogueAct.CONFIRM, DialogueAct.SMALL_TALK}:
-        reply.extend(Reply() if has_other_answer else _answer_small_talk(interpretation, scope))
-    reply.suggestions = suggest_nearest_tools(interpretation.unmatched_parts, scope)
+    if interpretation.unmatched_parts:
+        reply.extend(_answer_unmatched_parts(interpretation, scope))
+    elif not interpretation.calls and interpretation.acts <= _CONVERSATIONAL_ACTS:
+        reply.extend(_answer_small_talk(interpretation, scope))
     return reply
+
+
+def _answer_unmatched_parts(interpretation: Interpretation, scope: ChatScope) -> Reply:
+    parts = interpretation.unmatched_parts
+    suggestions = suggest_nearest_tools(parts, scope)
+    if interpretation.calls:
+        return Reply(notes=[_build_unmatched_note(part) for part in parts], suggestions=suggestions)
+    if any(Topic.EVACUATION in find_topics(part.text) for part in parts):
+        return Reply(
+            lines=["In an emergency, call 000. The emergency roll lists everyone on site."],
+            cards=[LinkCard(screen="emergencyRoll")],
+        )
+    quotes = " or ".join(format_quote(part.text) for part in parts)
+    return Reply(
+        lines=[f"I didn't understand {quotes}. Say it another way, or pick one of these."],
+        suggestions=suggestions,
+    )
 
 
 def _describe_non_event(part: SkippedPart, has_other_answer: bool) -> str:
@@ -58,17 +69,12 @@ def _describe_non_event(part: SkippedPart, has_other_answer: bool) -> str:
     return "OK, nothing recorded."
 
 
-def _report_unmatched_parts(parts: Sequence[UnmatchedPart]) -> Reply:
-    return Reply(
-        notes=[
-            Note(
-                code="not_understood",
-                tone=NoteTone.WARNING,
-                title=f"I didn't understand {format_quote(part.text)}.",
-                text="That part is left out. Say it another way.",
-            )
-            for part in parts
-        ]
+def _build_unmatched_note(part: UnmatchedPart) -> Note:
+    return Note(
+        code="not_understood",
+        tone=NoteTone.WARNING,
+        title=f"I didn't understand {format_quote(part.text)}.",
+        text="That part is left out. Say it another way.",
     )
 
 

@@ -10,6 +10,8 @@ from gumleaf.reports.day.briefing import build_briefing_reports
 from gumleaf.reports.day.schemas import BriefingReport, FlagKind, SummaryReport
 from gumleaf.reports.day.summary import build_summary_reports
 
+MAX_NAMED_CERTIFICATE_COUNT = 2
+
 
 def answer_briefing(request: ReadRequest) -> Reply:
     reply = answer_for_each_centre(
@@ -51,7 +53,12 @@ def _describe_briefing(request: ReadRequest, centre: Centre, report: BriefingRep
         return f"{shifts if vacant_count else 'No shift is'} vacant {setting}."
     if Topic.FORECAST in request.topics:
         return _describe_forecast(report, day, setting)
-    bookings = f"{format_count(report.booked_count, 'child is', 'children are')} booked {setting}"
+    subjects = (
+        ("child was", "children were")
+        if report.date < report.today
+        else ("child is", "children are")
+    )
+    bookings = f"{format_count(report.booked_count, *subjects)} booked {setting}"
     if Topic.BOOKING in request.topics:
         return f"{bookings}."
     flags = format_count(len(report.flags), "thing needs", "things need")
@@ -72,16 +79,13 @@ def _describe_forecast(report: BriefingReport, day: str, setting: str) -> str:
 
 
 def _describe_certificates(report: BriefingReport) -> str:
-    clauses = []
-    if expired_count := _count_flags(report, FlagKind.EXPIRED_CERTIFICATE):
-        clauses.append(
-            f"{format_count(expired_count, 'certificate has', 'certificates have')} expired"
-        )
-    if expiring_count := _count_flags(report, FlagKind.EXPIRING_CERTIFICATE):
-        expiring = format_count(expiring_count, "certificate expires", "certificates expire")
-        clauses.append(f"{expiring} soon")
+    kinds = (FlagKind.EXPIRED_CERTIFICATE, FlagKind.EXPIRING_CERTIFICATE)
+    # A certificate flag's text is the holder's name.
+    clauses = [f"{flag.text}'s {flag.title}" for flag in report.flags if flag.kind in kinds]
+    if len(clauses) > MAX_NAMED_CERTIFICATE_COUNT:
+        return f"{len(clauses)} certificates have expired or expire soon."
     if clauses:
-        return f"{join_names(clauses)}."
+        return f"{', and '.join(clauses)}."
     subject = "No staff certificate" if report.is_whole_centre else "None of your certificates"
     return f"{subject} has expired or expires soon."
 

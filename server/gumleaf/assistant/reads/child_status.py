@@ -1,7 +1,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from gumleaf.assistant.cards import ChildStatusCard
+from gumleaf.assistant.cards import ChildStatusCard, LinkCard
 from gumleaf.assistant.reads.definition import ReadRequest
 from gumleaf.assistant.reads.topics import Topic
 from gumleaf.assistant.reply import Reply
@@ -109,7 +109,10 @@ class ChildDescriber:
             return f"{self.name} was here {hours} {self._day}"
         if child.signed_in_at:
             time = format_local_time(self.centre, child.signed_in_at)
-            return f"{self.name} arrived at {time} {self._day}"
+            location = (
+                f" and is in {self.report.room.name}" if self._day == "today" else f" {self._day}"
+            )
+            return f"{self.name} arrived at {time}{location}"
         return {
             Presence.EXPECTED: f"{self.name} is booked {self._day}, but hasn't been signed in",
             Presence.ABSENT: f"{self.name} is marked absent {self._day}",
@@ -131,12 +134,16 @@ _DESCRIPTIONS_BY_TOPIC: dict[Topic, Callable[[ChildDescriber], str]] = {
 
 def answer_child_status(request: ReadRequest) -> Reply:
     if not request.children:
-        return Reply(lines=["Which child? Ask again with their name."])
+        return Reply(
+            lines=["Which child? Ask again with their name."], cards=[LinkCard(screen="room")]
+        )
     memberships = {membership.centre_id: membership for membership in request.memberships}
     names = get_short_names((row.first_name, row.full_name) for row in request.scope.children)
     descriptions = [
         describe for topic, describe in _DESCRIPTIONS_BY_TOPIC.items() if topic in request.topics
-    ] or [ChildDescriber.describe_day]
+    ]
+    if not descriptions or Topic.COUNT in request.topics:
+        descriptions.insert(0, ChildDescriber.describe_day)
 
     reply = Reply()
     for child in request.children:

@@ -1,4 +1,4 @@
-from gumleaf.assistant.cards import BalanceCard, ContactsCard
+from gumleaf.assistant.cards import BalanceCard, ContactsCard, LinkCard
 from gumleaf.assistant.reads.definition import ReadRequest
 from gumleaf.assistant.reads.topics import Topic
 from gumleaf.assistant.reply import Reply
@@ -10,7 +10,10 @@ from gumleaf.families.selectors import build_contacts_reports
 
 def answer_contacts(request: ReadRequest) -> Reply:
     if not request.children:
-        return Reply(lines=["Whose contacts? Ask again with the child's name, or open Families."])
+        return Reply(
+            lines=["Whose contacts? Ask again with the child's name."],
+            cards=[LinkCard(screen="families")],
+        )
     reports = build_contacts_reports(
         request.centres,
         child_ids=[child.id for child in request.children],
@@ -58,7 +61,8 @@ def _describe_sheet(request: ReadRequest, sheet: ContactSheet) -> str:
         return f"{name} has no {relation} on record. These are the other contacts."
     relation = "emergency contact" if is_emergency else contact.relation.lower()
     phone = f"on {contact.phone}" if contact.phone else "who has no phone number on record"
-    return f"{name}'s {relation} is {contact.name}, {phone}."
+    restriction = ", and has a collection restriction" if contact.collection_restriction else ""
+    return f"{name}'s {relation} is {contact.name}, {phone}{restriction}."
 
 
 def _describe_collectors(name: str, sheet: ContactSheet) -> str:

@@ -1,13 +1,16 @@
+import datetime as dt
 from collections.abc import Callable
 from dataclasses import replace
 
+from gumleaf.accounts.permissions import Permission, has_permission
 from gumleaf.assistant.cards import RoomStatusCard
-from gumleaf.assistant.reads.briefing import answer_briefing
+from gumleaf.assistant.reads.briefing import answer_briefing, answer_room_summary
 from gumleaf.assistant.reads.definition import ReadRequest, answer_for_each_centre
 from gumleaf.assistant.reads.topics import Topic
-from gumleaf.assistant.reply import Reply
+from gumleaf.assistant.reply import Reply, format_grant
 from gumleaf.assistant.wording import NO_HEALTH_DATA_TEXT, format_subject, get_short_names
-from gumleaf.centres.models import Centre
+from gumleaf.centres.clock import format_local_time, get_local_date
+from gumleaf.centres.models import AgeBand, Centre
 from gumleaf.common.text import format_count
 from gumleaf.reports.floor.schemas import CareTask, ChildStatus, Presence, RoomStatusReport
 from gumleaf.reports.floor.selectors import build_room_status_reports
@@ -26,8 +29,7 @@ _TASK_NOUNS = {
 
 def answer_attendance(request: ReadRequest) -> Reply:
     if request.call.date:
-        # Room status is live, so another day is answered with its bookings.
-        return answer_briefing(replace(request, topics=frozenset({Topic.BOOKING})))
+        return _answer_for_other_day(request, request.call.date)
     return answer_for_each_centre(
         request,
         _build_reports(request),
@@ -52,6 +54,20 @@ def answer_health_alerts(request: ReadRequest) -> Reply:
         lambda report: RoomStatusCard(type="healthAlerts", report=report),
         _describe_health_alerts,
     )
+
+
+def _answer_for_other_day(request: ReadRequest, date: dt.date) -> Reply:
+    """Room status is live, so another day is answered with its summary or its bookings."""
+    can_read_summary = all(
+        has_permission(row, Permission.ROOM_SUMMARIES) for row in request.memberships
+    )
+    if date > get_local_date(request.centres[0]) or not can_read_summary:
+        return answer_briefing(replace(request, topics=frozenset({Topic.BOOKING})))
+    reply = answer_room_summary(request)
+    reply.required_grants |= {
+        format_grant(row, Permission.ROOM_SUMMARIES) for row in request.memberships
+    }
+    return reply
 
 
 def _build_reports(request: ReadRequest) -> list[RoomStatusReport]:
@@ -87,22 +103,53 @@ def _describe_attendance(request: ReadRequest, centre: Centre, report: RoomStatu
 
 def _describe_due_care(request: ReadRequest, centre: Centre, report: RoomStatusReport) -> str:
     def describe_task(task: CareTask) -> str:
-        names = _list_names(report, lambda child: task in child.due_tasks)
-        return f"{format_subject(names)} due {_TASK_NOUNS[task]}"
+        state = f"due {_TASK_NOUNS[task]}"
+        return _describe_matches(request, report, state, lambda child: task in child.due_tasks)
 
     asked_tasks = [task for topic, task in _TASKS_BY_TOPIC.items() if topic in request.topics]
     if asked_tasks:
-        return f"{describe_task(asked_tasks[0])}{request.room_phrase}."
+        return describe_task(asked_tasks[0])
     if Topic.SLEEP in request.topics:
-        sleepers = _list_names(report, lambda child: child.asleep_since)
-        return f"{format_subject(sleepers)} asleep{request.room_phrase}."
+        return _describe_matches(request, report, "asleep", lambda child: child.asleep_since)
     if request.topics & {Topic.BOTTLE, Topic.MEAL}:
-        return (
-            "Feeds have no set interval, so none shows as due. Room lists each child's last feed."
-        )
+        return _describe_oldest_feed(centre, report)
     due_tasks = {due.task for room in report.rooms for due in room.due_tasks}
-    sentences = [f"{describe_task(task)}." for task in CareTask if task in due_tasks]
+    sentences = [describe_task(task) for task in CareTask if task in due_tasks]
     return " ".join(sentences) or f"Nothing is due{request.room_phrase} right now."
+
+
+def _describe_matches(
+    request: ReadRequest,
+    report: RoomStatusReport,
+    state: str,
+    is_match: Callable[[ChildStatus], object],
+) -> str:
+    """Name the matches in the user's own room, and only count those in other rooms."""
+    names = _list_names(report, is_match)
+    room = request.scope.user_room
+    own_children = [
+        child for row in report.rooms if room and row.room.id == room.id for child in row.children
+    ]
+    own_names = _list_names(report, lambda child: is_match(child) and child in own_children)
+    if not (room and own_names) or own_names == names:
+        return f"{format_subject(names)} {state}{request.room_phrase}."
+    other_count = len(names) - len(own_names)
+    return f"{format_subject(own_names)} {state} in {room.name}, plus {other_count} elsewhere."
+
+
+def _describe_oldest_feed(centre: Centre, report: RoomStatusReport) -> str:
+    feeds = [
+        (child.last_feed.occurred_at, child.name)
+        for row in report.rooms
+        if row.room.age_band == AgeBand.UNDER_2
+        for child in row.children
+        if child.last_feed and child.presence == Presence.HERE
+    ]
+    if not feeds:
+        return "Feeds have no set interval, so I can't say who is due one."
+    fed_at, name = min(feeds)
+    time = format_local_time(centre, fed_at)
+    return f"Feeds have no set interval. Of those fed today, {name} was longest ago, at {time}."
 
 
 def _describe_health_alerts(request: ReadRequest, centre: Centre, report: RoomStatusReport) -> str:

@@ -33,6 +33,8 @@ class Topic(StrEnum):
     LATE = auto()
     ROSTER = auto()
     COLLECTION = auto()
+    COUNT = auto()
+    EVACUATION = auto()
     GREETING = auto()
     THANKS = auto()
     FAREWELL = auto()

@@ -17,13 +17,15 @@ certificate: >-
   certificate certificates cert certs expiring expired expire expires expiry cpr wwcc aid
   qualification qualifications
 vacancy: vacant vacancy vacancies unfilled uncovered gap gaps
-forecast: forecast hourly short understaffed breach breaches
+forecast: forecast hourly short understaffed breach breaches ratio ratios
 booking: booked booking bookings
 leave: leave sick sickie away holiday holidays
 break: break breaks lunch
 late: late
 roster: roster rosters shifts week weekly hours
 collection: collect collects pick pickup authorised authorized allowed
+count: many
+evacuation: evacuate evacuating evacuation lockdown drill fire emergency
 greeting: hi hello hey hiya gday morning afternoon evening
 thanks: thanks thank ta cheers thx legend
 farewell: bye goodbye goodnight night

@@ -1,27 +1,37 @@
 """Handles "actually 150": it replaces the open card, or proposes changes to the saved records."""
 
 from collections.abc import Sequence
-from uuid import UUID
 
 from django.db.models import Q
 
-from gumleaf.actions.models import ActionKind, PendingAction
-from gumleaf.actions.schemas.records import RecordInput, RecordItem, RecordsContent
+from gumleaf.actions.models import ActionKind, ActionState, PendingAction
+from gumleaf.actions.schemas.records import RecordItem, RecordsContent
 from gumleaf.actions.selectors import get_content
+from gumleaf.actions.tools.sends.registry import SEND_TOOLS
 from gumleaf.assistant.conversation import load_calls
 from gumleaf.assistant.interpreter import Interpretation, ToolCall
 from gumleaf.assistant.models import Message
 from gumleaf.assistant.reply import Reply
-from gumleaf.assistant.writes.merging import merge_into_open_card, merge_into_saved_records
+from gumleaf.assistant.writes.merging import (
+    keep_edited_text,
+    merge_into_open_card,
+    merge_into_saved_records,
+)
 from gumleaf.assistant.writes.open_cards import cancel_actions, is_open
 from gumleaf.assistant.writes.proposals import (
     WriteContext,
     build_draft,
+    build_sends,
+    propose_input,
     propose_records,
-    propose_sends,
 )
 from gumleaf.assistant.writes.saved_records import list_records
 from gumleaf.common.schemas import Note, NoteTone
+
+_KINDS_BY_SEND_TOOL = {tool.name: kind for kind, tool in SEND_TOOLS.items()}
+
+# The actions of a request and of each correction of it, newest first.
+Versions = dict[Message, list[PendingAction]]
 
 ALREADY_SENT_NOTE = Note(
     code="already_sent",
@@ -35,26 +45,21 @@ def propose_correction(
     corrected_reply: Message, interpretation: Interpretation, context: WriteContext
 ) -> Reply:
     """Call it in a transaction: the row lock keeps the old card from being confirmed meanwhile."""
-    actions = _lock_actions(corrected_reply)
-    open_actions = [action for action in actions if is_open(action)]
-    was_sent = any(
-        action.kind != ActionKind.RECORDS and action.confirmed_at and not is_open(action)
-        for action in actions
+    kinds = {
+        _get_action_kind(call) for call in interpretation.calls + interpretation.replaced_calls
+    }
+    versions = _lock_versions(corrected_reply, kinds)
+    earlier_calls = load_calls(corrected_reply)
+    calls = merge_calls(earlier_calls, interpretation)
+
+    reply = _correct_records(versions, calls, context) if ActionKind.RECORDS in kinds else Reply()
+    actions = [action for actions in versions.values() for action in actions]
+    before, after = (
+        [call for call in version if _get_action_kind(call) in kinds]
+        for version in (earlier_calls, calls)
     )
-    calls = merge_calls(load_calls(corrected_reply), interpretation)
-    after = build_draft(calls, context)
-    reply = after.reply
-    reply.extend(cancel_actions(context.scope.user, open_actions))
-
-    # A correction that names an unknown child must not read as "remove the saved record".
-    if after.items or not reply.lines:
-        items = _merge_items(corrected_reply, open_actions, after.items, context)
-        reply.extend(propose_records(items, context.membership))
-
-    sends = propose_sends(interpretation.calls if was_sent else calls, context)
-    if was_sent and sends.proposed_actions:
-        sends.notes.append(ALREADY_SENT_NOTE)
-    reply.extend(sends)
+    reply.extend(_correct_sends(actions, before, after, context))
+    reply.extend(cancel_actions(context.scope.user, list(filter(is_open, actions))))
     if not (reply.proposed_actions or reply.lines):
         reply.lines.append("That's already what's saved.")
     return reply
@@ -67,37 +72,64 @@ def merge_calls(earlier: Sequence[ToolCall], correction: Interpretation) -> tupl
     return (*earlier[:index], *correction.calls, *later_calls)
 
 
-def _merge_items(
-    corrected_reply: Message,
-    open_actions: Sequence[PendingAction],
-    after: Sequence[RecordInput],
-    context: WriteContext,
-) -> list[RecordInput]:
-    saved_reply, record_ids = _find_saved_version(corrected_reply)
-    before = build_draft(load_calls(saved_reply or corrected_reply), context).items
-    if saved_reply:
-        records = list_records(Q(id__in=record_ids))
-        return merge_into_saved_records(context.membership.centre, records, before, after)
-    return merge_into_open_card(_list_card_items(open_actions), before, after)
+def _get_action_kind(call: ToolCall) -> ActionKind:
+    return _KINDS_BY_SEND_TOOL.get(call.tool, ActionKind.RECORDS)
 
 
-def _find_saved_version(reply: Message | None) -> tuple[Message | None, list[UUID]]:
-    """Follow a chain of corrections. Return its latest confirmed reply and all its record ids."""
-    saved_reply = None
-    record_ids: list[UUID] = []
+def _lock_versions(reply: Message | None, kinds: set[ActionKind]) -> Versions:
+    actions = PendingAction.objects.select_for_update(no_key=True).filter(kind__in=kinds)
+    versions = {}
     while reply:
-        for action in _lock_actions(reply):
-            if action.record_ids:
-                saved_reply = saved_reply or reply
-                record_ids += action.record_ids
+        versions[reply] = list(actions.filter(id__in=reply.action_ids))
         reply = reply.corrected_reply
-    return saved_reply, record_ids
+    return versions
 
 
-def _lock_actions(reply: Message) -> list[PendingAction]:
-    return list(
-        PendingAction.objects.select_for_update(no_key=True).filter(id__in=reply.action_ids)
-    )
+def _correct_records(versions: Versions, calls: Sequence[ToolCall], context: WriteContext) -> Reply:
+    after = build_draft(calls, context)
+    cards = [
+        (reply, action)
+        for reply, actions in versions.items()
+        for action in actions
+        if action.kind == ActionKind.RECORDS
+    ]
+    saved_replies = [reply for reply, action in cards if action.state == ActionState.DONE]
+
+    if not saved_replies:
+        before = build_draft(load_calls(next(iter(versions))), context)
+        card_items = _list_card_items([action for _, action in cards if is_open(action)])
+        items = merge_into_open_card(card_items, before.items, after.items)
+    elif after.reply.lines:
+        # A correction that names an unknown child must not read as "remove the saved record".
+        items = []
+    else:
+        before = build_draft(load_calls(saved_replies[0]), context)
+        records = list_records(Q(id__in=[key for _, action in cards for key in action.record_ids]))
+        items = merge_into_saved_records(
+            context.membership.centre, records, before.items, after.items
+        )
+
+    after.reply.extend(propose_records(items, context.membership))
+    return after.reply
+
+
+def _correct_sends(
+    actions: Sequence[PendingAction],
+    earlier_calls: Sequence[ToolCall],
+    calls: Sequence[ToolCall],
+    context: WriteContext,
+) -> Reply:
+    reply = Reply()
+    before = build_sends(earlier_calls, context, Reply())
+    after = build_sends(calls, context, reply)
+    send_actions = [action for action in actions if action.kind != ActionKind.RECORDS]
+    if send_actions and len(before) == len(after) == 1:
+        after = [keep_edited_text(get_content(send_actions[0]), before[0], after[0])]
+    for send in after:
+        reply.extend(propose_input(send, context.membership))
+    if after and any(action.state == ActionState.DONE for action in send_actions):
+        reply.notes.append(ALREADY_SENT_NOTE)
+    return reply
 
 
 def _list_card_items(actions: Sequence[PendingAction]) -> list[RecordItem]:

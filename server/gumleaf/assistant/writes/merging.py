@@ -9,8 +9,10 @@ from dataclasses import asdict, fields, replace
 from typing import Any
 from uuid import UUID
 
+from gumleaf.actions.schemas.action import ActionContent
 from gumleaf.actions.schemas.arguments import AttendanceArguments, CorrectionArguments
-from gumleaf.actions.schemas.records import RecordInput, RecordItem
+from gumleaf.actions.schemas.records import RecordInput, RecordItem, RecordsContent
+from gumleaf.actions.schemas.sends import SendInput
 from gumleaf.actions.tools.correction import CARE_VALUE_NAMES
 from gumleaf.assistant.writes.items import get_subject_id, select_field_values
 from gumleaf.assistant.writes.saved_records import get_record_subject_id, get_record_tool
@@ -62,6 +64,18 @@ def merge_into_saved_records(
             others.append(replace(new, arguments=replace(new.arguments, time=time)))
     # A later record may depend on an earlier one, as a wake-up does on a sleep.
     return [*reversed(voids), *others]
+
+
+def keep_edited_text(content: ActionContent, before: SendInput, after: SendInput) -> SendInput:
+    """Return after with each text on the card that the correction left alone."""
+    if isinstance(content, RecordsContent) or not content.kind == before.kind == after.kind:
+        return after
+    texts: dict[str, Any] = {
+        name: value
+        for name, value in asdict(content.arguments).items()
+        if isinstance(value, str) and getattr(before, name) == getattr(after, name)
+    }
+    return replace(after, **texts)
 
 
 def _pair_items(

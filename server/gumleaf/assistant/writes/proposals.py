@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from gumleaf.accounts.models import CentreMembership
 from gumleaf.actions.schemas.action import ActionInput
 from gumleaf.actions.schemas.records import MAX_ITEM_COUNT, RecordInput, RecordsInput
+from gumleaf.actions.schemas.sends import SendInput
 from gumleaf.actions.selectors import get_required_permission
 from gumleaf.actions.services import propose_action
 from gumleaf.assistant.interpreter import Tool, ToolCall
@@ -34,7 +35,8 @@ def propose_writes(calls: Sequence[ToolCall], context: WriteContext) -> Reply:
     draft = build_draft(calls, context)
     reply = draft.reply
     reply.extend(propose_records(draft.items, context.membership))
-    reply.extend(propose_sends(calls, context))
+    for send in build_sends(calls, context, reply):
+        reply.extend(propose_input(send, context.membership))
     return reply
 
 
@@ -58,19 +60,19 @@ def propose_records(items: Sequence[RecordInput], membership: CentreMembership) 
         return Reply(
             lines=[f"One card holds up to {MAX_ITEM_COUNT} records. Ask for fewer at once."]
         )
-    return _propose(RecordsInput(items=list(items)), membership) if items else Reply()
+    return propose_input(RecordsInput(items=list(items)), membership) if items else Reply()
 
 
-def propose_sends(calls: Sequence[ToolCall], context: WriteContext) -> Reply:
-    reply = Reply()
-    for call in calls:
-        if call.tool in DRAFT_TOOLS:
-            for send in build_send_inputs(call, context.membership, context.rooms, reply):
-                reply.extend(_propose(send, context.membership))
-    return reply
+def build_sends(calls: Sequence[ToolCall], context: WriteContext, reply: Reply) -> list[SendInput]:
+    return [
+        send
+        for call in calls
+        if call.tool in DRAFT_TOOLS
+        for send in build_send_inputs(call, context.membership, context.rooms, reply)
+    ]
 
 
-def _propose(action_input: ActionInput, membership: CentreMembership) -> Reply:
+def propose_input(action_input: ActionInput, membership: CentreMembership) -> Reply:
     try:
         action = propose_action(membership, action_input)
     except AccessDeniedError as error:

@@ -151,3 +151,19 @@ def test_educator_cannot_remove_a_colleagues_record(ask, manager, noah):
     add_care_event(noah, CareEventType.BOTTLE, "09:00", manager.user, amount_ml=120)
 
     assert ask("Remove Noah's bottle")["text"].startswith(REFUSAL)
+
+
+def test_correction_of_a_draft_keeps_text_edited_on_the_card(ask, educator_client, noah, leo):
+    card = get_action(ask("Noah tripped in the sandpit and grazed his knee"))
+    edited = {**card["content"]["arguments"], "witnesses": "Sarah Doyle"}
+    educator_client.patch(f"/actions/{card['id']}", {"content": edited})
+
+    arguments = get_action(ask("no, Leo"))["content"]["arguments"]
+
+    assert (arguments["childId"], arguments["witnesses"]) == (str(leo.id), "Sarah Doyle")
+
+
+def test_unknown_child_in_a_correction_removes_no_saved_record(ask, educator_client, noah):
+    confirm_reply(educator_client, ask("Noah had 120 ml"))
+
+    assert ask("no, it was Bartholomew")["cards"] == []

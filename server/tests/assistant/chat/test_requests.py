@@ -98,3 +98,7 @@ def test_intention_records_nothing(ask, noah):
     reply = ask("I'll change Noah soon")
 
     assert (reply["text"], reply["cards"]) == ("Nothing recorded yet. Tell me once it's done.", [])
+
+
+def test_evacuation_links_to_the_emergency_roll(ask):
+    assert ask("fire drill")["cards"] == [{"type": "link", "screen": "emergencyRoll"}]

@@ -1,0 +1,102 @@
+import { expect, test } from './support';
+import { getMessageField, sendRequest, waitForReply } from './support/chat';
+
+async function listTimeline(app, childName: string) {
+  const api = await app.createApiClient('alex.reid');
+  const [{ rooms }] = await (await api.get('/room-status')).json();
+  const child = rooms.flatMap((room) => room.children).find(({ name }) => name === childName);
+  return (await (await api.get(`/children/${child.id}/status`)).json()).timeline;
+}
+
+test('two requests in one sentence are saved from one card', async ({ page, app }) => {
+  await app.signIn('alex.reid');
+
+  const reply = await sendRequest(page, "Noah had 135 mils and Leo's asleep");
+  await reply.getByRole('button', { name: 'Confirm 2' }).click();
+
+  await expect(reply.getByText(/Saved/)).toBeVisible();
+  expect((await listTimeline(app, 'Noah Williams')).at(-1)).toMatchObject({ amountMl: 135 });
+  expect((await listTimeline(app, 'Leo Papadopoulos')).at(-1)).toMatchObject({
+    type: 'sleepStart',
+  });
+});
+
+test('a correction replaces the open card', async ({ page, app }) => {
+  await app.signIn('alex.reid');
+  const firstReply = await sendRequest(page, 'Noah had 135 mils');
+
+  const correction = await sendRequest(page, 'actually 155');
+
+  await expect(firstReply.getByText(/Cancelled/)).toBeVisible();
+  await expect(correction.getByText('155 ml')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Confirm' })).toHaveCount(1);
+});
+
+test('a correction after Confirm changes the saved record', async ({ page, app }) => {
+  await app.signIn('alex.reid');
+
+  for (const text of ['Noah had 135 mils', 'actually 155']) {
+    const reply = await sendRequest(page, text);
+    await reply.getByRole('button', { name: 'Confirm' }).click();
+    await expect(reply.getByText(/Saved/)).toBeVisible();
+  }
+
+  const amounts = (await listTimeline(app, 'Noah Williams')).map((entry) => entry.amountMl);
+  expect(amounts).toContain(155);
+  expect(amounts).not.toContain(135);
+});
+
+test('a request that is not understood offers chips that work', async ({ page, app }) => {
+  await app.signIn('alex.reid');
+  const reply = await sendRequest(page, 'purple monkey dishwasher');
+  await expect(reply).toContainText("I didn't understand “purple monkey dishwasher”");
+
+  const chip = reply.getByRole('button', { name: 'What I can do' });
+  const nextReply = await waitForReply(page, () => chip.click());
+
+  await expect(nextReply).toContainText('See everything I can do');
+});
+
+test('an unavailable assistant keeps the text for a retry', async ({ page, app }) => {
+  await app.signIn('alex.reid');
+  await page.route('**/chat', (route) => route.fulfill({ status: 502 }), { times: 1 });
+  await getMessageField(page).fill('Sign Ava in at 8:15');
+
+  await getMessageField(page).press('Enter');
+
+  await expect(page.getByText('The assistant is unavailable, try again')).toBeVisible();
+  await expect(getMessageField(page)).toHaveValue('Sign Ava in at 8:15');
+  const reply = await waitForReply(page, () => page.getByRole('button', { name: 'Retry' }).click());
+  await expect(reply).toContainText('Ava Thompson');
+});
+
+test('a write from All my centres continues once a centre is chosen', async ({ page, app }) => {
+  await app.signIn('priya.nair', { centre: 'all' });
+  const question = await sendRequest(page, 'Sign Ava in at 8:15');
+  await expect(question).toContainText('Which centre is this for?');
+
+  const chip = question.getByRole('button', { name: /Banksia Street/ });
+  const reply = await waitForReply(page, () => chip.click());
+
+  await expect(reply.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+  await expect(page.getByTestId('chat-header')).toContainText('Banksia Street');
+});
+
+test('an answer taller than the screen is shown from its first line', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.signIn('priya.nair');
+
+  const reply = await sendRequest(page, 'Ratios at all my centres');
+
+  await expect(reply.getByText(/^Banksia Street: /)).toBeInViewport();
+});
+
+test('an example in What I can do is sent to Chat', async ({ page, app }) => {
+  await app.signIn('alex.reid');
+  await page.getByRole('button', { name: 'What I can do' }).click();
+
+  const example = page.getByRole('button', { name: "Who's asleep?" });
+  const reply = await waitForReply(page, () => example.click());
+
+  await expect(reply).toContainText('Zoë is asleep.');
+});

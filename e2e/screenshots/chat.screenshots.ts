@@ -1,0 +1,59 @@
+import { expect, test } from '../support';
+import { getMessageField, sendRequest } from '../support/chat';
+
+test('chat: start of the day and What I can do', async ({ page, app, captureScreen }) => {
+  await app.signIn('priya.nair');
+  await expect(page.getByText('Try saying')).toBeVisible();
+  await captureScreen('chat-start');
+
+  await page.getByRole('button', { name: 'What I can do' }).click();
+  await expect(page.getByText('Tap an example to try it')).toBeVisible();
+  await captureScreen('capabilities');
+});
+
+test('chat: action cards', async ({ page, app, captureScreen }) => {
+  await app.signIn('priya.nair');
+  const signIn = await sendRequest(page, 'Sign Ava in at 8:15');
+  await signIn.getByRole('button', { name: 'Confirm' }).click();
+  await expect(signIn.getByText(/Saved/)).toBeVisible();
+
+  await sendRequest(page, "Noah had 120 mils at 10 and Leo's asleep");
+  await captureScreen('chat-two-records');
+  await sendRequest(page, "Tell Ava's mum we need more nappies");
+  await page.context().setOffline(true);
+  await expect(page.getByTestId('offline-banner')).toBeVisible();
+  await captureScreen('chat-offline');
+});
+
+test('chat: answers', async ({ page, app, captureScreen }) => {
+  await app.signIn('priya.nair');
+  const requestsByName = {
+    ratios: 'How are our ratios?',
+    'break-cover': 'Can I go on my break?',
+    contacts: "Call Noah's mum",
+    help: 'How do I mark a child absent?',
+    'not-understood': 'Noah did the thing with the stuff',
+  };
+
+  for (const [name, text] of Object.entries(requestsByName)) {
+    await sendRequest(page, text);
+    await captureScreen(`chat-${name}`);
+  }
+});
+
+test('chat: all centres, waiting and failure', async ({ page, app, captureScreen }) => {
+  await app.signIn('priya.nair', { centre: 'all' });
+  await expect(page.getByText('Try saying')).toBeVisible();
+  await captureScreen('chat-all-centres');
+
+  await sendRequest(page, 'Sign Ava in at 8:15');
+  const heldRoute = new Promise((resolve) => page.route('**/chat', resolve));
+  await getMessageField(page).fill("Noah had 120 mils at 10 and Leo's asleep");
+  await captureScreen('chat-choose-centre');
+
+  await getMessageField(page).press('Enter');
+  await captureScreen('chat-waiting');
+
+  await (await heldRoute).fulfill({ status: 502 });
+  await captureScreen('chat-unavailable');
+});
