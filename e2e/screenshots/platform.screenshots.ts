@@ -1,4 +1,5 @@
 import { expect, test } from '../support';
+import { holdMicrophone, speakSegment } from '../support/voice';
 
 test('centre picker and tour', async ({ page, app, captureScreen }) => {
   await app.signIn('priya.nair', { centre: null, tourDone: false });
@@ -26,4 +27,21 @@ test('settings', async ({ page, app, captureScreen }) => {
 
   await page.getByRole('button', { name: /Voice language/ }).click();
   await captureScreen('settings-voice-language');
+});
+
+test('voice, listening', async ({ page, app, captureScreen }) => {
+  await app.signIn('priya.nair');
+  // A key press holds the button through the changes of viewport.
+  await page.getByRole('button', { name: 'Speak' }).focus();
+  await page.keyboard.down('Enter');
+  await speakSegment(page, 'Mia Chen ate most of her');
+  await captureScreen('voice-listening');
+});
+
+test('voice, microphone denied', async ({ page, app, captureScreen }) => {
+  await app.signIn('priya.nair');
+  await page.evaluate(() => (window.automation.services.speechRecognizer.permission = 'denied'));
+  await holdMicrophone(page);
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await captureScreen('voice-denied');
 });

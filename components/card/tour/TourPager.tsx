@@ -23,6 +23,8 @@ export function TourPager({ onFinish }: TourPagerProps) {
   const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<Onboarding>(null);
   const [pageIndex, setPageIndex] = useState(0);
+  // The library makes each page as tall as the window, which is taller than the pager.
+  const [pageHeight, setPageHeight] = useState<number>();
   const isLastPage = pageIndex === TOUR_TOPICS.length - 1;
 
   // The whole page goes in the image slot, so that it scrolls as one when the text is large.
@@ -55,9 +57,13 @@ export function TourPager({ onFinish }: TourPagerProps) {
         pages={pages}
         showPagination={false}
         controlStatusBar={false}
-        containerStyles={styles.page}
+        containerStyles={[styles.page, { maxHeight: pageHeight }]}
         imageContainerStyles={styles.pageContent}
-        flatlistProps={{ onViewableItemsChanged: handleSwipe, initialNumToRender: pages.length }}
+        flatlistProps={{
+          onLayout: ({ nativeEvent }) => setPageHeight(nativeEvent.layout.height),
+          onViewableItemsChanged: handleSwipe,
+          initialNumToRender: pages.length,
+        }}
       />
       <ContentColumn style={styles.footer}>
         <PageDots pageCount={pages.length} pageIndex={pageIndex} />
@@ -73,8 +79,7 @@ export function TourPager({ onFinish }: TourPagerProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { alignItems: 'flex-end', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  // The library gives each page the height of the window.
-  page: { maxHeight: '100%', paddingTop: 0 },
+  page: { paddingTop: 0 },
   pageContent: { flex: 1, paddingBottom: 0, alignItems: 'stretch' },
   footer: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
 });
