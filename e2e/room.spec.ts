@@ -54,14 +54,6 @@ test.describe('in Possums', () => {
     await expect(page.getByTestId('upcoming-care')).toContainText('Zoë · due at 10:1');
   });
 
-  test('reminders can be turned on from their notice', async ({ page }) => {
-    await expect(page.getByText('Reminders are off')).toBeVisible();
-
-    await getButton(page, 'Turn on').click();
-
-    await expect(page.getByText('Reminders are off')).toBeHidden();
-  });
-
   test("an allergy shows in the list and on the child's bottle card", async ({ page }) => {
     await expect(getChildRow(page, 'Noah')).toContainText('Allergy');
 
@@ -189,4 +181,20 @@ test("a chat answer about due care opens that room's tab", async ({ page, app })
   await getButton(reply, 'Open Possums').click();
 
   await expect(getChildRow(page, 'Isla')).toContainText('Nappy due');
+});
+
+test('turning reminders on schedules the next sleep check', async ({ page, app }) => {
+  await app.loadScenario('demo', '09:52');
+  await app.signIn('priya.nair');
+  const notifications = await page.evaluateHandle(() => window.automation.services.notifications);
+  await notifications.evaluate((scheduler) => (scheduler.permission = 'undetermined'));
+  await app.navigate('/room');
+  await expect(page.getByText('Reminders are off')).toBeVisible();
+  await notifications.evaluate(({ scheduled }) => scheduled.clear());
+
+  await getButton(page, 'Turn on').click();
+
+  await expect
+    .poll(() => notifications.evaluate(({ scheduled }) => [...scheduled.values()]))
+    .toMatchObject([{ body: "It's time to check the sleeping children in Possums." }]);
 });

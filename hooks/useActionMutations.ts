@@ -61,9 +61,13 @@ export function useIsConfirming(id: string | null): boolean {
 }
 
 export function useCancelAction() {
+  const queryClient = useQueryClient();
+
   return useMutation({
     mutationFn: (id: string) => apiPost('/actions/{id}/cancel', { path: { id } }),
     onSuccess: useCacheAction(),
+    // The action may have been saved by a Confirm whose response was lost.
+    onError: () => void queryClient.invalidateQueries(),
   });
 }
 

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { navigateBack } from '@/utils/navigateBack';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -21,12 +21,6 @@ interface ScreenHeaderProps {
 
 /** The header does not scroll, so at full scale it would leave little room for the content. */
 const MAX_HEADER_FONT_SCALE = 1.4;
-
-function navigateBack() {
-  // A screen opened by a link or a notification has no history.
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 export function ScreenHeader({
   variant = 'stack',

@@ -8,7 +8,6 @@ test('a nappy for two children', async ({ page, app, captureScreen }) => {
   await expect(getChildRow(page, 'Aarav')).toBeVisible();
   await captureScreen('room');
 
-  await getButton(page, 'Turn on').click();
   await getChildRow(page, 'Aarav').click();
   await getChildRow(page, 'Isla').click();
   await captureScreen('room-selection');

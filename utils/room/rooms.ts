@@ -5,7 +5,7 @@ import { formatRecentTime, joinDetails } from '@/utils/format';
 import type { CentreRoom, ChildStatus, Presence, RoomStatus, RoomStatusReport } from './types';
 
 export type RoomListItem =
-  | { type: 'heading'; key: string; presence: Presence; childCount: number }
+  | { type: 'heading'; key: string; presence: Presence }
   | { type: 'child'; key: string; child: ChildStatus; isFirst: boolean; isLast: boolean };
 
 const PRESENCE_ORDER: Presence[] = ['here', 'expected', 'gone', 'absent', 'notBooked'];
@@ -56,7 +56,7 @@ export function buildRoomListItems(status: RoomStatus): RoomListItem[] {
       isFirst: index === 0,
       isLast: index === children.length - 1,
     }));
-    return [{ type: 'heading', key: presence, presence, childCount: children.length }, ...rows];
+    return [{ type: 'heading', key: presence, presence }, ...rows];
   });
 }
 

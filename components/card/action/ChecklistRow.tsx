@@ -32,6 +32,8 @@ interface ChecklistRowProps {
   onValuePress: (item: RecordItem) => void;
 }
 
+const AVATAR_SIZE = 36;
+
 export const ChecklistRow = memo(function ChecklistRow({
   item,
   rooms,
@@ -66,7 +68,7 @@ export const ChecklistRow = memo(function ChecklistRow({
           onPress={toggleSelection}
           style={styles.child}
         >
-          <Avatar name={name} size={36} />
+          <Avatar name={name} size={AVATAR_SIZE} />
           <RowContent
             title={name}
             titleWeight="regular"
@@ -137,5 +139,6 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     marginRight: -spacing.sm,
   },
-  messages: { gap: spacing.xs, paddingBottom: spacing.xs },
+  // Indented under the name, so that an allergy cannot be read as the next child's.
+  messages: { gap: spacing.xs, paddingLeft: AVATAR_SIZE + spacing.md, paddingBottom: spacing.xs },
 });

@@ -21,13 +21,14 @@ interface CollapsedActionProps {
 
 const outcomeIcons = {
   cancelled: 'close',
+  cancelledAfterAttempt: 'close',
   expired: 'clock-alert-outline',
   corrected: 'undo-variant',
 } as const;
 
-function getOutcome({ state, isExpired, isCorrected }: Action) {
+function getOutcome({ state, confirmedAt, isExpired, isCorrected }: Action) {
   if (isExpired) return 'expired';
-  if (state === 'cancelled') return 'cancelled';
+  if (state === 'cancelled') return confirmedAt ? 'cancelledAfterAttempt' : 'cancelled';
   return isCorrected ? 'corrected' : 'saved';
 }
 

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { ColorName } from '@/constants/theme';
+import { spacing, type ColorName } from '@/constants/theme';
 
 interface NameGroupProps {
   label: string;
@@ -17,7 +17,18 @@ export function NameGroup({ label, color, names }: NameGroupProps) {
       <Text variant="caption" weight="semibold" color={color}>
         {label}
       </Text>
-      <Text>{names.join(', ')}</Text>
+      <View style={styles.names}>
+        {names.map((name, index) => (
+          <Text key={index} style={styles.name}>
+            {name}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { flexDirection: 'row', flexWrap: 'wrap' },
+  name: { minWidth: '50%', paddingRight: spacing.sm, paddingTop: 2 },
+});

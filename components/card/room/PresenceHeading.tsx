@@ -8,13 +8,12 @@ import type { Presence } from '@/utils/room/types';
 
 interface PresenceHeadingProps {
   presence: Presence;
-  childCount: number;
+  canSelectAll: boolean;
   onSelectAll: (presence: Presence) => void;
 }
 
-export function PresenceHeading({ presence, childCount, onSelectAll }: PresenceHeadingProps) {
+export function PresenceHeading({ presence, canSelectAll, onSelectAll }: PresenceHeadingProps) {
   const { t } = useTranslation();
-  const canSelectAll = presence === 'here' && childCount > 1;
 
   return (
     <View style={styles.heading}>

@@ -43,7 +43,7 @@ export function RoomView({ room, selection, onRecord, onChooseRoom, onRefresh }:
       return (
         <PresenceHeading
           presence={item.presence}
-          childCount={item.childCount}
+          canSelectAll={item.presence === 'here' && selection.children.length === 0}
           onSelectAll={selection.selectAll}
         />
       );
@@ -103,5 +103,5 @@ export function RoomView({ room, selection, onRecord, onChooseRoom, onRefresh }:
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  header: { gap: spacing.sm },
+  header: { gap: spacing.sm, paddingTop: spacing.xs },
 });

@@ -19,10 +19,13 @@ interface ActionSheetProps {
   controller: ActionSheetController;
 }
 
+const TOAST_DURATION_MS = 2500;
+
 function showSavedToast(action: Action) {
   const summary = summariseRecords(getRecordsContent(action).items, action.centre.timezone);
   Toast.show({
     type: 'success',
+    visibilityTime: TOAST_DURATION_MS,
     text1: summary.doneTitle ?? summary.title,
     text2: joinDetails([getDoneLabel(action, summary), summary.detail]),
   });
