@@ -20,11 +20,18 @@ from gumleaf.help_guide.models import SEARCH_CONFIG, HelpArticle
 MAX_LEXEME_COUNT = 30
 MIN_TRIGRAM_SIMILARITY = 0.45
 # The value of one occurrence at weights D (body), C (unused), B (search phrases) and A (title).
-OCCURRENCE_WEIGHTS = [0.1, 0.1, 0.4, 1.0]
-FREQUENCY_SATURATION = 0.8
+OCCURRENCE_WEIGHTS = [0.04, 0.04, 0.4, 0.8]
+FREQUENCY_SATURATION = 0.6
 PAIR_WEIGHT = 0.5
-MIN_SCORE = 1.0
-MIN_COVERAGE = 0.25
+MIN_SCORE = 0.3
+# Applies when half or more of the lexemes are in no article, which suggests another subject.
+MIN_UNFAMILIAR_QUESTION_SCORE = 0.65
+# Conversational words and parts of contractions that PostgreSQL's stop word list lacks.
+FILLER_WORDS = """
+    also anyone anything aren ask cant could d didn doesn don dont get go got hasn haven hey
+    hi im isn keep know like ll m need one please re step still thanks thing us ve want wasn way
+    would yet
+"""
 
 # Replaces each lexeme that no article contains with the most similar one that an article does.
 _CORRECTED_LEXEMES_SQL = """
@@ -41,6 +48,7 @@ _CORRECTED_LEXEMES_SQL = """
         lexeme
     )
     FROM unnest(to_tsvector(%(config)s::regconfig, %(text)s))
+    WHERE lexeme <> ALL (tsvector_to_array(to_tsvector(%(config)s::regconfig, %(filler)s)))
     ORDER BY positions[1]
     LIMIT %(limit)s
 """
@@ -55,8 +63,6 @@ _LEXEME_SETS_SQL = """
 class ArticleMatch:
     article_id: UUID
     score: float
-    # The score relative to the total rarity of the question's lexemes. Low when off topic.
-    coverage: float
 
 
 def extract_lexemes(question: str) -> list[str]:
@@ -64,6 +70,7 @@ def extract_lexemes(question: str) -> list[str]:
     parameters: dict[str, str | float] = {
         "config": SEARCH_CONFIG,
         "text": question,
+        "filler": FILLER_WORDS,
         "min_similarity": MIN_TRIGRAM_SIMILARITY,
         "limit": MAX_LEXEME_COUNT,
     }
@@ -82,24 +89,20 @@ def rank_articles(lexemes: list[str]) -> list[ArticleMatch]:
     }
     frequencies_by_term = _get_term_frequencies(list(term_weights))
     article_count = HelpArticle.objects.count()
-    rarities = {
-        term: _calculate_rarity(len(frequencies), article_count)
-        for term, frequencies in frequencies_by_term.items()
-    }
 
     scores: defaultdict[UUID, float] = defaultdict(float)
     for term, frequencies in frequencies_by_term.items():
         for article_id, frequency in frequencies.items():
+            rarity = _calculate_rarity(len(frequencies), article_count)
             saturated_frequency = frequency / (frequency + FREQUENCY_SATURATION)
-            scores[article_id] += term_weights[term] * rarities[term] * saturated_frequency
+            scores[article_id] += term_weights[term] * rarity * saturated_frequency
 
-    total_rarity = sum(rarities[lexeme] for lexeme in lexemes)
-    matches = [
-        ArticleMatch(article_id=article_id, score=score, coverage=score / total_rarity)
-        for article_id, score in sorted(scores.items(), key=lambda item: -item[1])
-    ]
+    unknown_count = sum(not frequencies_by_term[lexeme] for lexeme in lexemes)
+    min_score = MIN_UNFAMILIAR_QUESTION_SCORE if unknown_count >= len(lexemes) / 2 else MIN_SCORE
     return [
-        match for match in matches if match.score >= MIN_SCORE and match.coverage >= MIN_COVERAGE
+        ArticleMatch(article_id=article_id, score=score)
+        for article_id, score in sorted(scores.items(), key=lambda item: -item[1])
+        if score >= min_score
     ]
 
 
@@ -128,8 +131,8 @@ def _get_term_frequencies(terms: list[str]) -> dict[str, dict[UUID, float]]:
 
 
 def _calculate_rarity(match_count: int, article_count: int) -> float:
-    """Return BM25's inverse document frequency."""
-    return math.log(1 + (article_count - match_count + 0.5) / (match_count + 0.5))
+    """Return BM25's inverse document frequency, scaled to 1 for a term in a single article."""
+    return math.log((article_count + 1) / (match_count + 0.5), (article_count + 1) / 1.5)
 
 
 def _count_matching_lexemes(texts: list[str], lexemes: list[str]) -> list[int]:
