@@ -11,7 +11,7 @@ from functools import cache
 from itertools import pairwise, product
 from typing import NamedTuple
 
-from gumleaf.assistant.interpreter.tokens import Tokens
+from gumleaf.assistant.interpreter.tokens import BOUNDARY, Tokens
 from gumleaf.assistant.interpreter.vocabulary import expand_word, get_words, load_lists
 
 MAX_OBJECT_LENGTH = 24
@@ -141,9 +141,9 @@ class PhraseMatcher:
 
     def find_all(self, tokens: Tokens) -> list[PhraseMatch]:
         """Return every match whose words are not all part of a longer match."""
-        words = [token.text for token in tokens]
+        words = [token.text for token in (*tokens, BOUNDARY)]
         matches = [
-            match for index in range(len(words)) for match in self._match_words(words, index)
+            match for index in range(len(tokens)) for match in self._match_words(words, index)
         ]
         matches_by_index = defaultdict(list)
         for match in matches:

@@ -35,7 +35,7 @@ def starts_question(tokens: Tokens, index: int) -> bool:
     token, subject = get_token(tokens, index), get_token(tokens, index + 1)
     if not token.concepts.isdisjoint(("polite", "exclamation")):
         return False
-    if is_word(token, "question_word"):
+    if is_word(token, "question_word") or is_word(token, "question_determiner"):
         return True
     if not is_word(token, "auxiliary") or not is_word(subject, "question_subject"):
         return False
@@ -70,7 +70,7 @@ def choose_opening_mood(stretch: Tokens, previous_mood: Mood, terminator: str) -
         return Mood.QUESTION
     if has_concept(stretch, "deferred"):
         return Mood.FUTURE
-    if has_concept(stretch, "not_yet"):
+    if has_concept(stretch, "not_yet", "elsewhere"):
         return Mood.NEGATED
     is_continuation = stretch[0].text in ("and", "or", "then") and not (
         is_word(first, "subject") or has_concept(stretch, "polite")

@@ -4,11 +4,14 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from gumleaf.assistant.interpreter.arguments.inheritance import list_stated_fields, overlay_call
+from gumleaf.assistant.interpreter.arguments.quantities import MIN_BARE_AMOUNT_ML
 from gumleaf.assistant.interpreter.arguments.targets import References, deduplicate_references
 from gumleaf.assistant.interpreter.calls import Reference, ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
-from gumleaf.assistant.interpreter.tokens import has_concept
+from gumleaf.assistant.interpreter.entities.amounts import ML_PER_OUNCE
+from gumleaf.assistant.interpreter.tokens import Kind, has_concept, select_kind
+from gumleaf.assistant.interpreter.vocabulary import has_word
 
 
 def share_candidate(child: Reference, others: References) -> bool:
@@ -42,7 +45,8 @@ def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCal
         earlier = ToolCall(
             stated.tool, *target, time=earlier.time, date=earlier.date, detail=detail
         )
-    if has_concept(clause.tokens, "same") and {earlier.detail, stated.detail} == {"wet", "soiled"}:
+    is_addition = has_concept(clause.tokens, "same") or has_word(clause.openers, "addition")
+    if is_addition and {earlier.detail, stated.detail} == {"wet", "soiled"}:
         stated = replace(stated, detail="wet_and_soiled")
     if earlier.text and stated.text:
         stated = replace(stated, text=f"{earlier.text}. {stated.text}")
@@ -53,6 +57,14 @@ def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCal
         return overlay_call(earlier, stated)
     children = correct_children(earlier.children, stated.children, stated.excluded_children)
     return replace(overlay_call(earlier, stated), children=children, excluded_children=())
+
+
+def read_bare_ounces(stated: ToolCall, earlier: ToolCall, clause: Clause) -> ToolCall:
+    """After "4 oz", "make it 5" is ounces and not 5 o'clock."""
+    ounces = next((token.number for token in select_kind(clause.tokens, Kind.NUMBER)), None)
+    if not (earlier.amount_oz and ounces and ounces < MIN_BARE_AMOUNT_ML and clause.is_elliptical):
+        return stated
+    return replace(stated, time=None, amount_oz=ounces, amount_ml=round(ounces * ML_PER_OUNCE))
 
 
 def fills_gap(earlier: ToolCall, stated: ToolCall) -> bool:

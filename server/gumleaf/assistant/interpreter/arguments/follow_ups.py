@@ -42,6 +42,9 @@ def adopt_earlier_tool(
         adopted = replace(clause, label=call.tool, score=0.0, is_elliptical=True)
         if call.tool in DRAFT_TOOLS and has_concept(clause.tokens, "append", "witness"):
             return replace(adopted, is_elliptical=False)
+        for opposite in set(find_period_tools(call.tool) or ()) - {call.tool}:
+            if is_elliptical(clause, opposite) and not is_elliptical(clause, call.tool):
+                return replace(clause, label=opposite, score=0.0)
         if call.tool is Tool.SEARCH_HELP or not is_elliptical(clause, call.tool):
             continue
         stated_calls = build_tool_calls(adopted, request_text, context)
@@ -120,6 +123,7 @@ def resolve_follow_up(entry: ClauseCalls, earlier: Calls, context: RequestContex
     replaced: list[ToolCall] = []
     split_calls: list[ToolCall] = []
     for stated in calls:
+        stated = corrections.read_bare_ounces(stated, earlier[-1], clause)
         if stated.tool is Tool.UPDATE_RECORD and stated.record_tool in {c.tool for c in earlier}:
             stated = replace(stated, tool=stated.record_tool or stated.tool, record_tool=None)
         sources = corrections.select_corrected_calls(earlier, stated)

@@ -22,6 +22,15 @@ def has_target(call: ToolCall) -> bool:
     return bool(call.children or call.room)
 
 
+def lacks_name(call: ToolCall) -> bool:
+    is_move = call.tool in (Tool.MOVE_CHILD, Tool.MOVE_STAFF)
+    if is_move and not (call.destination_room or call.non_contact):
+        return True
+    return call.tool in CHILD_TARGET_TOOLS.difference(OPTIONAL_TARGET_TOOLS) and not has_target(
+        call
+    )
+
+
 def has_value(call: ToolCall) -> bool:
     return bool(call.detail or call.meal_portion) or call.amount_ml is not None
 
@@ -49,7 +58,8 @@ def overlay_call(base: ToolCall, stated: ToolCall) -> ToolCall:
 
 def repeat_call(source: ToolCall, stated: ToolCall, clause: Clause) -> ToolCall:
     """ "Same for Kai" copies the time too; "and Kai had 90" is an event with its own time."""
-    if has_value(stated) and not has_concept(clause.tokens, "same") and not source.room:
+    is_own_event = has_value(stated) and not has_concept(clause.tokens, "same") and not source.room
+    if is_own_event or any(token.text == "now" for token in clause.tokens):
         source = replace(source, time=None)
     return overlay_call(source, stated)
 

@@ -43,8 +43,9 @@ def find_antecedent(earlier: Sequence[ClauseCalls], context: RequestContext) -> 
         if not calls and clause.children:
             date = find_write_date(clause.tokens, Tool.GET_CHILD_STATUS, context.local_now.date())
             return set_target(ToolCall(Tool.GET_CHILD_STATUS, date=date), clause.tokens, context)[0]
-        if calls and (has_target(calls[-1]) or calls[-1].destination_room or calls[-1].staff):
-            return calls[-1]
+        for call in calls[-1:]:
+            if has_target(call) or call.excluded_children or call.destination_room or call.staff:
+                return call
     return None
 
 
@@ -87,6 +88,8 @@ def link_to_earlier(
     if previous is None:
         return calls
     if clause.is_elliptical and len(calls) == 1:
+        if len(previous.calls) == 1:
+            calls = [inherit_occasion(calls[0], clause, previous, context)]
         sources = previous.calls[-1:] if calls[0].time else previous.calls
         return [repeat_call(source, calls[0], clause) for source in sources]
     return [inherit_occasion(call, clause, previous, context) for call in calls]
@@ -98,6 +101,12 @@ def link_to_next(entry: ClauseCalls, following: ClauseCalls) -> list[ToolCall]:
     if not following.calls or clause.tool not in CHILD_RECORD_TOOLS:
         return calls
     source = following.calls[0]
+    is_unplaced = clause.tool is Tool.RECORD_NAPPY and not has_concept(
+        clause.tokens, "nappy", "change"
+    )
+    is_shared = has_concept(following.clause.tokens, "both", "portion_all")
+    if is_unplaced and source.tool is Tool.RECORD_TOILET and is_shared:
+        calls = [replace(call, tool=source.tool) for call in calls]
     if source.tool is clause.tool:
         calls = [replace(call, meal_type=call.meal_type or source.meal_type) for call in calls]
     if source.tool in CHILD_RECORD_TOOLS and following.clause.first_word.kind is not Kind.CHILD:

@@ -76,6 +76,20 @@ def is_explanation(call: ToolCall, clause: Clause, all_calls: Sequence[ToolCall]
     return is_excluded and not is_dated_event(call, clause)
 
 
+def drop_detailed_children(call: ToolCall, all_calls: Sequence[ToolCall]) -> list[ToolCall]:
+    """In "changed Max and Eli, Max was wet", the first clause adds nothing about Max."""
+    if len(call.children) < 2 or has_value(call):
+        return [call]
+    detailed_ids = {
+        child.candidate_ids
+        for other in all_calls
+        if other.tool is call.tool and len(other.children) < len(call.children)
+        for child in other.children
+    }
+    children = tuple(child for child in call.children if child.candidate_ids not in detailed_ids)
+    return [replace(call, children=children)] if children else []
+
+
 def apply_defaults(call: ToolCall, context: RequestContext) -> ToolCall:
     is_whole_room = call.tool in ROOM_DEFAULT_TOOLS or call.excluded_children
     if is_whole_room and not has_target(call):
@@ -94,6 +108,14 @@ def reconcile_calls(entries: Sequence[ClauseCalls], context: RequestContext) -> 
     ]
     all_calls = [call for entry in entries for call in entry.calls]
     return [
-        ClauseCalls(clause, [call for call in calls if not is_explanation(call, clause, all_calls)])
+        ClauseCalls(
+            clause,
+            [
+                kept
+                for call in calls
+                if not is_explanation(call, clause, all_calls)
+                for kept in drop_detailed_children(call, all_calls)
+            ],
+        )
         for clause, calls in entries
     ]

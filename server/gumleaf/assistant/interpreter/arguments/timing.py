@@ -24,9 +24,9 @@ ARRIVAL_TOOLS = (Tool.SIGN_IN_CHILD, Tool.SIGN_IN_STAFF)
 
 def find_write_date(tokens: Tokens, tool: Tool, today: dt.date) -> dt.date | None:
     """Ignore the day in a remark such as "see you tomorrow" or "won't be in on Friday"."""
-    for token in tokens:
+    for index, token in enumerate(tokens):
         date = resolve_date(token, today, is_past=tool is not Tool.MARK_CHILD_ABSENT)
-        if date is None or (token.continues_phrase and token.kind is Kind.DATE):
+        if date is None or has_concept(tokens[:index][-4:], "farewell"):
             continue
         if date < today or token.mood is Mood.ASSERTED or tool is Tool.MARK_CHILD_ABSENT:
             return date

@@ -13,7 +13,7 @@ from sklearn.svm import LinearSVC
 from gumleaf.assistant.interpreter.annotation.concepts import tag_concepts
 from gumleaf.assistant.interpreter.annotation.exclusions import mark_exclusions
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
-from gumleaf.assistant.interpreter.classification.evidence import list_supported_labels
+from gumleaf.assistant.interpreter.classification.evidence import find_min_scores
 from gumleaf.assistant.interpreter.classification.features import extract_features
 from gumleaf.assistant.interpreter.examples import Example, load_examples
 from gumleaf.assistant.interpreter.tokens import Token, Tokens
@@ -61,9 +61,9 @@ def load_classifier() -> Classifier:
 
 def classify_clause(tokens: Tokens) -> list[Prediction]:
     """Return the labels that `tokens` hold evidence for, best first."""
-    supported_labels = list_supported_labels(tokens)
+    min_scores = find_min_scores(tokens)
     predictions = load_classifier().score_labels(tokens)
     return sorted(
-        (prediction for prediction in predictions if prediction.label in supported_labels),
+        (each for each in predictions if each.score >= min_scores[each.label]),
         key=lambda prediction: -prediction.score,
     )

@@ -84,11 +84,24 @@ def has_target(clause: Clause) -> bool:
     return bool(clause.children) or has_room_target(clause.tokens)
 
 
+def is_about_staff(clause: Clause) -> bool:
+    """A bare "sign in:" may also head a list of children."""
+    is_bare = all(t.concepts & {"sign_in", "sign_out"} or t.continues_phrase for t in clause.tokens)
+    return clause.tool in STAFF_TOOLS and (not is_bare or has_word(clause.tokens, "first_person"))
+
+
 def changes_subject(current: Clause, fragment: Clause) -> bool:
     if names_other_child(current, fragment):
         is_room_heading = not current.children and not has_concept(current.tokens, "whole_room")
         is_heading = is_room_heading and current.tool is None
-        return (has_target(current) and not is_heading) or current.tool in STAFF_TOOLS
+        has_pronoun = current.tool is not None and has_concept(
+            current.tokens, "child_pronoun", "who"
+        )
+        return (has_target(current) and not is_heading) or has_pronoun or is_about_staff(current)
+    if 0 < len(fragment.children) < len(current.children):
+        return True
+    if current.tokens[-1].is_excluded and has_word(fragment.tokens[:3], "singular_reference"):
+        return True
     if current.children and has_concept(fragment.tokens, "whole_room"):
         return has_concept(fragment.tokens, "others") or fragment.is_confident_tool
     if has_kind(fragment.tokens, Kind.STAFF) != has_kind(current.tokens, Kind.STAFF):
@@ -114,12 +127,26 @@ def repeats_argument(current: Clause, fragment: Clause) -> bool:
     values = get_concept_group("detail") | get_concept_group("meal_portion")
     if any(token.is_excluded for token in current.tokens) and current.tool:
         has_value = bool(second & values) or has_kind(fragment.tokens, Kind.AMOUNT, Kind.NUMBER)
-        has_subject = has_word(fragment.tokens[:3], "singular_reference")
-        return has_subject or (has_value and bool(first & values))
+        return has_value and bool(first & values)
     is_nappy_and_toilet = {"nappy", "toilet"} <= first ^ second and not (
         {"nappy", "toilet"} <= first or {"nappy", "toilet"} <= second
     )
     return is_nappy_and_toilet and bool(first & values and second & values)
+
+
+def is_question(clause: Clause) -> bool:
+    return any(token.mood is Mood.QUESTION for token in clause.tokens)
+
+
+def stands_alone(clause: Clause) -> bool:
+    """A statement that names nobody needs a higher score to count as a request of its own."""
+    is_explicit = (
+        is_instruction(clause) or is_question(clause) or has_word(clause.openers, "addition")
+    )
+    has_subject = has_target(clause) or has_concept(clause.tokens, "child_pronoun", "first_person")
+    if is_explicit or (has_subject and clause.tool not in READ_TOOLS):
+        return clause.is_confident_tool
+    return clause.score > 0.1
 
 
 def starts_new_clause(current: Clause, fragment: Clause) -> bool:
@@ -140,5 +167,12 @@ def starts_new_clause(current: Clause, fragment: Clause) -> bool:
         return True
     if current.tool is None or fragment.tool is None:
         return False
-    is_confident = current.is_confident_tool and fragment.is_confident_tool
-    return is_confident and not describe_same_event(current.tool, fragment.tool)
+    if describe_same_event(current.tool, fragment.tool):
+        return False
+    if current.tool in READ_TOOLS and fragment.tool in READ_TOOLS:
+        # "Who's in today, staff wise" is one question.
+        is_asked = is_instruction(fragment) or is_word(fragment.first_word, "auxiliary")
+        is_listed = has_word(fragment.openers, "addition") or not is_question(current)
+        if not (is_asked or is_listed or current.tokens[-1].text == "?"):
+            return False
+    return stands_alone(current) and stands_alone(fragment)

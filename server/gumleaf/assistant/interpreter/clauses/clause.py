@@ -52,7 +52,10 @@ class Clause:
         return get_token(self.tokens, len(self.openers))
 
 
-def build_clause(tokens: Tokens) -> Clause:
-    marked_tokens = mark_moods(tokens)
+def label_tokens(marked_tokens: Tokens) -> Clause:
     label, score = classify_clause(marked_tokens)[0]
     return Clause(marked_tokens, label if score >= MIN_SCORE else UNSUPPORTED, score)
+
+
+def build_clause(tokens: Tokens) -> Clause:
+    return label_tokens(mark_moods(tokens))

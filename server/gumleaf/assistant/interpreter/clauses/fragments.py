@@ -6,7 +6,8 @@ from itertools import pairwise
 from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
 from gumleaf.assistant.interpreter.annotation.moods import is_separator, starts_question
 from gumleaf.assistant.interpreter.annotation.name_lists import find_name_lists
-from gumleaf.assistant.interpreter.clauses.clause import build_clause
+from gumleaf.assistant.interpreter.calls import DialogueAct
+from gumleaf.assistant.interpreter.clauses.clause import UNSUPPORTED, build_clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
@@ -19,6 +20,7 @@ from gumleaf.assistant.interpreter.tokens import (
 from gumleaf.assistant.interpreter.tools import FREE_TEXT_TOOLS, WRITE_TOOLS, Tool
 from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
 
+MIN_ASIDE_LENGTH = 7
 MAX_SEARCHED_LENGTH = 30
 SPLIT_AT_NAME_BONUS = 0.6
 
@@ -46,6 +48,8 @@ def is_boundary(tokens: Tokens, start: int, index: int) -> bool:
         return True
     if is_word(previous, "continues_clause") or not states_event(tokens[start:index]):
         return False
+    if starts_question(tokens, skip_words(tokens, start, "opener")) and is_word(token, "auxiliary"):
+        return False
     is_question = is_word(token, "question_opener") and starts_question(tokens, index)
     return is_question or is_word(token, "subject_pronoun") or "polite" in token.concepts
 
@@ -61,9 +65,12 @@ def split_at_separators(tokens: Tokens) -> list[Tokens]:
 def find_list_split(tokens: Tokens, indexes: list[int]) -> int | None:
     """Find where an object ends and a subject begins in "wet nappy for Ava and Leo is asleep"."""
     before, after = tokens[: indexes[0]], tokens[indexes[-1] + 1 :]
-    if len(indexes) < 2 or not after or after[0].continues_phrase or not states_event(before):
+    if len(indexes) < 2 or not after or after[0].continues_phrase:
         return None
     commas = [index for index in range(indexes[0], indexes[-1]) if tokens[index].text == ","]
+    if not states_event(before):
+        is_repeat = has_concept(before, "same") and not is_word(before[-1], "opener")
+        return (commas or [indexes[-2] + 1])[-1] if is_repeat and states_event(after) else None
     has_predicate = is_word(after[0], "predicate_start") or states_event(after[:1])
     is_object = is_word(before[-1], "object_marker") or tokens[indexes[0]].is_excluded
     ends_with_comma = bool(commas) and commas[-1] > indexes[-2]
@@ -110,7 +117,8 @@ def choose_split(tokens: Tokens, first_end: int, second_start: int) -> int | Non
             else is_word(tokens[index], "command") or index == natural_index
         )
         scores = score_as_request(tokens[:index]) + score_as_request(tokens[index:])
-        return scores + SPLIT_AT_NAME_BONUS * is_natural
+        is_parallel = tokens[index].text == tokens[skip_words(tokens, 0, "opener")].text
+        return scores + SPLIT_AT_NAME_BONUS * (is_natural + 1.5 * is_parallel)
 
     natural_index = skip_words(tokens, first_end, "time_phrase")
     candidates = [
@@ -148,6 +156,10 @@ def score_event_split(tokens: Tokens, index: int) -> float | None:
         return None
     if is_word(previous, "incomplete_ending") or not states_event(tokens[:index]):
         return None
+    if is_word(token, "incomplete_ending") and not (is_target or is_word(token, "predicate_start")):
+        return None
+    if previous.concepts & get_concept_group("detail") and "nappy" in token.concepts:
+        return None
     first, second = build_clause(tokens[:index]), build_clause(tokens[index:])
     if not (first.tool and second.tool) or min(first.score, second.score) < 0:
         return None
@@ -173,8 +185,29 @@ def split_between_events(tokens: Tokens) -> list[Tokens]:
     return [*split_between_events(tokens[:index]), *split_between_events(tokens[index:])]
 
 
+def split_off_aside(tokens: Tokens) -> list[Tokens]:
+    """Split a request from words said to a child: "max is asleep no no put that down"."""
+    if not MIN_ASIDE_LENGTH <= len(tokens) <= MAX_SEARCHED_LENGTH or not states_event(tokens):
+        return [tokens]
+    if build_clause(tokens).label not in (UNSUPPORTED, DialogueAct.SMALL_TALK):
+        return [tokens]
+    splits = []
+    for index in range(2, len(tokens) - 1):
+        parts = sorted(map(build_clause, cut_tokens(tokens, [index])), key=lambda c: not c.tool)
+        request, aside = parts
+        is_aside = has_concept(aside.tokens, "aside", "pleasantry") and not aside.tool
+        if request.tool and request.score > 0.5 and is_aside and not tokens[index].continues_phrase:
+            splits.append((len(request.tokens), index))
+    return cut_tokens(tokens, [max(splits)[1]] if splits else [])
+
+
 def split_fragments(tokens: Tokens) -> list[Tokens]:
     fragments = split_at_separators(tokens)
-    for split in (split_shared_lists, split_between_children, split_between_events):
+    for split in (
+        split_shared_lists,
+        split_between_children,
+        split_between_events,
+        split_off_aside,
+    ):
         fragments = [part for fragment in fragments for part in split(fragment)]
     return fragments

@@ -1,16 +1,29 @@
 """Joins fragments into clauses, one for each request."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.clauses.boundaries import RECORD_EDIT_TOOLS, starts_new_clause
-from gumleaf.assistant.interpreter.clauses.clause import UNSUPPORTED, Clause, build_clause
+from gumleaf.assistant.interpreter.clauses.clause import (
+    UNSUPPORTED,
+    Clause,
+    build_clause,
+    label_tokens,
+)
 from gumleaf.assistant.interpreter.clauses.ellipsis import is_elliptical
 from gumleaf.assistant.interpreter.clauses.fragments import split_fragments
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
-from gumleaf.assistant.interpreter.tokens import Mood, Tokens, has_concept
-from gumleaf.assistant.interpreter.tools import FREE_TEXT_TOOLS, READ_TOOLS, WRITE_TOOLS, Tool
+from gumleaf.assistant.interpreter.tokens import Mood, Tokens, get_token, has_concept
+from gumleaf.assistant.interpreter.tools import (
+    CHILD_RECORD_TOOLS,
+    FREE_TEXT_TOOLS,
+    READ_TOOLS,
+    WRITE_TOOLS,
+    Tool,
+)
+from gumleaf.assistant.interpreter.vocabulary import is_word
 
 DOMINANT_TOOLS = FREE_TEXT_TOOLS | {*RECORD_EDIT_TOOLS, Tool.CHECK_BREAK_COVERAGE}
 """Tools whose requests mention other events without asking for them."""
@@ -24,6 +37,8 @@ def inherit_tool(clause: Clause, previous: Clause | None) -> Clause:
 
 def continues_mood(current: Clause, fragment: Clause) -> bool:
     """In "I'll change Leo and put him down", the second half is an intention too."""
+    if current.tool in FREE_TEXT_TOOLS:
+        return False
     if fragment.tool not in WRITE_TOOLS or fragment.tokens[0].mood is not Mood.ASSERTED:
         return False
     joined = mark_moods([*current.tokens, *fragment.tokens])
@@ -52,7 +67,7 @@ def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Cl
 
 
 def join_clauses(current: Clause, fragment: Clause) -> Clause:
-    joined = build_clause([*current.tokens, *fragment.tokens])
+    joined = label_tokens([*current.tokens, *fragment.tokens])
     source = choose_label_source(current, fragment, joined)
     unsupported = tuple(
         part.tokens
@@ -66,9 +81,25 @@ def join_clauses(current: Clause, fragment: Clause) -> Clause:
     )
 
 
+def demote_background(fragment: Clause, fragments: Sequence[Clause]) -> Clause:
+    """Take the tool from "when I changed him" and from a symptom that explains a record."""
+    other_tools = {other.tool for other in fragments if other is not fragment and other.tool}
+    subject = get_token(fragment.tokens, len(fragment.openers) + 1)
+    if other_tools and is_word(fragment.first_word, "subordinator") and is_word(subject, "subject"):
+        is_background = fragment.tool is not Tool.SEARCH_HELP
+        return replace(fragment, label=DialogueAct.SMALL_TALK) if is_background else fragment
+    is_symptom = fragment.tool is Tool.CREATE_INCIDENT_DRAFT and not has_concept(
+        fragment.tokens, "incident", "injury", "first_aid"
+    )
+    if is_symptom and fragments[0].tool in CHILD_RECORD_TOOLS and fragment.tool not in other_tools:
+        return replace(fragment, label=UNSUPPORTED) if fragments[0].score > 0.3 else fragment
+    return fragment
+
+
 def split_clauses(tokens: Tokens) -> list[Clause]:
     clauses: list[Clause] = []
-    for fragment in map(build_clause, split_fragments(tokens)):
+    fragments = list(map(build_clause, split_fragments(tokens)))
+    for fragment in (demote_background(each, fragments) for each in fragments):
         if not clauses:
             clauses.append(fragment)
         elif continues_mood(clauses[-1], fragment):

@@ -7,7 +7,7 @@ under2: >
   2/two year olds, 2/two year old room, 2/two $range_link 3/three/threes s/'s/room
 over3preschool: >
   preschool, preschoolers, kindy, kindies, kinder, kinders, kindergarten,
-  3/three $range_link 5/five/fives s/'s/room, 4/four year olds
+  3/three $range_link 5/five/fives s/'s/room, 4/four year olds, big kids
 schoolAge: >
   school age/aged/agers/kids/children, schoolies, oshc, oosh, after school care/kids/room/group,
   afters, before school care, vacation care

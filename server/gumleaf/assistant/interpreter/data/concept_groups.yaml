@@ -19,7 +19,8 @@ neutral: >
   child_pronoun, they, first_person, relative, who, question_word, now, child_noun, whole_room,
   others, my_room, there, except, leave_out, negator, polite, exclamation, correction, meant, same,
   same_time, another, morning, evening, background, pleasantry, confirm, mistake, edit, log, entry,
-  both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel, afterwards
+  both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel,
+  afterwards, farewell, aside
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
 after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change
@@ -40,3 +41,4 @@ after get_due_care_tasks: in
 after get_health_alerts: in
 after get_room_summary: in
 after create_message_draft: all_families
+after sign_out_staff: out

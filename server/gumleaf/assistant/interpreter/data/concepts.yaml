@@ -3,9 +3,11 @@
 
 # Nappies and toileting
 nappy: >
-  nappy, nappies, pull up/ups changed/was/wet/dry, wet/dry/soiled/dirty/his/her pull up/ups, pullup, pullups, pampers,
-  bum/bottom/bums/butt change/changed/changes, change table/mat, fresh/clean bum/bottom, bums,
-  poonami, blowout, blow out, poosplosion, pooplosion, poocano, 's pull up/ups, nappy round/run/rounds, all nappies
+  nappy, nappies, pull up/ups changed/was/wet/dry, wet/dry/soiled/dirty/his/her pull up/ups, pullup,
+  pullups, pampers, bum/bottom/bums/butt change/changed/changes, change table/mat,
+  fresh/clean bum/bottom, bums, poonami, blowout, blow out, poosplosion, pooplosion, poocano,
+  's pull up/ups, nappy round/run/rounds, all nappies, ('s/his/her) bum/bottom/butt/tush/bot,
+  all the nappies
 change: change, changed, changing, changes, freshened * up, cleaned * up
 wet: >
   wet, wee, weed, weeing, peed, peeing, urine, urinated, urinate, soaked, soaking, sopping, soggy,
@@ -18,14 +20,17 @@ soiled: >
   poonami, blowout, blow out, poosplosion, pooplosion, poocano, stinky, stinker, smelly, code brown,
   crap, crapped, shit, dump, motion, messy, explosion, soiled/dirty pull up/ups, kaka, caca, nugget,
   nuggets, pongy, whiffy, filled $own, turd, explosive, $wet_word and/$slash/plus a? $soiled_word,
-  $soiled_word and/$slash/plus a? $wet_word
+  $soiled_word and/$slash/plus a? $wet_word, dropped a bomb/load/deuce/log, reeks, reeked, stinks,
+  stank, ripe, chocolate, brown, poopie, poo poo, sharted, diarrhoea, runny, a present, pebbles,
+  skid, skidmark, humdinger, filthy, mucky, poopsplosion, shitty
 dry: dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet
 wet_and_soiled: the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty
 both: both
 nothing: >
-  nothing, nil, nada, zilch, no luck/result/results/success/joy/go/action/output/dice, did/could not go,
-  did/could not do anything, not a drop/thing/sausage, unsuccessful, false alarm, empty, without success/luck/result,
-  did not produce, only/just sat, no anything
+  nothing, nil, nada, zilch, no luck/result/results/success/joy/go/action/output/dice,
+  did/could not do anything, not a drop/thing/sausage, unsuccessful, false alarm, empty,
+  without success/luck/result, did not produce, only/just sat, no anything,
+  did/could not go ($punctuation/though/this/at/but/and/{time})
 toilet: >
   toilet, toilets, toileting, toileted, potty, loo, dunny, bathroom, lavatory, pottie, wc, throne, potties, washroom,
   toilet round/run
@@ -33,32 +38,55 @@ accident: accident, accidents
 toilet_accident: >
   wet/weed/peed/soiled/pooed/pooped/wee/poo/soaked/dirtied/messed in/through? his/her/their/the $clothes,
   wet/weed/peed/soiled/pooed/pooped/wee/poo himself/herself/themselves, wet/soiled/dirty $clothes,
-  wee/poo/weed/peed/pooed in $clothes, $clothes $be? all? wet/soaked/soiled, did not quite? make it, not make it,
-  did not get there in time, not reach, did not reach, too late to/for the toilet/loo/potty,
-  toilet/toileting/wee/poo/wet/potty/wetting accident/accidents, puddle, wet $own bed, missed the toilet/potty/loo,
-  wee/weed/peed/pooed on/over the floor/carpet/mat
+  wee/poo/weed/peed/pooed in $clothes, $clothes $be? all? wet/soaked/soiled, did not quite? make it,
+  not make it, did not get there in time, not reach, did not reach,
+  too late to/for the toilet/loo/potty,
+  toilet/toileting/wee/poo/wet/potty/wetting accident/accidents, puddle, wet $own bed,
+  missed the toilet/potty/loo, wee/weed/peed/pooed on/over the floor/carpet/mat,
+  wee/weed/peed/pooed all? on/over/in the floor/carpet/mat/couch/chair/sandpit/bed/rug,
+  not quite? get/make it? to the toilet/potty/loo/bathroom/dunny in time,
+  not quite? make it to the toilet/potty/loo/bathroom/dunny, wet through his/her $clothes,
+  not hold it/on, weed/peed/pooed all over, oopsie in, wee/poo down his/her leg/legs
 
 # Sleep and rest
 sleep_start: >
   asleep, sleeping, napping, snoozing, dozing, snoring, fell/fallen/fall/falls asleep/sleep,
-  $go off/back/down? to/for a/his/her? sleep/bed/nap/sleeps/snooze/kip, $put/got/rocked/patted/settled * off? to sleep/bed,
-  conked/conk/zonked/flaked/crashed/sparked/konked/knocked/tuckered out, conked, zonked, crashed, flaked, sparko,
-  nodded/dozed/drifted/nod/doze/drift/nodding/drifting off, dropped/drifted/nodded off to sleep, out like a light, out cold, out for the count,
-  land of nod, dreamland, sleepy land, dead to the world, catching some? zs/zzz/z, out to it,
-  dropped off in/on $own cot/bed/mat/pram/arms, off to sleep/bed, sleepy byes, beddy byes, ni nighs, nigh nighs, night night,
-  $go sleep, passed out in/on $own cot/bed/mat/pram, off with the fairies, sleeps, lights out
+  $go off/back/down? to/for a/his/her? sleep/bed/nap/sleeps/snooze/kip,
+  $put/got/rocked/patted/settled * off? to sleep/bed,
+  conked/conk/zonked/flaked/crashed/sparked/konked/knocked/tuckered out, conked, zonked, crashed,
+  flaked, sparko, nodded/dozed/drifted/nod/doze/drift/nodding/drifting off,
+  dropped/drifted/nodded off to sleep, out like a light, out cold, out for the count, land of nod,
+  dreamland, sleepy land, dead to the world, catching some? zs/zzz/z, out to it,
+  dropped off in/on $own cot/bed/mat/pram/arms, off to sleep/bed, sleepy byes, beddy byes, ni nighs,
+  nigh nighs, night night, $go sleep, passed out in/on $own cot/bed/mat/pram, off with the fairies,
+  sleeps, lights out, passed out, zeds,
+  gone/went/dropped off (in/on) ($own) (pram/cot/bed/mat/arms/shoulder/lap/bouncer/swing/rocker/sling),
+  kipping, sound off, comatose, in a coma, food coma, sawing logs, off to dreamland/lala,
+  la la land, snoozeville, fast off, out of it, lights are out, hit the hay/sack, dropped like a,
+  sacked out, conking/crashing out, drifted, nodded, gone to the land,
+  finally dropped/gone/went off, gave in to sleep, off like a light, snoozefest, slumber,
+  slumbering, having a/his/her little/big/morning/afternoon? sleep/nap/snooze/kip,
+  eyes $be? shut/closed, closed/shut his/her eyes
 down: down, $go down, $put/laid/settled/got * down, settled, tucked * in, down for $own? nap/sleep/snooze/kip
 sleep: sleep, nap, naps, snooze, kip, zzz, zz, zzzz, siesta, catnap, shut eye, shuteye, sleeps, a wink
 slept: slept, napped, snoozed, kipped, dozed, sleeped
 wake: >
-  awake, woke, woken, wake, wakes, waking, waked, awoke, awoken, awakened, wakeup, wakey, woke/woken/wake/wakes/waking/waked * up,
-  up from/after $own? sleep/nap/kip/snooze/naps/sleeps, out of/from $own? cot/bed/cots, surfaced, resurfaced, eyes open, opened $own eyes,
-  land of the living, up and about/running, up and at them, bright eyed, rise and shine, risen, back with us
+  awake, woke, woken, wake, wakes, waking, waked, awoke, awoken, awakened, wakeup, wakey,
+  woke/woken/wake/wakes/waking/waked * up, up from/after $own? sleep/nap/kip/snooze/naps/sleeps,
+  out of/from $own? cot/bed/cots, surfaced, resurfaced, eyes open, opened $own eyes,
+  land of the living, up and about/running, up and at them, bright eyed, rise and shine, risen,
+  eyes $be? just? popped/wide? open, stirred, no longer asleep/sleeping,
+  not asleep/sleeping anymore, done sleeping/napping, came to life, back from dreamland, emerged,
+  up and playing/happy/smiling, $finish $own? sleeping/napping, up from $own? rest/quiet time?,
+  $get up from $own? rest time?, awake/woke up? from/after $own? rest time?, woke/woken up? with
 up: up, $get * up
 rest: >
-  rest, rested, resting, rests, quiet time, lie/lay/laid/lying/lied/laying down, liedown, laydown, down time, downtime, relaxed,
-  relaxing, relaxation, chilled, chill, chilling, lay/lying/laid/lie/laying quietly/awake/there/still, quiet activities/activity/play,
-  lay/lying/laid/lie/laying on $own mat/bed/stretcher/cushions
+  rest, rested, resting, rests, quiet time, lie/lay/laid/lying/lied/laying down, liedown, laydown,
+  down time, downtime, relaxed, relaxing, relaxation, chilled, chill, chilling,
+  quiet activities/activity/play, lay/lying/laid/lie/laying on $own mat/bed/stretcher/cushions,
+  books/book/puzzles/read/reading on his/her mat/bed, quiet on his/her mat/bed,
+  quietly on his/her mat/bed, awake on his/her mat/bed,
+  lay/lying/laid/lie/laying quietly/awake/still
 sleep_check: >
   sleep/sleeping/cot/cots/sids/breathing/bed/sleeper/sleepers/nap/safety/rest room? check/checks/checked/checking/obs/round,
   safe sleep, {duration} check/checks, check/checked/checking on? all? the/my/our? sleepers/cots/sleeping/sleep,
@@ -70,9 +98,11 @@ breathing: breathing, breathe, breathes, on his/her/their back/backs/side/tummy,
 cot: cot, cots, bed, beds, mat, mats, stretcher, cot/sleep room, sleepers, crib, bassinet
 ongoing: been, for the last/past
 unchanged: >
-  still wide? awake/up/here/playing/eating/going/outside/there, stayed/stay/stays/staying/remained awake/up/down/asleep,
-  fighting sleep/it, fighting $own sleep/nap, still fast/sound? asleep/sleeping/down/napping/snoozing/out,
-  refused/refusing/refuses/resisting to? $own? sleep/nap/settle/rest/sunscreen, trying to sleep/settle
+  still wide? awake/up/here/playing/eating/going/outside/there,
+  stayed/stay/stays/staying/remained awake/up/down/asleep, fighting sleep/it,
+  fighting $own sleep/nap,
+  refused/refusing/refuses/resisting to? $own? sleep/nap/settle/rest/sunscreen,
+  trying to sleep/settle, still fast/sound? (asleep/sleeping/down/napping/snoozing/out)
 
 # Meals and bottles
 eat: >
@@ -82,7 +112,8 @@ eat: >
 meal: >
   meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
   servings, helping, helpings, cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
-  clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty
+  clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty, bites, spoonfuls, mouthfuls,
+  a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites
 food: >
   pasta, rice, sandwich, sandwiches, sanga, sangas, fruit, toast, cereal, porridge, weetbix, yoghurt, yogurt, puree, veggies, vegies,
   vegetables, banana, apple, crackers, cheese, spag bol, spaghetti, curry, soup, chicken, noodles, muffin, mash, pikelets, lasagne,
@@ -99,16 +130,23 @@ portion_all: >
   cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
   clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty, nothing left, left nothing,
   not a crumb/scrap left, did not leave a/any/anything, completely, fully,
-  whole/entire/full ($meal_noun/serve/serving/morning/afternoon/late/bottle)
+  whole/entire/full ($meal_noun/serve/serving/morning/afternoon/late/bottle),
+  every last/single? bit of
 implied_all: >
   finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed, scoffed, gobbled, hoovered,
   annihilated, destroyed, ate * up
 portion_most: >
-  most, mostly, majority, nearly/almost/practically/basically all/everything/finished/finish, nearly/almost the whole/lot,
-  nearly/almost the whole thing/lot, nearly/almost ate/eat it? all/everything, pretty much all/everything, just about all/everything,
-  3 quarters, 2 thirds, a good amount/bit/chunk/portion, a fair bit/amount/chunk, all but/except a/the/1/2, not quite all,
-  left only/just? a little/tiny? bit/little/few/couple/mouthful/spoonful/bite, left only/just? a few/couple of? bites/mouthfuls/spoonfuls, left the crusts,
-  a little? bit/little left, a lot, the bulk, ate well, heaps
+  most, mostly, majority, nearly/almost/practically/basically all/everything/finished/finish,
+  nearly/almost the whole/lot, nearly/almost the whole thing/lot,
+  nearly/almost ate/eat it? all/everything, pretty much all/everything, just about all/everything,
+  3 quarters, 2 thirds, a good amount/bit/chunk/portion, a fair bit/amount/chunk,
+  all but/except a/the/1/2, not quite all,
+  left only/just? a little/tiny? bit/little/few/couple/mouthful/spoonful/bite,
+  left only/just? a few/couple of? bites/mouthfuls/spoonfuls, left the crusts,
+  a little? bit/little left, a lot, the bulk, ate well, heaps,
+  left just/only? the crusts/crust/peas/veggies/skin, most of, 3 $slash 4, pretty much ate/finished,
+  just about finished, good go, all bar a/the, nearly cleared/cleaned, almost cleared/cleaned,
+  more than half, a decent amount, bulk of, only left
 portion_some: >
   half, a little/tiny/small? bit, little/tiny/small bit/amount/portion, a little, bit of, a few,
   few, a couple, couple, nibbled, nibble, nibbles, picked at, only picked, pecked,
@@ -116,7 +154,10 @@ portion_some: >
   a bite/mouthful/spoonful/taste/quarter/third, barely/hardly ate/touched/any/anything, not much,
   did not eat/have much, not eat much, part of, partial, partly, only little, small small,
   little little, tasted, ate/eat little, very little, a smidge, not a lot,
-  a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites
+  a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites, bugger all, next to nothing,
+  1 $slash 2/4/3, less than half, had a go at, a bite/spoonful/mouthful or 2, grazed on,
+  played with, pushed * around, only ate/had the, just ate the, a tad, couple of spoons, hardly,
+  barely
 implied_some: some, did not eat/have all, not eat all, did not finish
 portion_none: >
   none, nothing, nil, refused, refuse, refuses, refusing, refusal, rejected, declined,
@@ -126,14 +167,21 @@ portion_none: >
   not have/having a bar, not having it/any, not interested, no interest, untouched, pushed * away,
   spat * out, said no, never touched, hunger strike, wanted nothing, 0 bites, ate 0, zilch, nada,
   knocked * back $own? (lunch/breakfast/morning/afternoon),
-  pushed $own (morning/afternoon?) ($meal_noun/bottle) away
+  pushed $own (morning/afternoon?) ($meal_noun/bottle) away, did/would/will not even? look at,
+  not open his/her mouth, not go near, not keen, was not hungry, not hungry, not a skerrick,
+  no thanks to, boycotted, snubbed, shunned, nothing to do with, nothing doing,
+  did/would not have a bite/drop/sip/bar/thing, clamped, flat out refused, ate no,
+  had no (lunch/breakfast/morning/afternoon), sweet fa, none eaten, not eaten any/anything,
+  threw it all on
 half: half
 bottle: bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, top up
 drink: >
   $drink, sculled, skulled, guzzled, downed, chugged, necked, drained, sipped, gulped, knocked back, sucked * down, slurped,
   did/would/does/do/will not even? drink, no/not drink
 offer: offered, offer, made, made up, prepared, warmed, out of
-leftover: left, left over, leftover, remaining, all but, leaving, remained, tipped out, short of
+leftover: >
+  left, left over, leftover, remaining, all but, leaving, remained, tipped out, short of,
+  left (about/around/only/just?) ({number}/{amount})
 
 sunscreen: >
   sunscreen, sunscreened, sunscreening, suncreamed, spf, spf {number}, zinc, zinced,
@@ -149,21 +197,37 @@ sign_out: >
   $sign/check/checked/checking/tick/ticked/tap/tapped/mark/marked/log/logged/scan * out, $sign/log/logging * off, checkout,
   mark/marked/put/log/record * down/off? as? gone/left/collected/departed, off the roll, put * out at, mark/put * down? as out
 arrive: >
-  arrived, arrive, arrives, arrival, arrivals, arriving, rocked/turned/showed/shown/rolled/fronted/rock up, rocked/rolled/walked/strolled/wandered/toddled/waltzed/bounced/walk in,
-  $come/got/get in/here, came, come, dropped/drop/drops/dropping * off/in, dropped/drop {child}/him/her/them, dropoff, was/got/been dropped,
-  brought/bring/brings/bought * in, brought/bring, landed, in/through the door/gate, off the school? bus, made it in, reached,
-  and $own? $relative $have? just? arrived/came, and $own? $relative are here, in the building/house, is with us, joined us, $come to the? centre/school/daycare
+  arrived, arrive, arrives, arrival, arrivals, arriving,
+  rocked/turned/showed/shown/rolled/fronted/rock up,
+  rocked/rolled/walked/strolled/wandered/toddled/waltzed/bounced/walk in, $come/got/get in/here,
+  came, come, dropped/drop/drops/dropping * off/in, dropped/drop {child}/him/her/them, dropoff,
+  was/got/been dropped, brought/bring/brings/bought * in, brought/bring, landed,
+  in/through the door/gate, off the school? bus, made it in, reached,
+  and $own? $relative $have? just? arrived/came, and $own? $relative are here,
+  in the building/house, is with us, joined us, $come to the? centre/school/daycare,
+  $come over/across/in? from school/kindy, $come in/by on? the? bus, coming just? now, turn/show up
 here: here, present, on site, onsite, attending, attended
 in: in
 out: out
 depart: >
-  left, leave, leaves, leaving, departed, departure, depart, gone, $go/$head/off back? home, home, $take/sent/bring * home, hometime,
-  $go/done/off/out/left for the/today? day/{date}, $head/took/taken/shot/choofed/nicked/buggered/toddled off, shot through, out the door, out of here, bailed,
-  went with, left the building, said bye/goodbye
+  left, leave, leaves, leaving, departed, departure, depart, gone, $go/$head/off back? home, home,
+  $take/sent/bring * home, hometime, $go/done/off/out/left for the/today? day/{date},
+  $head/took/taken/shot/choofed/nicked/buggered/toddled off, shot through, out the door,
+  out of here, bailed, went with, left the building, said bye/goodbye, $be going now, $be off now,
+  on his/her way home, on his/her way out, headed out, taken by, gone with, $be off with,
+  clocked off, toddled home, done and dusted, $go/sent/$take * home sick/unwell/early/ill,
+  waved/saw/seen/handed/hand * off/goodbye, handed * over/back to $own? $relative,
+  went (at/about/around/{time})
 collect: >
-  picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting, fetched, fetch, picked,
-  $come and/to got/get/grabbed/grab/took/take/collected/collect/fetched/picked/pick, $come for {child}/him/her/them,
-  $relative $have? just? took/taken/take/got/grabbed/nabbed/scooped, scooped * up, whisked
+  picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
+  fetched, fetch, picked,
+  $come and/to got/get/grabbed/grab/took/take/collected/collect/fetched/picked/pick,
+  $come for {child}/him/her/them, $relative $have? just? took/taken/take/got/grabbed/nabbed/scooped,
+  scooped * up, whisked, $relative $be here for/to, $relative $have? come/came for,
+  $relative $have got {child}/him/her/them,
+  nabbed/grabbed/snatched/scooped/took/got (him/her/them) ($punctuation/at/just/about/around/early/home/for/{time}),
+  swung/stopped/popped/dropped/came by/past/in and nabbed/grabbed/took/got/picked/collected,
+  pick (him/her/them/{child})
 relative_arrives: >
   $relative $be/$have? just/already? here/arrived/came/come/rang/called/phoned/said/says, $relative $be at the door/gate,
   $relative $have? just? rocked/turned/showed up, $relative $have? just? came/walked/popped in
@@ -183,8 +247,11 @@ headcount: >
 
 # Changing records
 undo: >
-  undo, delete, remove, void, erase, scrap, scrub, bin, wipe, reverse, revert, get rid of, take * back, roll * back, rollback, strike, ditch,
-  unlog, retract, nuke, trash, take that/it off/out, take {child} 's, cross * out/off, clear, deleted, removed, removing, deleting, undone, unsave, chuck that/it
+  undo, delete, remove, void, erase, scrap, scrub, reverse, revert, get rid of, take * back,
+  roll * back, rollback, ditch, unlog, retract, nuke, trash, take that/it off/out, take {child} 's,
+  cross * out/off, deleted, removed, removing, deleting, undone, unsave, chuck that/it,
+  bin (that/it/the/this/my/{child}/his/her), wipe (that/it/the/this/my/{child}),
+  clear (that/it/the/this/my/{child}), take off (the/that), strike (that/it/the)
 cancel: >
   cancel, never mind, nevermind, nvm, forget it/that, forget about it/that, scratch that/it, discard, dismiss, abort, disregard, ignore that/it/this,
   do not worry/bother, do not save/send/log/record it/that/this, leave it
@@ -192,24 +259,37 @@ retraction: just kidding, only joking, never mind, nevermind, nvm
 mistake: >
   mistake, mistakenly, wrong, wrongly, by accident, accidentally, error, in error, twice, duplicate, double/doubled up, stuffed/messed/mucked/buggered * up, incorrect,
   did not mean, should not have/be
-entry: record, records, entry, entries, log, logs, logged, saved, recorded, entered, last/previous 1/thing/action, card, what i just
+entry: >
+  record, records, entry, entries, log, logs, logged, saved, recorded, entered,
+  last/previous 1/thing/action, card, what i just, i just? put in, i just? added/did/made
 edit: >
-  update, edit, amend, correct, adjust, fix, alter, modify, should $have? be/been/say/read, change the time/amount/portion, change that/it to,
-  make that/it
+  update, edit, amend, correct, adjust, fix, alter, modify, should $have? be/been/say/read,
+  change the time/amount/portion, change that/it to, make that/it, update ({child}/the/all/his/her)
 log: log, record, note, enter, add, put/mark/jot/write/note * down as/for, put/jot/write/note down a/that, mark, tick, tick * off
 
 # Staff
 clock_in: >
-  $clock * in/on/into, $start my/the? shift/work/day/working, shift $have? $start, reporting for duty, on deck, on the clock, here for my/the shift/work,
-  arrived/come/came/got/am at/to/for work, i $have/am? just? $start, log/logging/tap me? on, i am on duty/shift, kicking off
+  $clock * in/on/into, $start my/the? shift/work/day/working, shift $have? $start,
+  reporting for duty, on deck, on the clock, here for my/the shift/work,
+  arrived/come/came/got/am at/to/for work, i $have/am? just? $start, log/logging/tap me? on,
+  i am on duty/shift, kicking off, i worked (from/{time})
 clock_out: >
-  $clock * out/off, knock/knocked/knocking * off, $finish my/the? shift/work/working, shift/work $have? $finish, end of my? shift,
-  done/finished/finishing/off/out/leaving/me/it for the/today? day/{date}/night, calling it a day/night, off the clock, that is me done/out, i am out/off/done/finished,
-  i $have? finished/finish, finishing up, home time, i am out of here, wrapping up
+  $clock * out/off, knock/knocked/knocking * off, $finish my/the? shift/work/working,
+  shift/work $have? $finish, end of my? shift,
+  done/finished/finishing/off/out/leaving/me/it for the/today? day/{date}/night,
+  calling it a day/night, off the clock, that is me done/out, finishing up, home time,
+  i am out of here, wrapping up,
+  i am out/off/done/finished ($punctuation/now/for/see/bye/home/at/early/so/and/guys/thanks/clock/sign),
+  i $have? finished/finish ($punctuation/at/now/for/early/about/around/and/{time}/{date}/already)
 break: >
-  $break_noun, lunch/tea/meal/coffee/rest/toilet/loo/bathroom break, my lunch/tea/10/{number}/{duration}, my morning/afternoon tea,
-  $go/off/$head/out on/to/for lunch, $take lunch/10/5/tea, on/at lunch now, from/off lunch, am/is/'s on/at lunch, a coffee, my lunch time, grab/grabbing some/a? lunch/bite/feed
-back: back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty, back to/at work/it, back from, $be/$come/got back, back in/with
+  $break_noun, lunch/tea/meal/coffee/rest/toilet/loo/bathroom break,
+  my lunch/tea/10/{number}/{duration}, my morning/afternoon tea, $go/off/$head/out on/to/for lunch,
+  $take lunch/10/5/tea, on/at lunch now, from/off lunch, am/is/'s on/at lunch, a coffee,
+  my lunch time, grab/grabbing some/a? lunch/bite/feed, taking 10/5, ({staff}/me) on/at lunch
+back: >
+  back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty,
+  back to/at work/it, back from, $be/$come/got back, back in/with, off (my/the?) (break/lunch),
+  $sign/$clock (me/us/myself) back in/on, i am off (my/the?) (break/lunch)
 start: $start
 finish: $finish, close, wrap * up
 cover: cover, covering, covered, coverage, relieve, relieving, relief, filling/fill/stepping in
@@ -228,18 +308,29 @@ message: >
   message, messages, text, email, e mail, write/draft/compose to, a/quick note, note to/for/home, reminder, notice, announcement, notification, heads up,
   drop * a line, a line, dm, ping, send/write/draft an? update, broadcast, letter, memo
 tell: >
-  tell, let * know, know, notify, inform, remind, advise, ask, send, write, flick, shoot, update {child}/the/all/his/her, alert {child}/the/all, warn, thank {child}, say to, pass on
+  tell, let * know, know, notify, inform, remind, advise, ask, send, write, flick, shoot,
+  alert {child}/the/all, warn, thank {child}, say to, pass on,
+  let (the/all/his/her/their/my/our/{child}/{room}/$relative/them/everyone),
+  update ({child}/the/all/his/her)
 all_families: families, parents, mums and dads, all/every/each the/our/my? families/parents/family/parent
 append: add that/in, also say/mention, and say/mention, mention, put in that, include that, add to it/that, add we/she/he/i
 incident: >
   incident, incidents, incident/accident/injury/illness/trauma/bite/biting report/form/record/draft/log, write * up, ouch report, injury, report an? accident/injury
 injury: >
-  fell, fall, fallen, falls, fell/fall/fallen down/over/off/out/backwards, tripped, trip, slipped, stumbled, tumbled, tumble, toppled, stacked, stack, faceplanted, face planted, came a cropper, came off the/a/his/her,
-  bumped, bump, banged, bang, bonked, knocked, knock, whacked, smacked, hit, grazed, graze, grazes, scraped, scrape, skinned, scratched, scratch, scratches, cut, gash, split,
-  bruise, bruised, bruising, swollen, swelling, lump, egg on, bleeding, bled, blood, bleed, nosebleed, bloody nose/lip, bitten, bit, bite mark/marks, teeth marks, red mark, left a mark, stung, sting,
-  burn, burnt, burned, scalded, jammed, caught/shut/trapped/squashed/slammed his/her, pinched, splinter, sprained, twisted, rolled his/her, hurt, hurts, injured, injure, collided, ran into, crashed into, clashed,
-  choked, choking, choke, swallowed, fracture, fractured, dislocated, broke/broken his/her, concussion, chipped, poked, sand in his/her, up his/her nose, sunburnt, sunburn, blister, limping, fat lip, black eye,
-  went flying, took a spill/dive, wiped out, was/got pushed/kicked/punched, went missing, is missing, locked in, escaped, wound, donked, clonked, a bite on, got a bite, sconed, welt, shiner
+  fell, fall, fallen, falls, fell/fall/fallen down/over/off/out/backwards, tripped, trip, slipped,
+  stumbled, tumbled, tumble, toppled, stacked, stack, faceplanted, face planted, came a cropper,
+  came off the/a/his/her, bumped, bump, banged, bang, bonked, knocked, knock, whacked, smacked, hit,
+  grazed, graze, grazes, scraped, scrape, skinned, scratched, scratch, scratches, cut, gash, split,
+  bruise, bruised, bruising, swollen, swelling, lump, egg on, bleeding, bled, blood, bleed,
+  nosebleed, bloody nose/lip, bitten, bit, bite mark/marks, teeth marks, red mark, left a mark,
+  stung, sting, burn, burnt, burned, scalded, jammed, caught/shut/trapped/squashed/slammed his/her,
+  pinched, splinter, sprained, twisted, rolled his/her, hurt, hurts, injured, injure, collided,
+  ran into, crashed into, clashed, choked, choking, choke, swallowed, fracture, fractured,
+  dislocated, broke/broken his/her, concussion, chipped, poked, sand in his/her, up his/her nose,
+  sunburnt, sunburn, blister, limping, fat lip, black eye, went flying, took a spill/dive,
+  wiped out, was/got pushed/kicked/punched, went missing, locked in, escaped, wound, donked,
+  clonked, a bite on, got a bite, sconed, welt, shiner, copped,
+  to the (head/forehead/face/eye/nose/mouth/lip/chin), rolled off, ({child}) is missing
 illness: >
   vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing, puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish, rash, hives, welts,
   diarrhoea, diarrhea, seizure, convulsion, convulsing, a fit, fainted, collapsed, unconscious, wheezing, wheezy, asthma attack, allergic/anaphylactic reaction, reaction, pale, lethargic, floppy,
@@ -251,32 +342,56 @@ body_part: >
 first_aid: ice, icepack, iced, cold pack/compress/cloth/washer, bandaid, bandage, first aid, ambulance, hospital, plaster, saline, triple 0
 witness: saw it, witnessed, witness, witnesses
 ticket: >
-  ticket, tickets, helpdesk, support, tech/it/technical support/team/people/guys/help/department, support team/request/case/ticket/people, report a/the/this? bug/fault/problem/issue/glitch,
-  bug report, log/raise/lodge/open a/an job/fault/bug/issue/case/problem, feature request, service desk, techs, techies, developers, software people/company/team, tell/contact it, with it about
+  ticket, tickets, helpdesk, support, tech/it/technical support/team/people/guys/help/department,
+  support team/request/case/ticket/people, report a/the/this? bug/fault/problem/issue/glitch,
+  bug report, log/raise/lodge/open a/an job/fault/bug/issue/case/problem, feature request,
+  service desk, techs, techies, developers, software people/company/team, tell/contact it,
+  with it about, from/with it (look/to/please/about), someone from it, get it (to/onto/on)
 technology: >
   kiosk, ipad, ipads, tablet, app, system, software, screen, printer, wifi, wi fi, internet, login, password, portal, website, computer, laptop, page, sync, syncing, upload, uploading, button, pin, pins, qr
 fault: >
-  frozen, freezing, freezes, froze, crash, crashes, crashing, broken, glitch, glitching, glitchy, bug, error, errors, playing up, carked it, on the blink/fritz, offline, stuck, slow, blank, cactus, kaput, busted, dead, died,
-  not working/loading/syncing/printing/uploading/saving/showing/responding/opening/sending/work/load/sync/print/upload/save/open/connect/accept/let, keeps, failed, failing, locked out, can not log/login, timing out
+  frozen, freezing, freezes, froze, crash, crashes, crashing, broken, glitch, glitching, glitchy,
+  bug, error, errors, playing up, carked it, on the blink/fritz, offline, stuck, slow, blank,
+  cactus, kaput, busted, dead, died, keeps, failed, failing, locked out, can not log/login,
+  timing out,
+  not working/loading/syncing/printing/uploading/saving/showing/responding/opening/sending/work/load/sync/print/upload/open/connect/accept
 
 # Reads
 ratio: >
-  ratio, ratios, breach, breaching, breaches, breached, compliant, compliance, understaffed, overstaffed, under/short/over staffed, enough $staff_noun, legal, short on/of $staff_noun,
-  $staff_noun to/per $child_noun, $child_noun per/to $staff_noun, over numbers, we over/under/short, staffing, need another/more/extra $staff_noun, at the? limit, $staff_noun do/does we/{room} need, for numbers
+  ratio, ratios, breach, breaching, breaches, breached, compliant, compliance, understaffed,
+  overstaffed, under/short/over staffed, enough $staff_noun, legal, short on/of $staff_noun,
+  $staff_noun to/per $child_noun, $child_noun per/to $staff_noun, over numbers, we over/under/short,
+  staffing, need another/more/extra $staff_noun, at the? limit, $staff_noun do/does we/{room} need,
+  for numbers, need another/more/extra/an extra? person/body/pair/adult/hands, over or under,
+  enough of us, enough hands/bodies/people, too many $children_noun,
+  ({room}) (room?) over/under/short, within numbers, in numbers, on numbers, our numbers
 numbers: numbers, how many, number of, total
 briefing: >
-  briefing, brief, briefings, rundown, run down, outlook, day ahead, look/looking/looks like, shaping up, in store, need to know, lay of the land, lowdown, morning report/update/overview/summary,
-  game plan, needs/need my? attention/action, what is on, up to speed, should know
-booking: booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments
+  briefing, brief, briefings, rundown, run down, outlook, day ahead, look/looking/looks like,
+  shaping up, in store, need to know, lay of the land, lowdown,
+  morning report/update/overview/summary, game plan, needs/need my? attention/action, what is on,
+  up to speed, should know, what have we got on, what is happening, what is the plan/go, tight on,
+  be short/tight/under
+booking: >
+  booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments,
+  numbers like? for/on/looking (like?) (for?) ({date}), our numbers like? for/on ({date}),
+  numbers ({date}), ({date}) ('s) numbers
 forecast: forecast, forecasts, hourly, hour by hour, projected, projection, predicted, busiest, peak, each/every hour, which/what hours/hour
 vacancy: >
-  vacant, vacancy, vacancies, unfilled, uncovered, open/empty/spare/unassigned shift/shifts, gap, gaps, holes, need/needs/needing filling/covering/cover, to fill, be filled, not filled/covered
+  vacant, vacancy, vacancies, unfilled, uncovered, open/empty/spare/unassigned shift/shifts, gap,
+  gaps, holes, need/needs/needing filling/covering/cover, to fill, be filled, not filled/covered,
+  need any/a? casual/casuals/relief/agency
 certificate: >
   certificate, certificates, cert, certs, certification, certifications, qualification, qualifications, quals, wwcc, wwc, wwccs, blue/ochre card/cards, cpr, working with children check/checks?,
   expiring, expired, expire, expires, expiry, lapse, lapsed, lapsing, out of date, renewal, renew, renewing, police check/checks, wwvp
 summary: >
-  summary, summaries, summarise, summarize, recap, wrap, wrap up, wrapup, end of the? day, eod, daily/day/room report/sheet/log, overview, round up, roundup, some up, day 's report, debrief, day sheet
-attendance: attendance, roll, still to come/arrive, yet to come/arrive, waiting on/for, still here, have we got, do we have, we got, do i have, have i got, missing
+  summary, summaries, summarise, summarize, recap, wrap, wrap up, wrapup, end of the? day, eod,
+  daily/day/room report/sheet/log, overview, round up, roundup, some up, day 's report, debrief,
+  day sheet, everything logged/recorded, report of/for (my/the/this/{room}/{date})
+attendance: >
+  attendance, roll, still to come/arrive, yet to come/arrive, waiting on/for, still here,
+  have we got, do we have, we got, do i have, have i got, missing, have/do we/i still got/have,
+  we/i still got/have, still expecting, on the roll
 due: >
   due, overdue, needs, need, needing, next, outstanding, coming up, to do, todo, tasks, task, jobs, ready for, waiting for $own, owed a, pending, reapply, reapplying, up for
 health: >
@@ -286,23 +401,29 @@ health: >
 status: >
   how old, age, birthday, born, dob, date of birth, last, timeline, status, 's day, his/her day, update on, up to, been, doing, so far, tell me about, history, info, details, profile, latest
 roster: >
-  roster, rosters, rostered, shift, shifts, schedule, scheduled, timetable, my hours, hours, working, work, works, am i on/in/off, i am on, the early/late/open/close, an early, a late, opening, closing, earlies, lates,
-  day/days off, rdo, on open/close
+  roster, rosters, rostered, shift, shifts, schedule, scheduled, timetable, my hours, hours,
+  working, work, works, am i on/in/off, i am on, the early/late/open/close, an early, a late,
+  opening, closing, earlies, lates, day/days off, rdo, on open/close, worked
 team: >
   $staff_noun, on annual/sick/personal? leave, annual/sick leave, sickie, sickies, called in sick,
   full/whole/entire/everyone/complete/centre/master 's? weekly/week? roster/shifts/schedule,
   who is else? on/working/rostered/opening/closing, who else,
   who works/opens/closes/starts/finishes, on duty, on shift, all the? shifts/rosters,
-  leave list/calendar, who is off
+  leave list/calendar, who is off, for their shift/shifts
 contact: >
   call, ring, phone, dial, contact, contacts, number, numbers for, mobile, telephone, buzz, a bell/tingle, get a? hold of, get in touch, reach, get onto/on to?, emergency, on the phone/blower/line, digits, ph,
   speak/talk to/with, next of kin, authorised, authorized, allowed to collect/pick, can collect/pick
 money: >
   balance, balances, owe, owes, owing, owed, fee, fees, account, accounts, arrears, debt, debts, debtors, money, paid, pay, paying, unpaid, payment, payments, bill, bills, invoice, invoices, in credit, credit, in the red, coughed up, square
 how_to: >
-  how do/can/would/should/does/could/will i/we/you/one/someone/parents/families/staff/a, how to, how i/we can/do/should?, where do/can/would/should i/we/you, where i/we can, where to, where in/on the, steps, instructions, guide, tutorial, procedure, process,
-  walk/talk/take/run me through, teach me, explain, show me how, way to, is it possible, help article/articles/guide/page/with/on/for/me, manual, what do i do/press/tap/click, which button/menu/screen, what button, help adding/setting/changing, what happens if/when,
-  how does, where is the, what does
+  how do/can/would/should/does/could/will i/we/you/one/someone/parents/families/staff/a, how to,
+  how i/we can/do/should?, where do/can/would/should i/we/you, where i/we can, where to,
+  where in/on the, steps, instructions, guide, tutorial, procedure, process,
+  walk/talk/take/run me through, teach me, explain, show me how, way to, is it possible, manual,
+  what do i do/press/tap/click, which button/menu/screen, what button, help adding/setting/changing,
+  what happens if/when, how does, where is the, what does,
+  help me (with/to/add/find/change/set/work/figure/understand/enrol/make/create/edit/print),
+  help article/articles/guide/page/with/on/for
 help: help
 capability: >
   what can/do you do/help/handle/know, what else can/do you/i, what you can, what i can,
@@ -350,17 +471,29 @@ my_room: my/this/our own? room/group/class/classroom, in here, into here, my/thi
 with_me: with me/us, to me/us, over here
 there: there
 except: >
-  except, excepting, excluding, exclude, apart/aside from, other than, bar, barring, minus, besides, but not, without, save for, skip, skipping, leave/leaving out/off, not including/counting,
-  with the exception, untick, take off/out, just not, only not, omit, less
-leave_out: leave/take/leaving {child}/him/her/them off/out, missed out, was not here/there, sat out
+  except, excepting, excluding, exclude, apart/aside from, other than, bar, barring, minus, besides,
+  but not, without, save for, skip, skipping, leave/leaving out/off, not including/counting,
+  with the exception, untick, take off/out, just not, only not, omit, less, leave/leaving * off/out,
+  take * off/out (that/it/this/$punctuation/though/please), take * off the list/card,
+  drop ({child}) (from/$punctuation), remove ({child}) (from/$punctuation), do not include/count,
+  not for/on ({child})
+leave_out: missed out, was/were not here/there, sat out
 
 # Grammar
-negator: not, never, no, nobody, without, neither, nor, no need, no 1, instead of, rather than, unable, yet to, skipped, missed, failed to
+negator: >
+  not, never, no, nobody, without, neither, nor, no need, no 1, instead of, rather than, unable,
+  yet to, skipped, missed, failed to,
+  nearly/almost (fell/tripped/slipped/bit/choked/had/got/hit/wet/woke/went)
 not_yet: yet, not yet
 future: >
-  will, going to/2 do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab,
-  about to, might, may, maybe, should, planning to/on, plan to, thinking of/about, hoping, hope, hopefully, needs, due, nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake, wants, getting ready, ready for/to, trying to, supposed to, meant to,
-  warming, heating, preparing, making, waiting, if, remind me, time for/to, is/'s/are coming/picking/collecting, on $own way, running late, still have/need/got to, better, must, usually, normally, always, getting sleepy/tired, looks/seems tired/sleepy, wish
+  will,
+  going to/2 do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab,
+  about to, might, may, maybe, should, planning to/on, plan to, thinking of/about, hoping, hope,
+  hopefully, needs, due, nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake,
+  wants, getting ready, ready for/to, trying to, supposed to, meant to, warming, heating, preparing,
+  making, waiting, if, remind me, is/'s/are coming/picking/collecting, on $own way, running late,
+  still have/need/got to, better, must, usually, normally, always, getting sleepy/tired,
+  looks/seems tired/sleepy, wish, time for/to ({child}/change/put/give/wake/feed)
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple, in about? {duration}, after this, eventually, afterwards, next week/month/year/term
 polite: >
@@ -370,7 +503,10 @@ exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
   ({child}) ($comma?) who
 question_tag: or not, or not yet, is that okay/alright/fine/right, yes or no, or what, or no, do you know
-indirect_question: tell/show me if/whether/when/who/what/how/which, check/see/know/wondering/wonder if/whether/when/who/what/how, whether, find out, not sure if/whether, remind me when/what/who/how
+indirect_question: >
+  tell/show me if/whether/when/who/what/how/which,
+  check/see/know/wondering/wonder if/whether/when/who/what/how, whether, find out,
+  not sure if/whether, remind me when/what/who/how, what time, how much/many/long
 correction: >
   actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction, wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on, scratch that, not
 meant: meant, i mean, instead, should $have? be/been
@@ -386,14 +522,27 @@ background: >
   after/before/during/since/until $own? morning/afternoon tea,
   after/before/during $own? nappy change,
   after/before he/she/they $have? ate/woke/left/slept/arrived/went/goes/wakes/leaves,
-  with $own bottle/dummy/milk, see you/everyone all? {date}, back {date}, sleeping bag,
-  drink/water bottle, refused/left the rest, refused it? at first, at all,
-  all good/day/morning/afternoon/over/by/done/fine/okay/right/clean/smiles/sorted/fresh/well,
-  that is all, after all, nappy cream/rash/bag/bin, barrier cream, a bit of a,
+  with $own bottle/dummy/milk, sleeping bag, drink/water bottle, refused/left the rest,
+  refused it? at first, at all, that is all, after all, nappy cream/rash/bag/bin, barrier cream,
+  a bit of a,
   a bit late/early/upset/teary/grumpy/red/sad/runny/tired/grizzly/cranky/unsettled/loose,
-  rest of the day/afternoon/shift/morning/week, for a little? bit/while, hang/hold on, at home,
-  from home, no worries/problem/dramas/fuss/tears, in time, of course, little 1, come on, with lunch
+  rest of the day/afternoon/shift/morning/week, for a little? bit/while, hang/hold on, from home,
+  no worries/problem/dramas/fuss/tears, in time, of course, little 1, come on, with lunch,
+  all (good/day/morning/afternoon/over/by/done/fine/okay/right/clean/cleaned/smiles/sorted/fresh/well)
 pleasantry: >
   thanks, hello, hi, hey, hiya, gday, g'day, good morning/afternoon/evening/night/job/work, bye, goodbye, see you, legend, awesome, great, perfect, lovely, cool, nice, brilliant, lol, haha, how are you, no worries
 confirm: yes, yeah, confirm, confirmed, go ahead, go for it, save/send/do/submit it/that, that is right/correct/it, looks/sounds good/right/fine, approve, sure, save, okay
 show: show, display, list, view, pull/bring up, look up, give me, get me, open, see
+elsewhere: >
+  at home, in the car, overnight, on the weekend, over the weekend, all night,
+  before he/she came/arrived, before drop off
+farewell: see/catch you/everyone, back ({date}), back on ({date}), until ({date})
+supplies: >
+  out of (nappies/wipes/formula/sunscreen/milk/bottles/spare), low on, running low/out,
+  run/ran out of, needs/need more, no more (nappies/formula/sunscreen), down to his/her last,
+  last nappy in, bring more/in/some, spare nappies, order, buy, restock
+aside: >
+  sweetheart, sweetie, darling, honey, hun, mate, buddy, bud, love, good girl/boy, shh, shush,
+  put that/it down/back, get/hop/sit down please/from/off, hang/hold on, 1 sec/second/moment,
+  just a sec/second/minute/moment, stop that/it, come here please, gentle hands, no thanks,
+  i am coming, give that/it back, careful

@@ -19,7 +19,6 @@ accept: except
 expect: except
 wait: wet
 went: wet
-wet: went
 vet: wet
 happy: nappy
 launch: lunch
@@ -45,3 +44,4 @@ walked: woke
 work: woke
 hour: our
 our: hour
+for: four

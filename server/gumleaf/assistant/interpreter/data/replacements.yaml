@@ -167,3 +167,18 @@ incident: insident
 ".": full stop, fullstop, new line/paragraph, exclamation mark/point
 ",": comma
 "?": question mark
+who have: who've
+who are: who're
+what have: what've
+what are: what're
+who did: who'd
+where did: where'd
+weed: wee'd, pee'd
+pooed: poo'd, pood, poohed
+how have: how've
+it will: it'll
+that will: that'll
+went home: wet home
+went down: wet down
+went to sleep: wet to sleep
+went to the: wet to the

@@ -63,9 +63,13 @@ object_start: $object $list_separator
 article: the a an our little baby
 generic_site_word: room rooms class classroom group centre service campus site the early learning childcare child care education elc street st road rd avenue parade kids children 's
 room_qualifier: in from of the ,
-never_before_child: $relative the a an his her their some my our this that as by dr doctor mrs ms thanks hi hey hello any no very all of
+never_before_child: >
+  $relative the a an his her their some my our this that as by dr doctor mrs ms thanks hi hey hello
+  any no very all of
 companion_marker: with by than as like from beside behind near
-takes_child: for on to with of and little baby miss mr the by changed change put gave give move moved sign signed fed tell call ring message let offered checked took
+takes_child: >
+  for on to with of and little baby miss mr the by changed change put gave give move moved sign
+  signed fed tell call ring message let offered checked took when where after before while
 object_marker: for on to changed fed sunscreened
 agent_marker: by with
 aggression_verb: >
@@ -91,14 +95,17 @@ topic_change: $topic_change_word .
 question_word: who whose what when where which why how
 question_opener: who what which how did has does is can
 auxiliary: did does do has have is are was were am can could will would should may shall had
-question_subject: "{child} {staff} {room} {centre} he she they we i you there anyone anybody any everyone someone it my our all his her their"
+question_subject: >
+  {child} {staff} {room} {centre} he she they we i you there anyone anybody any everyone someone it
+  my our all his her their parents families staff
 possible_object: my our all his her their it everyone {room}
 subject_pronoun: he she they i
 subject: $subject_pronoun we {child} {staff} everyone it there you his her
 continues_clause: >
-  $auxiliary $question_word $relative that if whether after before until as since once think said say says
-  saying know hope time long much often old days day hours shift shifts room {child} not nappy
-  bottle one thing entry record reckon sure
+  $auxiliary $question_word $relative that if whether after before until as since once think said
+  say says saying know hope time long much often old days day hours shift shifts room {child} not
+  nappy bottle one thing entry record reckon sure stuff anything things something everything who
+  kids children
 singular_verb: is was has 's
 predicate_start: >
   $singular_verb are were have had ate drank did went fell woke got took refused slept arrived
@@ -171,3 +178,10 @@ meal_noun: lunch breakfast tea snack meal food lunches dinner plate bowl it
 clothes: pants undies shorts trousers knickers underwear leggings jocks clothes dress underpants trackies skirt
 wet_word: wet wee weed peed urine
 soiled_word: soiled dirty poo pooed pooped pooey poopy bm stool
+unit: ml mls mils mills millilitres oz ounces minutes mins hours oclock
+handover_verb: picked collected dropped brought took grabbed
+handover_object: >
+  {child} him her them
+never_in_name: has had was did the and nappy wet ate
+subordinator: when where after before once
+question_determiner: any anyone anything

@@ -16,7 +16,7 @@ from gumleaf.assistant.interpreter.text.language_model import (
 )
 from gumleaf.assistant.interpreter.text.spelling import find_correction, is_unknown_word
 from gumleaf.assistant.interpreter.tokens import Kind, SpanMatch, Tokens, get_token, has_kind
-from gumleaf.assistant.interpreter.vocabulary import is_word, load_lists
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, load_lists
 
 MAX_MISHEARD_LENGTH = 3
 MIN_TYPO_SCORE = 0.72
@@ -75,6 +75,8 @@ class InexactNameMatcher:
         words = [token.text for token in span]
         if any(token.kind is not Kind.WORD for token in span) or "'s" in words:
             return None
+        if has_word(span, "never_in_name"):
+            return None
         if len(span) > 1 and all(model.has_pair(*pair) for pair in pairwise(words)):
             return None
         if len(span) == 1 and model.score_fit(words[0], tokens, start, end) > MIN_FIT:
@@ -120,11 +122,16 @@ def is_unknown_child(tokens: Tokens, index: int) -> bool:
     token = tokens[index]
     if is_word(get_token(tokens, index - 1), "never_before_child"):
         return False
+    # In "Karen picked up Rose" the unknown name is an adult's.
+    if is_word(get_token(tokens, index + 1), "handover_verb") and has_word(
+        tokens[index + 2 : index + 4], "handover_object"
+    ):
+        return False
     fit = score_name_fit(tokens, index, index + 1)
     frequency = get_english_frequency(token.text)
     if {token.text, token.text.removesuffix("s")} & load_given_names():
         return frequency < COMMON_WORD_FREQUENCY or token.is_capitalised or fit >= GOOD_FIT
-    if is_likelier_typo(tokens, index, min(fit - STRONG_FIT, 0.0)):
+    if is_likelier_typo(tokens, index, MIN_FIT):
         return False
     if is_capitalised_mid_sentence(tokens, index):
         return fit >= GOOD_FIT

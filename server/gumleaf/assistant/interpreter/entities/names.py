@@ -58,6 +58,13 @@ def is_used_as_name(tokens: Tokens, index: int, match: NameMatch) -> bool:
         return correction is None or correction.fit < max(name_fit, 0) + 2
     if match.form is Form.SHORTENED and word in model.vocabulary:
         return False
+    is_after_determiner = is_word(get_token(tokens, index - 1), "never_before_child") or (
+        [token.text for token in tokens[index - 2 : index]] == ["it", "is"]
+    )
+    if match.form is Form.GIVEN and word not in model.vocabulary and not is_after_determiner:
+        return True
+    if sum(not is_word(token, "function_word") for token in tokens) == 1 and len(tokens) < 6:
+        return not is_word(tokens[index], "function_word")
     cue = "surname_cue" if match.kind is Kind.CHILD else "generic_site_word"
     if is_word(get_token(tokens, index + 1), cue) and not model.has_pair(
         word, tokens[index + 1].text

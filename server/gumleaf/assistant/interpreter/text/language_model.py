@@ -14,6 +14,8 @@ from gumleaf.assistant.interpreter.text.numbers import load_number_words
 from gumleaf.assistant.interpreter.tokens import BOUNDARY, Kind, Tokens, get_text
 from gumleaf.assistant.interpreter.vocabulary import get_words, read_sections
 
+MIN_NEIGHBOUR_SCORE = -2.0
+UNIT_PAIR_COUNT = 10
 NUMERIC_PLACEHOLDERS = {kind.placeholder for kind in (Kind.AMOUNT, Kind.TIME, Kind.DURATION)}
 
 
@@ -50,7 +52,7 @@ class LanguageModel:
         prior = self._word_counts[neighbour] / self._total_count
         smoothing = self._neighbour_counts[word]
         probability = (2 * pair_count + smoothing * prior) / (self._word_counts[word] + smoothing)
-        return math.log(probability / prior)
+        return max(math.log(probability / prior), MIN_NEIGHBOUR_SCORE)
 
     def score_fit(self, word: str, tokens: Tokens, start: int, end: int) -> float:
         """Score `word` in place of tokens[start:end]. Above 0 is a better fit than chance."""
@@ -67,6 +69,8 @@ def load_language_model() -> LanguageModel:
         for example in load_examples()
         for left, right in pairwise([BOUNDARY, *example.tokens, BOUNDARY])
     ]
+    # The examples hide units inside {amount} and {duration}.
+    pairs += [(Kind.NUMBER.placeholder, unit) for unit in get_words("unit")] * UNIT_PAIR_COUNT
     words = {word for name in read_sections("word_classes.yaml") for word in get_words(name)}
     for file_name in ("concepts.yaml", "calendar.yaml", "clock.yaml", "age_groups.yaml"):
         matcher = load_matcher(file_name)

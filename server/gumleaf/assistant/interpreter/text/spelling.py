@@ -18,7 +18,7 @@ EDIT_PENALTY = 4.0
 SAME_LETTERS_BONUS = 1.5
 FIRST_LETTER_BONUS = 1.0
 FREQUENCY_WEIGHT = 0.6
-MIN_FIT_TO_REPLACE_ENGLISH = 3.0
+MIN_FIT_TO_REPLACE_ENGLISH = 2.0
 HOMOPHONE_MARGIN = 1.5
 
 
@@ -62,9 +62,10 @@ def find_correction(tokens: Tokens, index: int) -> Correction | None:
     word = tokens[index].text
     best = max(list_corrections(tokens, index), default=None)
     is_one_edit = best is not None and best.edit_count == 1
-    if get_english_frequency(word):
-        is_clear = is_one_edit and best is not None and best.fit >= MIN_FIT_TO_REPLACE_ENGLISH
-        return best if is_clear and len(word) > 3 else None
+    if frequency := get_english_frequency(word):
+        # The more common the word is in English, the likelier it is to have been meant.
+        min_fit = max(math.log10(frequency) - 1, MIN_FIT_TO_REPLACE_ENGLISH)
+        return best if best and is_one_edit and best.fit >= min_fit else None
     return best if is_one_edit else find_missing_space(word) or best
 
 

@@ -238,6 +238,49 @@ small_talk: |
   roll on summer
   hope you're well
   it may rain
+  I need a break
+  I need a holiday
+  I could use a break
+  I really need a nap
+  give me a break
+  {child} get out of there
+  {child} get off the table please
+  {child} put it in the bin
+  {child} go and wash your hands
+  {child} go to sleep darling
+  {child} eat your lunch please
+  {child} finish your food sweetheart
+  {child} come inside please
+  {child} leave that alone
+  {child} no thank you
+  {child} give it back
+  {child} wait your turn
+  {child} hop up on the change table
+  wake up {child}
+  {child} don't bite
+  {child} we don't hit our friends
+  {child} is rubbing her eyes
+  {child} keeps pulling his socks off
+  {child} has paint on her face
+  {child} had her hair cut
+  {child} is clapping his hands
+  {child} fell in love with the new book
+  {child} is a big hit
+  everyone sit down please
+  everyone come inside
+  line up everyone
+  only a catnap
+  only had a short nap
+  had a good long sleep
+  slept well
+  she slept like a log
+  he didn't sleep long
+  had a nice nap
+  {child}'s nearly out of nappies
+  {child} is low on formula
+  we're running out of sunscreen
+  lunch is over
+  she's going now
 
 intention: |
   I'll change {child} soon
@@ -653,8 +696,6 @@ follow_up: |
   {child} at {time}
   and {child} at {time}
   {child} {time}
-  {child} {number}
-  and {child} {number}
   same for {child} but {amount}
   again at {time}
   and at {time}
