@@ -12,8 +12,17 @@ from gumleaf.actions.schemas.arguments import (
     RecordArguments,
 )
 from gumleaf.actions.tools.registry import RECORD_TOOLS
+from gumleaf.care.models import MealType
 
 ML_PER_OUNCE = 30
+# The time from which a meal with no stated type is taken to be each type, latest first.
+MEAL_START_TIMES = {
+    MealType.LATE_SNACK: dt.time(16, 30),
+    MealType.AFTERNOON_TEA: dt.time(14),
+    MealType.LUNCH: dt.time(11),
+    MealType.MORNING_TEA: dt.time(9),
+    MealType.BREAKFAST: dt.time(0),
+}
 
 
 def normalize_arguments(arguments: RecordArguments, local_now: dt.datetime) -> RecordArguments:
@@ -24,7 +33,7 @@ def normalize_arguments(arguments: RecordArguments, local_now: dt.datetime) -> R
     if isinstance(arguments, AttendanceArguments):
         return replace(arguments, arrival_time=_truncate_to_minute(arguments.arrival_time))
     if isinstance(arguments, CareArguments):
-        return _convert_ounces(arguments)
+        return _fill_meal_type(_convert_ounces(arguments))
     return arguments
 
 
@@ -55,3 +64,11 @@ def _convert_ounces(arguments: CareArguments) -> CareArguments:
     if math.isfinite(converted_ml) and arguments.amount_ml in (None, round(converted_ml)):
         return replace(arguments, amount_ml=round(converted_ml))
     return replace(arguments, amount_oz=None)
+
+
+def _fill_meal_type(arguments: CareArguments) -> CareArguments:
+    time = arguments.time
+    if arguments.tool != "record_meal" or arguments.meal_type or time is None:
+        return arguments
+    meal_type = next(meal for meal, start_time in MEAL_START_TIMES.items() if start_time <= time)
+    return replace(arguments, meal_type=meal_type)

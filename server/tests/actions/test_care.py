@@ -193,3 +193,10 @@ def test_same_record_is_flagged_within_15_minutes(
     card = propose_card(build_item("record_nappy", present_child, detail="wet"))
 
     assert get_note_codes(card) == expected
+
+
+@pytest.mark.parametrize(("time", "expected"), [("08:10", "breakfast"), ("09:30", "morning_tea")])
+def test_unstated_meal_type_follows_the_time(save_card, present_child, time, expected):
+    save_card(build_item("record_meal", present_child, mealPortion="all", time=time))
+
+    assert CareEvent.objects.get().meal_type == expected
