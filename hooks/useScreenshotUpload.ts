@@ -19,7 +19,8 @@ async function pickAndUploadScreenshot(centreId: string) {
   const { uri, mimeType: type = 'image/jpeg' } = asset;
   const formData = new FormData();
   formData.append('centreId', centreId);
-  formData.append('image', asset.file ?? { uri, type, name: 'screenshot' });
+  if (asset.file) formData.append('image', asset.file);
+  else formData.append('image', { uri, type, name: 'screenshot' });
   const { id } = await apiUpload('/screenshots', formData);
   return { id, uri };
 }
