@@ -1,7 +1,7 @@
 """Reads the context and case files, and writes calls in the format of a case's `expected`."""
 
 import json
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from pathlib import Path
 
@@ -14,6 +14,7 @@ from gumleaf.assistant.interpreter import (
     RequestContext,
     RoomEntry,
     StaffEntry,
+    Tool,
     ToolCall,
     interpret_request,
 )
@@ -78,6 +79,8 @@ def format_reference(reference: Reference) -> str:
 
 def format_call(call: ToolCall) -> CallRecord:
     """Keep the arguments that the cases label; free text is not among them."""
+    if call.tool is Tool.GET_TEAM:
+        call = replace(call, room=None, staff=None)  # The case format gives get_team no filters.
     references = {
         "room": call.room,
         "destination_room": call.destination_room,

@@ -25,6 +25,7 @@ class ChildEntry:
     first_name: str
     last_name: str
     room_id: str
+    preferred_name: str = ""
 
 
 @dataclass(frozen=True)

@@ -2,18 +2,17 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from functools import partial
 
 from gumleaf.assistant.interpreter.annotation.concepts import tag_concepts
 from gumleaf.assistant.interpreter.annotation.exclusions import mark_exclusions
 from gumleaf.assistant.interpreter.annotation.self_corrections import match_self_correction
 from gumleaf.assistant.interpreter.arguments.follow_ups import (
-    Calls,
-    FollowUp,
     adopt_earlier_tool,
     inherit_earlier_target,
-    resolve_follow_up,
+    resolve_follow_ups,
 )
-from gumleaf.assistant.interpreter.arguments.inheritance import lacks_name
+from gumleaf.assistant.interpreter.arguments.inheritance import lacks_name, lacks_value
 from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls, link_clauses
 from gumleaf.assistant.interpreter.arguments.reconciliation import reconcile_calls
 from gumleaf.assistant.interpreter.calls import HistoryEntry, Interpretation, UnmatchedPart
@@ -26,7 +25,9 @@ from gumleaf.assistant.interpreter.text.language_model import (
     load_english_dictionary,
     load_language_model,
 )
+from gumleaf.assistant.interpreter.text.word_recovery import recover_word
 from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, has_kind, replace_spans
+from gumleaf.assistant.interpreter.tools import FREE_TEXT_TOOLS
 from gumleaf.assistant.interpreter.unmatched import find_skipped_parts, find_unmatched_parts
 
 MAX_REQUEST_LENGTH = 2000
@@ -48,19 +49,16 @@ def annotate_tokens(entity_tokens: Tokens, *, is_follow_up: bool) -> list[Token]
 
 
 def interpret_tokens(
-    tokens: Tokens, text: str, context: RequestContext, earlier_requests: Sequence[Calls]
+    tokens: Tokens, text: str, context: RequestContext, history: Sequence[HistoryEntry]
 ) -> Interpretation:
-    latest = earlier_requests[-1] if earlier_requests else ()
-    all_earlier = [call for calls in earlier_requests for call in calls]
+    latest = (history[-1].calls or ()) if history else ()
+    all_earlier = [call for entry in history for call in entry.calls or ()]
     clauses = split_clauses(annotate_tokens(tokens, is_follow_up=bool(latest)))
     clauses = [
         clause if clause.is_elliptical else adopt_earlier_tool(clause, latest, text, context)
         for clause in clauses
     ]
-    follow_ups = [
-        resolve_follow_up(entry, latest, context) if latest else FollowUp(entry.calls)
-        for entry in link_clauses(clauses, text, context)
-    ]
+    follow_ups = resolve_follow_ups(link_clauses(clauses, text, context), history, context)
     entries = [
         inherit_earlier_target(ClauseCalls(clause, list(follow_up.calls)), all_earlier)
         for clause, follow_up in zip(clauses, follow_ups, strict=True)
@@ -78,21 +76,44 @@ def interpret_tokens(
     )
 
 
-def count_missing_names(interpretation: Interpretation) -> int:
-    return sum(map(lacks_name, interpretation.calls))
-
-
-def interpret_with_calls(
-    text: str, context: RequestContext, earlier_requests: Sequence[Calls]
+def interpret_with_repairs(
+    tokens: Tokens, text: str, context: RequestContext, history: Sequence[HistoryEntry]
 ) -> Interpretation:
+    """Read "Ava had 120 at 1, sorry, 150" as a request followed by its own correction."""
+    tagged_tokens = tag_concepts(tokens)
+    index = next((i for i, t in enumerate(tagged_tokens) if i > 1 and "repair" in t.concepts), 0)
+    first = interpret_tokens(tokens[:index], text, context, history) if index else Interpretation()
+    if first.calls and not first.is_correction and first.calls[-1].tool not in FREE_TEXT_TOOLS:
+        second = interpret_tokens(tokens[index:], text, context, [HistoryEntry(text, first.calls)])
+        if second.is_correction:
+            return Interpretation(
+                calls=second.retained_calls + second.calls,
+                skipped_parts=first.skipped_parts + second.skipped_parts,
+                unmatched_parts=first.unmatched_parts + second.unmatched_parts,
+            )
+    return interpret_tokens(tokens, text, context, history)
+
+
+def count_gaps(interpretation: Interpretation) -> int:
+    """Count what the user would be asked for."""
+    if not interpretation.calls:
+        return 2 if interpretation.unmatched_parts else 0
+    return sum(lacks_name(call) + lacks_value(call) for call in interpretation.calls)
+
+
+def interpret_with_recovery(
+    text: str, context: RequestContext, history: Sequence[HistoryEntry]
+) -> Interpretation:
+    """Keep a lenient reading of a misheard name or word only when it fills a gap."""
     tokens = extract_entities(text, context)
-    first = interpret_tokens(tokens, text, context, earlier_requests)
-    recovered_tokens = recover_name(tokens, text, context) if count_missing_names(first) else None
-    if recovered_tokens is None:
-        return first
-    second = interpret_tokens(recovered_tokens, text, context, earlier_requests)
-    is_better = second.calls and count_missing_names(second) < count_missing_names(first)
-    return second if is_better else first
+    best = interpret_with_repairs(tokens, text, context, history)
+    for recover_tokens in (partial(recover_name, request_text=text, context=context), recover_word):
+        if count_gaps(best) and (recovered := recover_tokens(tokens)):
+            attempt = interpret_with_repairs(recovered, text, context, history)
+            is_complete = attempt.calls and not attempt.unmatched_parts
+            if is_complete and count_gaps(attempt) < min(count_gaps(best), 1 + bool(best.calls)):
+                tokens, best = recovered, attempt
+    return best
 
 
 def interpret_request(
@@ -101,15 +122,15 @@ def interpret_request(
     """Interpret `text`. `history` holds the user's earlier requests, oldest first."""
     if len(text) > MAX_REQUEST_LENGTH:
         raise ValueError(f"text has {len(text)} characters; the limit is {MAX_REQUEST_LENGTH}")
-    earlier_requests: list[Calls] = []
+    earlier_requests: list[HistoryEntry] = []
     for entry in history:
         calls = entry.calls
         if calls is None:
-            earlier = interpret_with_calls(entry.text, context, earlier_requests)
+            earlier = interpret_with_recovery(entry.text, context, earlier_requests)
             calls = earlier.retained_calls + earlier.calls
         if calls:
-            earlier_requests.append(calls)
-    interpretation = interpret_with_calls(text, context, earlier_requests)
+            earlier_requests.append(replace(entry, calls=calls))
+    interpretation = interpret_with_recovery(text, context, earlier_requests)
     if interpretation == Interpretation():
         return replace(interpretation, unmatched_parts=(UnmatchedPart(text.strip()),))
     return interpretation

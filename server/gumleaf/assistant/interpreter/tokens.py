@@ -90,6 +90,16 @@ def has_concept(tokens: Tokens, *concepts: str) -> bool:
     return any(not token.concepts.isdisjoint(concepts) for token in tokens)
 
 
+def list_word_spans(tokens: Tokens, max_length: int = 3) -> list[tuple[int, int]]:
+    """Return the start and end of each run of up to `max_length` ordinary words."""
+    return [
+        (start, end)
+        for start in range(len(tokens))
+        for end in range(start + 1, min(start + max_length, len(tokens)) + 1)
+        if all(token.kind is Kind.WORD for token in tokens[start:end])
+    ]
+
+
 def merge_tokens(tokens: Tokens, kind: Kind) -> Token:
     """Return one placeholder token of `kind` that spans `tokens`."""
     return Token(kind.placeholder, tokens[0].start, tokens[-1].end, kind)

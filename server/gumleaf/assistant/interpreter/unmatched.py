@@ -6,7 +6,7 @@ from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls
 from gumleaf.assistant.interpreter.arguments.quantities import is_amount, select_times
 from gumleaf.assistant.interpreter.calls import DialogueAct, SkippedPart, ToolCall, UnmatchedPart
 from gumleaf.assistant.interpreter.classification.classifier import load_classifier
-from gumleaf.assistant.interpreter.clauses.clause import CONFIDENT_SCORE, TOOLS_BY_LABEL, Clause
+from gumleaf.assistant.interpreter.clauses.clause import TOOLS_BY_LABEL, Clause
 from gumleaf.assistant.interpreter.entities.name_phrases import get_ids
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
@@ -18,6 +18,7 @@ from gumleaf.assistant.interpreter.tokens import (
 )
 from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, FREE_TEXT_TOOLS, Tool
 
+MIN_SMALL_TALK_SCORE = 0.25
 NEAREST_TOOL_COUNT = 3
 UNRECORDED_ACTS = (DialogueAct.MEDICATION, DialogueAct.TEMPERATURE)
 
@@ -64,7 +65,7 @@ def is_understood(clause: Clause) -> bool:
     if clause.act is not DialogueAct.SMALL_TALK:
         return clause.act is not None
     has_entity = has_kind(clause.tokens, Kind.CHILD, Kind.AMOUNT, Kind.TIME)
-    is_familiar = has_concept(clause.tokens, "pleasantry") or clause.score > -CONFIDENT_SCORE
+    is_familiar = has_concept(clause.tokens, "pleasantry") or clause.score > MIN_SMALL_TALK_SCORE
     return is_familiar and not has_entity
 
 

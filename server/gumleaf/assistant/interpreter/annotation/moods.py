@@ -68,6 +68,10 @@ def choose_opening_mood(stretch: Tokens, previous_mood: Mood, terminator: str) -
         terminator == "?" and not has_concept(stretch, "polite") and not is_word(first, "command")
     ):
         return Mood.QUESTION
+    if stretch[-1].text == "yet" and not any(
+        token.text in ("not", "no", "nobody") for token in stretch
+    ):
+        return Mood.QUESTION
     if has_concept(stretch, "deferred"):
         return Mood.FUTURE
     if has_concept(stretch, "not_yet", "elsewhere"):

@@ -6,13 +6,14 @@ from typing import NamedTuple
 
 from gumleaf.assistant.interpreter.arguments import corrections
 from gumleaf.assistant.interpreter.arguments.inheritance import (
+    has_value,
     inherit_target,
     list_stated_fields,
     repeat_call,
 )
 from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls, build_tool_calls
 from gumleaf.assistant.interpreter.arguments.reconciliation import list_exceptions
-from gumleaf.assistant.interpreter.calls import DialogueAct, ToolCall
+from gumleaf.assistant.interpreter.calls import DialogueAct, HistoryEntry, ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.ellipsis import is_elliptical
 from gumleaf.assistant.interpreter.clauses.tool_relations import (
@@ -100,8 +101,13 @@ def exclude_from_room(entry: ClauseCalls, earlier: Calls) -> FollowUp | None:
     is_other_event = entry.calls and not own_calls and entry.clause.tool != Tool.MARK_CHILD_ABSENT
     is_bare_name = any(list_stated_fields(call) == ["children"] for call in own_calls)
     exceptions = list_exceptions(room_call, entry)
-    if not exceptions or is_other_event or (is_bare_name and entry.clause.is_elliptical):
+    if not exceptions or is_other_event or any(call.time for call in entry.calls):
         return None
+    if is_bare_name and entry.clause.is_elliptical:
+        # "And Eli" continues "except Max"; with no exception so far it names the only child.
+        if not room_call.excluded_children:
+            return None
+        own_calls = []
     own_calls = [
         replace(call, meal_type=call.meal_type or room_call.meal_type) for call in own_calls
     ]
@@ -135,9 +141,32 @@ def resolve_follow_up(entry: ClauseCalls, earlier: Calls, context: RequestContex
             has_concept(clause.tokens, "same") and stated.tool is sources[-1].tool
         ):
             result += [repeat_call(source, stated, clause) for source in sources]
+        elif stated.tool is Tool.RECORD_MEAL:
+            result.append(replace(stated, meal_type=stated.meal_type or sources[-1].meal_type))
         else:
             result.append(stated)
     return FollowUp(result, replaced, split_calls)
+
+
+def resolve_follow_ups(
+    entries: Sequence[ClauseCalls], history: Sequence[HistoryEntry], context: RequestContext
+) -> list[FollowUp]:
+    """A new whole-room record, or a complete request after a Confirm, stands on its own."""
+    latest = history[-1] if history else HistoryEntry("")
+    is_new_round = any(call.room for entry in entries for call in entry.calls)
+
+    def is_independent(clause: Clause) -> bool:
+        refers_back = clause.is_elliptical or has_concept(
+            clause.tokens, "correction", "edit", "same"
+        )
+        return (latest.is_confirmed or is_new_round) and not refers_back
+
+    return [
+        resolve_follow_up(entry, latest.calls, context)
+        if latest.calls and not is_independent(entry.clause)
+        else FollowUp(entry.calls)
+        for entry in entries
+    ]
 
 
 def inherit_earlier_target(entry: ClauseCalls, earlier: Calls) -> ClauseCalls:
@@ -154,6 +183,9 @@ def inherit_earlier_target(entry: ClauseCalls, earlier: Calls) -> ClauseCalls:
     follows_question = (
         bool(sources) and sources[-1] is earlier[-1] and earlier[-1].tool in READ_TOOLS
     )
-    if not sources or not (has_reference or is_continuation or follows_question):
+    is_generic = has_concept(clause.tokens, "log", "child_noun") and not any(map(has_value, calls))
+    if not sources or not (
+        has_reference or ((is_continuation or follows_question) and not is_generic)
+    ):
         return entry
     return ClauseCalls(clause, [inherit_target(call, sources[-1], clause) for call in calls])

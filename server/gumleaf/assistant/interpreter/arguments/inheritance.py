@@ -15,6 +15,7 @@ CHILD_TARGET_TOOLS = ROOM_TARGET_TOOLS | {
     Tool.VOID_RECORD,
     Tool.UPDATE_RECORD,
 }
+VALUE_TOOLS = (Tool.RECORD_NAPPY, Tool.RECORD_TOILET, Tool.RECORD_MEAL, Tool.RECORD_BOTTLE)
 OPTIONAL_TARGET_TOOLS = (Tool.GET_BALANCE, Tool.VOID_RECORD, Tool.RECORD_SLEEP_CHECK)
 
 
@@ -33,6 +34,10 @@ def lacks_name(call: ToolCall) -> bool:
 
 def has_value(call: ToolCall) -> bool:
     return bool(call.detail or call.meal_portion) or call.amount_ml is not None
+
+
+def lacks_value(call: ToolCall) -> bool:
+    return call.tool in VALUE_TOOLS and not has_value(call)
 
 
 def list_stated_fields(call: ToolCall) -> list[str]:

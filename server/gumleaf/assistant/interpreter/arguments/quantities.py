@@ -91,6 +91,6 @@ def find_amount_drunk(tokens: Tokens) -> Token | None:
         volume = sum(token.number or 0 for token in amounts)
     elif len(amounts) == 1 and leftovers and not (was_drunk and "drink" in concepts):
         volume -= leftovers[0].number or 0
-    elif len(amounts) == 1 and "half" in concepts and not was_drunk:
+    elif len(amounts) == 1 and "half" in concepts and not has_concept(tokens, "half_bottle"):
         volume /= 2
     return smallest if volume == smallest.number else smallest._replace(number=volume, ounces=None)

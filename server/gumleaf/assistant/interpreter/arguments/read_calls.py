@@ -26,6 +26,7 @@ ROOM_READ_TOOLS = (
     Tool.GET_ATTENDANCE,
     Tool.GET_DUE_CARE_TASKS,
     Tool.GET_HEALTH_ALERTS,
+    Tool.GET_TEAM,
 )
 HISTORY_TOOLS = (Tool.GET_ROOM_SUMMARY, Tool.GET_CHILD_STATUS)
 
@@ -71,8 +72,10 @@ def build_read_calls(
         return [ToolCall(tool)]
     if tool is Tool.SWITCH_CENTRE:
         return [build_switch_call(tokens, context)]
+    staff = collect_references(select_kind(tokens, Kind.STAFF)) if tool is Tool.GET_TEAM else ()
     call = ToolCall(
         tool,
+        staff=staff[0] if len(staff) == 1 else None,
         children=find_children(tokens) if tool in CHILD_READ_TOOLS else (),
         all_centres=has_concept(tokens, "all_centres"),
         week_offset=find_week_offset(tokens) or 0,

@@ -69,7 +69,7 @@ def is_explanation(call: ToolCall, clause: Clause, all_calls: Sequence[ToolCall]
     excluded_ids = {
         child.candidate_ids
         for other in all_calls
-        if other.room
+        if other.room and (other.tool, call.tool) != (Tool.RECORD_REST, Tool.START_SLEEP)
         for child in other.excluded_children
     }
     is_excluded = any(child.candidate_ids in excluded_ids for child in call.children)

@@ -71,6 +71,9 @@ def apply_timing(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[ToolC
             set_time(replace(call, tool=period_tools[index % 2]), token, tokens, now)
             for index, token in enumerate(times)
         ]
+    if period_tools and times and has_concept(tokens, "until_now"):
+        start, end = (replace(call, tool=tool) for tool in period_tools)
+        return [set_time(start, times[0], tokens, now), end]
     if times:
         call = set_time(call, times[-1 if call.tool is Tool.UPDATE_RECORD else 0], tokens, now)
     elif durations and has_concept(tokens, "ongoing"):

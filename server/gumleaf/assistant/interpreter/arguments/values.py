@@ -25,6 +25,8 @@ def find_detail(tokens: Tokens, tool: Tool) -> str | None:
     is_toilet = tool is Tool.RECORD_TOILET
     if is_toilet and concepts & {"accident", "toilet_accident"}:
         return "accident"
+    if {"attempt", "nothing"} <= concepts:
+        return "dry"
     if "wet_and_soiled" in concepts or {"wet", "soiled"} <= concepts:
         return "wet_and_soiled"
     for detail in ("soiled", "wet", "dry"):

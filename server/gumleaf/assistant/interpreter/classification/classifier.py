@@ -18,6 +18,10 @@ from gumleaf.assistant.interpreter.classification.features import extract_featur
 from gumleaf.assistant.interpreter.examples import Example, load_examples
 from gumleaf.assistant.interpreter.tokens import Token, Tokens
 
+FALLBACK_LABELS = ("small_talk", "follow_up")
+FALLBACK_HANDICAP = 0.25
+"""These labels need no evidence, so they must beat one that has some by this much."""
+
 
 class Prediction(NamedTuple):
     label: str
@@ -65,5 +69,5 @@ def classify_clause(tokens: Tokens) -> list[Prediction]:
     predictions = load_classifier().score_labels(tokens)
     return sorted(
         (each for each in predictions if each.score >= min_scores[each.label]),
-        key=lambda prediction: -prediction.score,
+        key=lambda each: FALLBACK_HANDICAP * (each.label in FALLBACK_LABELS) - each.score,
     )

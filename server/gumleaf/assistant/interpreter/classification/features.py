@@ -4,7 +4,7 @@ from itertools import combinations, groupby, pairwise
 
 from gumleaf.assistant.interpreter.annotation.name_lists import is_inside_list
 from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens
-from gumleaf.assistant.interpreter.vocabulary import get_words
+from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
 
 CHARACTER_WEIGHT = 0.5
 WORD_WEIGHT = 1.0
@@ -14,16 +14,18 @@ MAX_PAIRED_CONCEPTS = 8
 
 
 def select_content_tokens(tokens: Tokens) -> list[Token]:
-    """Drop fillers, punctuation, exclusions and the separators of name lists."""
-    fillers = get_words("filler")
-    return [
-        token
-        for index, token in enumerate(tokens)
-        if token.kind is not Kind.PUNCTUATION
-        and token.text not in fillers
-        and not token.is_excluded
-        and not (token.text == "and" and (index == 0 or is_inside_list(tokens, index)))
-    ]
+    """Drop fillers, asides, punctuation, exclusions and the separators of name lists."""
+    result = []
+    is_aside = False
+    for index in range(skip_words(tokens, 0, "connective"), len(tokens)):
+        token = tokens[index]
+        is_aside = "aside" in token.concepts or (is_aside and token.continues_phrase)
+        is_link = token.kind is Kind.PUNCTUATION or (
+            token.text == "and" and is_inside_list(tokens, index)
+        )
+        if not (is_aside or is_link or token.is_excluded or is_word(token, "filler")):
+            result.append(token)
+    return result
 
 
 def list_symbols(token: Token) -> list[str]:

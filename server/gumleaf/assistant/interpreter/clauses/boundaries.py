@@ -44,9 +44,9 @@ def is_instruction(fragment: Clause) -> bool:
 
 def ends_free_text(current: Clause, fragment: Clause) -> bool:
     """Events inside a message, incident, ticket or help query are content, not records."""
+    is_other_child = bool(current.children) and names_other_child(current, fragment)
     if not fragment.is_confident_tool:
         return False
-    is_other_child = bool(current.children) and names_other_child(current, fragment)
     is_addition = has_word(fragment.openers, "addition")
     if fragment.tool is current.tool:
         return is_other_child and is_instruction(fragment) and fragment.tool in FREE_TEXT_TOOLS
@@ -105,7 +105,8 @@ def changes_subject(current: Clause, fragment: Clause) -> bool:
     if current.children and has_concept(fragment.tokens, "whole_room"):
         return has_concept(fragment.tokens, "others") or fragment.is_confident_tool
     if has_kind(fragment.tokens, Kind.STAFF) != has_kind(current.tokens, Kind.STAFF):
-        return current.tool in STAFF_TOOLS and fragment.tool in STAFF_TOOLS
+        is_same_person = all(has_concept(c.tokens, "first_person") for c in (current, fragment))
+        return current.tool in STAFF_TOOLS and fragment.tool in STAFF_TOOLS and not is_same_person
     return any(
         collect_ids(current, kind) and collect_ids(fragment, kind) - collect_ids(current, kind)
         for kind in (Kind.ROOM, Kind.STAFF)
@@ -141,9 +142,11 @@ def is_question(clause: Clause) -> bool:
 def stands_alone(clause: Clause) -> bool:
     """A statement that names nobody needs a higher score to count as a request of its own."""
     is_explicit = (
-        is_instruction(clause) or is_question(clause) or has_word(clause.openers, "addition")
+        is_instruction(clause)
+        or is_question(clause)
+        or has_kind(clause.tokens, Kind.TIME, Kind.AMOUNT)
     )
-    has_subject = has_target(clause) or has_concept(clause.tokens, "child_pronoun", "first_person")
+    has_subject = has_target(clause) or has_concept(clause.tokens, "first_person")
     if is_explicit or (has_subject and clause.tool not in READ_TOOLS):
         return clause.is_confident_tool
     return clause.score > 0.1
@@ -168,7 +171,8 @@ def starts_new_clause(current: Clause, fragment: Clause) -> bool:
     if current.tool is None or fragment.tool is None:
         return False
     if describe_same_event(current.tool, fragment.tool):
-        return False
+        is_added = has_word(fragment.openers, "addition") and current.tool is not fragment.tool
+        return is_added and (is_question(fragment) or is_instruction(fragment))
     if current.tool in READ_TOOLS and fragment.tool in READ_TOOLS:
         # "Who's in today, staff wise" is one question.
         is_asked = is_instruction(fragment) or is_word(fragment.first_word, "auxiliary")

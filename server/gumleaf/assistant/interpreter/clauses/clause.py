@@ -10,7 +10,7 @@ from gumleaf.assistant.interpreter.tools import Tool
 from gumleaf.assistant.interpreter.vocabulary import skip_words
 
 MIN_SCORE = -0.7
-CONFIDENT_SCORE = -0.25
+CONFIDENT_SCORE = -0.4
 UNSUPPORTED = "unsupported"
 FOLLOW_UP = "follow_up"
 TOOLS_BY_LABEL = {tool.value: tool for tool in Tool}

@@ -2,7 +2,8 @@
 
 from gumleaf.assistant.interpreter.annotation.concepts import collect_concepts, get_concept_group
 from gumleaf.assistant.interpreter.clauses.clause import FOLLOW_UP, Clause
-from gumleaf.assistant.interpreter.tokens import Kind, Mood, Tokens, has_kind
+from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
+from gumleaf.assistant.interpreter.tokens import Kind, Mood, Tokens, has_concept, has_kind
 from gumleaf.assistant.interpreter.tools import READ_TOOLS, STAFF_TOOLS, Tool
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
 
@@ -18,6 +19,19 @@ def count_unexplained_words(tokens: Tokens) -> int:
     )
 
 
+def has_other_tool(clause: Clause, tool: Tool) -> bool:
+    """Tell whether `clause` is a complete request for a tool unrelated to `tool`."""
+    if clause.tool is None or describe_same_event(clause.tool, tool):
+        return False
+    if clause.tool in STAFF_TOOLS and tool not in STAFF_TOOLS:
+        return has_word(clause.tokens, "first_person")
+    if clause.tool in READ_TOOLS:
+        return tool not in READ_TOOLS and clause.score > 0
+    # "Rose 820" may be a time, but "Rose had 120" is a bottle.
+    has_words = any(t.kind is Kind.WORD and not is_word(t, "opener") for t in clause.tokens)
+    return has_words and clause.score > 0 and not has_concept(clause.tokens, "correction", "edit")
+
+
 def is_elliptical(clause: Clause, tool: Tool) -> bool:
     """Tell whether `clause` states arguments of `tool` and no event of its own."""
     tokens = clause.tokens
@@ -25,15 +39,13 @@ def is_elliptical(clause: Clause, tool: Tool) -> bool:
     concepts = collect_concepts(tokens, Mood.ASSERTED, Mood.QUESTION, Mood.FUTURE)
     if concepts - value_concepts - get_concept_group("neutral"):
         return False
-    if clause.tool in STAFF_TOOLS and tool not in STAFF_TOOLS and has_word(tokens, "first_person"):
-        return False
     if has_kind(tokens, Kind.AMOUNT) and tool is not Tool.RECORD_BOTTLE:
         return False
     has_value = not concepts.isdisjoint(value_concepts) or any(
         token.kind in (Kind.NUMBER, Kind.AMOUNT, Kind.TIME) and token.mood is not Mood.NEGATED
         for token in tokens
     )
-    if tool not in READ_TOOLS and clause.tool in READ_TOOLS and clause.score > 0:
+    if has_other_tool(clause, tool):
         return False
     if not has_value and any(token.mood is Mood.NEGATED for token in tokens):
         return clause.label == FOLLOW_UP and has_kind(tokens, *NAME_KINDS)

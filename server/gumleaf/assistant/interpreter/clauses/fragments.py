@@ -46,12 +46,24 @@ def is_boundary(tokens: Tokens, start: int, index: int) -> bool:
         return False
     if previous.text == "?" or is_separator(tokens, index):
         return True
+    if is_word(token, "question_word") and is_word(get_token(tokens, index + 1), "auxiliary"):
+        return (
+            not is_word(previous, "embeds_question")
+            and token.text != "which"
+            and "exclamation" not in token.concepts
+        )
+    if previous.kind is Kind.CHILD and not is_word(get_token(tokens, start), "subordinator"):
+        return "polite" in token.concepts and states_event(tokens[start:index])
     if is_word(previous, "continues_clause") or not states_event(tokens[start:index]):
         return False
     if starts_question(tokens, skip_words(tokens, start, "opener")) and is_word(token, "auxiliary"):
         return False
     is_question = is_word(token, "question_opener") and starts_question(tokens, index)
-    return is_question or is_word(token, "subject_pronoun") or "polite" in token.concepts
+    return (
+        is_question
+        or is_word(token, "subject_pronoun")
+        or has_concept([token], "polite", "separator")
+    )
 
 
 def split_at_separators(tokens: Tokens) -> list[Tokens]:
@@ -105,7 +117,7 @@ def score_as_request(tokens: Tokens) -> float:
 
 def choose_split(tokens: Tokens, first_end: int, second_start: int) -> int | None:
     """Choose where the words between two names stop belonging to the first."""
-    following = tokens[skip_words(tokens, second_start, "child_list") :]
+    following = tokens[skip_words(tokens, second_start + 1, "child_list") :]
     is_subject = (
         states_event(following[:6]) or has_kind(following[:3], Kind.NUMBER, Kind.TIME)
     ) and not is_word(tokens[second_start - 1], "takes_child")
@@ -137,6 +149,12 @@ def split_between_children(tokens: Tokens) -> list[Tokens]:
         if not tokens[indexes[0]].is_excluded
         and not is_word(get_token(tokens, indexes[0] - 1), "companion_marker")
     ]
+    name_lists += [
+        [index]
+        for index, token in enumerate(tokens)
+        if (token.text == "everyone" or "others" in token.concepts) and not token.continues_phrase
+    ]
+    name_lists.sort()
     splits = [0]
     ends = [*(indexes[0] for indexes in name_lists[2:]), len(tokens)]
     for (first, second), end in zip(pairwise(name_lists), ends, strict=False):
@@ -159,6 +177,8 @@ def score_event_split(tokens: Tokens, index: int) -> float | None:
     if is_word(token, "incomplete_ending") and not (is_target or is_word(token, "predicate_start")):
         return None
     if previous.concepts & get_concept_group("detail") and "nappy" in token.concepts:
+        return None
+    if index == len(tokens) - 1 and previous.kind is not Kind.TIME:
         return None
     first, second = build_clause(tokens[:index]), build_clause(tokens[index:])
     if not (first.tool and second.tool) or min(first.score, second.score) < 0:

@@ -1,10 +1,10 @@
 """Joins fragments into clauses, one for each request."""
 
-from collections.abc import Sequence
 from dataclasses import replace
 
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.calls import DialogueAct
+from gumleaf.assistant.interpreter.clauses.background import demote_background
 from gumleaf.assistant.interpreter.clauses.boundaries import RECORD_EDIT_TOOLS, starts_new_clause
 from gumleaf.assistant.interpreter.clauses.clause import (
     UNSUPPORTED,
@@ -15,9 +15,8 @@ from gumleaf.assistant.interpreter.clauses.clause import (
 from gumleaf.assistant.interpreter.clauses.ellipsis import is_elliptical
 from gumleaf.assistant.interpreter.clauses.fragments import split_fragments
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
-from gumleaf.assistant.interpreter.tokens import Mood, Tokens, get_token, has_concept
+from gumleaf.assistant.interpreter.tokens import Mood, Tokens, has_concept
 from gumleaf.assistant.interpreter.tools import (
-    CHILD_RECORD_TOOLS,
     FREE_TEXT_TOOLS,
     READ_TOOLS,
     WRITE_TOOLS,
@@ -33,6 +32,15 @@ def inherit_tool(clause: Clause, previous: Clause | None) -> Clause:
     if previous and previous.tool and is_elliptical(clause, previous.tool):
         return replace(clause, label=previous.label, score=previous.score, is_elliptical=True)
     return clause
+
+
+def is_second_message(current: Clause, fragment: Clause) -> bool:
+    """Recognise the end of "message Ava's mum about hats and Leo's dad about nappies"."""
+    return (
+        current.tool is Tool.CREATE_MESSAGE_DRAFT
+        and "next_recipient" in fragment.tokens[0].concepts
+        and not is_word(current.tokens[-1], "recipient")
+    )
 
 
 def continues_mood(current: Clause, fragment: Clause) -> bool:
@@ -81,27 +89,13 @@ def join_clauses(current: Clause, fragment: Clause) -> Clause:
     )
 
 
-def demote_background(fragment: Clause, fragments: Sequence[Clause]) -> Clause:
-    """Take the tool from "when I changed him" and from a symptom that explains a record."""
-    other_tools = {other.tool for other in fragments if other is not fragment and other.tool}
-    subject = get_token(fragment.tokens, len(fragment.openers) + 1)
-    if other_tools and is_word(fragment.first_word, "subordinator") and is_word(subject, "subject"):
-        is_background = fragment.tool is not Tool.SEARCH_HELP
-        return replace(fragment, label=DialogueAct.SMALL_TALK) if is_background else fragment
-    is_symptom = fragment.tool is Tool.CREATE_INCIDENT_DRAFT and not has_concept(
-        fragment.tokens, "incident", "injury", "first_aid"
-    )
-    if is_symptom and fragments[0].tool in CHILD_RECORD_TOOLS and fragment.tool not in other_tools:
-        return replace(fragment, label=UNSUPPORTED) if fragments[0].score > 0.3 else fragment
-    return fragment
-
-
 def split_clauses(tokens: Tokens) -> list[Clause]:
     clauses: list[Clause] = []
-    fragments = list(map(build_clause, split_fragments(tokens)))
-    for fragment in (demote_background(each, fragments) for each in fragments):
+    for fragment in demote_background([build_clause(each) for each in split_fragments(tokens)]):
         if not clauses:
             clauses.append(fragment)
+        elif is_second_message(clauses[-1], fragment):
+            clauses.append(replace(fragment, label=clauses[-1].label, score=clauses[-1].score))
         elif continues_mood(clauses[-1], fragment):
             joined_tokens = mark_moods([*clauses[-1].tokens, *fragment.tokens])
             clauses[-1] = replace(clauses[-1], tokens=joined_tokens)

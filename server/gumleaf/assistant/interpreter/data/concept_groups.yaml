@@ -20,14 +20,14 @@ neutral: >
   others, my_room, there, except, leave_out, negator, polite, exclamation, correction, meant, same,
   same_time, another, morning, evening, background, pleasantry, confirm, mistake, edit, log, entry,
   both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel,
-  afterwards, farewell, aside
+  afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
 after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change
 after record_toilet: wet, soiled, dry, wet_and_soiled, nothing, portion_none, accident
 after record_meal: >
   portion_all, portion_most, portion_some, portion_none, implied_all, implied_some, half, nothing,
-  finish, breakfast, morning_tea, lunch, afternoon_tea, late_snack
+  finish, breakfast, morning_tea, lunch, afternoon_tea, late_snack, bites
 after record_bottle: portion_none, nothing, drink, offer, leftover
 after move_child: in, move
 after move_staff: in, move
@@ -42,3 +42,4 @@ after get_health_alerts: in
 after get_room_summary: in
 after create_message_draft: all_families
 after sign_out_staff: out
+staff: first_person, break, clock_in, clock_out, responsible_person, cover, non_contact

@@ -13,7 +13,9 @@ wet: >
   wet, wee, weed, weeing, peed, peeing, urine, urinated, urinate, soaked, soaking, sopping, soggy,
   damp, drenched, saturated, sodden, tinkle, tinkled, piddle, widdle, wees, number 1, number ones,
   wet pull up/ups, wettie, pissed, piss, leaked, wizz, whizz, pipi, wets,
-  $wet_word and/$slash/plus a? $soiled_word, $soiled_word and/$slash/plus a? $wet_word
+  $wet_word and/$slash/plus a? $soiled_word, $soiled_word and/$slash/plus a? $wet_word, waterlogged,
+  squishy, heavy, dripping, wringing, a leak, a slash, sprinkle, piddled, pissy, wetty, flooded,
+  moist
 soiled: >
   soiled, dirty, poo, pooed, pooped, pooey, poopy, pooy, pooing, pooping, poohey, pooie, bm, bowel,
   bowels, bowel movement/motion, stool, stools, faeces, feces, number 2/3, number twos/threes,
@@ -22,7 +24,9 @@ soiled: >
   nuggets, pongy, whiffy, filled $own, turd, explosive, $wet_word and/$slash/plus a? $soiled_word,
   $soiled_word and/$slash/plus a? $wet_word, dropped a bomb/load/deuce/log, reeks, reeked, stinks,
   stank, ripe, chocolate, brown, poopie, poo poo, sharted, diarrhoea, runny, a present, pebbles,
-  skid, skidmark, humdinger, filthy, mucky, poopsplosion, shitty
+  skid, skidmark, humdinger, filthy, mucky, poopsplosion, shitty, crime scene, biohazard, mudslide,
+  bomb, doozy, shocker, a load, a dump, parcel, nuclear, toxic, poo bomb, poopocalypse, apoocalypse,
+  poomageddon, shart, grogan, pong, funky, stinkbomb, loaded, solid 1
 dry: dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet
 wet_and_soiled: the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty
 both: both
@@ -30,10 +34,12 @@ nothing: >
   nothing, nil, nada, zilch, no luck/result/results/success/joy/go/action/output/dice,
   did/could not do anything, not a drop/thing/sausage, unsuccessful, false alarm, empty,
   without success/luck/result, did not produce, only/just sat, no anything,
-  did/could not go ($punctuation/though/this/at/but/and/{time})
+  did/could not go ($punctuation/though/this/at/but/and/{time}),
+  (but) (he/she?) could/did not ($punctuation), could not manage
 toilet: >
-  toilet, toilets, toileting, toileted, potty, loo, dunny, bathroom, lavatory, pottie, wc, throne, potties, washroom,
-  toilet round/run
+  toilet, toilets, toileting, toileted, potty, loo, dunny, bathroom, lavatory, pottie, wc, throne,
+  potties, washroom, toilet round/run, bog, lav, toot, crapper, thunderbox, little boys/girls room,
+  pot
 accident: accident, accidents
 toilet_accident: >
   wet/weed/peed/soiled/pooed/pooped/wee/poo/soaked/dirtied/messed in/through? his/her/their/the $clothes,
@@ -46,7 +52,9 @@ toilet_accident: >
   wee/weed/peed/pooed all? on/over/in the floor/carpet/mat/couch/chair/sandpit/bed/rug,
   not quite? get/make it? to the toilet/potty/loo/bathroom/dunny in time,
   not quite? make it to the toilet/potty/loo/bathroom/dunny, wet through his/her $clothes,
-  not hold it/on, weed/peed/pooed all over, oopsie in, wee/poo down his/her leg/legs
+  not hold it/on, weed/peed/pooed all over, oopsie in, wee/poo down his/her leg/legs, sprung a leak,
+  $clothes and socks/shoes/$clothes $be? all? wet/soaked, oopsie, whoopsie, did not get to,
+  new/spare/fresh undies/knickers, ({child}/he/she) $have? leaked (on/in), caught short
 
 # Sleep and rest
 sleep_start: >
@@ -66,7 +74,13 @@ sleep_start: >
   sacked out, conking/crashing out, drifted, nodded, gone to the land,
   finally dropped/gone/went off, gave in to sleep, off like a light, snoozefest, slumber,
   slumbering, having a/his/her little/big/morning/afternoon? sleep/nap/snooze/kip,
-  eyes $be? shut/closed, closed/shut his/her eyes
+  eyes $be? shut/closed, closed/shut his/her eyes, catching flies, bye byes, ko, koed, knocked out,
+  zonko, gonski, gone to sleepyland, sleepyland, snooze town/land/mode, noddy land, in noddyland,
+  cactus in, dead asleep, dozed, sleepy time/town, counting sheep, down for the count, drifted away,
+  dreaming, slumberland, powered down/off, shut down, switched off, flat out asleep, out flat,
+  succumbed, gone under, carked it (in/on), wiped out (in/on) ($own) (cot/bed/mat), flaked it,
+  crashed and burned, off in/to noddy/sleepy/lala/dream, having/getting/catching some shut/shuteye,
+  {number} winks, nanna/nana/power nap, hit the pillow, sound as a pound, $go bye byes
 down: down, $go down, $put/laid/settled/got * down, settled, tucked * in, down for $own? nap/sleep/snooze/kip
 sleep: sleep, nap, naps, snooze, kip, zzz, zz, zzzz, siesta, catnap, shut eye, shuteye, sleeps, a wink
 slept: slept, napped, snoozed, kipped, dozed, sleeped
@@ -78,7 +92,11 @@ wake: >
   eyes $be? just? popped/wide? open, stirred, no longer asleep/sleeping,
   not asleep/sleeping anymore, done sleeping/napping, came to life, back from dreamland, emerged,
   up and playing/happy/smiling, $finish $own? sleeping/napping, up from $own? rest/quiet time?,
-  $get up from $own? rest time?, awake/woke up? from/after $own? rest time?, woke/woken up? with
+  $get up from $own? rest time?, awake/woke up? from/after $own? rest time?, rejoined us,
+  back online, rebooted, come/came to ($punctuation), roused, arisen, re surfaced, popped up, alive,
+  up and kicking/going/chatting/crying/yelling/screaming, sitting/standing up in $own cot/bed,
+  chatting/babbling/singing away? in $own cot, peepers, nap $be? over/done/finished, bushy tailed,
+  back from the dead/land
 up: up, $get * up
 rest: >
   rest, rested, resting, rests, quiet time, lie/lay/laid/lying/lied/laying down, liedown, laydown,
@@ -86,14 +104,23 @@ rest: >
   quiet activities/activity/play, lay/lying/laid/lie/laying on $own mat/bed/stretcher/cushions,
   books/book/puzzles/read/reading on his/her mat/bed, quiet on his/her mat/bed,
   quietly on his/her mat/bed, awake on his/her mat/bed,
-  lay/lying/laid/lie/laying quietly/awake/still
+  lay/lying/laid/lie/laying quietly/awake/still, vegged, veged, vegging, chillax, chillaxed,
+  chillaxing, lounged, lounging, lazed, zoned out, mellowed, recharged, feet up, horizontal,
+  quiet spell/lie/lay/moment, chill/calm time, bludge, lay/laid/lying there (with/quietly/awake),
+  meditation, rested his/her eyes/body, wind down, wound down, ({child}) (had/took) (a) breather
 sleep_check: >
   sleep/sleeping/cot/cots/sids/breathing/bed/sleeper/sleepers/nap/safety/rest room? check/checks/checked/checking/obs/round,
-  safe sleep, {duration} check/checks, check/checked/checking on? all? the/my/our? sleepers/cots/sleeping/sleep,
-  check/checked the cot/sleep room
+  safe sleep, {duration} check/checks,
+  check/checked/checking on? all? the/my/our? sleepers/cots/sleeping/sleep,
+  check/checked the cot/sleep room,
+  lap/sweep/round/rounds/walk/tour of/through/around the cot/cots/sleep/sleepers,
+  eyes on the sleepers/cots, cot/sleep patrol/sweep/watch, red nose check,
+  sleep/cot (room?) observation/observations
 check: >
   check, checks, checked, checking, looked/look in? on/at, peeked, peek, squiz, sighted, observed,
-  stuck/popped/poked my head, eyeballed, did the rounds
+  stuck/popped/poked my head, eyeballed, did the rounds, gander, stickybeak, sticky beak, sticky,
+  look in, had a look, glance, glanced, peep, peeped, sussed, poked my nose, been in to? see/check,
+  look see, optic
 breathing: breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising, colour $be? good, good colour
 cot: cot, cots, bed, beds, mat, mats, stretcher, cot/sleep room, sleepers, crib, bassinet
 ongoing: been, for the last/past
@@ -112,8 +139,7 @@ eat: >
 meal: >
   meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
   servings, helping, helpings, cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
-  clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty, bites, spoonfuls, mouthfuls,
-  a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites
+  clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty
 food: >
   pasta, rice, sandwich, sandwiches, sanga, sangas, fruit, toast, cereal, porridge, weetbix, yoghurt, yogurt, puree, veggies, vegies,
   vegetables, banana, apple, crackers, cheese, spag bol, spaghetti, curry, soup, chicken, noodles, muffin, mash, pikelets, lasagne,
@@ -131,10 +157,15 @@ portion_all: >
   clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty, nothing left, left nothing,
   not a crumb/scrap left, did not leave a/any/anything, completely, fully,
   whole/entire/full ($meal_noun/serve/serving/morning/afternoon/late/bottle),
-  every last/single? bit of
+  every last/single? bit of, licked the/his/her plate/bowl clean,
+  not a crumb/scrap/skerrick/speck left, down to the last, clean sweep, whole shebang/kit,
+  the entire thing/lot, all gone, went back for more, asked for more, full serve/portion/amount,
+  2/3 lots/plates/rounds, double helping/helpings/serve, plate spotless, did not leave
 implied_all: >
-  finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed, scoffed, gobbled, hoovered,
-  annihilated, destroyed, ate * up
+  finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed,
+  scoffed, gobbled, hoovered, annihilated, destroyed, ate * up, knocked off (his/her),
+  cleaned up (his/her), made short work, put away (his/her), murdered, obliterated, vacuumed,
+  mowed through, ploughed through, scarfed, woofed, chowed down, nailed (his/her)
 portion_most: >
   most, mostly, majority, nearly/almost/practically/basically all/everything/finished/finish,
   nearly/almost the whole/lot, nearly/almost the whole thing/lot,
@@ -157,7 +188,8 @@ portion_some: >
   a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites, bugger all, next to nothing,
   1 $slash 2/4/3, less than half, had a go at, a bite/spoonful/mouthful or 2, grazed on,
   played with, pushed * around, only ate/had the, just ate the, a tad, couple of spoons, hardly,
-  barely
+  barely, halfway, half way, a nibble, a lick, sparrow, like a bird, a fraction, bits and pieces,
+  barely a, hardly a, a handful, a few pieces
 implied_some: some, did not eat/have all, not eat all, did not finish
 portion_none: >
   none, nothing, nil, refused, refuse, refuses, refusing, refusal, rejected, declined,
@@ -172,12 +204,18 @@ portion_none: >
   no thanks to, boycotted, snubbed, shunned, nothing to do with, nothing doing,
   did/would not have a bite/drop/sip/bar/thing, clamped, flat out refused, ate no,
   had no (lunch/breakfast/morning/afternoon), sweet fa, none eaten, not eaten any/anything,
-  threw it all on
+  threw it all on, a no go?, a hard/big/flat no/pass, no go, no dice/deal, hard pass,
+  went in the bin, straight in the bin, on the floor instead, not a bar, turned * down, passed on,
+  gave * a miss, gave $own? (morning/afternoon?) ($meal_noun/bottle) a miss, would not have it,
+  not have a bar of, squat, diddly, zip, spat the dummy, on strike, would not latch,
+  did/would not have 1, not 1 bit, rejecting, wants nothing,
+  skipped (lunch/breakfast/morning/afternoon/his/her)
 half: half
 bottle: bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, top up
 drink: >
-  $drink, sculled, skulled, guzzled, downed, chugged, necked, drained, sipped, gulped, knocked back, sucked * down, slurped,
-  did/would/does/do/will not even? drink, no/not drink
+  $drink, sculled, skulled, guzzled, downed, chugged, necked, drained, sipped, gulped, knocked back,
+  sucked * down, slurped, did/would/does/do/will not even? drink, no/not drink,
+  put away (a/his/her/{number}/{amount}), sank, sunk, slammed, skolled, sucked back, threw back
 offer: offered, offer, made, made up, prepared, warmed, out of
 leftover: >
   left, left over, leftover, remaining, all but, leaving, remained, tipped out, short of,
@@ -186,16 +224,23 @@ leftover: >
 sunscreen: >
   sunscreen, sunscreened, sunscreening, suncreamed, spf, spf {number}, zinc, zinced,
   slip slop slap/slapped, slip slop, slopped, sun protection/safe, creamed * up, screened * up,
-  sun screened/creamed, sunnies cream, lathered * up, uv cream, sunscreened * up
+  sun screened/creamed, sunnies cream, lathered * up, uv cream, sunscreened * up, slip slopped,
+  slopped * up, sunscreen up, sunsmart, sun smart, sun safe, suncreen, sun goo/goop, zinced * up,
+  blocked * up, sunblocked, banana boat, cancer council, lotioned, creamed (up), spfed,
+  greased * up, sunscreens
 
 # Attendance
 sign_in: >
-  $sign/check/checked/checking/tick/ticked/tap/tapped/book/mark/marked/log/logged/scan * in/into, $sign * on, checkin,
-  mark/marked/put/tick/log/record * down/off? as? here/present/arrived/attending, on the roll, put * in at/from,
-  mark/put * down? as in
+  $sign/check/checked/checking/tick/ticked/tap/tapped/book/mark/marked/log/logged/scan * in/into,
+  $sign * on, checkin,
+  mark/marked/put/tick/log/record * down/off? as? here/present/arrived/attending, on the roll,
+  put * in at/from, mark/put * down? as in, $put/mark * down? as in/here/present/arrived/arriving,
+  $put * in (at/from/for), $put * on the list/books/sheet
 sign_out: >
-  $sign/check/checked/checking/tick/ticked/tap/tapped/mark/marked/log/logged/scan * out, $sign/log/logging * off, checkout,
-  mark/marked/put/log/record * down/off? as? gone/left/collected/departed, off the roll, put * out at, mark/put * down? as out
+  $sign/check/checked/checking/tick/ticked/tap/tapped/mark/marked/log/logged/scan * out,
+  $sign/log/logging * off, checkout,
+  mark/marked/put/log/record * down/off? as? gone/left/collected/departed, off the roll,
+  put * out at, mark/put * down? as out, $put/mark * down? as out/gone/left/leaving/collected/home
 arrive: >
   arrived, arrive, arrives, arrival, arrivals, arriving,
   rocked/turned/showed/shown/rolled/fronted/rock up,
@@ -205,7 +250,12 @@ arrive: >
   in/through the door/gate, off the school? bus, made it in, reached,
   and $own? $relative $have? just? arrived/came, and $own? $relative are here,
   in the building/house, is with us, joined us, $come to the? centre/school/daycare,
-  $come over/across/in? from school/kindy, $come in/by on? the? bus, coming just? now, turn/show up
+  $come over/across/in? from school/kindy, $come in/by on? the? bus, coming just? now, turn/show up,
+  delivered, made an appearance/entrance, graced us, in da house,
+  blew/blown/breezed/barrelled/bowled/swanned/bounded/burst/marched/ran/skipped/trotted/sauntered/cruised/wheeled/carried/snuck/lobbed/popped/stomped/zoomed in,
+  lobbed, lobbed up, touched down, appeared, fronted, pulled up/in, rocking/turning/walking up/in,
+  clocked on, drop and run/go, handed * over to me/us, dumped, made it, on the premises, on board,
+  checked in, reported for duty, entered the building/chat, offloaded
 here: here, present, on site, onsite, attending, attended
 in: in
 out: out
@@ -217,7 +267,14 @@ depart: >
   on his/her way home, on his/her way out, headed out, taken by, gone with, $be off with,
   clocked off, toddled home, done and dusted, $go/sent/$take * home sick/unwell/early/ill,
   waved/saw/seen/handed/hand * off/goodbye, handed * over/back to $own? $relative,
-  went (at/about/around/{time})
+  (he/she/they/{child}) went (at/about/around/{time}), hit the road/frog, done a runner, scarpered,
+  skedaddled, choofed, vamoosed,
+  nicked/racked/pissed/scooted/trotted/wandered/zoomed/headed/cleared/pushed/set/took/ridden off,
+  flown the coop, is history, knocked off, called it a day, early mark, gone gone, out the gate,
+  off the premises, homeward, made tracks, peaced out, dipped, jetted, legged it, bounced, off home,
+  off with (his/her/$relative), offsite, off site, exited, on the way home, waved * goodbye,
+  gone for good, bolted, not coming back, not be back,
+  $go to $own? swimming/dentist/doctor/doctors/appointment/speech/hospital
 collect: >
   picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
   fetched, fetch, picked,
@@ -227,23 +284,38 @@ collect: >
   $relative $have got {child}/him/her/them,
   nabbed/grabbed/snatched/scooped/took/got (him/her/them) ($punctuation/at/just/about/around/early/home/for/{time}),
   swung/stopped/popped/dropped/came by/past/in and nabbed/grabbed/took/got/picked/collected,
-  pick (him/her/them/{child})
+  pick (him/her/them/{child}), $relative $be here to get/grab/take/collect/pick, sprung, claimed,
+  rescued, retrieved, kidnapped, swooped, carted * off/home/away, whisked * off/away/home,
+  been got/grabbed/nabbed/taken, done/did the? pick up, been and got/gone,
+  (mum/dad) $have {child}/him/her ($punctuation/now),
+  $relative $have? just? grabbed/nabbed (him/her/them/{child})
 relative_arrives: >
   $relative $be/$have? just/already? here/arrived/came/come/rang/called/phoned/said/says, $relative $be at the door/gate,
   $relative $have? just? rocked/turned/showed up, $relative $have? just? came/walked/popped in
 move: >
-  move, moved, moving, moves, transfer, transferred, transferring, transition, transitioned, transitioning, shifted, shifting, shift {child}/me/him/her, swap, swapped, swapping, relocate,
-  relocated, $go/$head/$come/$put/sent/send/$take/brought/walked/jumped/jumping/wandered/hopped * over/across/into/to, $go/$head/$come/sent/send * up/down/back to/into, visiting, visit, shunted, reassign,
-  reassigned, over/across/back in/to/into/with, joined, joining, join, hanging out? in/with, playing in/with, spending, floating, helping out? in, bumped * up/to,
-  change/update my room, jumping/jumped in, sent, pulled * into, now in/with
+  move, moved, moving, moves, transfer, transferred, transferring, transition, transitioned,
+  transitioning, shifted, shifting, shift {child}/me/him/her, swap, swapped, swapping, relocate,
+  relocated,
+  $go/$head/$come/$put/sent/send/$take/brought/walked/jumped/jumping/wandered/hopped * over/across/into/to,
+  $go/$head/$come/sent/send * up/down/back to/into, visiting, visit, shunted, reassign, reassigned,
+  over/across/back in/to/into/with, joined, joining, join, hanging out? in/with, playing in/with,
+  spending, floating, helping out? in, bumped * up/to, change/update my room, jumping/jumped in,
+  sent, pulled * into, now in/with,
+  roped/dragged/thrown/chucked/stuck/plonked/drafted/called/booted/kicked/pinched/borrowed/posted/banished/loaned/shipped/shuffled/bounced/flicked/punted * in/into/to/over/off/across,
+  graduated, migrated, defected, gatecrashing, next door, camped, parked, hanging with/in,
+  having a play/visit/go in/with, gone up/down to, stationed, based in
 absent: >
   absent, absence, absences, not coming in?, will not be in/here/coming/attending, not in/attending/here {date}, away, off/home sick, sick {date}, no show,
   staying/stayed/kept/keeping * at? home, on holiday/holidays, not attending, not come {date}, at home {date}, called in sick, day off
 return: >
   returned, return, returns, $be/$come/got back, $sign * back in, back from, brought/dropped * back, back again, re sign, back on site
 headcount: >
-  headcount, count/counted/counting the/some? heads/noses, roll call, rollcall, count/counted/counting all? the/my/our? $children_noun/room/everyone/them/{room},
-  a/quick/do count, call/mark/take/do the roll, face to name, name to face, heads counted, accounted for, counted, count, head check, recount, counting, muster
+  headcount, count/counted/counting the/some? heads/noses, roll call, rollcall,
+  count/counted/counting all? the/my/our? $children_noun/room/everyone/them/{room},
+  a/quick/do count, call/mark/take/do the roll, face to name, name to face, heads counted,
+  accounted for, counted, count, head check, recount, counting, muster, nose/kid/body/child count,
+  tally, tally * up, count * up/off, count the/my/our? munchkins/troops/mob/flock/sheep/little/lot,
+  number/numbers/roll check, check the roll, count off
 
 # Changing records
 undo: >
@@ -251,7 +323,11 @@ undo: >
   roll * back, rollback, ditch, unlog, retract, nuke, trash, take that/it off/out, take {child} 's,
   cross * out/off, deleted, removed, removing, deleting, undone, unsave, chuck that/it,
   bin (that/it/the/this/my/{child}/his/her), wipe (that/it/the/this/my/{child}),
-  clear (that/it/the/this/my/{child}), take off (the/that), strike (that/it/the)
+  clear (that/it/the/this/my/{child}), take off (the/that), strike (that/it/the), nix,
+  ctrl/control z, axe, kill (that/it/the), can that, zap, yeet, backspace, rewind, back that out,
+  pull that, drop (that/it/the) (last/entry/record), cancel/scratch (the/my/that) (last/previous),
+  unsign, un sign/log, lose (that/the), take * off the record, take (the/that/my) (last/previous),
+  take off {child} 's, discard (the/my) (last/previous), get that off, toss (that/it/the), turf
 cancel: >
   cancel, never mind, nevermind, nvm, forget it/that, forget about it/that, scratch that/it, discard, dismiss, abort, disregard, ignore that/it/this,
   do not worry/bother, do not save/send/log/record it/that/this, leave it
@@ -272,7 +348,10 @@ clock_in: >
   $clock * in/on/into, $start my/the? shift/work/day/working, shift $have? $start,
   reporting for duty, on deck, on the clock, here for my/the shift/work,
   arrived/come/came/got/am at/to/for work, i $have/am? just? $start, log/logging/tap me? on,
-  i am on duty/shift, kicking off, i worked (from/{time})
+  i am on duty/shift, kicking off, i worked (from/{time}), bundying on/in, on for the day,
+  in for the day, start my day, starting my day, start/starting (my?) duty,
+  i am on (now/from/$punctuation), i have rocked up, on the tools, starting (now/at/{time}),
+  ready to start/roll/work
 clock_out: >
   $clock * out/off, knock/knocked/knocking * off, $finish my/the? shift/work/working,
   shift/work $have? $finish, end of my? shift,
@@ -280,12 +359,19 @@ clock_out: >
   calling it a day/night, off the clock, that is me done/out, finishing up, home time,
   i am out of here, wrapping up,
   i am out/off/done/finished ($punctuation/now/for/see/bye/home/at/early/so/and/guys/thanks/clock/sign),
-  i $have? finished/finish ($punctuation/at/now/for/early/about/around/and/{time}/{date}/already)
+  i $have? finished/finish ($punctuation/at/now/for/early/about/around/and/{time}/{date}/already),
+  a wrap (for/$punctuation), that is a wrap, tools down, down tools, pulling the pin, over and out,
+  i am gone/gonski/history, hanging up my, punching/bundying out/off, bundy me off, time to go home,
+  done and dusted for, my day $be done/over/finished, duty/work $be? over/finished/finish/done,
+  logging off, signing off, off duty/shift, tap me off/out
 break: >
   $break_noun, lunch/tea/meal/coffee/rest/toilet/loo/bathroom break,
   my lunch/tea/10/{number}/{duration}, my morning/afternoon tea, $go/off/$head/out on/to/for lunch,
   $take lunch/10/5/tea, on/at lunch now, from/off lunch, am/is/'s on/at lunch, a coffee,
-  my lunch time, grab/grabbing some/a? lunch/bite/feed, taking 10/5, ({staff}/me) on/at lunch
+  my lunch time, grab/grabbing some/a? lunch/bite/feed, taking 10/5, ({staff}/me) on/at lunch,
+  off/out/going/go for a/my/some feed/bite/breather/sanga/coffee/tea/lunch/food/vape, taking 5,
+  my half ($punctuation/hour), lunch run, tea time for me, going to eat,
+  (i) (am?) $go for eat/eating/rest, rest pause
 back: >
   back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty,
   back to/at work/it, back from, $be/$come/got back, back in/with, off (my/the?) (break/lunch),
@@ -296,12 +382,19 @@ cover: cover, covering, covered, coverage, relieve, relieving, relief, filling/f
 non_contact: >
   non contact, noncontact, programming, planning, office, off the? floor, admin, paperwork, kitchen, meeting, documentation, prep time, study time
 responsible_person: >
-  rp, responsible person/persons/educator/officer, person responsible, responsible, in charge, nominated/certified supervisor, supervisor, running the show/place/joint/centre,
-  the boss, holding the fort, at the helm, calling the shots, 2 ic, incharge, take/taking/took charge, responsibility, the reins, acting director
+  rp, responsible person/persons/educator/officer, person responsible, responsible, in charge,
+  nominated/certified supervisor, supervisor, running the show/place/joint/centre, the boss,
+  holding the fort, at the helm, calling the shots, 2 ic, incharge, take/taking/took charge,
+  responsibility, the reins, acting director, big cheese, head honcho, top dog, boss lady/man,
+  captain, in command, the keys, steering the ship, head chook, big boss, pic, person in charge,
+  day to day charge, rps, manning the fort, wearing the badge/hat, chief
 take_over: $take * over, takeover, handed/handing/hand * over, handover, stepping up
 step_away: >
-  step/pop/duck/nip/nick/slip/sneak/head/run/dash out/off/away, leave/left/leaving the/my/this? floor/room, off the floor, without me, spare/lose me, if i go/leave/left/went/take/step/pop/duck,
-  i go/leave, me to go/leave, right/okay/good/clear/free/safe to go/leave, duck/pop/nip/run to
+  step/pop/duck/nip/nick/slip/sneak/head/run/dash out/off/away,
+  leave/left/leaving the/my/this? floor/room, off the floor, without me, spare/lose me,
+  if i go/leave/left/went/take/step/pop/duck, me to go/leave,
+  right/okay/good/clear/free/safe to go/leave, duck/pop/nip/run to,
+  i go/leave (on/for/now/$punctuation)
 
 # Drafts
 message: >
@@ -330,11 +423,26 @@ injury: >
   sunburnt, sunburn, blister, limping, fat lip, black eye, went flying, took a spill/dive,
   wiped out, was/got pushed/kicked/punched, went missing, locked in, escaped, wound, donked,
   clonked, a bite on, got a bite, sconed, welt, shiner, copped,
-  to the (head/forehead/face/eye/nose/mouth/lip/chin), rolled off, ({child}) is missing
+  to the (head/forehead/face/eye/nose/mouth/lip/chin), rolled off, ({child}) is missing, stacked it,
+  ate dirt/bark/gravel, arse over, head over heels, came off second, took a header, came a gutser,
+  gutser, donged, conked (his/her), clocked (his/her), cracked (his/her),
+  smashed (his/her) (head/face/chin/lip/knee/nose), bashed, clonk, boo boo, booboo, ouchie, owie,
+  goose egg, blood nose, lost some skin, bark off, pranged, prang,
+  crashed (the/his/her) (bike/trike/scooter), bingle, decked it, nipped, chomped, sconned, grazing,
+  squished, squashed, stubbed, winded, burns, bumps, bruises, cuts, scrapes, falling off,
+  tipped over/backwards, overbalanced, lost his/her balance/footing, walked into, bee, wasp,
+  bull ant, tick bite, spider, mozzie, gagged, gagging, in/up his/her ear/nostril,
+  ate (a/some) (bead/berry/sand/mushroom/rock/battery/coin/snail)
 illness: >
-  vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing, puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish, rash, hives, welts,
-  diarrhoea, diarrhea, seizure, convulsion, convulsing, a fit, fainted, collapsed, unconscious, wheezing, wheezy, asthma attack, allergic/anaphylactic reaction, reaction, pale, lethargic, floppy,
-  trouble/difficulty breathing, struggling to breathe, not breathing, sore, pain, ache, headache, earache, burning up, coughing, spots
+  vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing,
+  puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish,
+  rash, hives, welts, diarrhoea, diarrhea, seizure, convulsion, convulsing, a fit, fainted,
+  collapsed, unconscious, wheezing, wheezy, asthma attack, allergic/anaphylactic reaction, reaction,
+  pale, lethargic, floppy, trouble/difficulty breathing, struggling to breathe, not breathing, sore,
+  pain, ache, headache, earache, burning up, coughing, spots, crook, off colour, green around,
+  hurled, upchucked, spewy, power spew, chuck up, gastro, the runs, conjunctivitis, gunky,
+  high temp/temperature, lips are blue, puffy, face swelled, swelled, dizzy, nauseous, itchy,
+  tummy ache/pain/bug, under the weather, not himself/herself, short of breath
 aggression: $aggression_verb, threw, thrown, throw, ran/crashed/rode/bumped/banged into/over, stepped/stood/stomped/trod/landed/jumped on, chunk/bite out, swung, sank, slammed, shut, dropped a, tipped
 body_part: >
   head, forehead, knee, knees, elbow, lip, lips, chin, nose, eye, eyes, eyebrow, cheek, arm, leg, finger, fingers, thumb, toe, hand, hands, wrist, ankle, foot, face, mouth, tooth,
@@ -354,7 +462,11 @@ fault: >
   bug, error, errors, playing up, carked it, on the blink/fritz, offline, stuck, slow, blank,
   cactus, kaput, busted, dead, died, keeps, failed, failing, locked out, can not log/login,
   timing out,
-  not working/loading/syncing/printing/uploading/saving/showing/responding/opening/sending/work/load/sync/print/upload/open/connect/accept
+  not working/loading/syncing/printing/uploading/saving/showing/responding/opening/sending/work/load/sync/print/upload/open/connect/accept,
+  cooked, wobbly, hissy, karked, spat the dummy, packed it in, given up the ghost, stuffed, rooted,
+  buggered, munted, borked, dodgy, acting up, mucking up, not turning/turn on, spinning, lagging,
+  laggy, down again, crapped itself, tantrum, meltdown, issue, problem, double ups, disappeared,
+  (kiosk/system/app/internet/wifi/portal/site/server) $be down, something $be wrong, wrong with
 
 # Reads
 ratio: >
@@ -364,14 +476,19 @@ ratio: >
   staffing, need another/more/extra $staff_noun, at the? limit, $staff_noun do/does we/{room} need,
   for numbers, need another/more/extra/an extra? person/body/pair/adult/hands, over or under,
   enough of us, enough hands/bodies/people, too many $children_noun,
-  ({room}) (room?) over/under/short, within numbers, in numbers, on numbers, our numbers
+  ({room}) (room?) over/under/short, within numbers, in numbers, on numbers, our numbers,
+  how many more, room for more/another, how many $staff_noun do/does i/we/{room} need,
+  $staff_noun $be? needed/required, at capacity
 numbers: numbers, how many, number of, total
 briefing: >
   briefing, brief, briefings, rundown, run down, outlook, day ahead, look/looking/looks like,
   shaping up, in store, need to know, lay of the land, lowdown,
   morning report/update/overview/summary, game plan, needs/need my? attention/action, what is on,
   up to speed, should know, what have we got on, what is happening, what is the plan/go, tight on,
-  be short/tight/under
+  be short/tight/under, goss, gossip, the go (for/{date}), the story (for/{date}),
+  the plan (for/{date}), state of play, sitrep, the scoop, the drill,
+  heads up (for/on) ({date}/the), in for ({date}), walking into, on the cards/agenda,
+  morning/daily brief, the skinny, download on
 booking: >
   booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments,
   numbers like? for/on/looking (like?) (for?) ({date}), our numbers like? for/on ({date}),
@@ -393,11 +510,17 @@ attendance: >
   have we got, do we have, we got, do i have, have i got, missing, have/do we/i still got/have,
   we/i still got/have, still expecting, on the roll
 due: >
-  due, overdue, needs, need, needing, next, outstanding, coming up, to do, todo, tasks, task, jobs, ready for, waiting for $own, owed a, pending, reapply, reapplying, up for
+  due, overdue, needs, need, needing, next, outstanding, coming up, todo, tasks, task, jobs,
+  ready for, waiting for $own, owed a, pending, reapply, reapplying,
+  (left/need/have/is/still) to do, to do list, (is/who) up for
 health: >
-  allergy, allergies, allergic, allergen, allergens, anaphylaxis, anaphylactic, epipen, asthma, asthmatic, asthmatics, medical, health, dietary, dietaries, diet, diets, intolerance, intolerances, intolerant,
-  coeliac, celiac, gluten, dairy, lactose, nut, nuts, peanut, peanuts, egg, eggs, sesame, soy, vegetarian, vegan, halal, kosher, diabetes, diabetic, epilepsy, epileptic, eczema, action/management plan/plans,
-  alert, alerts, conditions, condition, restrictions, can not eat/have, not allowed
+  allergy, allergies, allergic, allergen, allergens, anaphylaxis, anaphylactic, epipen, asthma,
+  asthmatic, asthmatics, medical, health, dietary, dietaries, diet, diets, intolerance,
+  intolerances, intolerant, coeliac, celiac, gluten, dairy, lactose, nut, nuts, peanut, peanuts,
+  egg, eggs, sesame, soy, vegetarian, vegan, halal, kosher, diabetes, diabetic, epilepsy, epileptic,
+  eczema, action/management plan/plans, alert, alerts, conditions, condition, restrictions,
+  can not eat/have, not allowed, nut/egg/dairy/gluten free, ascia, reactions, sensitivities,
+  sensitive to, puffers, food issues, special needs, risk minimisation
 status: >
   how old, age, birthday, born, dob, date of birth, last, timeline, status, 's day, his/her day, update on, up to, been, doing, so far, tell me about, history, info, details, profile, latest
 roster: >
@@ -411,10 +534,19 @@ team: >
   who works/opens/closes/starts/finishes, on duty, on shift, all the? shifts/rosters,
   leave list/calendar, who is off, for their shift/shifts
 contact: >
-  call, ring, phone, dial, contact, contacts, number, numbers for, mobile, telephone, buzz, a bell/tingle, get a? hold of, get in touch, reach, get onto/on to?, emergency, on the phone/blower/line, digits, ph,
-  speak/talk to/with, next of kin, authorised, authorized, allowed to collect/pick, can collect/pick
+  call, ring, phone, dial, contact, contacts, number, numbers for, mobile, telephone, buzz,
+  a bell/tingle, get a? hold of, get in touch, reach, get onto/on to?, emergency,
+  on the phone/blower/line, digits, ph, speak/talk to/with, next of kin, authorised, authorized,
+  allowed to collect/pick, can collect/pick, a hoy/holler/yell/shout, on the horn,
+  best way to reach, deets, phone no, contact info/details, fone
 money: >
-  balance, balances, owe, owes, owing, owed, fee, fees, account, accounts, arrears, debt, debts, debtors, money, paid, pay, paying, unpaid, payment, payments, bill, bills, invoice, invoices, in credit, credit, in the red, coughed up, square
+  balance, balances, owe, owes, owing, owed, fee, fees, account, accounts, arrears, debt, debts,
+  debtors, money, paid, pay, paying, unpaid, payment, payments, bill, bills, invoice, invoices,
+  in credit, credit, in the red, coughed up, square, damage, tab, settled up, paid up, squared,
+  cough up, hock, gap fee, dollars, cash, dough, statement,
+  up to date (with/on) (their?) (fees/payments), total outstanding/overdue,
+  outstanding (across/at/for/amount/amounts), how much $be outstanding/overdue,
+  ($parent) ($be?) (that/who?) ($be?) behind/overdue
 how_to: >
   how do/can/would/should/does/could/will i/we/you/one/someone/parents/families/staff/a, how to,
   how i/we can/do/should?, where do/can/would/should i/we/you, where i/we can, where to,
@@ -463,7 +595,8 @@ whole_room: >
   the $children_noun ($be/$have/ate/went), the $children_noun all, all (except/but/bar/apart),
   room wide, for/on the whole? lot, all my/our/the? families/parents, the rest of them,
   the rest of the room/group/$children_noun/{room}, the others, all the others/rest, everyone else,
-  the rest ($be/$have/ate/wet/went/did/all/slept)
+  the rest ($be/$have/ate/wet/went/did/all/slept),
+  room ($be/$have) (had/all/asleep/awake/up/down/been/eaten)
 others: >
   everyone else, the others, the rest of them, the rest of the room/group/$children_noun/{room},
   all the others/rest, the rest ($be/$have/ate/wet/went/did/all/slept)
@@ -483,7 +616,7 @@ leave_out: missed out, was/were not here/there, sat out
 negator: >
   not, never, no, nobody, without, neither, nor, no need, no 1, instead of, rather than, unable,
   yet to, skipped, missed, failed to,
-  nearly/almost (fell/tripped/slipped/bit/choked/had/got/hit/wet/woke/went)
+  nearly/almost (fell/tripped/slipped/bit/choked/had/got/hit/wet/woke/went), no longer
 not_yet: yet, not yet
 future: >
   will,
@@ -493,20 +626,32 @@ future: >
   wants, getting ready, ready for/to, trying to, supposed to, meant to, warming, heating, preparing,
   making, waiting, if, remind me, is/'s/are coming/picking/collecting, on $own way, running late,
   still have/need/got to, better, must, usually, normally, always, getting sleepy/tired,
-  looks/seems tired/sleepy, wish, time for/to ({child}/change/put/give/wake/feed)
+  looks/seems tired/sleepy, wish, time for/to ({child}/change/put/give/wake/feed),
+  i need the/a (toilet/loo/wee/break/nap/rest/sleep/coffee/holiday/bathroom/lie/drink),
+  back in ({number}/5/10/{duration}/a)
 deferred: >
-  soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple, in about? {duration}, after this, eventually, afterwards, next week/month/year/term
+  soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
+  in about? {duration}, after this, eventually, afterwards, next week/month/year/term,
+  in {number}/5/10 ($punctuation)
 polite: >
-  can/could/would/will you, can/could we/i please? get/log/record/have/sign/put/add/mark/do/send/raise/undo/start a/an/the/that/{child}, would you mind, do you mind, i need/want/have to log/record/sign/report/raise/undo/clock/message/send/write/delete/remove/tell/let/lodge,
-  i would like to, need you to, let us
+  can/could/would/will you,
+  can/could we/i please? get/log/record/have/sign/put/add/mark/do/send/raise/undo/start a/an/the/that/{child},
+  would you mind, do you mind,
+  i need/want/have to log/record/sign/report/raise/undo/clock/message/send/write/delete/remove/tell/let/lodge,
+  i would like to, need you to, let us, just letting you know, can/could (someone/support/it)
 exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
-  ({child}) ($comma?) who
-question_tag: or not, or not yet, is that okay/alright/fine/right, yes or no, or what, or no, do you know
+  ({child}) ($comma?) who, did/do all (the/their/my/of),
+  when (i/he/she/we/they/{child}) (woke/checked/changed/arrived/got/came/was/were/went/did/left/put/took/had/gave/looked/tried/finished)
+question_tag: >
+  or not, or not yet, is that okay/alright/fine/right, yes or no, or what, or no, do you know,
+  okay/alright/right for me to, okay/alright if i
 indirect_question: >
   tell/show me if/whether/when/who/what/how/which,
   check/see/know/wondering/wonder if/whether/when/who/what/how, whether, find out,
-  not sure if/whether, remind me when/what/who/how, what time, how much/many/long
+  not sure if/whether, remind me when/what/who/how, what time, how much/many/long,
+  have (all) (the) ({room}/$children_noun/$staff_noun),
+  not remember/recall if/whether/when/what/how, wondering, i wonder
 correction: >
   actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction, wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on, scratch that, not
 meant: meant, i mean, instead, should $have? be/been
@@ -528,7 +673,20 @@ background: >
   a bit late/early/upset/teary/grumpy/red/sad/runny/tired/grizzly/cranky/unsettled/loose,
   rest of the day/afternoon/shift/morning/week, for a little? bit/while, hang/hold on, from home,
   no worries/problem/dramas/fuss/tears, in time, of course, little 1, come on, with lunch,
-  all (good/day/morning/afternoon/over/by/done/fine/okay/right/clean/cleaned/smiles/sorted/fresh/well)
+  all (good/day/morning/afternoon/over/by/done/fine/okay/right/clean/cleaned/smiles/sorted/fresh/well),
+  emergency roll, given/gave/give/giving up, hit us/me,
+  cleaned/clean/tidied/tidy/washed/wash/packed/pack/lined/line/cheered/rugged/dressed/topped/stood/stand/sat/sit/catching/hurry/hop/grown/growing/held/fed/worked/keep/filled/backed/warmed/mixed/used up,
+  up (his/her/the) (back/front), right/straight away,
+  put/packed/pack/ran/running/walked/snoring/chatting/playing/munching away,
+  sat/sit/sits/calm/calmed/hop/wiped/slow/bucketing/pouring/pissing down, fell in love,
+  left (his/her/the) (hat/bag/jumper/shoes/teddy/dummy/gate/door),
+  (his/her/the) left (arm/leg/knee/hand/eye/elbow/cheek/foot/ear/wrist/ankle/side),
+  (his/her/the) back, a big hit, hair cut, in (his/her) (sleep), no rash/redness,
+  needs (to?) (be?) (signing/signed/logging/logged/recorded/marked/marking/moved/moving/removing/removed/deleted/deleting),
+  should have (logged/recorded/signed/put/entered/clocked),
+  (about/when/after/since) ($relative) leaving/going/left, brought (a/some/it) (bit?) (back/up),
+  (bit/some/it) back up, hit (confirm/save/the/send) (button?) ($punctuation/too/by/on/before),
+  ready to go
 pleasantry: >
   thanks, hello, hi, hey, hiya, gday, g'day, good morning/afternoon/evening/night/job/work, bye, goodbye, see you, legend, awesome, great, perfect, lovely, cool, nice, brilliant, lol, haha, how are you, no worries
 confirm: yes, yeah, confirm, confirmed, go ahead, go for it, save/send/do/submit it/that, that is right/correct/it, looks/sounds good/right/fine, approve, sure, save, okay
@@ -544,5 +702,22 @@ supplies: >
 aside: >
   sweetheart, sweetie, darling, honey, hun, mate, buddy, bud, love, good girl/boy, shh, shush,
   put that/it down/back, get/hop/sit down please/from/off, hang/hold on, 1 sec/second/moment,
-  just a sec/second/minute/moment, stop that/it, come here please, gentle hands, no thanks,
-  i am coming, give that/it back, careful
+  just a sec/second/minute/moment, stop that/it, come here please, gentle hands, i am coming,
+  give that/it back, careful, thanks, thanks so/very much, thanks heaps, thanks a lot, hi, hello,
+  hiya, good morning/afternoon, excuse me, for me ($punctuation), legend,
+  when you get/have a chance/sec/minute, when you can, just letting you know, just so you know,
+  before i forget, forgot to say, by the way, quick 1/question, see you, bye, very good, no no,
+  would you ($punctuation), will you ($punctuation), if that is okay, at the moment, right now,
+  you know, i think, i reckon, bless him/her, poor thing/love/bub, little miss/mr/man/legend,
+  happy as larry, thank god/goodness, at last
+repair: >
+  no $comma? sorry/wait/actually/hang, sorry, i mean/meant, wait, actually, make that, oops,
+  correction, scratch that, hang on no, or rather
+until_now: until/to just? now
+bites: bites, spoonfuls, mouthfuls, a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites
+separator: (up/woke/awake/arrived/{time}) with (a) (wet/dirty/soiled/dry/pooey/very/big/full)
+attempt: tried/try/trying/attempted (to/for), had a try
+half_bottle: >
+  ({amount}) ($comma?) (about/so/only?) half (of?) (his/her/the/a) (bottle),
+  half (of?) (his/her/the/a) (bottle) ($comma?) (about/so/only?) ({amount})
+next_recipient: and ({child}) ('s) ($relative) (about/that/to)

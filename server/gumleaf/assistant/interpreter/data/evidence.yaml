@@ -14,10 +14,10 @@ sign_out_child: >
   out child_pronoun {time}, never {staff} -{child}, never first_person {room} -{child} -whole_room,
   never {amount}, never portion_none, weak depart {time}, collect {time}
 move_child: >
-  {child} {room}, child_pronoun {room} -{staff}, whole_room {room} move, move {child},
-  {child} my_room, {child} with_me, move {room} -first_person -{staff}, move child_noun,
-  move my_room {room}, never portion_none
-mark_child_absent: absent {child}, absent child_pronoun -{staff}
+  {child} {room}, child_pronoun {room} -{staff}, whole_room {room} move, {child} my_room,
+  {child} with_me, move {room} -first_person -{staff}, move child_noun, move my_room {room},
+  never portion_none, weak move {child}
+mark_child_absent: absent {child}, absent child_pronoun -{staff}, absent child_noun log
 record_child_return: return {child}, return child_pronoun -{staff}, never {room}
 record_nappy: >
   nappy, change target -{room}, change whole_room, wet, soiled, dry, wet_and_soiled target,
@@ -37,11 +37,11 @@ record_sleep_check: >
   breathing unchanged, breathing whole_room, breathing sleep_start, check finish, breathing {child}
 record_meal: >
   eat, meal, breakfast, morning_tea, lunch, afternoon_tea, late_snack, food target,
-  never medication -eat, never {amount} -eat
+  never medication -eat, never {amount} -eat, bites -body_part
 record_bottle: >
-  bottle, {amount}, drink, {number} {child}, {number} child_pronoun, never medication -bottle,
+  bottle, {amount}, drink, {number} child_pronoun, never medication -bottle,
   never medication {amount} -drink, never temperature -bottle, never other_drink -bottle,
-  never supplies -wet -soiled -{amount} -change
+  never supplies -wet -soiled -{amount} -change, weak {number} {child}
 record_sunscreen: sunscreen, never supplies -wet -soiled -{amount} -change, never portion_none
 record_headcount: headcount
 void_record: >
@@ -61,17 +61,19 @@ end_break: >
   break back, break finish, back first_person, back -target, lunch finish first_person, back {staff}, break up,
   never {child}, never deferred, never is_future -now -polite
 move_staff: >
-  {room} first_person, {room} {staff}, {room} move, {room} cover, {room} now, {room} switch, non_contact, move first_person,
-  never {child}, never deferred, never is_future -now -polite
+  {room} first_person, {room} {staff}, {room} move, {room} cover, {room} now, {room} switch,
+  non_contact, move first_person, never {child}, never deferred, never is_future -now -polite,
+  weak {room}
 set_responsible_person: responsible_person, never deferred
 create_message_draft: >
   message, tell relative, tell {child}, tell all_families, tell {room}, tell child_pronoun, tell whole_room
 create_incident_draft: >
   incident, injury, illness, body_part first_aid, accident body_part, weak body_part {child},
-  weak aggression {child}, aggression body_part, weak first_aid {child}
+  weak aggression {child}, aggression body_part, weak first_aid {child},
+  never collect -injury -illness -incident
 create_ticket: ticket, technology fault
 
-get_ratios: ratio, numbers, team {room}, cover {room}
+get_ratios: ratio, numbers, team {room}, cover {room}, weak {room} briefing
 check_break_coverage: >
   break is_question, step_away, lunch first_person is_question, toilet first_person is_question,
   cover first_person, break cover, break ratio, break check, break confirm, never {child},
@@ -100,12 +102,14 @@ get_health_alerts: health, medication is_question, never {child}, never child_pr
 get_roster: roster, first_person is_question, never {child}, never {staff} -first_person
 get_team: >
   team, {staff}, roster, who clock_in, who clock_out, who break, who lunch, who non_contact,
-  is_question clock_in, never {child}, break is_question -first_person
-get_contacts: contact, who relative, who collect {child}, who collect child_pronoun
+  is_question clock_in, never {child}, break is_question -first_person, weak who
+get_contacts: >
+  contact, who relative, who collect {child}, who collect child_pronoun, weak collect is_question
 get_balance: money, due all_families
 search_help: how_to, help, is_question technology, is_question first_person -{child}, is_question all_families
 list_capabilities: capability, help
-switch_centre: "{centre}, all_centres, other_centre, switch centre"
+switch_centre: >
+  {centre}, all_centres, other_centre, switch centre, weak switch
 
 cancel: cancel
 confirm: confirm

@@ -11,19 +11,13 @@ too: to, two
 to: two, too
 won: one
 we: wee
-week: wee
 sing: sign
 singed: signed
 sang: signed
 accept: except
 expect: except
-wait: wet
-went: wet
-vet: wet
-happy: nappy
 launch: lunch
 hear: here
-no: know
 know: no
 their: there
 there: their
@@ -31,17 +25,10 @@ of: off
 form: from
 passed: past
 arrest: rest
-wrest: rest
-slip: sleep
 do: due
 meals: mils
 miles: mils
 males: mils
-nose: knows
-plan: plans
-walk: woke
-walked: woke
-work: woke
 hour: our
 our: hour
 for: four

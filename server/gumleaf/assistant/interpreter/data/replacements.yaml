@@ -107,13 +107,16 @@ afternoon tea: afternoon/arvo tee/t/tree, after noon tee, a $slash t, atea, pm t
 breakfast: brekkie, brekky, breaky, brekki, bfast, break fast, brecky, breakie, brekie
 oclock: o'clock, o clock, oclk
 message: msg, mssg, massage, sms, txt
-nappy: nappie, diaper, napi, nap e/pee/he, nappi, napkin
+nappy: >
+  nappie, diaper, napi, nap e/pee/he, nappi, napkin,
+  (wet/dirty/soiled/dry/pooey) happy/nanny/mappy/nippy/snappy
 nappies: diapers, nappys, nappy 's done
-wet: whet
+wet: whet, (a) wait/weight/vet/what/web/red/white (nappy), went/set/wait/vet/wed (nappy/nappies)
 wet and soiled: w $slash s, ws, w $and_symbol s, wet and sold/spoiled/soil, wet in/an soiled
 soiled: spoiled, spoilt, soil, soyled, soild, oiled
 soiled nappy: sold/solid/boiled nappy
-poo: pooh, poop, pu, poos, poops, poohs, $poo_symbol
+poo: >
+  pooh, poop, pu, poos, poops, poohs, $poo_symbol, (a/and) pool/pew/boo ($punctuation/on/in/at/and)
 wee: wii, whee, oui, wees, pee, pees, pea, weewee
 did a wee: did/done a we
 wee and poo: we and/n a? poo/pooh/poop
@@ -122,7 +125,7 @@ sign: sine, sighn, sgin, sigh, sien
 signed: sined, signd, sighed
 sign in: signin, sing in, sign inn
 sign out: signout, sing out
-in: inn
+in: inn, (sign/signed/clock) ({child}/him/her/me) im/un/ib/and ($punctuation/at)
 some: sum
 none: nun
 whole: hole
@@ -133,14 +136,15 @@ due: dew, jew
 ring: wring
 week: weak, wk
 mat: matt
-ratio: ray show/shio/sheo, ratio 's
+ratio: ray show/shio/sheo, ratio 's, ray she owe/oh/o
 ratios: ray shows/shios, radios, racios
 roster: rooster, rosta, rota
-headcount: head count/counts, headcounts, hc, head counted
+headcount: >
+  head count/counts, headcounts, hc, head counted, had count, head cant/can't/account, head cow
 sunscreen: >
   sun/son screen/cream/block/scream/lotion/screens, suncream, sunblock, sunscream, sunscreens,
   $sunscreen_symbol
-asleep: $sleep_symbol
+asleep: $sleep_symbol, ({child}) a sleep
 is asleep: is a sleep
 "'s asleep": "'s a sleep"
 are asleep: are a sleep
@@ -151,7 +155,7 @@ fast asleep: fast/sound a sleep
 awake: a wake
 woke up: wokeup, work up
 had a rest: had arrest
-bottle: bot bot, botty, bottie, btl, bott, $bottle_symbol
+bottle: bot bot, botty, bottie, btl, bott, $bottle_symbol, (a/his/her) battle/model/bottel
 helpdesk: help desk
 kiosk: key osk/ask
 anaphylaxis: anna/ana phylaxis/filaxis/phylactic
@@ -163,7 +167,7 @@ preschoolers: pre schoolers
 picked up: pickedup, p $slash u
 undo: un do, undue
 accident: axe ident/dent
-incident: insident
+incident: insident, insid ent, in sedent, incidence
 ".": full stop, fullstop, new line/paragraph, exclamation mark/point
 ",": comma
 "?": question mark
@@ -182,3 +186,29 @@ went home: wet home
 went down: wet down
 went to sleep: wet to sleep
 went to the: wet to the
+koed: ko'd
+end my break: end my brake
+undo that: undue that, and do that, un do that
+potty: (the) party/patty/potti
+briefing: (morning/daily) breathing/briefly/breeding/beefing
+owe: (family/parents/they/mum/dad) oh/o
+owes: (who/family) ohs/os/oze
+leave: (on) leaf/leaves
+call: cool ({child}), coal ({child}), cole ({child})
+ate: ({child}/he/she) hate/at/ape/aid/ait (all/most/some/none/everything/nothing)
+dry: (was/is) try, try (nappy), drive (nappy)
+dirty: (a) thirty/30 (nappy), dirtied (nappy)
+mils: mil 's, mill 's
+fees: fee 's, (outstanding/unpaid/overdue) feet/feeds
+woke: ({child}/just) walk/walked/work/wok/woak (up)
+rest: (a) wrest/breast/vest
+clock: clog/click/cloak/block/lock (me)
+nap: (a/his/her) nab/knap/map
+toilet: toy let/lit
+summary: summery, some marry/mary, sum mary
+ticket: tick it
+allergies: all or/a geez/gees, allergy 's, aller geez
+responsible person: responsible/irresponsible purse on/in
+except: (everyone/room/{room}/all) accept/expect/exempt, accept/expect (for?) ({child})
+formula: for mula, form you/u la
+out: (sign/signed) ({child}/him/her/me) put/our/oit/ot/ou

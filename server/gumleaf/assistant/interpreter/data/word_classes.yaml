@@ -11,7 +11,7 @@ time_suffix: oclock ish sharp hrs
 ordinal_suffix: st nd rd th
 approximation: about around approx approximately roughly like maybe only just nearly almost probably um uh er round a the another good full
 approximation_suffix: or so ish
-time_preposition: at since from by until between
+time_preposition: at since from by until between before after
 range_link: to until -
 range_cue: from slept sleep nap napped asleep sleeping rested rest break
 before_hour: to before until
@@ -21,16 +21,16 @@ counted_noun: >
   helpings piece pieces slices times nappies children kids babies heads puff puffs sips degrees mg
   days weeks months years year more staff educators percent present plus
 consumed: $drink $take had managed finished
-after_bare_time: and then but this so please with when today
+after_bare_time: and then but this so please with when today thanks okay lol hang mate sorry
 before_bare_time: >
   . , : - {child} {date} about around approx roughly was is it that to and asleep sleep nap down up
   awake woke woken in out arrived left home on off collected meant mean actually sorry no say for
   like lunch tea wet soiled dry sunscreen break start started finished oops slept rest
 
 # People
-mother: mum mums mom moms mummy mommy mother mothers mama mumma mam stepmum
-father: dad dads daddy father fathers papa stepdad
-parent: parent parents family families folks fam
+mother: mum mums mom moms mummy mommy mother mothers mama mumma mam stepmum ma mumsy
+father: dad dads daddy father fathers papa stepdad daddo
+parent: parent parents family families folks fam oldies olds rents
 grandmother: grandma grandmother nan nana nanna gran granny nonna oma yiayia grandmum grandparent grandparents
 grandfather: grandpa grandfather grandad granddad pop poppy pa nonno opa gramps
 aunt: aunt aunty auntie
@@ -58,7 +58,7 @@ list_link: ", and or / plus also um uh"
 child_list: "{child} $list_separator"
 object: >
   {child} {staff} {room} 's him her them me us myself everyone both all it that this the little baby
-  bub kids children twins room whole back straight miss mr
+  bub kids children twins room whole back straight miss mr a child kid someone
 object_start: $object $list_separator
 article: the a an our little baby
 generic_site_word: room rooms class classroom group centre service campus site the early learning childcare child care education elc street st road rd avenue parade kids children 's
@@ -81,13 +81,16 @@ impact_preposition: at into on onto over of in
 origin_marker: from of left leaving leave not than
 destination_marker: to into in
 colleague_marker: for from with of by so as because while until than
-exclusion_link: for on from little baby the of um uh to miss
+exclusion_link: for on from little baby the of um uh to miss 2 both
 weak_exception: but
 
 # Clause structure
 punctuation: ". , : ? - /"
 conjunction: and but then so because or plus although however meanwhile while whereas
-filler: um uh er ah oh hmm lol haha tbh please just really well okay righto yeah literally finally like the a an at omg ugh hey
+filler: >
+  um uh er ah oh hmm lol haha tbh please just really well okay righto yeah literally finally like
+  the a an at omg ugh hey fyi btw lmao umm ummm uhh erm hmmm hahaha asap gumleaf honestly basically
+  absolutely totally already bloody gosh geez jeez oi yo xx x
 opener: $punctuation $conjunction um uh er ah oh hmm okay righto right alright well hey hi also now please yeah sorry actually quick quickly anyway gumleaf
 addition: and also then plus
 topic_change_word: also then plus separately
@@ -98,18 +101,18 @@ auxiliary: did does do has have is are was were am can could will would should m
 question_subject: >
   {child} {staff} {room} {centre} he she they we i you there anyone anybody any everyone someone it
   my our all his her their parents families staff
-possible_object: my our all his her their it everyone {room}
+possible_object: my our his her their it everyone {room} all
 subject_pronoun: he she they i
 subject: $subject_pronoun we {child} {staff} everyone it there you his her
 continues_clause: >
   $auxiliary $question_word $relative that if whether after before until as since once think said
-  say says saying know hope time long much often old days day hours shift shifts room {child} not
-  nappy bottle one thing entry record reckon sure stuff anything things something everything who
-  kids children
+  say says saying know hope time long much often old days day hours shift shifts room not nappy
+  bottle one thing entry record reckon sure stuff anything things something everything who kids
+  children
 singular_verb: is was has 's
 predicate_start: >
-  $singular_verb are were have had ate drank did went fell woke got took refused slept arrived
-  left came only just finished saw rested wet needs
+  $singular_verb are were have had ate drank did went fell woke got took refused slept arrived left
+  came only just finished saw rested wet needs
 incomplete_ending: >
   $takes_child $auxiliary $subject $subject_pronoun a an his her their my some most all half just
   only after before from during while when at in into 's not went got been being fell up's am now
@@ -125,7 +128,7 @@ command: >
 past_tense: was were did worked came attended had
 "no": "no"
 repair_cue: sorry mean meant actually wait oops correction rather make scratch
-repair_link: $repair_cue , . - no not i that it um uh oh er at hang on or
+repair_link: $repair_cue , . - no not i that it um uh oh er at hang on or a
 
 # Free text
 recipient: $relative lot everyone them
@@ -164,7 +167,7 @@ go: go goes going gone went
 come: come comes coming came
 get: get gets getting got gotten
 take: take takes taking took taken
-put: put puts putting pop popped popping chuck chucked
+put: put puts putting pop popped popping chuck chucked whack bung stick slap plonk shove throw jot
 head: head heads heading headed duck ducking ducked nip nipping nicking popping stepping step stepped
 eat: eat eats eating ate eaten eated
 drink: drink drinks drinking drank drunk drinked
@@ -183,5 +186,11 @@ handover_verb: picked collected dropped brought took grabbed
 handover_object: >
   {child} him her them
 never_in_name: has had was did the and nappy wet ate
-subordinator: when where after before once
+subordinator: when where after before once while because since as until
 question_determiner: any anyone anything
+connective: $punctuation and but so then also plus um uh okay oh
+embeds_question: >
+  me us know see check out of like wondering ask asking asked show list about sure anyone everyone
+  $child_noun $staff_noun
+determiner: the a an this his her their my some any early $ordinal_suffix
+never_corrected: not no never will might may nearly almost soon later

@@ -11,6 +11,7 @@ from gumleaf.assistant.interpreter.tokens import (
 )
 from gumleaf.assistant.interpreter.vocabulary import is_word
 
+BODY_TEMPERATURES = range(35, 43)
 ML_PER_OUNCE = 30
 MINUTES_PER_HOUR = 60
 
@@ -20,6 +21,8 @@ def match_amount(tokens: Tokens, index: int) -> SpanMatch | None:
     if value is None:
         return None
     amount = merge_tokens(tokens[index : index + 2], Kind.AMOUNT)
+    if value % 1 and int(value) in BODY_TEMPERATURES and not is_word(unit, "millilitre"):
+        return index + 1, tokens[index]._replace(concepts=frozenset({"temperature"}))
     if is_word(unit, "millilitre"):
         return index + 2, amount._replace(number=value)
     if is_word(unit, "ounce"):

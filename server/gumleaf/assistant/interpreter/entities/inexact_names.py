@@ -42,7 +42,10 @@ def score_name_fit(tokens: Tokens, start: int, end: int, kind: Kind = Kind.CHILD
 
 def is_likelier_typo(tokens: Tokens, index: int, name_fit: float) -> bool:
     correction = find_correction(tokens, index)
-    return correction is not None and correction.fit - 2 * (correction.edit_count - 1) > name_fit
+    if correction is None:
+        return False
+    is_distant = correction.edit_count > 1 and len(tokens[index].text) < 8
+    return correction.fit - 2 * is_distant > name_fit
 
 
 @dataclass(frozen=True)
@@ -129,6 +132,8 @@ def is_unknown_child(tokens: Tokens, index: int) -> bool:
         return False
     fit = score_name_fit(tokens, index, index + 1)
     frequency = get_english_frequency(token.text)
+    if not token.is_capitalised and is_likelier_typo(tokens, index, fit + GOOD_FIT):
+        return False
     if {token.text, token.text.removesuffix("s")} & load_given_names():
         return frequency < COMMON_WORD_FREQUENCY or token.is_capitalised or fit >= GOOD_FIT
     if is_likelier_typo(tokens, index, MIN_FIT):
@@ -136,7 +141,7 @@ def is_unknown_child(tokens: Tokens, index: int) -> bool:
     if is_capitalised_mid_sentence(tokens, index):
         return fit >= GOOD_FIT
     is_alone = all(get_token(tokens, index + step).kind is Kind.PUNCTUATION for step in (-1, 1))
-    if is_alone or has_kind(tokens, Kind.CHILD):
+    if is_alone or (has_kind(tokens, Kind.CHILD) and (frequency or fit < STRONG_FIT)):
         return False
     if frequency == 0:
         return fit >= GOOD_FIT

@@ -16,13 +16,13 @@ from gumleaf.assistant.interpreter.context import (
     RoomEntry,
     StaffEntry,
 )
-from gumleaf.assistant.interpreter.entities.phonetics import (
+from gumleaf.assistant.interpreter.text.normalization import split_tokens
+from gumleaf.assistant.interpreter.text.numbers import load_number_words
+from gumleaf.assistant.interpreter.text.phonetics import (
     build_phonetic_key,
     score_sound,
     score_spelling,
 )
-from gumleaf.assistant.interpreter.text.normalization import split_tokens
-from gumleaf.assistant.interpreter.text.numbers import load_number_words
 from gumleaf.assistant.interpreter.tokens import Kind, Tokens
 from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists
 
@@ -172,7 +172,11 @@ def build_name_index(
     staff: tuple[StaffEntry, ...] = (),
 ) -> NameIndex:
     owners = [
-        *((Kind.CHILD, c.id, list_person_keys(c.first_name, c.last_name)) for c in children),
+        *(
+            (Kind.CHILD, child.id, list_person_keys(name, child.last_name))
+            for child in children
+            for name in filter(None, (child.first_name, child.preferred_name))
+        ),
         *((Kind.ROOM, room.id, list_site_keys(room.name)) for room in rooms),
         *((Kind.CENTRE, centre.id, list_site_keys(centre.name)) for centre in centres),
         *((Kind.STAFF, s.id, list_person_keys(*s.name.partition(" ")[::2])) for s in staff),

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.entities.name_index import split_name
 from gumleaf.assistant.interpreter.entities.names import build_name_token
-from gumleaf.assistant.interpreter.entities.phonetics import score_sound, score_spelling
 from gumleaf.assistant.interpreter.phrases import load_matcher
 from gumleaf.assistant.interpreter.text.language_model import load_language_model
+from gumleaf.assistant.interpreter.text.phonetics import score_sound, score_spelling
 from gumleaf.assistant.interpreter.text.spelling import is_unknown_word
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
@@ -110,9 +110,12 @@ class NamePhraseMatcher:
         """Turn "the Thompson twins" and "both Mias" into one token for each child."""
         result: list[Token] = []
         for index, token in enumerate(tokens):
-            is_both = get_text(tokens, skip_words(tokens, index - 1, "article", step=-1)) == "both"
+            is_both = get_text(tokens, skip_words(tokens, index - 1, "article", step=-1)) in (
+                "both",
+                "two",
+            )
             is_plural = is_word(get_token(tokens, index + 1), "sibling_group") or (
-                is_both and get_text(tokens, index + 1) != "and"
+                is_both and get_text(tokens, index + 1) == "'s"
             )
             if token.kind is Kind.CHILD and is_plural and get_ids(token):
                 result.extend(self._build_child([token], (each,)) for each in get_ids(token))

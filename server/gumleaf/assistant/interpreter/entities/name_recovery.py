@@ -9,7 +9,7 @@ from gumleaf.assistant.interpreter.entities.name_index import (
 )
 from gumleaf.assistant.interpreter.entities.names import build_name_token
 from gumleaf.assistant.interpreter.text.language_model import load_language_model
-from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, quote_tokens
+from gumleaf.assistant.interpreter.tokens import Token, Tokens, list_word_spans, quote_tokens
 
 MAX_SPAN_LENGTH = 3
 MIN_SCORE = 0.68
@@ -29,18 +29,15 @@ def recover_name(tokens: Tokens, request_text: str, context: RequestContext) -> 
     """Replace the words that sound most like a child or room: "use off" for Yusuf."""
     name_index = build_name_index(context.children, context.rooms)
     candidates: list[tuple[float, int, int, NameMatch]] = []
-    for start in range(len(tokens)):
-        for end in range(start + 1, min(start + MAX_SPAN_LENGTH, len(tokens)) + 1):
-            if tokens[end - 1].kind is not Kind.WORD:
-                break
-            spoken = "".join(split_name(quote_tokens(tokens[start:end], request_text)))
-            match = name_index.find_similar(spoken)
-            min_score = MIN_FAMILIAR_SCORE if is_familiar_span(tokens, start, end) else MIN_SCORE
-            if match is None or match.score < min_score:
-                continue
-            fit = score_name_fit(tokens, start, end, match.kind)
-            if fit >= MIN_FIT:
-                candidates.append((match.score + fit / 20, start, end, match))
+    for start, end in list_word_spans(tokens):
+        spoken = "".join(split_name(quote_tokens(tokens[start:end], request_text)))
+        match = name_index.find_similar(spoken)
+        min_score = MIN_FAMILIAR_SCORE if is_familiar_span(tokens, start, end) else MIN_SCORE
+        if match is None or match.score < min_score:
+            continue
+        fit = score_name_fit(tokens, start, end, match.kind)
+        if fit >= MIN_FIT:
+            candidates.append((match.score + fit / 20, start, end, match))
     if not candidates:
         return None
     _, start, end, match = max(candidates)

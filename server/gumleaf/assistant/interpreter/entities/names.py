@@ -12,6 +12,7 @@ from gumleaf.assistant.interpreter.entities.name_index import (
 )
 from gumleaf.assistant.interpreter.phrases import load_matcher
 from gumleaf.assistant.interpreter.text.language_model import (
+    count_example_words,
     get_english_frequency,
     load_language_model,
 )
@@ -21,6 +22,7 @@ from gumleaf.assistant.interpreter.tokens import (
     SpanMatch,
     Token,
     Tokens,
+    get_text,
     get_token,
     merge_tokens,
     quote_tokens,
@@ -29,6 +31,7 @@ from gumleaf.assistant.interpreter.vocabulary import is_word
 
 MAX_NAME_LENGTH = 5
 COMMON_WORD_FREQUENCY = 5000
+MIN_EXAMPLE_COUNT = 3
 CAPITAL_BONUS = 4.0
 WORD_COUNT_WEIGHT = 0.4
 FORM_BONUSES = {
@@ -48,27 +51,40 @@ def is_capitalised_mid_sentence(tokens: Tokens, index: int) -> bool:
     return tokens[index].is_capitalised and get_token(tokens, index - 1).text not in ".?"
 
 
+def is_in_noun_position(tokens: Tokens, index: int) -> bool:
+    """Recognise "this summer", "Ava's poppy", "it is sunny" and "5 April"."""
+    preceding = [get_text(tokens, index - 2), get_text(tokens, index - 1)]
+    calendar_match = load_matcher("calendar.yaml").match_longest(tokens, index)
+    is_day_number = preceding[1].isdigit() and len(preceding[1]) <= 2 and preceding[0] != "at"
+    return (
+        is_word(get_token(tokens, index - 1), "determiner")
+        or preceding == ["it", "is"]
+        or (preceding[1] == "'s" and is_word(tokens[index], "relative"))
+        or (
+            calendar_match is not None
+            and (is_day_number or preceding[0] in ("st", "nd", "rd", "th"))
+        )
+    )
+
+
 def is_used_as_name(tokens: Tokens, index: int, match: NameMatch) -> bool:
     """Tell the child in "will had 140 ml" from the verb in "will you sign May out"."""
     model = load_language_model()
-    word = tokens[index].text
+    word, following = tokens[index].text, get_token(tokens, index + 1)
     name_fit = model.score_fit(match.kind.placeholder, tokens, index, index + 1)
     if word not in model.vocabulary and get_english_frequency(word) < COMMON_WORD_FREQUENCY:
         correction = find_correction(tokens, index) if match.form is not Form.GIVEN else None
         return correction is None or correction.fit < max(name_fit, 0) + 2
     if match.form is Form.SHORTENED and word in model.vocabulary:
         return False
-    is_after_determiner = is_word(get_token(tokens, index - 1), "never_before_child") or (
-        [token.text for token in tokens[index - 2 : index]] == ["it", "is"]
-    )
-    if match.form is Form.GIVEN and word not in model.vocabulary and not is_after_determiner:
-        return True
-    if sum(not is_word(token, "function_word") for token in tokens) == 1 and len(tokens) < 6:
-        return not is_word(tokens[index], "function_word")
     cue = "surname_cue" if match.kind is Kind.CHILD else "generic_site_word"
-    if is_word(get_token(tokens, index + 1), cue) and not model.has_pair(
-        word, tokens[index + 1].text
-    ):
+    if is_word(following, cue) and not model.has_pair(word, following.text):
+        return True
+    if match.form is Form.GIVEN and count_example_words()[word] < MIN_EXAMPLE_COUNT:
+        return match.kind in (Kind.ROOM, Kind.CENTRE) or not is_in_noun_position(tokens, index)
+    if len(tokens) < 6 and [t for t in tokens if not is_word(t, "function_word")] == [
+        tokens[index]
+    ]:
         return True
     name_fit += FORM_BONUSES[match.form]
     name_fit += CAPITAL_BONUS * is_capitalised_mid_sentence(tokens, index)

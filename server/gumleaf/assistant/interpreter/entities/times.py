@@ -96,10 +96,14 @@ def has_time_context(tokens: Tokens, index: int) -> bool:
         return True
     other_end = get_token(tokens, skip_words(tokens, index + 2, "approximation"))
     if is_word(following, "range_link") and (other_end.clock or other_end.text in FRACTION_MINUTES):
-        return token.number <= 24
+        return token.number <= 24 or has_word(tokens[:index], "range_cue")
     link_index = skip_words(tokens, index - 1, "approximation", step=-1)
     is_linked = is_word(preceding, "range_link") or get_text(tokens, link_index - 2) == "between"
-    return is_linked and get_token(tokens, link_index - 1).clock is not None and token.number <= 24
+    return (
+        is_linked
+        and get_token(tokens, link_index - 1).clock is not None
+        and (token.number <= 24 or has_word(tokens[:index], "range_cue"))
+    )
 
 
 def match_time(tokens: Tokens, index: int) -> SpanMatch | None:

@@ -37,7 +37,6 @@ class LanguageModel:
                 self._neighbour_counts[word] += 1
         self._total_count = self._word_counts.total()
         self.vocabulary = frozenset({*self._word_counts, *other_words})
-        self.spellings = sorted(word for word in self.vocabulary if word.isalpha())
 
     def get_count(self, word: str) -> int:
         return self._word_counts[word]
@@ -77,6 +76,11 @@ def load_language_model() -> LanguageModel:
         pairs.extend(matcher.list_word_pairs())
         words |= matcher.list_words()
     return LanguageModel(pairs, {*words, *load_number_words(), "hundred"})
+
+
+@cache
+def count_example_words() -> Counter[str]:
+    return Counter(token.text for example in load_examples() for token in example.tokens)
 
 
 @cache

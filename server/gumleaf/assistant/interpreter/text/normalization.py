@@ -16,6 +16,7 @@ TOKEN_PATTERN = re.compile(
     """,
     re.VERBOSE | re.IGNORECASE,
 )
+LETTER_FOR_ZERO_PATTERN = re.compile(r"(?<=[0-9])o(?=(?:mls?)?\b)", re.IGNORECASE)
 TYPOGRAPHY = str.maketrans("’‘`–—…|", "'''--.,")
 PUNCTUATION = {"!": ".", "\n": ".", ";": ".", "(": ",", ")": ","}
 
@@ -41,7 +42,8 @@ def build_token(match: re.Match[str]) -> Token:
 
 
 def split_tokens(text: str) -> list[Token]:
-    return [build_token(match) for match in TOKEN_PATTERN.finditer(text.translate(TYPOGRAPHY))]
+    plain_text = LETTER_FOR_ZERO_PATTERN.sub("0", text.translate(TYPOGRAPHY))
+    return [build_token(match) for match in TOKEN_PATTERN.finditer(plain_text)]
 
 
 def apply_replacements(tokens: Tokens) -> list[Token]:

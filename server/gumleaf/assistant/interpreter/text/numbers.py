@@ -84,12 +84,16 @@ def match_number(tokens: Tokens, index: int) -> SpanMatch | None:
 
 
 def match_compound(tokens: Tokens, index: int) -> SpanMatch | None:
-    """Join "eight fifteen", "one oh five" and "four and a half"."""
+    """Join "eight fifteen", "one oh five", "one two zero" and "four and a half"."""
     first = tokens[index].number
     if first is None or first != int(first):
         return None
     if [token.text for token in tokens[index + 1 : index + 4]] == ["and", "a", "half"]:
         return index + 4, build_number(tokens[index : index + 4], first + 0.5, None)
+    digits = [token.number for token in tokens[index : index + 3]]
+    if len(digits) == 3 and all(digit in range(10) for digit in digits) and digits[2] in (0, 5):
+        value = int("".join(token.text for token in tokens[index : index + 3]))
+        return index + 3, build_number(tokens[index : index + 3], value, None)
     has_zero = is_word(get_token(tokens, index + 1), "spoken_zero")
     end = index + 2 + has_zero
     second_token = get_token(tokens, end - 1)

@@ -1,16 +1,21 @@
 """Corrects typing and dictation errors against the domain vocabulary."""
 
 import math
+from functools import cache
 from typing import NamedTuple
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
+from gumleaf.assistant.interpreter.phrases import load_matcher
 from gumleaf.assistant.interpreter.text.language_model import (
+    count_example_words,
     get_english_frequency,
+    get_symbol,
     load_language_model,
 )
-from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens
+from gumleaf.assistant.interpreter.text.numbers import load_number_words
+from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, get_text
 from gumleaf.assistant.interpreter.vocabulary import load_lists
 
 MIN_LENGTH_FOR_TWO_EDITS = 6
@@ -29,13 +34,23 @@ class Correction(NamedTuple):
     fit: float
 
 
+@cache
+def list_spellings() -> list[str]:
+    """Return what a typo may be corrected to. "Fri" and "Dec" are too close to other words."""
+    abbreviations = {word for word in load_matcher("calendar.yaml").list_words() if len(word) < 5}
+    replaced_words = {w for w in load_matcher("replacements.yaml").list_words() if len(w) > 4}
+    rare_abbreviations = abbreviations - count_example_words().keys()
+    words = (load_language_model().vocabulary | replaced_words) - rare_abbreviations
+    return sorted(filter(str.isalpha, words))
+
+
 def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
     model = load_language_model()
     word = tokens[index].text
     max_edits = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
     corrections = []
     for candidate, edit_count, _ in process.extract(
-        word, model.spellings, scorer=OSA.distance, score_cutoff=max_edits, limit=None
+        word, list_spellings(), scorer=OSA.distance, score_cutoff=max_edits, limit=None
     ):
         fit = model.score_fit(candidate, tokens, index, index + 1)
         score = (
@@ -84,6 +99,14 @@ def choose_homophone(tokens: Tokens, index: int) -> str:
     alternatives = load_lists("homophones.yaml").get(word)
     if not alternatives:
         return word
+    number_words = load_number_words()
+    following = get_text(tokens, index + 1)
+    is_after_number = get_symbol(get_text(tokens, index - 1)) == Kind.NUMBER.placeholder
+    is_in_number = following in ("hundred", "zero", "oclock") or number_words.get(following, 0) > 12
+    if is_in_number and (
+        word in number_words or not (is_after_number or word in ("for", "to", "ate"))
+    ):
+        return next((each for each in (word, *alternatives) if each in number_words), word)
 
     def score_word(candidate: str) -> float:
         margin = HOMOPHONE_MARGIN if candidate == word else 0.0

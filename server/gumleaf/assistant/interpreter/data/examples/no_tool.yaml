@@ -281,6 +281,13 @@ small_talk: |
   we're running out of sunscreen
   lunch is over
   she's going now
+  wrong app
+  sorry wrong window
+  that was a huge poo
+  what a stinky room
+  that was a long sleep
+  she's upset about dad leaving
+  he brought some back up
 
 intention: |
   I'll change {child} soon

@@ -1,0 +1,63 @@
+"""Takes the tool from a fragment that only explains the request beside it."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
+from gumleaf.assistant.interpreter.calls import DialogueAct
+from gumleaf.assistant.interpreter.clauses.boundaries import is_instruction
+from gumleaf.assistant.interpreter.clauses.clause import UNSUPPORTED, Clause
+from gumleaf.assistant.interpreter.tokens import Kind, get_token, has_concept, has_kind
+from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, STAFF_TOOLS, Tool
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
+
+CLEAR_SCORE = 0.3
+
+
+def is_subordinate(fragment: Clause) -> bool:
+    """Recognise "when I changed him" and "because she was asleep"."""
+    subject = get_token(fragment.tokens, len(fragment.openers) + 1)
+    is_introduced = is_word(fragment.first_word, "subordinator") and is_word(subject, "subject")
+    return (is_introduced or has_word(fragment.openers, "subordinator")) and not has_kind(
+        fragment.tokens, Kind.TIME
+    )
+
+
+def is_explanation(fragment: Clause, others: Sequence[Clause]) -> bool:
+    tokens = fragment.tokens
+    if fragment.tool is Tool.CREATE_TICKET:
+        return not has_concept(tokens, "ticket")
+    if fragment.tool in STAFF_TOOLS and any(other.tool in CHILD_RECORD_TOOLS for other in others):
+        return not (
+            has_concept(tokens, *get_concept_group("staff")) or has_kind(tokens, Kind.STAFF)
+        )
+    return fragment.tool is not Tool.SEARCH_HELP and is_subordinate(fragment)
+
+
+def is_unrequested_incident(fragment: Clause, earlier: Sequence[Clause]) -> bool:
+    """Recognise the symptom in "sign Ava out, she has a fever"."""
+    if fragment.tool is not Tool.CREATE_INCIDENT_DRAFT or has_concept(fragment.tokens, "incident"):
+        return False
+    if fragment.score < 0:
+        return True
+    requests = [other for other in earlier if other.tool and other.score > CLEAR_SCORE]
+    if fragment.children or not requests:
+        return False
+    return any(map(is_instruction, requests)) or not has_concept(fragment.tokens, "injury")
+
+
+def demote_background(fragments: Sequence[Clause]) -> list[Clause]:
+    result = []
+    for index, fragment in enumerate(fragments):
+        others = [each for each in fragments if each is not fragment and each.is_confident_tool]
+        is_outnumbered = (
+            others and fragment.tool and all(o.tool is not fragment.tool for o in others)
+        )
+        if is_outnumbered and is_unrequested_incident(fragment, fragments[:index]):
+            # Unsupported words are reported, with the incident draft as their nearest tool.
+            result.append(replace(fragment, label=UNSUPPORTED))
+        elif is_outnumbered and is_explanation(fragment, others):
+            result.append(replace(fragment, label=DialogueAct.SMALL_TALK))
+        else:
+            result.append(fragment)
+    return result
