@@ -131,8 +131,8 @@ person: >-
   parent, pop, relief, room leader, sister, staff member, student, teacher, trainee, volunteer
 
 conjunction: >-
-  &, +, after, also, and, as, because, before, but, cos, coz, during, n, plus, so, then, till,
-  until, when, where, which, while, whilst, who
+  &, +, after, also, and, as, because, before, but, cos, coz, during, for a, for an, for her,
+  for his, n, plus, so, then, till, until, when, where, which, while, whilst, who
 
 pronoun: he, he's, hes, she, she's, shes, they, we, we've, weve, we're, i've, ive, i'm
 

@@ -39,6 +39,8 @@ def deliver_incident(
     action_id: UUID, membership: CentreMembership, content: IncidentContent
 ) -> IncidentContent:
     incident = content.arguments
+    if incident.child_id is None or incident.date is None:
+        raise ValueError("content.arguments must have child_id and date.")
     draft, _ = IncidentDraft.objects.get_or_create(
         id=action_id,
         defaults={
