@@ -40,7 +40,7 @@ test('a collection restriction is marked', async () => {
 
   await renderWithProviders(<ContactList contacts={[contact]} />);
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Must not collect. Court order');
+  expect(screen.getByRole('alert')).toHaveTextContent('Collection restriction. Court order');
 });
 
 test.each([

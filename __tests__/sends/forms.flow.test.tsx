@@ -55,7 +55,7 @@ test('a whole room can be chosen by tapping', async () => {
   const { updates } = await openForm(message);
   await pressButton(/Noah Williams/);
 
-  await userEvent.press(await screen.findByRole('checkbox', { name: 'Everyone in Possums' }));
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'Possums' }));
   await pressButton('Done');
 
   await waitFor(() => expect(updates[0]?.body.content.childIds).toEqual(['noah', 'zoe']));
@@ -164,12 +164,10 @@ test('under All my centres the form asks for a centre first', async () => {
 
 test('a refused screenshot shows the reason', async () => {
   await openForm(ticket);
-  jest
-    .mocked(ImagePicker.launchImageLibraryAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///a.png', width: 1, height: 1 }],
-    });
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///a.png', width: 1, height: 1 }],
+  });
   mockApiError('post', '/screenshots', 400, { message: 'That picture is over 10 MB.' });
 
   await pressButton('Add a screenshot');

@@ -55,7 +55,7 @@ test('parent message', async ({ page, app, apiServer, captureScreen }) => {
   await captureScreen('message-form');
 
   await getButton(form, /10 children/).click();
-  await expect(page.getByText('Everyone in Kangaroos')).toBeVisible();
+  await expect(page.getByText('Whole room', { exact: true })).toBeVisible();
   await captureScreen('message-child-picker');
   await getButton(page, 'Done').click();
 
@@ -83,6 +83,28 @@ test('incident draft', async ({ page, app, captureScreen }) => {
   await getButton(form, 'Confirm').click();
   await expect(form).toContainText('Tell the Responsible Person');
   await captureScreen('incident-form-serious');
+});
+
+test('incident draft by tap', async ({ page, app, captureScreen }) => {
+  await app.signIn('jess.carter', { url: '/families' });
+  await getButton(page, 'Draft an incident report').click();
+  const form = page.getByTestId('send-form');
+  await getButton(form, 'Confirm').click();
+  await captureScreen('incident-form-invalid');
+
+  await getButton(form, /Choose a child/).click();
+  await page.getByRole('radio', { name: /Chloe Baker/ }).click();
+  await getButton(form, /^When/).click();
+  await getButton(page, /^Time/).click();
+  await page.getByTestId('time-picker').fill('09:40');
+  await captureScreen('incident-form-time');
+});
+
+test('Families with no children', async ({ page, app, captureScreen }) => {
+  await app.loadScenario('empty');
+  await app.signIn('jess.carter', { url: '/families' });
+  await expect(page.getByText(/No children are enrolled/)).toBeVisible();
+  await captureScreen('families-empty');
 });
 
 test('support ticket', async ({ page, app, captureScreen }) => {

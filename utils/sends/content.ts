@@ -63,7 +63,10 @@ export function summariseSend(action: Action): ActionSummary {
         tone: 'danger',
         title: i18n.t('sends.incident.title'),
         doneTitle: i18n.t('sends.incident.doneTitle', { name: content.child?.name }),
-        detail: i18n.t('sends.incident.doneDetail'),
+        // A serious incident's instruction stays visible on the collapsed card.
+        detail:
+          content.notes.find(({ tone }) => tone === 'danger')?.title ??
+          i18n.t('sends.incident.doneDetail'),
       };
     case 'ticket':
       return {

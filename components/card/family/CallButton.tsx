@@ -11,9 +11,10 @@ import { Text } from '@/components/ui/Text';
 interface CallButtonProps {
   name: string;
   phone: string;
+  variant?: 'tonal' | 'muted';
 }
 
-export function CallButton({ name, phone }: CallButtonProps) {
+export function CallButton({ name, phone, variant = 'tonal' }: CallButtonProps) {
   const { t } = useTranslation();
   const [isNumberShown, setIsNumberShown] = useState(false);
 
@@ -37,7 +38,7 @@ export function CallButton({ name, phone }: CallButtonProps) {
         label={t('families.call.label')}
         accessibilityLabel={t('families.call.labelWithName', { name })}
         icon="phone"
-        variant="tonal"
+        variant={variant}
         size="compact"
         onPress={() => void openDialler()}
       />

@@ -12,7 +12,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { searchSheetsByRoom } from '@/utils/families/directory';
 import type { ContactSheet, ContactsReport } from '@/utils/families/types';
-import { formatAge, formatNameList, getFirstName, joinDetails } from '@/utils/format';
+import { formatNameList, getFirstName } from '@/utils/format';
 
 import { GroupedList, type RowGroup } from './GroupedList';
 import { useSearch } from './SearchProvider';
@@ -27,11 +27,11 @@ interface Selection {
   sheet: ContactSheet;
 }
 
-function describeFamily({ child, contacts }: ContactSheet): string {
+function formatParentNames({ contacts }: ContactSheet): string {
   const parentNames = contacts
     .filter(({ isParent, collectionRestriction }) => isParent && !collectionRestriction)
     .map(({ name }) => getFirstName(name));
-  return joinDetails([formatAge(child.ageMonths), formatNameList(parentNames)]);
+  return formatNameList(parentNames);
 }
 
 export function ChildDirectory({ centreId, ...screenProps }: DirectoryProps) {
@@ -56,9 +56,9 @@ export function ChildDirectory({ centreId, ...screenProps }: DirectoryProps) {
           key={sheet.child.id}
           leading={<Avatar name={sheet.child.name} />}
           title={sheet.child.name}
-          subtitle={describeFamily(sheet)}
+          subtitle={formatParentNames(sheet)}
           trailing={<HealthAlertBadge alerts={sheet.healthAlerts} />}
-          showChevron
+          showChevron={sheet.healthAlerts.length === 0}
           onPress={() => setSelection({ report, sheet })}
         />
       )),

@@ -17,12 +17,13 @@ export function ContactRow({ contact }: ContactRowProps) {
   const { t } = useTranslation();
   const { name, relation, phone, collectionRestriction } = contact;
   const phoneLabel = phone ? phone.replaceAll(' ', NO_BREAK_SPACE) : t('families.noPhone');
+  const callVariant = collectionRestriction ? 'muted' : 'tonal';
 
   return (
     <ListRow
       title={name}
       subtitle={joinDetails([relation, phoneLabel])}
-      action={phone ? <CallButton name={name} phone={phone} /> : null}
+      action={phone ? <CallButton name={name} phone={phone} variant={callVariant} /> : null}
       footer={
         collectionRestriction ? (
           <Callout

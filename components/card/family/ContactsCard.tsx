@@ -26,7 +26,7 @@ export function ContactsCard({ report }: ContactsCardProps) {
             title={sheet.child.name}
             subtitle={describeChild(sheet.child)}
             trailing={<HealthAlertBadge alerts={sheet.healthAlerts} />}
-            showChevron
+            showChevron={sheet.healthAlerts.length === 0}
             onPress={() => setOpenSheet(sheet)}
           />
           {sheet.contacts.map((contact) => (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCentrePermission } from '@/hooks/useCentrePermission';
@@ -24,6 +25,7 @@ export function FamilyDirectory({ centreId, initialView }: FamilyDirectoryProps)
   const [view, setView] = useState(initialView);
   const canSeeBalances = useCentrePermission(centreId, 'balances');
   const membership = useMemberships().find(({ centre }) => centre.id === centreId);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const Directory = view === 'balances' ? BalanceDirectory : ChildDirectory;
 
   return (
@@ -45,7 +47,7 @@ export function FamilyDirectory({ centreId, initialView }: FamilyDirectoryProps)
             <NameSearchField placeholder={t(`families.search.placeholders.${view}`)} />
           </>
         }
-        footer={view === 'children' && <SendButtons centreId={centreId} />}
+        footer={view === 'children' && !isKeyboardVisible && <SendButtons centreId={centreId} />}
       />
     </SearchProvider>
   );

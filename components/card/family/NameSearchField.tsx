@@ -24,7 +24,7 @@ export function NameSearchField({ placeholder }: NameSearchFieldProps) {
       trailing={
         search !== '' && (
           <IconButton
-            icon="close-circle"
+            icon="close"
             variant="plain"
             accessibilityLabel={t('families.search.clear')}
             onPress={clearSearch}

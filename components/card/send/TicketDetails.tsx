@@ -19,7 +19,7 @@ export function TicketDetails({ content, summary }: TicketDetailsProps) {
   return (
     <>
       <CardHeader {...summary} subtitle={category && t(`sends.ticket.categories.${category}`)} />
-      {subject ? <DetailRow label={t('sends.ticket.subject')} value={subject} /> : null}
+      <QuotedText label={t('sends.ticket.subject')} text={subject} />
       <QuotedText label={t('sends.ticket.description')} text={description} />
       {screenshotId ? (
         <DetailRow label={t('sends.screenshot.label')} value={t('sends.screenshot.attached')} />

@@ -1,6 +1,7 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionButtons } from '@/components/card/action/ActionButtons';
 import { ActionNotice } from '@/components/card/action/ActionNotice';
@@ -10,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { NoteList } from '@/components/ui/NoteList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import type { ActionController } from '@/hooks/useActionController';
 import { useIsUploadingScreenshot } from '@/hooks/useScreenshotUpload';
 import { useSendForm, type SendFormOptions } from '@/hooks/useSendForm';
@@ -48,7 +50,9 @@ export function SendForm<Values extends FormikValues>({
       )}
       {newWarnings.length > 0 && (
         <>
-          <NoteList notes={newWarnings} />
+          <ScrollView style={styles.warnings} contentContainerStyle={styles.warningList}>
+            <NoteList notes={newWarnings} />
+          </ScrollView>
           <Text variant="caption" color="textMuted">
             {t('sends.confirmAgain')}
           </Text>
@@ -92,3 +96,9 @@ export function SendForm<Values extends FormikValues>({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // At large text sizes the warnings would otherwise push the buttons off the screen.
+  warnings: { maxHeight: 180 },
+  warningList: { gap: spacing.sm },
+});

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { NoSearchResults } from '@/components/card/family/NoSearchResults';
 import { useSearch } from '@/components/card/family/SearchProvider';
 import { Avatar } from '@/components/ui/Avatar';
-import { IconTile } from '@/components/ui/IconTile';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -11,7 +12,7 @@ import { searchSheetsByRoom } from '@/utils/families/directory';
 import type { ContactSheet } from '@/utils/families/types';
 import { formatAge } from '@/utils/format';
 
-export interface ChildOptionsProps {
+interface ChildOptionsProps {
   sheets: readonly ContactSheet[];
   selectedIds: readonly string[];
   allowsMultiple?: boolean;
@@ -26,33 +27,40 @@ export function ChildOptions({ sheets, selectedIds, allowsMultiple, onPress }: C
 
   if (rooms.length === 0) return <NoSearchResults emptyMessage={t('families.noChildren')} />;
 
-  return rooms.map((room) => {
-    const childIds = room.sheets.map(({ child }) => child.id);
-    return (
-      <Section key={room.roomName} title={room.roomName}>
-        <ListGroup>
-          {allowsMultiple && !search && (
-            <ListRow
-              role="checkbox"
-              checked={childIds.every((id) => selectedIds.includes(id))}
-              leading={<IconTile icon="account-group-outline" tone="primary" />}
-              title={t('sends.picker.wholeRoom', { room: room.roomName })}
-              onPress={() => onPress(childIds)}
-            />
-          )}
-          {room.sheets.map(({ child }) => (
-            <ListRow
-              key={child.id}
-              role={allowsMultiple ? 'checkbox' : 'radio'}
-              checked={selectedIds.includes(child.id)}
-              leading={<Avatar name={child.name} />}
-              title={child.name}
-              subtitle={formatAge(child.ageMonths)}
-              onPress={() => onPress([child.id])}
-            />
-          ))}
-        </ListGroup>
-      </Section>
-    );
-  });
+  return (
+    <>
+      {allowsMultiple && !search && (
+        <Section title={t('sends.picker.wholeRoom')}>
+          <ChipRow wrap>
+            {rooms.map((room) => (
+              <Chip
+                key={room.roomName}
+                role="checkbox"
+                label={room.roomName}
+                selected={room.sheets.every(({ child }) => selectedIds.includes(child.id))}
+                onPress={() => onPress(room.sheets.map(({ child }) => child.id))}
+              />
+            ))}
+          </ChipRow>
+        </Section>
+      )}
+      {rooms.map((room) => (
+        <Section key={room.roomName} title={room.roomName}>
+          <ListGroup>
+            {room.sheets.map(({ child }) => (
+              <ListRow
+                key={child.id}
+                role={allowsMultiple ? 'checkbox' : 'radio'}
+                checked={selectedIds.includes(child.id)}
+                leading={<Avatar name={child.name} />}
+                title={child.name}
+                subtitle={formatAge(child.ageMonths)}
+                onPress={() => onPress([child.id])}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      ))}
+    </>
+  );
 }
