@@ -39,7 +39,7 @@ export function Composer() {
 
   return (
     <View style={styles.composer}>
-      {isOnline && text ? <SendFailureNotice onRetry={sendDraft} /> : null}
+      {isOnline && <SendFailureNotice draft={text} onRetry={sendDraft} />}
       {isOnline && !text && !voice.isActive && (
         <QuickChips chips={capabilities?.quickChips ?? []} />
       )}

@@ -5,6 +5,8 @@ import { useLatestRequest } from '@/hooks/useSendRequest';
 import { ApiError } from '@/utils/api/errors';
 
 interface SendFailureNoticeProps {
+  /** The notice goes once the user changes the text of the failed request. */
+  draft: string;
   onRetry: () => void;
 }
 
@@ -12,11 +14,11 @@ function isRefusal(error: Error): boolean {
   return error instanceof ApiError && error.kind === 'http' && (error.status ?? 500) < 500;
 }
 
-export function SendFailureNotice({ onRetry }: SendFailureNoticeProps) {
+export function SendFailureNotice({ draft, onRetry }: SendFailureNoticeProps) {
   const { t } = useTranslation();
-  const { error } = useLatestRequest();
+  const { error, failedRequest } = useLatestRequest();
 
-  if (!error) return null;
+  if (!error || !failedRequest || !draft.startsWith(failedRequest.text)) return null;
   return (
     <Callout
       tone="danger"

@@ -28,17 +28,15 @@ export async function appendToHistory(queryClient: QueryClient, reply: ChatReply
   // A refetch that started before the reply was stored would overwrite it.
   await queryClient.cancelQueries({ queryKey });
 
+  // Earlier pages are dropped: the list scrolls to the reply, and each save refetches every page.
   queryClient.setQueryData(queryKey, (history) => {
-    const unloadedPage = { messages: [], nextCursor: reply.request.id };
-    const [firstPage = unloadedPage, ...earlierPages] = (history?.pages ?? []).map((page) => ({
-      ...page,
-      messages: page.messages.map((message) => markCancelled(message, reply.cancelledActionIds)),
-    }));
-    const earlierMessages = firstPage.messages.filter(({ id }) => id < reply.request.id);
-    const messages = [reply, reply.request, ...earlierMessages];
+    const page = history?.pages[0] ?? { messages: [], nextCursor: reply.request.id };
+    const earlierMessages = page.messages
+      .filter(({ id }) => id < reply.request.id)
+      .map((message) => markCancelled(message, reply.cancelledActionIds));
     return {
-      pages: [{ ...firstPage, messages }, ...earlierPages],
-      pageParams: history?.pageParams ?? [undefined],
+      pages: [{ ...page, messages: [reply, reply.request, ...earlierMessages] }],
+      pageParams: [undefined],
     };
   });
 }

@@ -1,24 +1,38 @@
 """Fills example requests with names for which the request makes sense right now."""
 
+import datetime as dt
 from dataclasses import dataclass
+from itertools import cycle
 
 from gumleaf.assistant.cards import Suggestion
 from gumleaf.assistant.interpreter import Tool
 from gumleaf.assistant.scope import ChatScope
 from gumleaf.assistant.wording import get_short_names
+from gumleaf.centres.clock import get_local_now
 from gumleaf.families.models import Child
 from gumleaf.reports.floor.child_days import load_child_days
+from gumleaf.reports.floor.child_status import ChildDay
 from gumleaf.reports.floor.schemas import Presence
 from gumleaf.staffing.models import StaffActivity
 from gumleaf.staffing.selectors import list_open_staff_intervals
 
 STARTER_COUNT = 3
+RECENT_TIME_OFFSET = dt.timedelta(minutes=5)
+
+
+class NameRotation:
+    """Gives a placeholder's next name at each lookup, so that examples do not repeat one child."""
+
+    def __init__(self, names_by_placeholder: dict[str, list[str]]) -> None:
+        self._cycles = {key: cycle(names) for key, names in names_by_placeholder.items() if names}
+
+    def __getitem__(self, placeholder: str) -> str:
+        return next(self._cycles[placeholder])
 
 
 @dataclass(frozen=True, kw_only=True)
 class ExampleContext:
-    # The placeholders of ToolDefinition.examples that this centre has a name for.
-    names: dict[str, str]
+    names: NameRotation
     # None when the user is not signed in.
     user_activity: str | None
     has_children_in_room: bool
@@ -37,41 +51,38 @@ def load_example_context(scope: ChatScope) -> ExampleContext:
     centre = scope.memberships[0].centre
     rooms = [room for room in scope.rooms if room.centre_id == centre.id]
     rooms.sort(key=lambda room: room != scope.user_room)
-    room_id = rooms[0].id if rooms else None
     short_names = get_short_names((row.first_name, row.full_name) for row in scope.children)
 
+    def filter_by_room(days: list[ChildDay]) -> list[ChildDay]:
+        return [day for day in days if rooms and day.room_id == rooms[0].id]
+
+    def list_names(days: list[ChildDay]) -> list[str]:
+        return [short_names[day.child.full_name] for day in filter_by_room(days) or days]
+
     days = load_child_days([centre], Child.objects.filter(centre=centre, is_active=True))
-    days.sort(key=lambda day: day.room_id != room_id)
     awake_days = [day for day in days if day.is_here_now and not day.open_sleep]
     sleeping_days = [day for day in days if day.open_sleep]
     expected_days = [day for day in days if day.presence == Presence.EXPECTED]
-    days_by_placeholder = {
-        "child": awake_days or days,
-        "sleeping_child": sleeping_days or days,
-        "expected_child": expected_days or days,
-        "arriving_child": expected_days,
+    other_centres = [row.centre.name for row in scope.all_memberships if row.centre != centre]
+    recent_time = get_local_now(centre) - RECENT_TIME_OFFSET
+    names = {
+        "child": list_names(awake_days or days),
+        "sleeping_child": list_names(sleeping_days or days),
+        "expected_child": list_names(expected_days or days),
+        "arriving_child": list_names(expected_days),
+        "recent_time": [f"{recent_time.hour}:{recent_time.minute // 5 * 5:02}"],
+        "room": [room.name for room in rooms[:1]],
+        "other_room": [room.name for room in rooms[1:2]],
+        "other_centre": other_centres,
+        "all_centres": ["all my centres"] if other_centres else [],
     }
-    options = {
-        **{
-            placeholder: [short_names[day.child.full_name] for day in placeholder_days[:1]]
-            for placeholder, placeholder_days in days_by_placeholder.items()
-        },
-        "room": [room.name for room in rooms],
-        "other_room": [room.name for room in rooms[1:]],
-        "other_centre": [row.centre.name for row in scope.all_memberships if row.centre != centre],
-    }
-    names = {placeholder: values[0] for placeholder, values in options.items() if values}
-    if "other_centre" in names:
-        names["all_centres"] = "all my centres"
-
     intervals = list_open_staff_intervals([row.centre for row in scope.memberships])
+    activities = [row.activity for row in intervals if row.user_id == scope.user.id]
     return ExampleContext(
-        names=names,
-        user_activity=next(
-            (row.activity for row in intervals if row.user_id == scope.user.id), None
-        ),
-        has_children_in_room=any(day.room_id == room_id for day in awake_days),
-        has_sleepers_in_room=any(day.room_id == room_id for day in sleeping_days),
+        names=NameRotation(names),
+        user_activity=activities[0] if activities else None,
+        has_children_in_room=bool(filter_by_room(awake_days)),
+        has_sleepers_in_room=bool(filter_by_room(sleeping_days)),
     )
 
 
@@ -83,7 +94,7 @@ def list_starters(context: ExampleContext, scope: ChatScope) -> list[Suggestion]
     candidates = [
         (not is_single_centre, Tool.GET_RATIOS, "Ratios at all my centres"),
         (is_single_centre and not context.user_activity, Tool.SIGN_IN_STAFF, "Clock me in"),
-        (is_single_centre, Tool.SIGN_IN_CHILD, "Sign {arriving_child} in"),
+        (is_single_centre, Tool.SIGN_IN_CHILD, "Sign {arriving_child} in at {recent_time}"),
         (has_room_round, Tool.RECORD_NAPPY, "Wet nappy for the whole room"),
         (is_single_centre and is_in_room, Tool.CHECK_BREAK_COVERAGE, "Can I go on my break?"),
         (True, Tool.GET_ATTENDANCE, "Who's still to arrive?"),

@@ -20,7 +20,7 @@ class TranscriptionRequestSerializer(serializers.Serializer[Any]):
     audio = serializers.FileField()
     language = serializers.RegexField(r"^[a-z]{2,3}(-[A-Za-z0-9]{2,8})*$", default="en-AU")
 
-    def validate_audio(self, audio: UploadedFile) -> UploadedFile:
+    def validate_audio(self, audio: "UploadedFile[bytes]") -> "UploadedFile[bytes]":
         if (audio.size or 0) > MAX_AUDIO_MEGABYTES * 1024 * 1024:
             raise serializers.ValidationError(
                 f"A recording can be at most {MAX_AUDIO_MEGABYTES} MB.", code="too_large"

@@ -32,7 +32,7 @@ from gumleaf.assistant.schemas import ChatRequest, ReplyEffects
 from gumleaf.assistant.scope import ChatScope, build_request_context, load_scope
 from gumleaf.assistant.writes.corrections import merge_calls
 from gumleaf.assistant.writes.dispatch import answer_writes
-from gumleaf.assistant.writes.open_cards import revert_latest_card
+from gumleaf.assistant.writes.open_cards import cancel_latest_card
 from gumleaf.common.errors import RuleViolationError
 from gumleaf.common.serializers import serialize_schema
 
@@ -98,7 +98,7 @@ def _create_reply(
     )
     # A correction cancels the card that it replaces, so "cancel that, it was Leo" is done once.
     if DialogueAct.CANCEL in interpretation.acts and corrected_reply is None:
-        reply.extend(revert_latest_card(scope, "cancel"))
+        reply.extend(cancel_latest_card(scope))
     reply.extend(answer_reads(request.text, interpretation.calls, scope))
     reply.extend(answer_writes(request.text, interpretation, corrected_reply, scope))
     reply.extend(answer_remaining_parts(interpretation, scope))

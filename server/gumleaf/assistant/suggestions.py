@@ -1,6 +1,7 @@
-"""Chips: requests with no names in them, whose cards ask for whatever is missing."""
+"""Chips: short requests whose cards ask for whatever is missing."""
 
 import datetime as dt
+import re
 from collections.abc import Iterable, Sequence
 
 from gumleaf.assistant.cards import Suggestion
@@ -50,6 +51,25 @@ CHIP_REQUESTS = {
     Tool.LIST_CAPABILITIES: "What can you do?",
 }
 
+# Used instead when the words that were not understood name one child.
+NAMED_CHIP_REQUESTS = {
+    Tool.SIGN_IN_CHILD: "Sign {child} in",
+    Tool.SIGN_OUT_CHILD: "Sign {child} out",
+    Tool.MOVE_CHILD: "Move {child} to another room",
+    Tool.MARK_CHILD_ABSENT: "Mark {child} absent",
+    Tool.RECORD_NAPPY: "Record a nappy change for {child}",
+    Tool.RECORD_TOILET: "Record a toilet visit for {child}",
+    Tool.START_SLEEP: "{child} is asleep",
+    Tool.END_SLEEP: "{child} woke up",
+    Tool.RECORD_REST: "{child} had a rest",
+    Tool.RECORD_MEAL: "Record a meal for {child}",
+    Tool.RECORD_BOTTLE: "Record a bottle for {child}",
+    Tool.RECORD_SUNSCREEN: "Sunscreen on {child}",
+    Tool.CREATE_INCIDENT_DRAFT: "Start an incident report for {child}",
+    Tool.GET_CHILD_STATUS: "How has {child} been today?",
+    Tool.GET_CONTACTS: "Show the contacts for {child}",
+}
+
 # The tools that come first from each local time until the next.
 _TOOLS_BY_START_TIME = {
     dt.time(0): (Tool.SIGN_IN_CHILD, Tool.GET_BRIEFING, Tool.GET_ATTENDANCE),
@@ -93,7 +113,7 @@ def list_quick_chips(context: ExampleContext, scope: ChatScope) -> list[Suggesti
         tools = [tool for tool in tools if tool != Tool.SIGN_OUT_STAFF]
     if scope.selected_centre is None:
         tools = [tool for tool in tools if tool not in WRITE_TOOLS]
-    return _build_chips(tools, scope)
+    return _build_chips(tools, CHIP_REQUESTS, scope)
 
 
 def suggest_nearest_tools(parts: Sequence[UnmatchedPart], scope: ChatScope) -> list[Suggestion]:
@@ -102,13 +122,23 @@ def suggest_nearest_tools(parts: Sequence[UnmatchedPart], scope: ChatScope) -> l
     tools = [
         tool for part in parts for tool in part.nearest_tools if tool != Tool.LIST_CAPABILITIES
     ]
-    nearest_chips = _build_chips(tools, scope)[:MAX_NEAREST_COUNT]
-    return nearest_chips + _build_chips([Tool.LIST_CAPABILITIES], scope)
+    requests = CHIP_REQUESTS
+    # Case matters here, because "will" and "may" are more often words than names.
+    words = {word for part in parts for word in re.findall(r"[\w-]+", part.text)}
+    names = [child.first_name for child in scope.children if child.first_name in words]
+    if len(set(names)) == 1:
+        requests = requests | {
+            tool: request.format(child=names[0]) for tool, request in NAMED_CHIP_REQUESTS.items()
+        }
+    nearest_chips = _build_chips(tools, requests, scope)[:MAX_NEAREST_COUNT]
+    return nearest_chips + _build_chips([Tool.LIST_CAPABILITIES], requests, scope)
 
 
-def _build_chips(tools: Iterable[Tool], scope: ChatScope) -> list[Suggestion]:
+def _build_chips(
+    tools: Iterable[Tool], requests: dict[Tool, str], scope: ChatScope
+) -> list[Suggestion]:
     return [
-        Suggestion(label=TOOLS[tool].title, text=CHIP_REQUESTS[tool], tool=tool)
+        Suggestion(label=TOOLS[tool].title, text=requests[tool], tool=tool)
         for tool in dict.fromkeys(tools)
-        if tool in CHIP_REQUESTS and is_tool_permitted(tool, scope)
+        if tool in requests and is_tool_permitted(tool, scope)
     ]

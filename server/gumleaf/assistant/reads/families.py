@@ -60,9 +60,8 @@ def _describe_sheet(request: ReadRequest, sheet: ContactSheet) -> str:
         relation = "emergency contact" if is_emergency else request.call.relation
         return f"{name} has no {relation} on record. These are the other contacts."
     relation = "emergency contact" if is_emergency else contact.relation.lower()
-    phone = f"on {contact.phone}" if contact.phone else "who has no phone number on record"
-    restriction = ", and has a collection restriction" if contact.collection_restriction else ""
-    return f"{name}'s {relation} is {contact.name}, {phone}{restriction}."
+    restriction = ", who has a collection restriction" if contact.collection_restriction else ""
+    return f"{name}'s {relation} is {contact.name}{restriction}."
 
 
 def _describe_collectors(name: str, sheet: ContactSheet) -> str:

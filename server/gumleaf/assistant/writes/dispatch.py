@@ -12,7 +12,7 @@ from gumleaf.assistant.registry import TOOLS
 from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.scope import ChatScope
 from gumleaf.assistant.writes.corrections import propose_correction
-from gumleaf.assistant.writes.open_cards import revert_latest_card
+from gumleaf.assistant.writes.open_cards import undo_latest_card
 from gumleaf.assistant.writes.proposals import WriteContext, propose_writes
 from gumleaf.assistant.writes.rooms import RoomTargets
 from gumleaf.common.errors import AccessDeniedError
@@ -33,7 +33,7 @@ def answer_writes(
     if membership is None:
         return _ask_for_centre(text, scope.memberships)
 
-    reply = revert_latest_card(scope, "undo") if UNDO_CALL in calls else Reply()
+    reply = undo_latest_card(scope) if UNDO_CALL in calls else Reply()
     calls = [call for call in calls if call != UNDO_CALL]
     permitted_calls = tuple(call for call in calls if _is_permitted(call, membership))
     if len(permitted_calls) < len(calls):

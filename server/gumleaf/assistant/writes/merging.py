@@ -107,7 +107,7 @@ def _merge_item(card_item: RecordItem, old: RecordInput, new: RecordInput) -> Re
     changes = _get_changed_values(old, new)
     if changes.keys() == {"time"} and _is_arrival_time(card_item, new):
         changes = {"arrival_time": changes["time"]}
-    card_values = {
+    card_values: dict[str, Any] = {
         field.name: getattr(card_item.arguments, field.name, field.default)
         for field in fields(new.arguments)
     }

@@ -11,15 +11,17 @@ from gumleaf.accounts.permissions import has_permission
 from gumleaf.actions.models import ActionKind, ActionState, PendingAction
 from gumleaf.actions.selectors import can_undo_action, get_content, get_required_permission
 from gumleaf.actions.services import cancel_action, propose_undo
+from gumleaf.assistant.cards import Suggestion
+from gumleaf.assistant.interpreter import Tool
 from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.scope import ChatScope
 
 OPEN_STATES = (ActionState.PROPOSED, ActionState.FAILED)
-CANCELLED_TEXT = "Cancelled. Nothing was saved."
+UNDO_SUGGESTION = Suggestion(label="Undo my last save", text="Undo that", tool=Tool.VOID_RECORD)
 
 _IRREVERSIBLE_TEXTS: dict[str, str] = {
-    ActionKind.RECORDS: "I can't undo your last change. To remove another record, name it, or "
-    "open the child's timeline from Room.",
+    ActionKind.RECORDS: "Your last change can't be undone. Tell me the right details, or which "
+    "record to remove.",
     ActionKind.MESSAGE: "That message has gone, so it can't be undone. You can send a follow-up.",
     ActionKind.INCIDENT: "That draft is now in your centre system. Change or delete it there.",
     ActionKind.TICKET: "That ticket has been logged, so it can't be undone.",
@@ -34,15 +36,22 @@ def cancel_actions(user: User, actions: Sequence[PendingAction]) -> Reply:
     return Reply(cancelled_actions=[cancel_action(user, action.id) for action in actions])
 
 
-def revert_latest_card(scope: ChatScope, verb: str) -> Reply:
-    """Cancel the latest card if it is open, and otherwise propose undoing it."""
+def cancel_latest_card(scope: ChatScope) -> Reply:
+    action = _find_latest_action(scope)
+    if action and is_open(action):
+        return _cancel_card(scope.user, action)
+    can_undo = action and can_undo_action(action, get_content(action))
+    return Reply(
+        lines=["There's no open card to cancel."], suggestions=[UNDO_SUGGESTION] if can_undo else []
+    )
+
+
+def undo_latest_card(scope: ChatScope) -> Reply:
     action = _find_latest_action(scope)
     if action is None:
-        return Reply(lines=[f"There's nothing to {verb}."])
+        return Reply(lines=["There's nothing to undo."])
     if is_open(action):
-        reply = cancel_actions(scope.user, [action])
-        reply.lines.append(CANCELLED_TEXT if action.confirmed_at is None else "Cancelled.")
-        return reply
+        return _cancel_card(scope.user, action)
     if can_undo_action(action, get_content(action)):
         return Reply(proposed_actions=[propose_undo(scope.user, action.id)])
     return Reply(lines=[_IRREVERSIBLE_TEXTS[action.kind]])
@@ -53,6 +62,13 @@ def explain_confirmation(scope: ChatScope) -> Reply:
     if _list_actions_of_today(scope).filter(state__in=OPEN_STATES).exists():
         return Reply(lines=["Tap Confirm on the card. Nothing is saved until you do."])
     return Reply(lines=["There's no card waiting to be confirmed."])
+
+
+def _cancel_card(user: User, action: PendingAction) -> Reply:
+    reply = cancel_actions(user, [action])
+    # A send that failed after Confirm may have reached some of its recipients.
+    reply.lines.append("Cancelled." if action.confirmed_at else "Cancelled. Nothing was saved.")
+    return reply
 
 
 def _list_actions_of_today(scope: ChatScope) -> QuerySet[PendingAction]:

@@ -60,7 +60,8 @@ def build_saved_record_draft(
     day_records = list_records(build_day_filter([membership.centre], call.date))
     records = [record for record in day_records if _matches_call(record, call)]
     records.sort(key=lambda record: record.created_at)
-    kind = f"{RECORD_TOOLS[call.record_tool].title.lower()} " if _is_record_tool(call) else ""
+    record_tool = RECORD_TOOLS.get(call.record_tool or "")
+    kind = f"{record_tool.title.lower()} " if record_tool else ""
     day = format_day(membership.centre, call.date)
 
     draft = RecordDraft()
@@ -83,10 +84,6 @@ def build_saved_record_draft(
         else:
             draft.items.append(_build_item(call, *latest_records.values()))
     return draft
-
-
-def _is_record_tool(call: ToolCall) -> bool:
-    return call.record_tool in RECORD_TOOLS
 
 
 def _matches_call(record: TimelineRecord, call: ToolCall) -> bool:

@@ -3,7 +3,7 @@ import pytest
 from gumleaf.assistant.interpreter import Tool, interpret_request
 from gumleaf.assistant.registry import TOOLS
 from gumleaf.assistant.scope import build_request_context, load_scope
-from gumleaf.assistant.suggestions import CHIP_REQUESTS
+from gumleaf.assistant.suggestions import CHIP_REQUESTS, NAMED_CHIP_REQUESTS
 from gumleaf.staffing.models import StaffEventType
 from tests.clock import to_instant
 from tests.factories import BookingFactory
@@ -65,8 +65,11 @@ def test_every_example_produces_its_own_tool(manager, manager_client, full_centr
     assert list_misread_requests(list_examples(capabilities) + starters, manager.user, centre) == []
 
 
-def test_every_chip_produces_its_own_tool(manager, centre, full_centre):
-    assert list_misread_requests(CHIP_REQUESTS.items(), manager.user, centre) == []
+@pytest.mark.parametrize("templates", [CHIP_REQUESTS, NAMED_CHIP_REQUESTS])
+def test_every_chip_produces_its_own_tool(manager, centre, full_centre, templates):
+    requests = [(tool, template.format(child="Noah")) for tool, template in templates.items()]
+
+    assert list_misread_requests(requests, manager.user, centre) == []
 
 
 def test_examples_are_filtered_by_permission(educator_client, child):

@@ -123,7 +123,16 @@ def test_open_card_is_cancelled(ask, noah, text):
 def test_cancel_leaves_a_colleagues_card_open(ask, ask_as_manager, noah):
     ask_as_manager("Noah had 120 ml")
 
-    assert ask("Cancel that")["text"] == "There's nothing to cancel."
+    assert ask("Cancel that")["text"] == "There's no open card to cancel."
+
+
+def test_cancel_after_confirm_only_offers_undo(ask, educator_client, noah):
+    confirm_reply(educator_client, ask("Noah had 120 ml"))
+
+    reply = ask("Never mind")
+
+    assert reply["cards"] == []
+    assert [suggestion["text"] for suggestion in reply["suggestions"]] == ["Undo that"]
 
 
 @pytest.mark.parametrize("text", ["Yes", "Confirm"])

@@ -73,6 +73,12 @@ def test_request_that_is_not_understood_is_quoted_with_chips(ask):
     assert reply["suggestions"][-1]["label"] == "What I can do"
 
 
+def test_chips_keep_the_child_of_a_request_that_is_not_understood(ask, noah):
+    reply = ask("Noah purple monkey dishwasher")
+
+    assert "Noah" in reply["suggestions"][0]["text"]
+
+
 @pytest.mark.parametrize(
     ("text", "note_code"),
     [
