@@ -10,6 +10,8 @@ Snapshot = dict[str, bytes]
 def delete_rows() -> None:
     """Call inside a transaction, where foreign key checks are deferred. TRUNCATE is slower."""
     with connection.cursor() as cursor:
+        # Stops a request left over from the previous test from adding a row during the deletion.
+        cursor.execute("LOCK TABLE centres_centre, accounts_user IN EXCLUSIVE MODE")
         cursor.execute(";".join(f"DELETE FROM {table}" for table in _list_tables()))
 
 

@@ -15,9 +15,9 @@ from gumleaf.families.admin import CHILD_SEARCH_FIELDS
 class BookingAdmin(CentreRowAdmin[Booking]):
     fields = ["centre", "child", "room", "date", "external_id"]
     autocomplete_fields = ["child"]
-    date_hierarchy = "date"
     list_display = ["child", "date", "room", "centre"]
-    list_filter = ["centre", "date"]
+    date_hierarchy = "date"
+    list_filter = ["centre"]
     search_fields = [*CHILD_SEARCH_FIELDS, "room__name"]
     ordering = ["-date", "child__first_name"]
 
@@ -30,7 +30,8 @@ class AttendanceAdmin(ReadOnlyAdmin[Attendance]):
         create_local_time_column("sign_out_at", "signed out"),
         "centre",
     ]
-    list_filter = ["centre", "date", ("sign_out_at", admin.EmptyFieldListFilter)]
+    date_hierarchy = "date"
+    list_filter = ["centre", ("sign_out_at", admin.EmptyFieldListFilter)]
     search_fields = CHILD_SEARCH_FIELDS
     ordering = ["-date", "-sign_in_at"]
 
@@ -38,7 +39,8 @@ class AttendanceAdmin(ReadOnlyAdmin[Attendance]):
 @admin.register(AttendanceEvent)
 class AttendanceEventAdmin(RecordAdmin[AttendanceEvent]):
     list_display = ["child", "type", *RECORD_COLUMNS]
-    list_filter = ["centre", "date", "type", "source"]
+    date_hierarchy = "date"
+    list_filter = ["centre", "type", "source"]
     list_select_related = ["centre", "child", "recorded_by"]
     search_fields = CHILD_SEARCH_FIELDS
 
@@ -48,7 +50,8 @@ class EmergencyRollAdmin(RecordAdmin[EmergencyRoll]):
     fields = ["centre", "occurred_at", "recorded_by", "list_unaccounted", "list_accounted"]
     readonly_fields = ["list_unaccounted", "list_accounted"]
     list_display = [*RECORD_COLUMNS, "list_unaccounted"]
-    list_filter = ["centre", "date"]
+    date_hierarchy = "date"
+    list_filter = ["centre"]
     list_select_related = ["centre", "recorded_by"]
     search_fields = ["recorded_by__display_name"]
 

@@ -8,6 +8,7 @@ from gumleaf.families.admin import CHILD_SEARCH_FIELDS
 @admin.register(CareEvent)
 class CareEventAdmin(RecordAdmin[CareEvent]):
     list_display = ["child", "type", *RECORD_COLUMNS]
-    list_filter = ["centre", "date", "type"]
+    date_hierarchy = "date"
+    list_filter = ["centre", "type"]
     list_select_related = ["centre", "child", "recorded_by"]
     search_fields = CHILD_SEARCH_FIELDS

@@ -9,6 +9,7 @@ from django.db.models import DateField, Model, QuerySet, TimeField
 from django.http import HttpRequest, HttpResponse
 from django.template.response import TemplateResponse
 from django.utils import dateformat, timezone
+from django.utils.html import format_html
 
 from gumleaf.centres.models import Room
 from gumleaf.centres.records import RecordT
@@ -23,15 +24,16 @@ LOCAL_INPUT_OVERRIDES: dict[Any, dict[str, Any]] = {
 }
 
 
-def create_local_time_column(field_name: str, description: str) -> Callable[[Any], str | None]:
+def create_local_time_column(field_name: str, description: str) -> Callable[[Any], str]:
     """Return a list_display column that shows an instant in its row's centre timezone."""
 
     @admin.display(description=description, ordering=field_name)
-    def format_instant(row: Any) -> str | None:
+    def format_instant(row: Any) -> str:
         instant = getattr(row, field_name)
         if instant is None:
-            return None
-        return dateformat.format(instant.astimezone(row.centre.tzinfo), "D j M Y, H:i")
+            return "-"
+        text = dateformat.format(instant.astimezone(row.centre.tzinfo), "j M Y, H:i")
+        return format_html('<span class="nowrap">{}</span>', text)
 
     return format_instant
 

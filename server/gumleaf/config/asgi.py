@@ -1,5 +1,6 @@
 import os
 from importlib import import_module
+from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.conf import settings
@@ -11,13 +12,15 @@ def create_application() -> ProtocolTypeRouter:
     http_application = get_asgi_application()
 
     # These modules import models, which requires the set-up above.
+    from gumleaf.assistant.interpreter import load_interpreter
     from gumleaf.realtime.routing import websocket_urlpatterns
 
     # Otherwise each worker's first request would import every view and fit the classifier.
     import_module(settings.ROOT_URLCONF)
-    return ProtocolTypeRouter(
-        {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
-    )
+    load_interpreter()
+    # The stubs of URLRouter accept only a private subclass of URLPattern.
+    routes: list[Any] = websocket_urlpatterns
+    return ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(routes)})
 
 
 application = create_application()

@@ -107,6 +107,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     "NUM_PROXIES": 0,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "TIME_FORMAT": "%H:%M",
+    # An error may quote input, and a lone surrogate can be escaped but not encoded as UTF-8.
+    "UNICODE_JSON": False,
 }
 
 SPECTACULAR_SETTINGS = {

@@ -68,7 +68,8 @@ class CertificateAdmin(CentreRowAdmin[Certificate]):
 @admin.register(StaffEvent)
 class StaffEventAdmin(RecordAdmin[StaffEvent]):
     list_display = ["user", "type", *RECORD_COLUMNS]
-    list_filter = ["centre", "date", "type", "source"]
+    date_hierarchy = "date"
+    list_filter = ["centre", "type", "source"]
     list_select_related = ["centre", "user", "recorded_by"]
     search_fields = ["user__display_name"]
 
@@ -76,7 +77,8 @@ class StaffEventAdmin(RecordAdmin[StaffEvent]):
 @admin.register(StaffInterval)
 class StaffIntervalAdmin(ReadOnlyAdmin[StaffInterval]):
     list_display = ["user", "activity", "room", START_COLUMN, END_COLUMN, "centre"]
-    list_filter = ["centre", "date", "activity"]
+    date_hierarchy = "date"
+    list_filter = ["centre", "activity"]
     list_select_related = ["centre", "room", "user"]
     search_fields = ["user__display_name", "room__name"]
     ordering = ["-date", "-started_at"]
@@ -85,6 +87,7 @@ class StaffIntervalAdmin(ReadOnlyAdmin[StaffInterval]):
 @admin.register(ResponsiblePersonLog)
 class ResponsiblePersonLogAdmin(ReadOnlyAdmin[ResponsiblePersonLog]):
     list_display = ["user", START_COLUMN, END_COLUMN, "centre"]
-    list_filter = ["centre", "date"]
+    date_hierarchy = "date"
+    list_filter = ["centre"]
     search_fields = ["user__display_name"]
     ordering = ["-date", "-started_at"]

@@ -25,10 +25,12 @@ def django_db_modify_db_settings():
 
 
 @pytest.fixture
-def deployment(transactional_db, tmp_path):
+def deployment(transactional_db, settings, tmp_path):
     """A deployment on the test's own database, so that it sees the rows made by factories."""
     restore_published_rules()
     with Deployment(build_database_url(connection.settings_dict["NAME"]), tmp_path) as deployment:
+        # A session is valid only under the SECRET_KEY with which it was created.
+        settings.SECRET_KEY = deployment.environment["SECRET_KEY"]
         deployment.start_redis()
         yield deployment
 

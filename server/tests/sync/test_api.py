@@ -102,3 +102,11 @@ def test_heartbeat_is_stale_after_ten_minutes(centre, sync_client, clock):
     clock.move_to(to_instant("10:10"))
 
     assert get_stale_heartbeats([centre]) == {centre.id: NOW}
+
+
+def test_error_that_quotes_a_lone_surrogate_is_rendered(sync_client):
+    body = r'{"rows": [{"type": "\ud800"}]}'
+
+    response = sync_client.post("/sync/child-attendance", body, content_type="application/json")
+
+    assert response.json()["results"][0]["status"] == "failed"

@@ -25,6 +25,8 @@ SAVED_FORMS = {
     "extra column": f"CRN,{CHILD_HEADER}\n123,{AVA_ROW}",
     "header case and spacing": f" FIRST  NAME ,lastname,Date Of Birth (d/m/y),room\n{AVA_ROW}",
     "aliases": f"Child_First_Name,Surname,DOB,Room_Name\n{AVA_ROW}",
+    "total row": f"{CLEAN_FILE}Total:,1\n",
+    "invisible characters": CLEAN_FILE.replace("Ava", "\u200bAva\x07\u00a0"),
     "repeated header": f"{CLEAN_FILE}{CHILD_HEADER}\n",
 }
 

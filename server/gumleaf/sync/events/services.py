@@ -11,6 +11,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from gumleaf.centres.clock import get_local_date
+from gumleaf.centres.models import Centre
 from gumleaf.centres.records import RecordT
 from gumleaf.centres.services import lock_centre
 from gumleaf.common.errors import RuleViolationError
@@ -35,23 +36,19 @@ SUPERSEDED_CODES = {
 }
 
 
-@transaction.atomic
 def merge_events(stream: EventStream[RecordT], raw_rows: Sequence[Any]) -> list[SyncRowResult]:
     rows, results = validate_rows(stream.serializer_class(), raw_rows)
-    lock_centre(stream.centre)
     for index, row in sorted(rows.items(), key=lambda entry: entry[1]["occurred_at"]):
-        results[index] = _apply_change(partial(_merge_event, stream, row))
+        results[index] = _apply_change(stream.centre, partial(_merge_event, stream, row))
     publish_changes(stream.centre, results.values())
     return [results[index] for index in sorted(results)]
 
 
-@transaction.atomic
 def void_events(stream: EventStream[RecordT], external_ids: Sequence[str]) -> list[SyncRowResult]:
-    lock_centre(stream.centre)
     events = stream.get_queryset().filter(external_id__in=external_ids, voided_at=None)
     # Latest first, because a sign-in cannot be voided while its sign-out stands.
     results = {
-        event.external_id: _apply_change(partial(_void_event, stream, event))
+        event.external_id: _apply_change(stream.centre, partial(_void_event, stream, event))
         for event in events.order_by("-occurred_at", "-created_at")
     }
     publish_changes(stream.centre, results.values())
@@ -59,9 +56,11 @@ def void_events(stream: EventStream[RecordT], external_ids: Sequence[str]) -> li
     return [results.get(external_id, unchanged) for external_id in external_ids]
 
 
-def _apply_change(change: Callable[[], RowStatus]) -> SyncRowResult:
+def _apply_change(centre: Centre, change: Callable[[], RowStatus]) -> SyncRowResult:
+    """Lock for one event at a time, so that a long batch does not delay an educator's Confirm."""
     try:
         with transaction.atomic():
+            lock_centre(centre)
             return SyncRowResult.from_status(change())
     except RuleViolationError as error:
         status = RowStatus.IGNORED if error.code in SUPERSEDED_CODES else RowStatus.FAILED

@@ -10,11 +10,13 @@ from gumleaf.sync.imports.columns import ColumnMap
 from gumleaf.sync.imports.errors import ImportProblem, UnusableFileError
 from gumleaf.sync.imports.tables import MAX_ROW_COUNT, TOO_MANY_ROWS_MESSAGE, Table, read_table
 from gumleaf.sync.models import FileImport
+from gumleaf.sync.names import normalize_name
 from gumleaf.sync.resources.registry import RESOURCES
 from gumleaf.sync.schemas import Row, RowStatus
 from gumleaf.sync.services import upsert_rows
 
 PREVIEW_ROW_COUNT = 20
+TOTAL_LABELS = {"grandtotal", "subtotal", "total", "totals"}
 COUNTED_STATUSES = (RowStatus.CREATED, RowStatus.UPDATED, RowStatus.UNCHANGED, RowStatus.REMOVED)
 
 
@@ -98,10 +100,10 @@ def run_upload(upload: FileImport, *, dry_run: bool) -> ImportReport:
 
 
 def _read_rows(table: Table, columns: ColumnMap) -> dict[int, Row]:
-    """Return the rows below the header by row number, without empty rows and repeated headers."""
+    """Return the rows below the header by row number."""
     rows = {}
     for row_number, cells in enumerate(table, start=1):
-        if row_number <= columns.row_number or not any(cells) or cells == columns.header_cells:
+        if row_number <= columns.row_number or not _is_data_row(cells, columns):
             continue
         if columns.has_value_without_header(cells):
             raise UnusableFileError(
@@ -115,3 +117,9 @@ def _read_rows(table: Table, columns: ColumnMap) -> dict[int, Row]:
     if not rows:
         raise UnusableFileError("The file has no rows below its header.")
     return rows
+
+
+def _is_data_row(cells: list[str], columns: ColumnMap) -> bool:
+    first_value = next(filter(None, cells), "")
+    is_total = normalize_name(first_value) in TOTAL_LABELS
+    return bool(first_value) and not is_total and cells != columns.header_cells

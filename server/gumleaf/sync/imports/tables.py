@@ -28,7 +28,10 @@ TOO_LARGE_MESSAGE = "The file is over 10 MB. Split it into smaller files."
 DELIMITERS = (",", ";", "\t", "|")
 ZIP_SIGNATURE = b"PK\x03\x04"
 
-_INVISIBLE_CHARACTERS = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+# Terminal colour codes, control characters other than whitespace, and zero-width marks.
+_INVISIBLE_CHARACTERS = re.compile(
+    r"\x1b\[[\d;]*m|[\x01-\x08\x0e-\x1b\x7f\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]"
+)
 
 
 def read_table(content: bytes, resource_name: str) -> Table:

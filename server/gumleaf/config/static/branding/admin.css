@@ -40,8 +40,8 @@ body {
 
 body #header {
   --header-link-color: var(--link-fg);
-  background: var(--body-bg);
-  color: var(--body-quiet-color);
+  --header-bg: var(--body-bg);
+  --header-color: var(--body-quiet-color);
 }
 
 #site-name a {
@@ -51,8 +51,9 @@ body #header {
   font-weight: 600;
 }
 
-body .theme-toggle svg {
-  color: var(--body-bg);
+/* Beside a field, this icon looks like "clear" but deletes the selected centre or room. */
+.related-widget-wrapper-link.delete-related {
+  display: none;
 }
 
 body input[type='submit'],
@@ -81,6 +82,12 @@ body input[type='time'] {
 .import-table {
   margin-bottom: 16px;
   overflow-x: auto;
+}
+
+.import-table caption {
+  padding: 8px;
+  font-weight: 600;
+  text-align: left;
 }
 
 .import-table table {
