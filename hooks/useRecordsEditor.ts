@@ -63,7 +63,8 @@ export function useRecordsEditor(
       arguments: (changedItems.find(({ id }) => id === item.id) ?? item).arguments,
       isSelected: isItemSelected(item),
       isWholeRoom: item.isWholeRoom,
-      candidateIds: item.candidateIds,
+      // Includes the candidates that the server suggested, so that a wrong choice can be changed.
+      candidateIds: item.candidates.map(({ id }) => id),
     }));
     submitUpdate({ kind: 'records', items: inputs }, () => setTarget(null));
   }

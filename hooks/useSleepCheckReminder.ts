@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '@/services/DeviceServicesContext';
+import type { Room } from '@/utils/actions/types';
 import { getServerTime } from '@/utils/api/serverClock';
-import { isUserRoom, listRooms } from '@/utils/room/rooms';
-import type { CentreRoom } from '@/utils/room/types';
 
+import { useUserRoom } from './useCurrentRoom';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useRoomStatus } from './useRoomStatus';
 
@@ -13,12 +13,12 @@ import { useRoomStatus } from './useRoomStatus';
  * Keeps the notification `id` scheduled for the next sleep check in `room`. It is not cancelled on
  * unmount, because it must still fire after a shared device locks. It names no child.
  */
-function useSleepCheckReminder(id: string, room?: CentreRoom) {
+function useSleepCheckReminder(id: string, room?: Room) {
   const { t } = useTranslation();
   const { notifications } = useDeviceServices();
   const { permission } = useNotificationPermission();
-  const dueAt = room?.status.nextSleepCheckAt;
-  const roomName = room?.status.room.name;
+  const dueAt = useRoomStatus(room?.id).data?.status.nextSleepCheckAt;
+  const roomName = room?.name;
 
   useEffect(() => {
     if (permission !== 'granted') return;
@@ -35,11 +35,11 @@ function useSleepCheckReminder(id: string, room?: CentreRoom) {
 
 /** Runs for the whole session, so that a sleep recorded in Chat is covered too. */
 export function useUserRoomReminder(): void {
-  const { data: reports = [] } = useRoomStatus();
-  useSleepCheckReminder('sleepCheck.userRoom', listRooms(reports).find(isUserRoom));
+  useSleepCheckReminder('sleepCheck.userRoom', useUserRoom().userRoom);
 }
 
 /** Covers the room on the Room tab, when that is not the user's own. */
-export function useOpenRoomReminder(room?: CentreRoom): void {
-  useSleepCheckReminder('sleepCheck.openRoom', room && !isUserRoom(room) ? room : undefined);
+export function useOpenRoomReminder(room?: Room): void {
+  const { userRoom } = useUserRoom();
+  useSleepCheckReminder('sleepCheck.openRoom', room?.id === userRoom?.id ? undefined : room);
 }

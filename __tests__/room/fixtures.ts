@@ -65,8 +65,7 @@ export function buildRoomReport(overrides: Partial<RoomStatusReport> = {}): Room
     centre: banksia,
     generatedAt: NOW,
     hasHealthData: true,
-    userRoomId: 'possums',
-    rooms: [buildRoom('Koalas'), possums],
+    rooms: [possums],
     ...overrides,
   };
 }

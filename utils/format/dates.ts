@@ -1,5 +1,6 @@
-import { tz } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, format, getHours, parseISO } from 'date-fns';
+import { addDays, format, parseISO } from 'date-fns';
+// @date-fns/tz is not used because it needs Intl polyfills on Hermes.
+import { formatInTimeZone } from 'date-fns-tz';
 
 import i18n from '@/i18n';
 
@@ -9,7 +10,7 @@ export type Instant = string | number | Date;
 const ISO_DATE_FORMAT = 'yyyy-MM-dd';
 
 export function formatTime(instant: Instant, timezone: string): string {
-  return format(instant, 'HH:mm', { in: tz(timezone) });
+  return formatInTimeZone(instant, timezone, 'HH:mm');
 }
 
 export function formatTimeRange(start: Instant, end: Instant, timezone: string): string {
@@ -27,10 +28,11 @@ export function formatHour(hour: number): string {
 
 export function formatDayAndTime(instant: Instant, timezone: string, now: Instant): string {
   const time = formatTime(instant, timezone);
-  const daysAgo = differenceInCalendarDays(now, instant, { in: tz(timezone) });
-  if (daysAgo === 0) return `${i18n.t('common.today')} ${time}`;
-  if (daysAgo === 1) return `${i18n.t('common.yesterday')} ${time}`;
-  return `${formatShortDate(getLocalDate(instant, timezone))} ${time}`;
+  const date = getLocalDate(instant, timezone);
+  const today = getLocalDate(now, timezone);
+  if (date === today) return `${i18n.t('common.today')} ${time}`;
+  if (date === shiftDate(today, -1)) return `${i18n.t('common.yesterday')} ${time}`;
+  return `${formatShortDate(date)} ${time}`;
 }
 
 /** The time alone when `instant` is on the same local day as `now`; otherwise with its day. */
@@ -40,11 +42,11 @@ export function formatRecentTime(instant: Instant, timezone: string, now: Instan
 }
 
 export function getLocalDate(instant: Instant, timezone: string): string {
-  return format(instant, ISO_DATE_FORMAT, { in: tz(timezone) });
+  return formatInTimeZone(instant, timezone, ISO_DATE_FORMAT);
 }
 
 export function getLocalHour(instant: Instant, timezone: string): number {
-  return getHours(instant, { in: tz(timezone) });
+  return Number(formatInTimeZone(instant, timezone, 'H'));
 }
 
 export function shiftDate(date: string, dayCount: number): string {

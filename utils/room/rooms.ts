@@ -2,31 +2,13 @@ import i18n from '@/i18n';
 import { getServerTime } from '@/utils/api/serverClock';
 import { formatRecentTime, joinDetails } from '@/utils/format';
 
-import type { CentreRoom, ChildStatus, Presence, RoomStatus, RoomStatusReport } from './types';
+import type { ChildStatus, Presence, RoomStatus, RoomStatusReport } from './types';
 
 export type RoomListItem =
   | { type: 'heading'; key: string; presence: Presence }
   | { type: 'child'; key: string; child: ChildStatus; isFirst: boolean; isLast: boolean };
 
 const PRESENCE_ORDER: Presence[] = ['here', 'expected', 'gone', 'absent', 'notBooked'];
-
-export function listRooms(reports: readonly RoomStatusReport[]): CentreRoom[] {
-  return reports.flatMap((report) => report.rooms.map((status) => ({ report, status })));
-}
-
-export function isUserRoom({ report, status }: CentreRoom): boolean {
-  return status.room.id === report.userRoomId;
-}
-
-/** The room with `roomId`, else the user's own room, else the first. */
-export function findOpenRoom(
-  rooms: readonly CentreRoom[],
-  roomId?: string,
-): CentreRoom | undefined {
-  return (
-    rooms.find(({ status }) => status.room.id === roomId) ?? rooms.find(isUserRoom) ?? rooms[0]
-  );
-}
 
 export function listChildren(status: RoomStatus, presence: Presence): ChildStatus[] {
   return status.children.filter((child) => child.presence === presence);

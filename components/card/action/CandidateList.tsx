@@ -1,14 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { applyChanges } from '@/utils/actions/recordGroups';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
-import { radii, spacing } from '@/constants/theme';
-import { applyChanges, getSharedValue } from '@/utils/actions/recordGroups';
-import { formatAge, getFirstName, joinDetails } from '@/utils/format';
-
+import { CandidateOptions } from './CandidateOptions';
 import type { RecordItemProps } from './types';
 
 interface CandidateListProps extends RecordItemProps {
@@ -16,37 +8,14 @@ interface CandidateListProps extends RecordItemProps {
 }
 
 export function CandidateList({ item, editor, field }: CandidateListProps) {
-  const { t } = useTranslation();
-  const { candidates, subject } = item;
-
-  if (candidates.length === 0 || editor.isFinal) return null;
-
-  const firstName = getSharedValue(candidates.map(({ name }) => getFirstName(name)));
-  const question = firstName
-    ? t('actions.whichName', { name: firstName })
-    : t('actions.whichPerson');
+  if (item.candidates.length === 0 || editor.isFinal) return null;
 
   return (
-    <View role="radiogroup" aria-label={question} style={styles.list}>
-      <Text weight="semibold">{question}</Text>
-      {candidates.map(({ id, name, ageMonths, roomName }) => (
-        <Card key={id} tone={id === subject?.id ? 'primary' : 'neutral'} style={styles.candidate}>
-          <ListRow
-            role="radio"
-            checked={id === subject?.id}
-            disabled={editor.isLocked}
-            leading={<Avatar name={name} size={36} />}
-            title={name}
-            subtitle={joinDetails([ageMonths !== null && formatAge(ageMonths), roomName])}
-            onPress={() => editor.updateItems(applyChanges([item], { [field]: id }))}
-          />
-        </Card>
-      ))}
-    </View>
+    <CandidateOptions
+      candidates={item.candidates}
+      selectedId={item.subject?.id}
+      disabled={editor.isLocked}
+      onSelect={(id) => editor.updateItems(applyChanges([item], { [field]: id }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-  candidate: { paddingVertical: 0, paddingHorizontal: spacing.md, borderRadius: radii.tile },
-});

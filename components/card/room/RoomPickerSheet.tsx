@@ -5,43 +5,36 @@ import { Badge } from '@/components/ui/Badge';
 import { CentreSections } from '@/components/ui/CentreSections';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeOccupancy, isUserRoom } from '@/utils/room/rooms';
-import type { RoomStatusReport } from '@/utils/room/types';
+import { useUserRoom } from '@/hooks/useCurrentRoom';
+import { useSelectedCentre } from '@/hooks/useSelectedCentre';
 
 interface RoomPickerSheetProps {
   isOpen: boolean;
-  reports: readonly RoomStatusReport[];
   selectedRoomId?: string;
   onSelect: (roomId: string) => void;
   onClose: () => void;
 }
 
-export function RoomPickerSheet({
-  reports,
-  selectedRoomId,
-  onSelect,
-  ...sheetProps
-}: RoomPickerSheetProps) {
+export function RoomPickerSheet({ selectedRoomId, onSelect, ...sheetProps }: RoomPickerSheetProps) {
   const { t } = useTranslation();
+  const { memberships } = useSelectedCentre();
+  const { userRoom } = useUserRoom();
 
   return (
     <Sheet title={t('room.chooseRoom')} {...sheetProps}>
-      <CentreSections reports={reports.filter((report) => report.rooms.length > 0)}>
-        {(report) => (
+      <CentreSections reports={memberships.filter(({ rooms }) => rooms.length > 0)}>
+        {({ rooms }) => (
           <ListGroup>
-            {report.rooms.map((status) => (
+            {rooms.map(({ id, name }) => (
               <ListRow
-                key={status.room.id}
+                key={id}
                 role="radio"
-                checked={status.room.id === selectedRoomId}
-                title={status.room.name}
-                subtitle={describeOccupancy(status)}
+                checked={id === selectedRoomId}
+                title={name}
                 trailing={
-                  isUserRoom({ report, status }) && (
-                    <Badge tone="primary" label={t('room.yourRoom')} />
-                  )
+                  id === userRoom?.id && <Badge tone="primary" label={t('room.yourRoom')} />
                 }
-                onPress={() => onSelect(status.room.id)}
+                onPress={() => onSelect(id)}
               />
             ))}
           </ListGroup>
