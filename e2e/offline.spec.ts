@@ -78,6 +78,7 @@ test("a manager's balance, chat and Team data leave the device at sign-out", asy
 
   await app.signOut();
   await app.signInWithForm('jess.carter');
+  await page.getByRole('button', { name: 'Skip' }).click();
 
   await expect(getMessageField(page)).toBeVisible();
   await expect(page.getByText(/Noah's balance|184\.50/)).toHaveCount(0);

@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import {
   buildMembership,
@@ -85,4 +86,16 @@ test('removal from the selected centre falls back to the remaining one', async (
   await changeAccountOnServer({ ...manager, memberships: [buildMembership()] });
 
   expect(await screen.findByText('Banksia Street')).toBeOnTheScreen();
+});
+
+test("Android's back button closes the switcher and stays on the screen", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp({ user: manager, url: '/more' });
+  await userEvent.press(screen.getByRole('button', { name: 'Switch centre' }));
+
+  // React Native calls the newest listener first.
+  const [, pressBack] = addBackListener.mock.lastCall;
+  act(() => expect(pressBack()).toBe(true));
+
+  expect(screen.queryByText('All my centres')).toBeNull();
 });

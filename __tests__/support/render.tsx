@@ -33,6 +33,7 @@ async function renderRoutes(routes, options = {}) {
   const { url = '/', user = buildUser(), services = createFakeServices() } = options;
   const { centreId = user?.memberships[0]?.centre.id, isDeviceTourDone = true } = options;
 
+  jest.useFakeTimers({ now: Date.now() });
   const { store, persistor } = await createRehydratedStore(services);
   if (user) {
     mockApi('get', '/me', user);
@@ -41,8 +42,8 @@ async function renderRoutes(routes, options = {}) {
     );
   }
 
-  // renderRouter replaces the timers, which would strand a pending write.
-  await persistor.flush();
+  // renderRouter discards pending timers, after which redux-persist would never write again.
+  await jest.advanceTimersByTimeAsync(50);
 
   const onMount = jest.fn();
   const result = renderRouter(routes, {

@@ -7,20 +7,27 @@ import {
   setAudioModeAsync,
 } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { AudioRecorder, AudioRecording } from '../types';
 import { toPermissionStatus, toRequestResult } from './permissions';
 
-// Mono AAC: a minute of speech is about 500 kB.
-const recordingOptions = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
+const { ios, android, ...commonOptions } = RecordingPresets.HIGH_QUALITY;
+
+// Mono AAC: a minute is about 500 kB. The constructor reads a platform's options at the top level.
+const recordingOptions = {
+  ...commonOptions,
+  ...(Platform.OS === 'ios' ? ios : android),
+  numberOfChannels: 1,
+  bitRate: 64_000,
+};
 
 let activeRecorder: NativeRecorder | undefined;
 
 async function startRecording(): Promise<void> {
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
   activeRecorder = new AudioModule.AudioRecorder(recordingOptions);
-  // Unlike the constructor, this call applies the options' `ios` and `android` sections.
-  await activeRecorder.prepareToRecordAsync(recordingOptions);
+  await activeRecorder.prepareToRecordAsync();
   activeRecorder.record();
 }
 

@@ -1,0 +1,19 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+
+import type { TimePickerProps } from '../types';
+import { PICKER_TIMEZONE, toClockTime, toPickerDate } from './pickerTime';
+
+export function TimeWheel({ value, onChange, accessibilityLabel }: TimePickerProps) {
+  return (
+    <DateTimePicker
+      mode="time"
+      display="spinner"
+      // iOS takes the 24-hour format from the locale.
+      locale="en-GB"
+      timeZoneName={PICKER_TIMEZONE}
+      value={toPickerDate(value)}
+      accessibilityLabel={accessibilityLabel}
+      onValueChange={(_event, date) => onChange(toClockTime(date))}
+    />
+  );
+}
