@@ -100,3 +100,17 @@ test('an example in What I can do is sent to Chat', async ({ page, app }) => {
 
   await expect(reply).toContainText('Zoë is asleep.');
 });
+
+test('scrolling up loads earlier messages', async ({ page, app }) => {
+  const api = await app.createApiClient('alex.reid');
+  for (const text of ['Hello', ...Array(15).fill('Thanks')]) {
+    await api.post('/chat', { data: { text } });
+  }
+  await app.signIn('alex.reid');
+  await page.getByTestId('message-list').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -400);
+    await expect(page.getByText('Hello', { exact: true })).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 15_000 });
+});

@@ -32,6 +32,8 @@ test('chat: answers', async ({ page, app, captureScreen }) => {
     'break-cover': 'Can I go on my break?',
     contacts: "Call Noah's mum",
     help: 'How do I mark a child absent?',
+    balance: 'Who owes money?',
+    emergency: 'Fire drill',
     'not-understood': 'Noah did the thing with the stuff',
   };
 
@@ -56,4 +58,14 @@ test('chat: all centres, waiting and failure', async ({ page, app, captureScreen
 
   await (await heldRoute).fulfill({ status: 502 });
   await captureScreen('chat-unavailable');
+});
+
+test('chat: long content', async ({ page, app, captureScreen }) => {
+  await app.loadScenario('long-content');
+  await app.signIn('priya.nair');
+
+  await sendRequest(page, 'Wet nappy for the whole room');
+  await captureScreen('chat-long-round');
+  await sendRequest(page, 'Morning briefing for all my centres');
+  await captureScreen('chat-long-answer');
 });

@@ -10,6 +10,12 @@ from gumleaf.assistant.wording import format_quote
 from gumleaf.assistant.writes.open_cards import explain_confirmation
 from gumleaf.common.schemas import Note, NoteTone
 
+EMERGENCY_NOTE = Note(
+    code="emergency",
+    tone=NoteTone.DANGER,
+    title="In an emergency, call 000.",
+    text="Gumleaf alerts nobody.",
+)
 _CONVERSATIONAL_ACTS = {DialogueAct.CONFIRM, DialogueAct.SMALL_TALK}
 _UNSUPPORTED_RECORD_NOTES = {
     DialogueAct.MEDICATION: Note(
@@ -27,9 +33,10 @@ _UNSUPPORTED_RECORD_NOTES = {
 }
 
 
-def answer_remaining_parts(interpretation: Interpretation, scope: ChatScope) -> Reply:
+def answer_remaining_parts(text: str, interpretation: Interpretation, scope: ChatScope) -> Reply:
     """Account for each part that has no call, so that nothing is dropped silently."""
-    reply = Reply()
+    topics = find_topics(text)
+    reply = Reply(notes=[EMERGENCY_NOTE] if Topic.MEDICAL_EMERGENCY in topics else [])
     has_other_answer = bool(interpretation.calls or interpretation.unmatched_parts)
     for part in interpretation.skipped_parts:
         if part.act in _UNSUPPORTED_RECORD_NOTES:
@@ -37,10 +44,12 @@ def answer_remaining_parts(interpretation: Interpretation, scope: ChatScope) -> 
         elif part.act in (DialogueAct.INTENTION, DialogueAct.NEGATION):
             reply.extend(Reply(lines=[_describe_non_event(part, has_other_answer)]))
 
-    if interpretation.unmatched_parts:
+    if Topic.EVACUATION in topics and not interpretation.calls:
+        reply.extend(Reply(notes=[EMERGENCY_NOTE], cards=[LinkCard(screen="emergencyRoll")]))
+    elif interpretation.unmatched_parts:
         reply.extend(_answer_unmatched_parts(interpretation, scope))
     elif not interpretation.calls and interpretation.acts <= _CONVERSATIONAL_ACTS:
-        reply.extend(_answer_small_talk(interpretation, scope))
+        reply.extend(_answer_small_talk(interpretation, topics, scope))
     return reply
 
 
@@ -49,11 +58,6 @@ def _answer_unmatched_parts(interpretation: Interpretation, scope: ChatScope) ->
     suggestions = suggest_nearest_tools(parts, scope)
     if interpretation.calls:
         return Reply(notes=[_build_unmatched_note(part) for part in parts], suggestions=suggestions)
-    if any(Topic.EVACUATION in find_topics(part.text) for part in parts):
-        return Reply(
-            lines=["In an emergency, call 000. The emergency roll lists everyone on site."],
-            cards=[LinkCard(screen="emergencyRoll")],
-        )
     quotes = " or ".join(format_quote(part.text) for part in parts)
     return Reply(
         lines=[f"I didn't understand {quotes}. Say it another way, or pick one of these."],
@@ -78,10 +82,11 @@ def _build_unmatched_note(part: UnmatchedPart) -> Note:
     )
 
 
-def _answer_small_talk(interpretation: Interpretation, scope: ChatScope) -> Reply:
+def _answer_small_talk(
+    interpretation: Interpretation, topics: frozenset[Topic], scope: ChatScope
+) -> Reply:
     if DialogueAct.CONFIRM in interpretation.acts:
         return explain_confirmation(scope)
-    topics = find_topics(" ".join(part.text for part in interpretation.skipped_parts))
     if Topic.THANKS in topics:
         return Reply(lines=["No worries."])
     if Topic.FAREWELL in topics:

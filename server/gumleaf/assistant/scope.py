@@ -85,7 +85,13 @@ def build_request_context(scope: ChatScope) -> RequestContext:
         centre_id=str(scope.selected_centre.id) if scope.selected_centre else None,
         rooms=tuple(RoomEntry(str(room.id), room.name, room.age_band) for room in scope.rooms),
         children=tuple(
-            ChildEntry(str(child.id), child.first_name, child.last_name, str(child.room_id))
+            ChildEntry(
+                str(child.id),
+                child.first_name,
+                child.last_name,
+                str(child.room_id),
+                child.preferred_name,
+            )
             for child in scope.children
         ),
         staff=tuple(StaffEntry(str(user.id), user.display_name) for user in scope.staff),

@@ -101,7 +101,7 @@ def _create_reply(
         reply.extend(cancel_latest_card(scope))
     reply.extend(answer_reads(request.text, interpretation.calls, scope))
     reply.extend(answer_writes(request.text, interpretation, corrected_reply, scope))
-    reply.extend(answer_remaining_parts(interpretation, scope))
+    reply.extend(answer_remaining_parts(request.text, interpretation, scope))
 
     calls = interpretation.calls
     if corrected_reply:

@@ -53,12 +53,9 @@ def _describe_briefing(request: ReadRequest, centre: Centre, report: BriefingRep
         return f"{shifts if vacant_count else 'No shift is'} vacant {setting}."
     if Topic.FORECAST in request.topics:
         return _describe_forecast(report, day, setting)
-    subjects = (
-        ("child was", "children were")
-        if report.date < report.today
-        else ("child is", "children are")
-    )
-    bookings = f"{format_count(report.booked_count, *subjects)} booked {setting}"
+    singular, plural = ("was", "were") if report.date < report.today else ("is", "are")
+    verb = singular if report.booked_count == 1 else plural
+    bookings = f"{_format_child_count(report.booked_count)} {verb} booked {setting}"
     if Topic.BOOKING in request.topics:
         return f"{bookings}."
     flags = format_count(len(report.flags), "thing needs", "things need")
@@ -96,8 +93,12 @@ def _count_flags(report: BriefingReport, kind: FlagKind) -> int:
 
 def _describe_summary(request: ReadRequest, centre: Centre, report: SummaryReport) -> str:
     children = [child for room in report.rooms for child in room.children]
-    subject = format_count(len(children), "child", "children") if children else "No children"
-    attendance = f"{subject} attended{request.room_phrase} {format_day(centre, report.date)}"
+    subject = _format_child_count(len(children))
+    attendance = f"{subject}{request.room_phrase} attended {format_day(centre, report.date)}"
     if names := [child.name for child in children if child.is_sign_out_missing]:
         return f"{attendance}, and {format_subject(names, 'has', 'have')} no sign-out."
     return f"{attendance}."
+
+
+def _format_child_count(count: int) -> str:
+    return format_count(count, "child", "children") if count else "No children"

@@ -91,7 +91,9 @@ def _describe_attendance(request: ReadRequest, centre: Centre, report: RoomStatu
         return f"{format_subject(expected_names)} still to arrive{request.room_phrase}."
 
     here_count = len(list_names(Presence.HERE))
-    children = format_count(here_count, "child is", "children are") if here_count else "No child is"
+    children = (
+        format_count(here_count, "child is", "children are") if here_count else "No children are"
+    )
     here_clause = f"{children}{request.room_phrase or ' here'} now"
     if Topic.DEPARTURE in request.topics:
         return (

@@ -35,6 +35,7 @@ class Topic(StrEnum):
     COLLECTION = auto()
     COUNT = auto()
     EVACUATION = auto()
+    MEDICAL_EMERGENCY = auto()
     GREETING = auto()
     THANKS = auto()
     FAREWELL = auto()

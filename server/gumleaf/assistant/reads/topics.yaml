@@ -26,6 +26,7 @@ roster: roster rosters shifts week weekly hours
 collection: collect collects pick pickup authorised authorized allowed
 count: many
 evacuation: evacuate evacuating evacuation lockdown drill fire emergency
+medical_emergency: choking unconscious unresponsive
 greeting: hi hello hey hiya gday morning afternoon evening
 thanks: thanks thank ta cheers thx legend
 farewell: bye goodbye goodnight night

@@ -1,6 +1,6 @@
 """Handles "actually 150": it replaces the open card, or proposes changes to the saved records."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from django.db.models import Q
 
@@ -86,30 +86,38 @@ def _lock_versions(reply: Message | None, kinds: set[ActionKind]) -> Versions:
 
 
 def _correct_records(versions: Versions, calls: Sequence[ToolCall], context: WriteContext) -> Reply:
-    after = build_draft(calls, context)
-    cards = [
-        (reply, action)
+    cards = {
+        reply: action
         for reply, actions in versions.items()
         for action in actions
         if action.kind == ActionKind.RECORDS
-    ]
-    saved_replies = [reply for reply, action in cards if action.state == ActionState.DONE]
+    }
+    saved_cards = {reply: card for reply, card in cards.items() if card.state == ActionState.DONE}
+    if saved_cards:
+        return _correct_saved_records(saved_cards, calls, context)
 
-    if not saved_replies:
-        before = build_draft(load_calls(next(iter(versions))), context)
-        card_items = _list_card_items([action for _, action in cards if is_open(action)])
-        items = merge_into_open_card(card_items, before.items, after.items)
-    elif after.reply.lines:
-        # A correction that names an unknown child must not read as "remove the saved record".
-        items = []
-    else:
-        before = build_draft(load_calls(saved_replies[0]), context)
-        records = list_records(Q(id__in=[key for _, action in cards for key in action.record_ids]))
-        items = merge_into_saved_records(
-            context.membership.centre, records, before.items, after.items
-        )
-
+    before = build_draft(load_calls(next(iter(versions))), context)
+    after = build_draft(calls, context)
+    card_items = _list_card_items(filter(is_open, cards.values()))
+    items = merge_into_open_card(card_items, before.items, after.items)
     after.reply.extend(propose_records(items, context.membership))
+    return after.reply
+
+
+def _correct_saved_records(
+    saved_cards: dict[Message, PendingAction], calls: Sequence[ToolCall], context: WriteContext
+) -> Reply:
+    saved_calls = load_calls(next(iter(saved_cards)))
+    context.rooms.pin_children(saved_calls, _list_card_items(saved_cards.values()))
+    before = build_draft(saved_calls, context)
+    after = build_draft(calls, context)
+    # A correction that names an unknown child must not read as "remove the saved record".
+    if not after.reply.lines:
+        record_ids = [record_id for card in saved_cards.values() for record_id in card.record_ids]
+        records = list_records(Q(id__in=record_ids))
+        centre = context.membership.centre
+        items = merge_into_saved_records(centre, records, before.items, after.items)
+        after.reply.extend(propose_records(items, context.membership))
     return after.reply
 
 
@@ -132,7 +140,7 @@ def _correct_sends(
     return reply
 
 
-def _list_card_items(actions: Sequence[PendingAction]) -> list[RecordItem]:
+def _list_card_items(actions: Iterable[PendingAction]) -> list[RecordItem]:
     contents = [get_content(action) for action in actions]
     return [
         item

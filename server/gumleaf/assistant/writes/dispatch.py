@@ -1,11 +1,10 @@
 """Decides whether a request's write calls can be proposed at the selected centre."""
 
-from collections.abc import Sequence
 from dataclasses import replace
 
 from gumleaf.accounts.models import CentreMembership
 from gumleaf.accounts.permissions import Permission, has_permission
-from gumleaf.assistant.cards import Suggestion
+from gumleaf.assistant.centre_choice import ask_for_centre
 from gumleaf.assistant.interpreter import WRITE_TOOLS, Interpretation, Tool, ToolCall
 from gumleaf.assistant.models import Message
 from gumleaf.assistant.registry import TOOLS
@@ -29,9 +28,9 @@ def answer_writes(
     membership = scope.selected_membership
     named_centre = next((call.centre for call in calls if call.centre), None)
     if named_centre:
-        return _ask_for_centre(text, scope.list_memberships(named_centre))
+        return ask_for_centre(text, scope.list_memberships(named_centre))
     if membership is None:
-        return _ask_for_centre(text, scope.memberships)
+        return ask_for_centre(text, scope.memberships)
 
     reply = undo_latest_card(scope) if UNDO_CALL in calls else Reply()
     calls = [call for call in calls if call != UNDO_CALL]
@@ -39,7 +38,7 @@ def answer_writes(
     if len(permitted_calls) < len(calls):
         reply.lines.append(AccessDeniedError().message)
 
-    context = WriteContext(scope, membership, RoomTargets(scope, membership.centre, text))
+    context = WriteContext(text, scope, membership, RoomTargets(scope, membership.centre, text))
     if corrected_reply and permitted_calls:
         correction = replace(interpretation, calls=permitted_calls)
         reply.extend(propose_correction(corrected_reply, correction, context))
@@ -52,26 +51,3 @@ def _is_permitted(call: ToolCall, membership: CentreMembership) -> bool:
     if call.staff and not has_permission(membership, Permission.TEAM):
         return False
     return has_permission(membership, TOOLS[call.tool].permission)
-
-
-def _ask_for_centre(text: str, memberships: Sequence[CentreMembership]) -> Reply:
-    """Each suggestion selects a centre and sends text again, so that nothing is retyped."""
-    if not memberships:
-        return Reply(lines=[AccessDeniedError().message])
-    question = (
-        "Which centre is this for?"
-        if len(memberships) > 1
-        else f"That's for {memberships[0].centre.name}. Tap to switch there and carry on."
-    )
-    return Reply(
-        lines=[question],
-        suggestions=[
-            Suggestion(
-                label=membership.centre.name,
-                text=text,
-                tool=Tool.SWITCH_CENTRE,
-                centre_id=membership.centre_id,
-            )
-            for membership in memberships
-        ],
-    )

@@ -25,6 +25,7 @@ NEW_RECORD_TOOLS = WRITE_TOOLS - DRAFT_TOOLS - SAVED_RECORD_TOOLS
 
 @dataclass(frozen=True)
 class WriteContext:
+    request_text: str
     scope: ChatScope
     membership: CentreMembership
     rooms: RoomTargets
@@ -43,7 +44,7 @@ def propose_writes(calls: Sequence[ToolCall], context: WriteContext) -> Reply:
 def build_draft(calls: Sequence[ToolCall], context: WriteContext) -> RecordDraft:
     """Changes to saved records come first, so that "remove X, then record Y" is valid."""
     parts = [
-        build_saved_record_draft(call, context.scope, context.membership)
+        build_saved_record_draft(call, context.request_text, context.scope, context.membership)
         for call in calls
         if call.tool in SAVED_RECORD_TOOLS
     ]

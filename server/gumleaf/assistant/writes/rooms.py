@@ -4,12 +4,14 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
+from gumleaf.actions.schemas.records import RecordItem
 from gumleaf.assistant.cards import Suggestion
 from gumleaf.assistant.interpreter import Reference, Tool, ToolCall
 from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.scope import ChatScope
 from gumleaf.assistant.wording import format_day, format_not_found, format_quote
 from gumleaf.centres.models import Centre, Room
+from gumleaf.common.collections import group_by
 from gumleaf.common.schemas import Note, NoteTone
 from gumleaf.families.models import Child
 from gumleaf.reports.floor.child_days import load_child_days
@@ -23,7 +25,7 @@ _PRESENCE_BY_TOOL = {
     Tool.RECORD_CHILD_RETURN: Presence.GONE,
 }
 _PRESENCE_LABELS = {
-    Presence.HERE: "signed in",
+    Presence.HERE: "here",
     Presence.EXPECTED: "still to arrive",
     Presence.GONE: "signed out",
 }
@@ -36,6 +38,21 @@ class RoomTargets:
         self._request_text = request_text
         children = Child.objects.filter(centre=centre)
         self._load_days = cache(lambda date: load_child_days([centre], children, date))
+        self._pinned_child_ids: dict[tuple[Tool, Reference | None], list[UUID]] = {}
+
+    def pin_children(self, calls: Sequence[ToolCall], items: Sequence[RecordItem]) -> None:
+        """Keep the children of a saved round, whom saving may have woken, moved or signed out."""
+        rounds = group_by((call for call in calls if call.room), lambda call: call.tool)
+        for tool, tool_calls in rounds.items():
+            # An item does not say which of several rooms' rounds it belongs to.
+            if len(tool_calls) == 1:
+                self._pinned_child_ids[tool, tool_calls[0].room] = list(
+                    dict.fromkeys(
+                        item.subject.id
+                        for item in items
+                        if item.subject and item.is_whole_room and item.arguments.tool == tool
+                    )
+                )
 
     def resolve_room(self, call: ToolCall, reference: Reference, reply: Reply) -> Room | None:
         """Return the one room that reference names, or add a question to reply."""
@@ -56,6 +73,8 @@ class RoomTargets:
 
     def list_child_ids(self, call: ToolCall, reference: Reference, reply: Reply) -> list[UUID]:
         """Return the room's children that call can apply to, or add to reply why there are none."""
+        if pinned_ids := self._pinned_child_ids.get((call.tool, reference)):
+            return pinned_ids
         room = self.resolve_room(call, reference, reply)
         if room is None:
             return []

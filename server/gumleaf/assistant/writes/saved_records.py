@@ -14,7 +14,9 @@ from gumleaf.actions.tools.correction import CARE_VALUE_NAMES
 from gumleaf.actions.tools.definition import ToolDefinition
 from gumleaf.actions.tools.registry import RECORD_TOOLS
 from gumleaf.actions.tools.staff import STAFF_TOOLS
+from gumleaf.assistant.cards import Suggestion
 from gumleaf.assistant.interpreter import Reference, ToolCall
+from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.scope import ChatScope
 from gumleaf.assistant.wording import format_day, format_not_found
 from gumleaf.assistant.writes.items import RecordDraft, get_stated_values, select_field_values
@@ -51,7 +53,7 @@ def get_record_subject_id(record: TimelineRecord) -> UUID:
 
 
 def build_saved_record_draft(
-    call: ToolCall, scope: ChatScope, membership: CentreMembership
+    call: ToolCall, request_text: str, scope: ChatScope, membership: CentreMembership
 ) -> RecordDraft:
     """Apply a void_record or update_record call to each named child's latest matching record.
 
@@ -79,11 +81,24 @@ def build_saved_record_draft(
             name = scope.list_children(child)[0].first_name
             draft.reply.lines.append(f"I can't find a saved {kind}record for {name} {day}.")
         elif len(latest_records) > 1:
-            names = join_names((row.full_name for row in scope.list_children(child)), "or")
-            draft.reply.lines.append(f"Is that {names}? Ask again with the full name.")
+            draft.reply.extend(_ask_for_child(call, request_text, child, scope))
         else:
             draft.items.append(_build_item(call, *latest_records.values()))
     return draft
+
+
+def _ask_for_child(call: ToolCall, request_text: str, child: Reference, scope: ChatScope) -> Reply:
+    """Each suggestion repeats the request with one candidate's full name."""
+    names = [candidate.full_name for candidate in scope.list_children(child)]
+    return Reply(
+        lines=[f"Is that {join_names(names, 'or')}?"],
+        suggestions=[
+            Suggestion(
+                label=name, text=request_text.replace(child.spoken_name, name), tool=call.tool
+            )
+            for name in names
+        ],
+    )
 
 
 def _matches_call(record: TimelineRecord, call: ToolCall) -> bool:

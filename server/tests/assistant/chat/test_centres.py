@@ -68,3 +68,12 @@ def test_switch_tells_the_app_which_centre_to_select(ask_as_manager, other_centr
 
 def test_switch_to_all_centres_selects_none(ask_as_manager):
     assert ask_as_manager("Switch to all my centres")["centreSelection"] == {"centreId": None}
+
+
+def test_child_named_with_another_centre_is_not_looked_up_at_the_selected_one(
+    ask_as_manager, child
+):
+    reply = ask_as_manager("Call Ava's mum at Riverside")
+
+    assert reply["cards"] == []
+    assert [suggestion["label"] for suggestion in reply["suggestions"]] == ["Riverside"]

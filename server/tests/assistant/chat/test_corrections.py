@@ -176,3 +176,17 @@ def test_unknown_child_in_a_correction_removes_no_saved_record(ask, educator_cli
     confirm_reply(educator_client, ask("Noah had 120 ml"))
 
     assert ask("no, it was Bartholomew")["cards"] == []
+
+
+def test_removal_for_a_shared_first_name_continues_by_tapping_a_child(ask, educator, two_mias):
+    for mia in two_mias:
+        add_care_event(mia, CareEventType.NAPPY, "09:30", educator.user, detail="wet")
+    suggestions = ask("delete mia's nappy")["suggestions"]
+
+    assert get_item(ask(suggestions[1]["text"]))["subject"]["name"] == "Mia Rossi"
+
+
+def test_saved_round_is_corrected_for_children_who_have_since_left(ask, educator_client, noah, leo):
+    confirm_reply(educator_client, ask("Sign everyone out"))
+
+    assert list_item_values(ask("actually 9:45"), "time") == [("Leo", "09:45"), ("Noah", "09:45")]

@@ -207,3 +207,9 @@ def test_send_is_drafted_from_the_users_words(ask_as_manager, noah, text, kind, 
 
     assert content["kind"] == kind
     assert expected_words in str(content["arguments"])
+
+
+def test_child_is_found_by_preferred_name(ask, create_present_child):
+    create_present_child("Wilhelmina Harlow", preferred_name="Pixie")
+
+    assert get_ticks(ask("Pixie had 120 ml")) == {"Wilhelmina Harlow": True}
