@@ -1,11 +1,5 @@
 const { withEntitlementsPlist } = require('expo/config-plugins');
 
-function readRequiredVariable(name) {
-  const value = process.env[name];
-  if (!value) throw new Error(`A production build needs ${name}. See docs/builds.md.`);
-  return value;
-}
-
 /** expo-notifications asks for the push entitlement, but Gumleaf's notifications are all local. */
 function removePushEntitlement(config) {
   return withEntitlementsPlist(config, (entitlements) => {
@@ -15,17 +9,22 @@ function removePushEntitlement(config) {
 }
 
 function addProductionConfig(config) {
-  const apiUrl = readRequiredVariable('EXPO_PUBLIC_API_URL');
-  if (!apiUrl.startsWith('https://')) {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
+  const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
+  if (!apiUrl?.startsWith('https://')) {
     throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, but is "${apiUrl}".`);
+  }
+  if (!iosFirebaseFile || !androidFirebaseFile) {
+    throw new Error('A production build needs GOOGLE_SERVICES_PLIST and GOOGLE_SERVICES_JSON.');
   }
 
   return {
     ...config,
-    ios: { ...config.ios, googleServicesFile: readRequiredVariable('GOOGLE_SERVICES_PLIST') },
+    ios: { ...config.ios, googleServicesFile: iosFirebaseFile },
     android: {
       ...config.android,
-      googleServicesFile: readRequiredVariable('GOOGLE_SERVICES_JSON'),
+      googleServicesFile: androidFirebaseFile,
     },
     plugins: [
       ...config.plugins,

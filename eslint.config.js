@@ -37,4 +37,15 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['__tests__/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  // The dev entry point loads each platform's modules on demand.
+  {
+    files: ['dev/index.tsx', 'dev/preview/launch.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  // Playwright reads a fixture's dependencies from its first parameter, even when there are none.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const esmPackages = [
   '@?react-native',
   '@?expo',
@@ -32,7 +30,6 @@ const sharedConfig = {
     '^axios$': require.resolve('axios'),
     '^msw/node$': require.resolve('msw/node'),
     '^@mswjs/interceptors/ClientRequest$': require.resolve('@mswjs/interceptors/ClientRequest'),
-    '^@/(.*)$': path.join(__dirname, '$1'),
   },
   // renderRouter turns fake timers on. Node's streams, and so msw, need the excluded functions.
   fakeTimers: {

@@ -10,7 +10,6 @@ export * from './card/tour';
 export * from './chat';
 export * from './chat/voice';
 export * from './form';
-export * from './form/action';
 export * from './form/auth';
 export * from './form/send';
 export * from './layout';

@@ -1,3 +1,5 @@
+import type { Href } from 'expo-router';
+
 import type { IconName } from '@/components/ui/Icon';
 import type { translation } from '@/i18n/translation/en-AU';
 import type { Permission } from '@/utils/api/types';
@@ -21,7 +23,7 @@ export const TABS: Tab[] = [
 
 export interface MenuItem {
   key: keyof typeof translation.navigation.items;
-  href: string;
+  href: Href;
   icon: IconName;
   tone: Tone;
   /** Omitted for screens that every role can open. */

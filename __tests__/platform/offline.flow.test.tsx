@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   advanceTime,
@@ -83,6 +84,15 @@ describe('with no connection', () => {
 
     expect(await screen.findByText(/last updated 13:18/)).toBeOnTheScreen();
     expect(screen.getByText(CACHED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('a screen reader is told', async () => {
+    await renderLoadedScreen();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await setOnline(false);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('No connection');
   });
 
   test('a cold start keeps the session and shows the cached data', async () => {

@@ -7,6 +7,7 @@ import Toast from 'react-native-toast-message';
 
 import { toastConfig } from '@/components/ui/toastConfig';
 import { spacing } from '@/constants/theme';
+import { useOfflineAnnouncement } from '@/hooks/useOfflineAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 interface AppFrameProps {
@@ -15,6 +16,7 @@ interface AppFrameProps {
 
 /** Themes the navigators, and hosts the sheets and toasts that are drawn over them. */
 export function AppFrame({ children }: AppFrameProps) {
+  useOfflineAnnouncement();
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;

@@ -16,6 +16,9 @@ declare global {
 setApiBaseUrl(window.automationApiUrl ?? getDevApiUrl(window.location.hostname));
 
 const services = createFakeServices();
+if (!window.automationApiUrl) {
+  services.speechRecognizer.scriptedTranscript = 'Wet nappy for the whole room';
+}
 
 export function PreviewApp() {
   return (

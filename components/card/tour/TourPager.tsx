@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewToken } from 'react-native';
+import { StyleSheet, type ViewToken } from 'react-native';
 import Onboarding from 'react-native-onboarding-swiper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
