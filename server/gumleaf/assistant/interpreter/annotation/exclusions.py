@@ -22,7 +22,7 @@ def find_exclusion_marker(tokens: Tokens, first_child_index: int) -> int | None:
     while get_token(tokens, index).continues_phrase:
         index -= 1
     marker = get_token(tokens, index)
-    if "except" in marker.concepts or marker.text == "not":
+    if "except" in marker.concepts or (marker.text == "not" and "negator" in marker.concepts):
         return index
     preceding = tokens[: max(index, 0)]
     is_after_room = has_room_target(preceding) and not has_kind(preceding, Kind.CHILD)
@@ -32,7 +32,8 @@ def find_exclusion_marker(tokens: Tokens, first_child_index: int) -> int | None:
 def mark_exclusions(tokens: Tokens) -> list[Token]:
     result = list(tokens)
     for indexes in find_name_lists(tokens):
-        marker_index = find_exclusion_marker(tokens, indexes[0])
+        is_left_out = "leave_out" in get_token(tokens, indexes[-1] + 1).concepts
+        marker_index = indexes[0] if is_left_out else find_exclusion_marker(tokens, indexes[0])
         if marker_index is None:
             continue
         # "Not Leo, Isla" rejects one child and names another; "not Leo or Isla" rejects both.

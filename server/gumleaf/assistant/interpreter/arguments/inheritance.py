@@ -2,11 +2,11 @@
 
 from dataclasses import fields, replace
 
-from gumleaf.assistant.interpreter.arguments.read_calls import CHILD_READ_TOOLS
+from gumleaf.assistant.interpreter.arguments.read_calls import CHILD_READ_TOOLS, ROOM_READ_TOOLS
 from gumleaf.assistant.interpreter.calls import ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.tokens import has_concept
-from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, STAFF_TOOLS, Tool
+from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, READ_TOOLS, STAFF_TOOLS, Tool
 
 ROOM_TARGET_TOOLS = CHILD_RECORD_TOOLS | {Tool.CREATE_MESSAGE_DRAFT}
 CHILD_TARGET_TOOLS = ROOM_TARGET_TOOLS | {
@@ -15,6 +15,8 @@ CHILD_TARGET_TOOLS = ROOM_TARGET_TOOLS | {
     Tool.VOID_RECORD,
     Tool.UPDATE_RECORD,
 }
+UNSCOPED_READ_TOOLS = {Tool.SEARCH_HELP, Tool.LIST_CAPABILITIES, Tool.SWITCH_CENTRE}
+LIVE_READ_TOOLS = (Tool.GET_RATIOS, Tool.GET_DUE_CARE_TASKS, Tool.GET_HEALTH_ALERTS)
 VALUE_TOOLS = (Tool.RECORD_NAPPY, Tool.RECORD_TOILET, Tool.RECORD_MEAL, Tool.RECORD_BOTTLE)
 OPTIONAL_TARGET_TOOLS = (Tool.GET_BALANCE, Tool.VOID_RECORD, Tool.RECORD_SLEEP_CHECK)
 
@@ -67,6 +69,27 @@ def repeat_call(source: ToolCall, stated: ToolCall, clause: Clause) -> ToolCall:
     if is_own_event or any(token.text == "now" for token in clause.tokens):
         source = replace(source, time=None)
     return overlay_call(source, stated)
+
+
+def share_scope(call: ToolCall, source: ToolCall) -> ToolCall:
+    """Apply the room, centre and day of "attendance and allergies for Emus" to both reads."""
+    if call.tool is Tool.RECORD_HEADCOUNT:
+        return replace(call, room=call.room or source.room or source.destination_room)
+    is_source_scoped = source.tool in READ_TOOLS or source.tool is Tool.RECORD_HEADCOUNT
+    if (
+        call.tool not in READ_TOOLS
+        or not is_source_scoped
+        or {call.tool, source.tool} & UNSCOPED_READ_TOOLS
+    ):
+        return call
+    return replace(
+        call,
+        children=call.children or (source.children if call.tool in CHILD_READ_TOOLS else ()),
+        room=call.room or (source.room if call.tool in ROOM_READ_TOOLS else None),
+        centre=call.centre or source.centre,
+        all_centres=call.all_centres or (source.all_centres and not call.centre),
+        date=call.date or (source.date if call.tool not in LIVE_READ_TOOLS else None),
+    )
 
 
 def inherit_target(call: ToolCall, source: ToolCall, clause: Clause) -> ToolCall:

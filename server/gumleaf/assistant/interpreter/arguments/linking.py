@@ -9,6 +9,7 @@ from gumleaf.assistant.interpreter.arguments.inheritance import (
     has_value,
     inherit_target,
     repeat_call,
+    share_scope,
 )
 from gumleaf.assistant.interpreter.arguments.read_calls import build_read_calls
 from gumleaf.assistant.interpreter.arguments.timing import add_minutes, find_write_date
@@ -18,6 +19,7 @@ from gumleaf.assistant.interpreter.arguments.write_calls import (
     set_target,
 )
 from gumleaf.assistant.interpreter.calls import ToolCall
+from gumleaf.assistant.interpreter.clauses.boundaries import is_instruction, is_question
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.tokens import Kind, has_concept, has_kind, select_kind
@@ -71,6 +73,12 @@ def inherit_occasion(
     return replace(call, time=source.time) if is_shared else call
 
 
+def is_listed_read(clause: Clause) -> bool:
+    """Tell whether `clause` is a further item of a list, with no verb or question of its own."""
+    is_bare = not (is_instruction(clause) or is_question(clause) or clause.is_elliptical)
+    return (clause.tool in READ_TOOLS or clause.tool is Tool.RECORD_HEADCOUNT) and is_bare
+
+
 def link_to_earlier(
     entry: ClauseCalls, earlier: Sequence[ClauseCalls], context: RequestContext
 ) -> list[ToolCall]:
@@ -87,6 +95,8 @@ def link_to_earlier(
         calls = [inherit_target(call, antecedent, clause) for call in calls]
     if previous is None:
         return calls
+    if is_listed_read(clause) and not has_kind(clause.tokens, Kind.DATE, Kind.CENTRE):
+        return [share_scope(call, previous.calls[-1]) for call in calls]
     if clause.is_elliptical and len(calls) == 1:
         if len(previous.calls) == 1:
             calls = [inherit_occasion(calls[0], clause, previous, context)]
@@ -98,6 +108,9 @@ def link_to_earlier(
 def link_to_next(entry: ClauseCalls, following: ClauseCalls) -> list[ToolCall]:
     """Share a trailing target or meal: "wet nappy and sunscreen for Ava"."""
     clause, calls = entry
+    is_scoped = has_kind(clause.tokens, Kind.DATE, Kind.CENTRE, Kind.ROOM)
+    if following.calls and is_listed_read(following.clause) and not is_scoped:
+        return [share_scope(call, following.calls[0]) for call in calls]
     if not following.calls or clause.tool not in CHILD_RECORD_TOOLS:
         return calls
     source = following.calls[0]

@@ -3,8 +3,11 @@
 import datetime as dt
 from dataclasses import replace
 
+from gumleaf.assistant.interpreter.annotation.moods import is_separator
 from gumleaf.assistant.interpreter.arguments.quantities import select_times
 from gumleaf.assistant.interpreter.calls import ToolCall
+from gumleaf.assistant.interpreter.clauses.ellipsis import count_unexplained_words
+from gumleaf.assistant.interpreter.clauses.fragments import states_event
 from gumleaf.assistant.interpreter.clauses.tool_relations import find_period_tools
 from gumleaf.assistant.interpreter.entities.dates import resolve_date
 from gumleaf.assistant.interpreter.entities.times import resolve_clock
@@ -14,21 +17,41 @@ from gumleaf.assistant.interpreter.tokens import (
     Mood,
     Token,
     Tokens,
+    get_token,
     has_concept,
+    has_kind,
     select_kind,
 )
 from gumleaf.assistant.interpreter.tools import Tool
+from gumleaf.assistant.interpreter.vocabulary import is_word
 
 ARRIVAL_TOOLS = (Tool.SIGN_IN_CHILD, Tool.SIGN_IN_STAFF)
 
 
+def is_remark_date(tokens: Tokens, index: int) -> bool:
+    """Recognise the day in "see you tomorrow" and "better than yesterday"."""
+    if has_concept(tokens[:index][-4:], "farewell") or is_word(
+        get_token(tokens, index - 1), "comparison"
+    ):
+        return True
+    separators = [each for each in range(len(tokens)) if is_separator(tokens, each)]
+    start = max((each for each in separators if each < index), default=0)
+    stretch = tokens[start : min((each for each in separators if each > index), default=None)]
+    is_about_record = (
+        states_event(stretch)
+        or has_kind(stretch, Kind.TIME)
+        or has_concept(stretch, "log", "entry", "forget")
+    )
+    return not is_about_record and count_unexplained_words(stretch) > 0
+
+
 def find_write_date(tokens: Tokens, tool: Tool, today: dt.date) -> dt.date | None:
-    """Ignore the day in a remark such as "see you tomorrow" or "won't be in on Friday"."""
     for index, token in enumerate(tokens):
         date = resolve_date(token, today, is_past=tool is not Tool.MARK_CHILD_ABSENT)
-        if date is None or has_concept(tokens[:index][-4:], "farewell"):
+        if date is None or is_remark_date(tokens, index):
             continue
-        if date < today or token.mood is Mood.ASSERTED or tool is Tool.MARK_CHILD_ABSENT:
+        is_stated = token.mood is Mood.ASSERTED or (date < today and token.mood is Mood.NEGATED)
+        if is_stated or tool is Tool.MARK_CHILD_ABSENT:
             return date
     return None
 

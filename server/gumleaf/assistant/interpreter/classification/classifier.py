@@ -18,7 +18,7 @@ from gumleaf.assistant.interpreter.classification.features import extract_featur
 from gumleaf.assistant.interpreter.examples import Example, load_examples
 from gumleaf.assistant.interpreter.tokens import Token, Tokens
 
-FALLBACK_LABELS = ("small_talk", "follow_up")
+FALLBACK_LABELS = ("small_talk", "follow_up", "unsupported")
 FALLBACK_HANDICAP = 0.25
 """These labels need no evidence, so they must beat one that has some by this much."""
 

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
+from gumleaf.assistant.interpreter.annotation.exclusions import has_room_target
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.clauses.boundaries import is_instruction
 from gumleaf.assistant.interpreter.clauses.clause import UNSUPPORTED, Clause
@@ -27,6 +28,20 @@ def is_explanation(fragment: Clause, others: Sequence[Clause]) -> bool:
     tokens = fragment.tokens
     if fragment.tool is Tool.CREATE_TICKET:
         return not has_concept(tokens, "ticket")
+    if fragment.tool is Tool.MARK_CHILD_ABSENT:
+        return not (fragment.children or is_instruction(fragment))
+    if fragment.tool in CHILD_RECORD_TOOLS and fragment.first_word.text == "i":
+        is_about_child = any(
+            each.children or has_room_target(each.tokens) for each in (fragment, *others)
+        )
+        return (
+            not is_about_child
+            and not has_concept(tokens, "child_pronoun")
+            and fragment.score < CLEAR_SCORE
+        )
+    if fragment.tool is Tool.END_BREAK and fragment.first_word.text in ("back", "be"):
+        # "Going on break, back at 1:30" has not ended yet.
+        return any(o.tool is Tool.START_BREAK and not has_kind(o.tokens, Kind.TIME) for o in others)
     if fragment.tool in STAFF_TOOLS and any(other.tool in CHILD_RECORD_TOOLS for other in others):
         return not (
             has_concept(tokens, *get_concept_group("staff")) or has_kind(tokens, Kind.STAFF)
@@ -57,7 +72,12 @@ def demote_background(fragments: Sequence[Clause]) -> list[Clause]:
             # Unsupported words are reported, with the incident draft as their nearest tool.
             result.append(replace(fragment, label=UNSUPPORTED))
         elif is_outnumbered and is_explanation(fragment, others):
-            result.append(replace(fragment, label=DialogueAct.SMALL_TALK))
+            is_plan = has_kind(fragment.tokens, Kind.TIME, Kind.DATE) and fragment.tool in (
+                Tool.END_BREAK,
+                Tool.MARK_CHILD_ABSENT,
+            )
+            act = DialogueAct.INTENTION if is_plan else DialogueAct.SMALL_TALK
+            result.append(replace(fragment, label=act))
         else:
             result.append(fragment)
     return result

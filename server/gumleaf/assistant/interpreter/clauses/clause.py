@@ -6,10 +6,11 @@ from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.classification.classifier import classify_clause
 from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, get_token
-from gumleaf.assistant.interpreter.tools import Tool
+from gumleaf.assistant.interpreter.tools import READ_TOOLS, Tool
 from gumleaf.assistant.interpreter.vocabulary import skip_words
 
-MIN_SCORE = -0.7
+MIN_SCORE = -0.65
+MIN_READ_SCORE = -0.85
 CONFIDENT_SCORE = -0.4
 UNSUPPORTED = "unsupported"
 FOLLOW_UP = "follow_up"
@@ -54,7 +55,8 @@ class Clause:
 
 def label_tokens(marked_tokens: Tokens) -> Clause:
     label, score = classify_clause(marked_tokens)[0]
-    return Clause(marked_tokens, label if score >= MIN_SCORE else UNSUPPORTED, score)
+    min_score = MIN_READ_SCORE if label in READ_TOOLS else MIN_SCORE
+    return Clause(marked_tokens, label if score >= min_score else UNSUPPORTED, score)
 
 
 def build_clause(tokens: Tokens) -> Clause:

@@ -44,6 +44,8 @@ def is_boundary(tokens: Tokens, start: int, index: int) -> bool:
         return states_event(tokens[start:index]) or is_separator(tokens, index)
     if token.is_excluded or get_token(tokens, skip_words(tokens, index, "opener")).is_excluded:
         return False
+    if token.text == ":" and not has_kind(tokens[start:index], Kind.CHILD):
+        return get_token(tokens, index + 1).kind is not Kind.CHILD  # A heading stays with its list.
     if previous.text == "?" or is_separator(tokens, index):
         return True
     if is_word(token, "question_word") and is_word(get_token(tokens, index + 1), "auxiliary"):
@@ -62,6 +64,7 @@ def is_boundary(tokens: Tokens, start: int, index: int) -> bool:
     return (
         is_question
         or is_word(token, "subject_pronoun")
+        or (is_word(token, "request_opener") and not is_word(previous, "incomplete_ending"))
         or has_concept([token], "polite", "separator")
     )
 
@@ -152,7 +155,12 @@ def split_between_children(tokens: Tokens) -> list[Tokens]:
     name_lists += [
         [index]
         for index, token in enumerate(tokens)
-        if (token.text == "everyone" or "others" in token.concepts) and not token.continues_phrase
+        if (
+            token.text == "everyone"
+            or "others" in token.concepts
+            or (index == 0 and "whole_room" in token.concepts and token.text == "all")
+        )
+        and not token.continues_phrase
     ]
     name_lists.sort()
     splits = [0]
@@ -181,7 +189,7 @@ def score_event_split(tokens: Tokens, index: int) -> float | None:
     if index == len(tokens) - 1 and previous.kind is not Kind.TIME:
         return None
     first, second = build_clause(tokens[:index]), build_clause(tokens[index:])
-    if not (first.tool and second.tool) or min(first.score, second.score) < 0:
+    if not (first.tool and second.tool) or min(first.score, second.score) < 0.2:
         return None
     is_timed = all(has_kind(clause.tokens, Kind.TIME) for clause in (first, second))
     if describe_same_event(first.tool, second.tool) and not is_timed:

@@ -5,7 +5,11 @@ from dataclasses import replace
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.clauses.background import demote_background
-from gumleaf.assistant.interpreter.clauses.boundaries import RECORD_EDIT_TOOLS, starts_new_clause
+from gumleaf.assistant.interpreter.clauses.boundaries import (
+    RECORD_EDIT_TOOLS,
+    has_target,
+    starts_new_clause,
+)
 from gumleaf.assistant.interpreter.clauses.clause import (
     UNSUPPORTED,
     Clause,
@@ -24,6 +28,7 @@ from gumleaf.assistant.interpreter.tools import (
 )
 from gumleaf.assistant.interpreter.vocabulary import is_word
 
+OUTVOTING_MARGIN = 0.4
 DOMINANT_TOOLS = FREE_TEXT_TOOLS | {*RECORD_EDIT_TOOLS, Tool.CHECK_BREAK_COVERAGE}
 """Tools whose requests mention other events without asking for them."""
 
@@ -62,7 +67,12 @@ def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Cl
         return current if current.tool in RECORD_EDIT_TOOLS else fragment
     parts = [part for part in (current, fragment) if part.tool]
     if not parts:
-        return joined
+        is_guess = joined.tool in WRITE_TOOLS and joined.score < -OUTVOTING_MARGIN / 2
+        return replace(joined, label=UNSUPPORTED) if is_guess else joined
+    if not has_target(joined) and not has_concept(joined.tokens, "child_pronoun"):
+        parts = [
+            part for part in parts if part.tool not in CHILD_RECORD_TOOLS or part.score > 0.5
+        ] or parts
     best = max(parts, key=lambda part: (part.tool in DOMINANT_TOOLS and part.score > 0, part.score))
     if best.tool in DOMINANT_TOOLS and best.score > 0:
         return best
@@ -70,7 +80,9 @@ def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Cl
         return best if best.is_elliptical else joined
     if joined.tool in READ_TOOLS and has_concept(fragment.tokens, "question_tag"):
         return joined
-    is_outvoted = joined.score > best.score and (joined.tool or not best.is_confident_tool)
+    is_outvoted = joined.score > best.score + OUTVOTING_MARGIN * best.is_confident_tool and (
+        joined.tool or not best.is_confident_tool
+    )
     return joined if is_outvoted else best
 
 

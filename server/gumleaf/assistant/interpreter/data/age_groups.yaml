@@ -1,7 +1,7 @@
 # Names for a room by its age band. Numbers are matched before they are parsed.
 under2: >
-  babies, bubs, bubbas, bubbies, infants, nursery, baby/infant/bub 's? room,
-  under 2/two/twos s/'s?, 0/zero $range_link 2/two/twos s/'s?
+  babies, infants, nursery, baby/infant/bub 's? room, under 2/two/twos s/'s?,
+  0/zero $range_link 2/two/twos s/'s?, bubs, bubbas, bubbies
 2to3: >
   toddlers, tods, todds, toddler 's? room/group/class/kids/families/parents/ratio/ratios/summary,
   2/two year olds, 2/two year old room, 2/two $range_link 3/three/threes s/'s/room

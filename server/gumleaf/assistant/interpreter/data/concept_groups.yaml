@@ -20,7 +20,8 @@ neutral: >
   others, my_room, there, except, leave_out, negator, polite, exclamation, correction, meant, same,
   same_time, another, morning, evening, background, pleasantry, confirm, mistake, edit, log, entry,
   both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel,
-  afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient
+  afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient,
+  forget
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
 after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change

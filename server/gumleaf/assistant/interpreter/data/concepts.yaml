@@ -80,8 +80,14 @@ sleep_start: >
   dreaming, slumberland, powered down/off, shut down, switched off, flat out asleep, out flat,
   succumbed, gone under, carked it (in/on), wiped out (in/on) ($own) (cot/bed/mat), flaked it,
   crashed and burned, off in/to noddy/sleepy/lala/dream, having/getting/catching some shut/shuteye,
-  {number} winks, nanna/nana/power nap, hit the pillow, sound as a pound, $go bye byes
-down: down, $go down, $put/laid/settled/got * down, settled, tucked * in, down for $own? nap/sleep/snooze/kip
+  {number} winks, nanna/nana/power nap, hit the pillow, sound as a pound, $go bye byes,
+  dropped off (at) (last),
+  dropped off (finally/eventually/straight/easily/quickly/after/while/during),
+  (finally/eventually) dropped off
+down: >
+  down, $go down, $put/laid/settled/got * down, settled, tucked * in,
+  down for $own? nap/sleep/snooze/kip,
+  $put * down for $own? (morning/afternoon?) nap/sleep/snooze/kip
 sleep: sleep, nap, naps, snooze, kip, zzz, zz, zzzz, siesta, catnap, shut eye, shuteye, sleeps, a wink
 slept: slept, napped, snoozed, kipped, dozed, sleeped
 wake: >
@@ -96,7 +102,8 @@ wake: >
   back online, rebooted, come/came to ($punctuation), roused, arisen, re surfaced, popped up, alive,
   up and kicking/going/chatting/crying/yelling/screaming, sitting/standing up in $own cot/bed,
   chatting/babbling/singing away? in $own cot, peepers, nap $be? over/done/finished, bushy tailed,
-  back from the dead/land
+  back from the dead/land, open/opened the/his/her eyes/eye, no more sleeping/sleep,
+  back on deck (after) (his/her) (snooze/nap/sleep/kip), wake ups, wakeups
 up: up, $get * up
 rest: >
   rest, rested, resting, rests, quiet time, lie/lay/laid/lying/lied/laying down, liedown, laydown,
@@ -240,7 +247,8 @@ sign_out: >
   $sign/check/checked/checking/tick/ticked/tap/tapped/mark/marked/log/logged/scan * out,
   $sign/log/logging * off, checkout,
   mark/marked/put/log/record * down/off? as? gone/left/collected/departed, off the roll,
-  put * out at, mark/put * down? as out, $put/mark * down? as out/gone/left/leaving/collected/home
+  put * out at, mark/put * down? as out, $put/mark * down? as out/gone/left/leaving/collected/home,
+  sign outs
 arrive: >
   arrived, arrive, arrives, arrival, arrivals, arriving,
   rocked/turned/showed/shown/rolled/fronted/rock up,
@@ -255,7 +263,7 @@ arrive: >
   blew/blown/breezed/barrelled/bowled/swanned/bounded/burst/marched/ran/skipped/trotted/sauntered/cruised/wheeled/carried/snuck/lobbed/popped/stomped/zoomed in,
   lobbed, lobbed up, touched down, appeared, fronted, pulled up/in, rocking/turning/walking up/in,
   clocked on, drop and run/go, handed * over to me/us, dumped, made it, on the premises, on board,
-  checked in, reported for duty, entered the building/chat, offloaded
+  checked in, reported for duty, entered the building/chat, offloaded, dropoffs, drop offs, sign ins
 here: here, present, on site, onsite, attending, attended
 in: in
 out: out
@@ -288,7 +296,8 @@ collect: >
   rescued, retrieved, kidnapped, swooped, carted * off/home/away, whisked * off/away/home,
   been got/grabbed/nabbed/taken, done/did the? pick up, been and got/gone,
   (mum/dad) $have {child}/him/her ($punctuation/now),
-  $relative $have? just? grabbed/nabbed (him/her/them/{child})
+  $relative $have? just? grabbed/nabbed (him/her/them/{child}),
+  scooped/grabbed/nabbed/taken/snatched by (his/her?) ($relative), pickups, pick ups, departures
 relative_arrives: >
   $relative $be/$have? just/already? here/arrived/came/come/rang/called/phoned/said/says, $relative $be at the door/gate,
   $relative $have? just? rocked/turned/showed up, $relative $have? just? came/walked/popped in
@@ -341,7 +350,11 @@ entry: >
 edit: >
   update, edit, amend, correct, adjust, fix, alter, modify, should $have? be/been/say/read,
   change the time/amount/portion, change that/it to, make that/it, update ({child}/the/all/his/her)
-log: log, record, note, enter, add, put/mark/jot/write/note * down as/for, put/jot/write/note down a/that, mark, tick, tick * off
+log: >
+  log, record, note, enter, add, put/mark/jot/write/note * down as/for,
+  put/jot/write/note down a/that, mark, tick, tick * off,
+  down (for/against/under) ({child}/everyone/{room}/him/them), down as,
+  $put * down for (a/an/some/most/all/half/sunscreen/lunch/breakfast/morning/afternoon/{amount}/{number}/wet/none)
 
 # Staff
 clock_in: >
@@ -398,8 +411,10 @@ step_away: >
 
 # Drafts
 message: >
-  message, messages, text, email, e mail, write/draft/compose to, a/quick note, note to/for/home, reminder, notice, announcement, notification, heads up,
-  drop * a line, a line, dm, ping, send/write/draft an? update, broadcast, letter, memo
+  message, messages, text, email, e mail, write/draft/compose to, a/quick note, note to/for/home,
+  reminder, notice, announcement, notification, heads up, drop * a line, a line, dm, ping,
+  send/write/draft an? update, broadcast, letter, memo, send to ({child}/the/all/$relative),
+  send this/something to
 tell: >
   tell, let * know, know, notify, inform, remind, advise, ask, send, write, flick, shoot,
   alert {child}/the/all, warn, thank {child}, say to, pass on,
@@ -432,7 +447,9 @@ injury: >
   squished, squashed, stubbed, winded, burns, bumps, bruises, cuts, scrapes, falling off,
   tipped over/backwards, overbalanced, lost his/her balance/footing, walked into, bee, wasp,
   bull ant, tick bite, spider, mozzie, gagged, gagging, in/up his/her ear/nostril,
-  ate (a/some) (bead/berry/sand/mushroom/rock/battery/coin/snail)
+  ate (a/some) (bead/berry/sand/mushroom/rock/battery/coin/snail),
+  done/did his/her (ankle/knee/wrist/shoulder), wore a (cricket?) (ball/block/bat/swing),
+  have/has blood
 illness: >
   vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing,
   puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish,
@@ -493,7 +510,9 @@ booking: >
   booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments,
   numbers like? for/on/looking (like?) (for?) ({date}), our numbers like? for/on ({date}),
   numbers ({date}), ({date}) ('s) numbers
-forecast: forecast, forecasts, hourly, hour by hour, projected, projection, predicted, busiest, peak, each/every hour, which/what hours/hour
+forecast: >
+  forecast, forecasts, hourly, hour by hour, projected, projection, predicted, busiest, peak,
+  each/every hour, which/what hours/hour (will/are/do) (we)
 vacancy: >
   vacant, vacancy, vacancies, unfilled, uncovered, open/empty/spare/unassigned shift/shifts, gap,
   gaps, holes, need/needs/needing filling/covering/cover, to fill, be filled, not filled/covered,
@@ -628,7 +647,7 @@ future: >
   still have/need/got to, better, must, usually, normally, always, getting sleepy/tired,
   looks/seems tired/sleepy, wish, time for/to ({child}/change/put/give/wake/feed),
   i need the/a (toilet/loo/wee/break/nap/rest/sleep/coffee/holiday/bathroom/lie/drink),
-  back in ({number}/5/10/{duration}/a)
+  back in ({number}/5/10/{duration}/a), dying/busting/desperate for/to, hanging out? for
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
   in about? {duration}, after this, eventually, afterwards, next week/month/year/term,
@@ -642,10 +661,11 @@ polite: >
 exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
   ({child}) ($comma?) who, did/do all (the/their/my/of),
-  when (i/he/she/we/they/{child}) (woke/checked/changed/arrived/got/came/was/were/went/did/left/put/took/had/gave/looked/tried/finished)
+  when (i/he/she/we/they/{child}) (woke/checked/changed/arrived/got/came/was/were/went/did/left/put/took/had/gave/looked/tried/finished),
+  (you) (know) what, (that/which) (is) what/why/how/when, (guess/look) who/what
 question_tag: >
   or not, or not yet, is that okay/alright/fine/right, yes or no, or what, or no, do you know,
-  okay/alright/right for me to, okay/alright if i
+  okay/alright/right for me to, okay/alright if i, you reckon/think i/we can/could, any chance
 indirect_question: >
   tell/show me if/whether/when/who/what/how/which,
   check/see/know/wondering/wonder if/whether/when/who/what/how, whether, find out,
@@ -686,15 +706,20 @@ background: >
   should have (logged/recorded/signed/put/entered/clocked),
   (about/when/after/since) ($relative) leaving/going/left, brought (a/some/it) (bit?) (back/up),
   (bit/some/it) back up, hit (confirm/save/the/send) (button?) ($punctuation/too/by/on/before),
-  ready to go
+  ready to go, ($relative) (just?) bolted/left/ran/dashed off? ($punctuation)
 pleasantry: >
   thanks, hello, hi, hey, hiya, gday, g'day, good morning/afternoon/evening/night/job/work, bye, goodbye, see you, legend, awesome, great, perfect, lovely, cool, nice, brilliant, lol, haha, how are you, no worries
 confirm: yes, yeah, confirm, confirmed, go ahead, go for it, save/send/do/submit it/that, that is right/correct/it, looks/sounds good/right/fine, approve, sure, save, okay
-show: show, display, list, view, pull/bring up, look up, give me, get me, open, see
+show: >
+  show, display, list, view, pull/bring up, look up, give me, get me, open, see,
+  i need/want (the/my/{room}/{date}/{centre}/attendance/ratios/ratio/allergies/contacts/balances/bookings/summary/briefing),
+  i need/want to see/know/check, can/could i see/view
 elsewhere: >
   at home, in the car, overnight, on the weekend, over the weekend, all night,
   before he/she came/arrived, before drop off
-farewell: see/catch you/everyone, back ({date}), back on ({date}), until ({date})
+farewell: >
+  see/catch you/everyone, back ({date}), back on ({date}), until ({date}),
+  not be back/in ({date}/until/on)
 supplies: >
   out of (nappies/wipes/formula/sunscreen/milk/bottles/spare), low on, running low/out,
   run/ran out of, needs/need more, no more (nappies/formula/sunscreen), down to his/her last,
@@ -709,7 +734,11 @@ aside: >
   before i forget, forgot to say, by the way, quick 1/question, see you, bye, very good, no no,
   would you ($punctuation), will you ($punctuation), if that is okay, at the moment, right now,
   you know, i think, i reckon, bless him/her, poor thing/love/bub, little miss/mr/man/legend,
-  happy as larry, thank god/goodness, at last
+  happy as larry, thank god/goodness, at last, do not touch/do/throw/eat that/it,
+  not/no (now) (sweetie/darling/mate), there you go,
+  in a minute (sweetie/darling/mate/honey/sweetheart), leave it alone, walking feet,
+  inside voice/voices, hands off, off the table, wash your hands,
+  yes (darling/sweetie/sweetheart/mate)
 repair: >
   no $comma? sorry/wait/actually/hang, sorry, i mean/meant, wait, actually, make that, oops,
   correction, scratch that, hang on no, or rather
@@ -721,3 +750,4 @@ half_bottle: >
   ({amount}) ($comma?) (about/so/only?) half (of?) (his/her/the/a) (bottle),
   half (of?) (his/her/the/a) (bottle) ($comma?) (about/so/only?) ({amount})
 next_recipient: and ({child}) ('s) ($relative) (about/that/to)
+forget: forgot, forget, forgotten, missed, catching/catch up, backdate, late entry

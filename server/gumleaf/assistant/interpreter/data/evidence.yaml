@@ -10,9 +10,10 @@ sign_in_child: >
   clock_in {child}, sign_in child_noun, in child_pronoun {time}, never {staff} -{child},
   never first_person {room} -{child} -whole_room, never portion_none, weak arrive {time}
 sign_out_child: >
-  sign_out target, depart target, collect target, collect relative, out {child}, clock_out {child},
+  sign_out target, depart target, collect target, collect relative, clock_out {child},
   out child_pronoun {time}, never {staff} -{child}, never first_person {room} -{child} -whole_room,
-  never {amount}, never portion_none, weak depart {time}, collect {time}
+  never {amount}, never portion_none, weak depart {time}, collect {time}, weak out {child},
+  out {child} {time}
 move_child: >
   {child} {room}, child_pronoun {room} -{staff}, whole_room {room} move, {child} my_room,
   {child} with_me, move {room} -first_person -{staff}, move child_noun, move my_room {room},
@@ -30,7 +31,9 @@ start_sleep: >
   slept whole_room, cot out, weak sleep {child}, weak slept {child}, weak cot {child},
   weak out {child} -sign_out, weak sleep whole_room, never unchanged -{time} -{duration},
   never portion_none
-end_sleep: wake, up target, up {time}, finish sleep, finish sleep_start, never portion_none
+end_sleep: >
+  wake, up target, up {time}, finish sleep, finish sleep_start, never portion_none,
+  never relative -wake -finish -{time}
 record_rest: rest, never portion_none
 record_sleep_check: >
   sleep_check, check cot, check breathing, check sleep_start, check sleep, check unchanged, breathing cot,
@@ -80,8 +83,8 @@ check_break_coverage: >
   break first_person is_question
 get_responsible_person: responsible_person
 get_briefing: >
-  briefing, booking, forecast, vacancy, certificate, first_aid, {date} is_question, ratio is_future,
-  ratio evening, summary, ratio deferred, ratio {time}, ratio future
+  briefing, booking, forecast, vacancy, certificate, first_aid, ratio is_future, ratio evening,
+  summary, ratio deferred, ratio {time}, ratio future, weak {date} is_question
 get_room_summary: summary, {room} is_question, my_room is_question, briefing {room}, briefing my_room, {room} status, entry {room}, never {child}
 get_attendance: >
   attendance, numbers, question_word child_noun, child_noun here, is_question whole_room,
@@ -90,19 +93,33 @@ get_attendance: >
   child_noun depart, child_noun absent, child_noun {room}, absent -target, is_question child_noun,
   child_noun sign_out, child_noun collect, never {child}, never {staff}, who in, who here,
   who unchanged, who {room}, who my_room, never sleep_start, never nappy, never bottle,
-  never sunscreen, never health, never team -child_noun
+  never sunscreen, never health, never team -child_noun, never responsible_person, never money,
+  never certificate, never vacancy, never ratio, never summary, never forecast, never roster,
+  never booking -arrive -here -negator -unchanged
 get_due_care_tasks: >
-  due, is_question sleep_start, is_question unchanged, is_question nappy, is_question bottle, is_question sunscreen, is_question sleep_check,
-  is_question sleep, is_question change, is_question down, is_question cot, is_question wake, is_question check, is_question slept,
-  child_noun sleep_start, child_noun unchanged, cot -target, who sleep_start, never {child}
+  due, is_question sleep_start, is_question unchanged, is_question nappy, is_question bottle,
+  is_question sunscreen, is_question sleep_check, is_question sleep, is_question change,
+  is_question down, is_question cot, is_question wake, is_question check, is_question slept,
+  child_noun sleep_start, child_noun unchanged, cot -target, who sleep_start, never {child},
+  never responsible_person, never money, never certificate, never vacancy, never ratio,
+  never summary, never forecast, never health, never roster
 get_child_status: >
-  {child} is_question, child_pronoun is_question, {child} status, {child} summary, {child} health, {child} briefing, {child} entry,
-  child_pronoun status, child_pronoun health, {child} show
-get_health_alerts: health, medication is_question, never {child}, never child_pronoun -they -who
-get_roster: roster, first_person is_question, never {child}, never {staff} -first_person
+  {child} is_question, {child} status, {child} summary, {child} health, {child} briefing,
+  {child} entry, child_pronoun health, {child} show, never money, child_pronoun is_question -they,
+  child_pronoun status -they, weak child_pronoun is_question
+get_health_alerts: >
+  health, medication is_question, never {child}, never child_pronoun -they -who, never certificate
+get_roster: >
+  roster, never {child}, never {staff} -first_person, never responsible_person, never money,
+  never certificate, never vacancy, never ratio, never forecast, weak first_person is_question,
+  first_person is_question {date}, first_person is_question start, first_person is_question finish,
+  first_person is_question clock_out, first_person is_question clock_in,
+  first_person is_question deferred
 get_team: >
   team, {staff}, roster, who clock_in, who clock_out, who break, who lunch, who non_contact,
-  is_question clock_in, never {child}, break is_question -first_person, weak who
+  is_question clock_in, never {child}, break is_question -first_person, weak who,
+  never responsible_person, never money, never certificate, never vacancy, never ratio,
+  never summary, never forecast
 get_contacts: >
   contact, who relative, who collect {child}, who collect child_pronoun, weak collect is_question
 get_balance: money, due all_families

@@ -212,3 +212,4 @@ responsible person: responsible/irresponsible purse on/in
 except: (everyone/room/{room}/all) accept/expect/exempt, accept/expect (for?) ({child})
 formula: for mula, form you/u la
 out: (sign/signed) ({child}/him/her/me) put/our/oit/ot/ou
+see you: seeya, cya, seeyas, seeyou, c u/ya, catchya, cu

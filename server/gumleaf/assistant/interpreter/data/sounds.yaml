@@ -5,13 +5,16 @@ i: ee, ea, ie, y, ey$, eigh$, ye, eye, igh, ^aye, ei
 ia: ea$, eah$, iya, iyah, eer$, ear$, ier$, ya$
 o: oe$, oa, ow$, oh, au, aw, eau, ough
 oa: oa$, oah$, owa$, ower$, oer$
-u: oo, ou, ew, ue, ugh, ^you
+u: oo, ou, ew, ue, ugh
+yu: ^you, ^eu
+yus: ^use
+"y": ^y
 c: sh, ch, tch, sch
 k: c, ke$, ck, q, kh, cq
 kl: chl
 kr: chr
 ks: x
-kw: qu
+kw: qu, ^qu
 f: ph
 g: gh
 j: dge, ge$

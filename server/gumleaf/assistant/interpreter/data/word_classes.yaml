@@ -21,7 +21,8 @@ counted_noun: >
   helpings piece pieces slices times nappies children kids babies heads puff puffs sips degrees mg
   days weeks months years year more staff educators percent present plus
 consumed: $drink $take had managed finished
-after_bare_time: and then but this so please with when today thanks okay lol hang mate sorry
+after_bare_time: >
+  and then but this so please with when today thanks okay lol hang mate sorry btw haha
 before_bare_time: >
   . , : - {child} {date} about around approx roughly was is it that to and asleep sleep nap down up
   awake woke woken in out arrived left home on off collected meant mean actually sorry no say for
@@ -80,7 +81,7 @@ aggression_verb: >
 impact_preposition: at into on onto over of in
 origin_marker: from of left leaving leave not than
 destination_marker: to into in
-colleague_marker: for from with of by so as because while until than
+colleague_marker: for from with of by until than
 exclusion_link: for on from little baby the of um uh to miss 2 both
 weak_exception: but
 
@@ -91,7 +92,9 @@ filler: >
   um uh er ah oh hmm lol haha tbh please just really well okay righto yeah literally finally like
   the a an at omg ugh hey fyi btw lmao umm ummm uhh erm hmmm hahaha asap gumleaf honestly basically
   absolutely totally already bloody gosh geez jeez oi yo xx x
-opener: $punctuation $conjunction um uh er ah oh hmm okay righto right alright well hey hi also now please yeah sorry actually quick quickly anyway gumleaf
+opener: >
+  $punctuation $conjunction um uh er ah oh hmm okay righto right alright well hey hi also now please
+  yeah sorry actually quick quickly anyway gumleaf fyi btw lol omg ugh oi yo
 addition: and also then plus
 topic_change_word: also then plus separately
 topic_change: $topic_change_word .
@@ -108,7 +111,7 @@ continues_clause: >
   $auxiliary $question_word $relative that if whether after before until as since once think said
   say says saying know hope time long much often old days day hours shift shifts room not nappy
   bottle one thing entry record reckon sure stuff anything things something everything who kids
-  children
+  children he she it there
 singular_verb: is was has 's
 predicate_start: >
   $singular_verb are were have had ate drank did went fell woke got took refused slept arrived left
@@ -116,7 +119,8 @@ predicate_start: >
 incomplete_ending: >
   $takes_child $auxiliary $subject $subject_pronoun a an his her their my some most all half just
   only after before from during while when at in into 's not went got been being fell up's am now
-  also but so then still already finally
+  also but so then still already finally please me us can you this that quick new parent last second
+  first
 time_phrase: at {time} {number} {amount} about around
 negation_end: just only instead he she they i
 intensifier: more actual real proper
@@ -178,7 +182,9 @@ finish: finish finishes finished finishing end ends ended ending done over compl
 break_noun: break breaks smoko cuppa breather lunchbreak
 centre_noun: centre centres center centers service services site sites location locations campus campuses
 meal_noun: lunch breakfast tea snack meal food lunches dinner plate bowl it
-clothes: pants undies shorts trousers knickers underwear leggings jocks clothes dress underpants trackies skirt
+clothes: >
+  pants undies shorts trousers knickers underwear leggings jocks clothes dress underpants trackies
+  skirt daks dacks strides bloomers tights pj pjs nickers boxers outfit
 wet_word: wet wee weed peed urine
 soiled_word: soiled dirty poo pooed pooped pooey poopy bm stool
 unit: ml mls mils mills millilitres oz ounces minutes mins hours oclock
@@ -187,10 +193,13 @@ handover_object: >
   {child} him her them
 never_in_name: has had was did the and nappy wet ate
 subordinator: when where after before once while because since as until
-question_determiner: any anyone anything
+question_determiner: any anyone anything reckon
 connective: $punctuation and but so then also plus um uh okay oh
 embeds_question: >
   me us know see check out of like wondering ask asking asked show list about sure anyone everyone
-  $child_noun $staff_noun
+  $child_noun $staff_noun guess look
 determiner: the a an this his her their my some any early $ordinal_suffix
 never_corrected: not no never will might may nearly almost soon later
+comparison: than unlike like as since until
+before_child: $sign changed fed gave sunscreened
+request_opener: also sign clock undo delete tell message call ring show move send

@@ -6,7 +6,7 @@ from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.entities.amounts import match_amount, match_duration
 from gumleaf.assistant.interpreter.entities.dates import match_date
 from gumleaf.assistant.interpreter.entities.inexact_names import InexactNameMatcher
-from gumleaf.assistant.interpreter.entities.name_index import get_name_index
+from gumleaf.assistant.interpreter.entities.name_index import Form, get_name_index
 from gumleaf.assistant.interpreter.entities.name_phrases import NamePhraseMatcher
 from gumleaf.assistant.interpreter.entities.names import ExactNameMatcher
 from gumleaf.assistant.interpreter.entities.times import (
@@ -28,6 +28,8 @@ def extract_names(text: str, context: RequestContext) -> list[Token]:
     phrases = NamePhraseMatcher(context, text)
     tokens = normalize_tokens(replace_spans(split_tokens(text), exact.match_certain_name))
     matchers = (
+        partial(exact.match_name, weakest_form=Form.INITIALLED),
+        inexact.match_split_name,
         exact.match_name,
         phrases.match_age_group,
         phrases.match_surname,
@@ -38,7 +40,7 @@ def extract_names(text: str, context: RequestContext) -> list[Token]:
     )
     tokens = reduce(replace_spans, matchers, exact.split_possessives(tokens))
     tokens = normalize_tokens(correct_spelling(phrases.expand_siblings(tokens)))
-    return replace_spans(tokens, phrases.match_age_group)
+    return reduce(replace_spans, (exact.match_certain_name, phrases.match_age_group), tokens)
 
 
 def extract_entities(text: str, context: RequestContext) -> list[Token]:

@@ -23,8 +23,8 @@ from gumleaf.assistant.interpreter.text.phonetics import (
     score_sound,
     score_spelling,
 )
-from gumleaf.assistant.interpreter.tokens import Kind, Tokens
-from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists
+from gumleaf.assistant.interpreter.tokens import Kind, Tokens, quote_tokens
+from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists, read_sections
 
 SHORTLIST_SIMILARITY = 0.5
 SHORTLIST_LENGTH = 8
@@ -65,6 +65,15 @@ def list_key_parts(tokens: Tokens) -> list[str]:
 
 def split_name(name: str) -> list[str]:
     return list_key_parts(split_tokens(name))
+
+
+def pronounce_span(span: Tokens, request_text: str) -> str:
+    """Return the words of `span` as they were dictated, run together."""
+    letters = read_sections("letters.yaml")
+    words = [
+        token.text.replace("'", "") for token in split_tokens(quote_tokens(span, request_text))
+    ]
+    return "".join(letters.get(word, word) for word in words)
 
 
 @cache

@@ -42,7 +42,7 @@ class NamePhraseMatcher:
             if child.id in child_ids:
                 surname = "".join(split_name(child.last_name))
                 score = max(score_sound(spoken, surname), score_spelling(spoken, surname))
-                is_prefix = len(spoken) > 1 and surname.startswith(spoken)
+                is_prefix = spoken not in ("", "a", "i", "s") and surname.startswith(spoken)
                 scores.append((max(score, MIN_SURNAME_SCORE * is_prefix), child.id))
         return scores
 
@@ -96,7 +96,11 @@ class NamePhraseMatcher:
 
     def match_age_group(self, tokens: Tokens, index: int) -> SpanMatch | None:
         match = load_matcher("age_groups.yaml").match_longest(tokens, index)
-        if match is None:
+        # In "any bubs due a bottle?" the word means children, not their room.
+        is_quantified = (
+            get_text(tokens, index - 1) == "any" and get_text(tokens, index + 1) != "room"
+        )
+        if match is None or is_quantified:
             return None
         ids = tuple(room.id for room in self.context.rooms if room.age_band == match.name)
         if self.context.user_room_id is not None and self.context.user_room_id in ids:

@@ -1,28 +1,42 @@
 """A second, more lenient search for the name in a request that needs one and has none."""
 
+from itertools import pairwise
+
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.entities.inexact_names import score_name_fit
 from gumleaf.assistant.interpreter.entities.name_index import (
     NameMatch,
     build_name_index,
-    split_name,
+    pronounce_span,
 )
 from gumleaf.assistant.interpreter.entities.names import build_name_token
-from gumleaf.assistant.interpreter.text.language_model import load_language_model
-from gumleaf.assistant.interpreter.tokens import Token, Tokens, list_word_spans, quote_tokens
+from gumleaf.assistant.interpreter.text.language_model import (
+    count_example_words,
+    load_language_model,
+)
+from gumleaf.assistant.interpreter.tokens import Token, Tokens, list_word_spans
+from gumleaf.assistant.interpreter.vocabulary import has_word
 
-MAX_SPAN_LENGTH = 3
+MIN_DOMAIN_WORD_SCORE = 0.8
 MIN_SCORE = 0.68
 MIN_FAMILIAR_SCORE = 0.94
-MIN_FIT = -0.5
+MIN_FIT = -1.0
 
 
-def is_familiar_span(tokens: Tokens, start: int, end: int) -> bool:
-    """Tell whether the words read naturally as they are."""
+def get_min_score(tokens: Tokens, start: int, end: int) -> float:
+    """The more naturally the words read as they are, the more they must sound like the name."""
     model = load_language_model()
-    if end - start == 1:
-        return model.score_fit(tokens[start].text, tokens, start, end) > 0
-    return all(model.has_pair(tokens[i].text, tokens[i + 1].text) for i in range(start, end - 1))
+    span = tokens[start:end]
+    if len(span) == 1:
+        is_familiar = model.score_fit(span[0].text, tokens, start, end) > 0 or has_word(
+            span, "function_word"
+        )
+    else:
+        is_familiar = all(model.has_pair(left.text, right.text) for left, right in pairwise(span))
+    if is_familiar or has_word(span, "never_in_name"):
+        return MIN_FAMILIAR_SCORE
+    is_in_examples = all(count_example_words()[token.text] for token in span)
+    return MIN_DOMAIN_WORD_SCORE if is_in_examples else MIN_SCORE
 
 
 def recover_name(tokens: Tokens, request_text: str, context: RequestContext) -> list[Token] | None:
@@ -30,10 +44,12 @@ def recover_name(tokens: Tokens, request_text: str, context: RequestContext) -> 
     name_index = build_name_index(context.children, context.rooms)
     candidates: list[tuple[float, int, int, NameMatch]] = []
     for start, end in list_word_spans(tokens):
-        spoken = "".join(split_name(quote_tokens(tokens[start:end], request_text)))
+        spoken = pronounce_span(tokens[start:end], request_text)
         match = name_index.find_similar(spoken)
-        min_score = MIN_FAMILIAR_SCORE if is_familiar_span(tokens, start, end) else MIN_SCORE
+        min_score = get_min_score(tokens, start, end)
         if match is None or match.score < min_score:
+            continue
+        if match.form is Form.NICKNAME and match.score < MIN_DOMAIN_WORD_SCORE:
             continue
         fit = score_name_fit(tokens, start, end, match.kind)
         if fit >= MIN_FIT:

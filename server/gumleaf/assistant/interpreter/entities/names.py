@@ -80,6 +80,8 @@ def is_used_as_name(tokens: Tokens, index: int, match: NameMatch) -> bool:
     cue = "surname_cue" if match.kind is Kind.CHILD else "generic_site_word"
     if is_word(following, cue) and not model.has_pair(word, following.text):
         return True
+    if match.kind is Kind.STAFF and following.kind is Kind.CHILD and word in model.vocabulary:
+        return False
     if match.form is Form.GIVEN and count_example_words()[word] < MIN_EXAMPLE_COUNT:
         return match.kind in (Kind.ROOM, Kind.CENTRE) or not is_in_noun_position(tokens, index)
     if len(tokens) < 6 and [t for t in tokens if not is_word(t, "function_word")] == [
@@ -141,12 +143,16 @@ class ExactNameMatcher:
             return None
         return end, build_name_token(tokens[index:end], match.kind, match.ids, self.request_text)
 
-    def match_name(self, tokens: Tokens, index: int) -> SpanMatch | None:
+    def match_name(
+        self, tokens: Tokens, index: int, weakest_form: Form = Form.SHORTENED
+    ) -> SpanMatch | None:
         end, match = self._find_longest(tokens, index) or (index, None)
-        if match is None:
+        if match is None or match.form > weakest_form:
             return None
         is_single_word = end - index == 1 and match.form is not Form.FULL
-        if is_single_word and not is_used_as_name(tokens, index, match):
+        # The "will" that "won't" expands to is never a child.
+        is_expansion = sum(token.start == tokens[index].start for token in tokens) > 1
+        if is_single_word and (is_expansion or not is_used_as_name(tokens, index, match)):
             return None
         return end, build_name_token(tokens[index:end], match.kind, match.ids, self.request_text)
 

@@ -49,6 +49,6 @@ def score_sound(first: str, second: str) -> float:
 
 
 def score_spelling(first: str, second: str) -> float:
-    """Return a similarity from 0 to 1 in which swapped or doubled letters cost less."""
-    edit_cost = 0.6 if set(first) == set(second) else 1.0
+    """Return a similarity from 0 to 1 in which swapped, doubled or dropped letters cost less."""
+    edit_cost = 1.0 - 0.15 * (set(first) <= set(second)) - 0.35 * (set(first) == set(second))
     return 1 - edit_cost * OSA.distance(first, second) / (max(len(first), len(second)) + 1)

@@ -55,7 +55,7 @@ def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
         fit = model.score_fit(candidate, tokens, index, index + 1)
         score = (
             fit
-            + FREQUENCY_WEIGHT * math.log(model.get_count(candidate) + 10)
+            + FREQUENCY_WEIGHT * math.log(count_example_words()[candidate] + 3)
             + SAME_LETTERS_BONUS * (set(word) <= set(candidate))
             + FIRST_LETTER_BONUS * (word[0] == candidate[0])
             - EDIT_PENALTY * edit_count

@@ -1,0 +1,22 @@
+# How a letter sounds when dictation spells part of a name with it: "e v" for Evie.
+b: bee
+c: see
+d: dee
+e: ee
+f: ef
+g: jee
+j: jay
+k: kay
+l: el
+m: em
+n: en
+p: pee
+q: kew
+r: ar
+s: es
+t: tee
+u: you
+v: vee
+x: ex
+z: zee
+are: ar
