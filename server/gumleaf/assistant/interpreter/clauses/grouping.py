@@ -21,6 +21,7 @@ from gumleaf.assistant.interpreter.clauses.fragments import split_fragments
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
 from gumleaf.assistant.interpreter.tokens import Mood, Tokens, has_concept
 from gumleaf.assistant.interpreter.tools import (
+    CHILD_RECORD_TOOLS,
     FREE_TEXT_TOOLS,
     READ_TOOLS,
     WRITE_TOOLS,
