@@ -13,9 +13,9 @@ from gumleaf.accounts.services import reset_second_factor, send_invitation
 from gumleaf.accounts.sessions import revoke_user_sessions
 from gumleaf.common.text import format_count, join_names
 
-ACCOUNT_FIELDS = ["display_name", "username", "email", "login_kind", "mobile", "mfa_method"]
-ADMIN_ACCESS_FIELDS = ["is_staff", "is_superuser", "groups"]
-MEMBERSHIP_FIELDS = ["centre", "role", "financial_access", "default_room", "is_active"]
+ACCOUNT_FIELDS = ("display_name", "username", "email", "login_kind", "mobile", "mfa_method")
+ADMIN_ACCESS_FIELDS = ("is_staff", "is_superuser", "groups")
+MEMBERSHIP_FIELDS = ("centre", "role", "financial_access", "default_room", "is_active")
 
 
 class MembershipInline(admin.TabularInline[CentreMembership, User]):
@@ -44,7 +44,7 @@ class UserAdmin(auth_admin.UserAdmin[User]):
     ordering = ["display_name"]
 
     def get_readonly_fields(self, request: HttpRequest, obj: User | None = None) -> list[str]:
-        restricted_fields = [] if request.user.is_superuser else ADMIN_ACCESS_FIELDS
+        restricted_fields = () if request.user.is_superuser else ADMIN_ACCESS_FIELDS
         return ["get_password_link", "last_login", *restricted_fields]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[User]:

@@ -1,20 +1,18 @@
-import phonenumbers
 from django import forms
 from django.core.exceptions import ValidationError
 
 from gumleaf.accounts.models import CentreMembership, MfaMethod, User
+from gumleaf.accounts.phones import parse_phone
 
 
 class UserForm(forms.ModelForm[User]):
     def clean_mobile(self) -> str:
         """Return the number in E.164 form, which the SMS provider requires."""
         mobile: str = self.cleaned_data["mobile"]
-        if not mobile:
-            return ""
-        if not phonenumbers.is_possible_number_string(mobile, "AU"):
-            raise ValidationError("Enter a mobile number, such as 0491 570 156.")
-        number = phonenumbers.parse(mobile, "AU")
-        return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+        try:
+            return mobile and parse_phone(mobile)
+        except ValueError as error:
+            raise ValidationError(str(error)) from error
 
     def clean(self) -> None:
         super().clean()

@@ -68,7 +68,7 @@ def _join_spans(spans: list[TextSpan]) -> str:
 
 
 def _build_note(spans: list[TextSpan]) -> Note:
-    """Build a note whose title is the quote's leading bold text, if it has any."""
+    """Build a note whose title is the quote's leading bold text, or "Note"."""
     has_title = bool(spans) and spans[0].is_bold
     title = spans[0].text.rstrip(".:") if has_title else "Note"
     return Note(
