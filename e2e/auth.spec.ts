@@ -100,8 +100,7 @@ test("a shared device keeps each user's chat and permissions apart", async ({ pa
 
   await page.getByRole('button', { name: 'Lock', exact: true }).click();
   await page.getByRole('button', { name: "I'm not on the list" }).click();
-  await submitPassword(page, 'jess.carter');
-  await enterCode(page, await app.readSmsCode());
+  await app.signInWithForm('jess.carter');
   await choosePin(page, '1397');
   await page.getByRole('button', { name: 'Skip' }).click();
   await expect(page.getByText('Good morning, Jess')).toBeVisible();
@@ -110,8 +109,8 @@ test("a shared device keeps each user's chat and permissions apart", async ({ pa
   await expect(page.getByRole('button', { name: /Emergency roll/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Team/ })).toBeHidden();
 
-  await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Lock', exact: true }).click();
+  await app.setFault('offline');
+  await page.reload();
   await page.getByRole('button', { name: 'Priya Nair' }).click();
   await enterPin(page, '2580');
   await expect(page.getByTestId('current-user-bar')).toContainText('Priya Nair');

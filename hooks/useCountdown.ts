@@ -8,6 +8,8 @@ interface Countdown {
   isRunning: boolean;
   /** The remaining time as `m:ss`. */
   remainingTime: string;
+  /** Rounded up. */
+  remainingMinutes: number;
   startCountdown: (durationSeconds: number) => void;
 }
 
@@ -24,6 +26,7 @@ export function useCountdown(initialSeconds = 0): Countdown {
   return {
     isRunning: remainingSeconds > 0,
     remainingTime: `${Math.floor(remainingSeconds / 60)}:${paddedSeconds}`,
+    remainingMinutes: Math.ceil(remainingSeconds / 60),
     startCountdown: (seconds) =>
       setPeriod({ startedAt: getServerTime(), durationSeconds: seconds }),
   };

@@ -11,6 +11,7 @@ import {
   SESSION_TOKEN,
   setOnline,
 } from '@/__tests__/support';
+import { activityRecorded } from '@/redux/sessionSlice';
 import { apiGet } from '@/utils/api/requests';
 import { endSession } from '@/utils/session';
 
@@ -24,9 +25,9 @@ test('an expired session returns to sign-in with an explanation', async () => {
 });
 
 test('a session idle for 12 hours expires with no connection', async () => {
-  await renderApp({ url: '/settings' });
+  const { store } = await renderApp({ url: '/settings' });
   await setOnline(false);
-  jest.setSystemTime(Date.now() + hoursToMilliseconds(12));
+  act(() => void store.dispatch(activityRecorded(Date.now() - hoursToMilliseconds(12))));
 
   await restartApp();
 

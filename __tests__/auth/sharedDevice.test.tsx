@@ -4,12 +4,14 @@ import { router } from 'expo-router';
 
 import { buildRollReport } from '@/__tests__/safety/rollReport';
 import {
+  advanceTime,
   buildMembership,
   buildUser,
   mockApi,
   renderApp,
   restartApp,
   riverside,
+  setAppState,
   setOnline,
 } from '@/__tests__/support';
 import { selectStoredSessions } from '@/redux/sessionSlice';
@@ -54,7 +56,7 @@ async function renderSharedDevice(user) {
 
 async function advanceIdleTime(durationMs) {
   jest.setSystemTime(Date.now() + durationMs);
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTime(5000);
 }
 
 async function openRollOfflineAs(user) {
@@ -120,6 +122,16 @@ test.each([
 
   await advanceIdleTime(minutesToMilliseconds(1));
   expect(await screen.findByText("Who's this?")).toBeOnTheScreen();
+});
+
+test('time in the background locks the device on return', async () => {
+  await renderSharedDevice();
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + minutesToMilliseconds(15));
+
+  await setAppState('active');
+
+  expect(screen.queryByTestId('current-user-bar')).toBeNull();
 });
 
 test('a personal device does not lock', async () => {

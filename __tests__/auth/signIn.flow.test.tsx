@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { buildUser, mockApi, mockApiError, renderApp } from '@/__tests__/support';
 
@@ -20,10 +20,10 @@ async function startChallenge(challenge = smsChallenge) {
 
 beforeEach(() => renderApp({ user: null }));
 
-test('a password and a code open the app', async () => {
+test('a password and a code lead to the tour on a fresh install', async () => {
   await signInAs(buildUser());
 
-  expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Skip' })).toBeOnTheScreen();
 });
 
 test('the portal option is sent with the password', async () => {
@@ -78,18 +78,18 @@ test('a lockout replaces the code field with a countdown', async () => {
 
   await enterCode('111111');
 
-  expect(await screen.findByText(/sign in again in (15:00|14:5\d)/)).toBeOnTheScreen();
+  expect(await screen.findByText(/sign in again in 15 minutes/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('6-digit code')).toBeNull();
 });
 
-test('an expired challenge leads back to sign-in', async () => {
+test('an expired challenge leads back to sign-in with the password cleared', async () => {
   mockApiError('post', '/auth/verify', 400, { code: 'challenge_expired' });
   await startChallenge();
   await enterCode('111111');
 
   await pressButton('Back to sign-in');
 
-  expect(await screen.findByText('Welcome to Gumleaf')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Password')).toHaveDisplayValue('');
 });
 
 test('a new code can be requested only after the cooldown', async () => {

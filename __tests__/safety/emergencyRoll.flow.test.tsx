@@ -4,6 +4,7 @@ import { minutesToMilliseconds } from 'date-fns';
 
 import { pressButton } from '@/__tests__/auth/signIn';
 import {
+  advanceTime,
   buildTwoCentreManager,
   mockApi,
   renderApp,
@@ -55,7 +56,7 @@ test('the filter leaves those who are not accounted for', async () => {
   await renderRoll();
   tickPerson(/Ava Thompson/);
 
-  fireEvent.press(screen.getByText('Not accounted for'));
+  fireEvent.press(screen.getByText('Still to find'));
 
   expect(screen.queryByText('Ava Thompson')).toBeNull();
   expect(screen.getByText('Rohan Mehta')).toBeOnTheScreen();
@@ -102,9 +103,9 @@ test('saving proposes a card with the ticks and the added names', async () => {
 test('ticks from an earlier drill do not count in a new roll', async () => {
   await renderRoll();
   tickPerson(/Ava Thompson/);
-  jest.setSystemTime(Date.now() + minutesToMilliseconds(30));
 
-  await restartApp({ url });
+  jest.setSystemTime(Date.now() + minutesToMilliseconds(30));
+  await advanceTime(15_000);
 
   expect(await screen.findByText("An earlier roll isn't saved")).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /Ava Thompson/ })).not.toBeChecked();

@@ -25,7 +25,7 @@ export function RollProgress({ rollCall }: RollProgressProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Text variant="subheading" tabular>
+        <Text weight="semibold" tabular>
           {label}
         </Text>
         {unaccountedCount > 0 ? (

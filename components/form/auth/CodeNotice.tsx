@@ -13,7 +13,7 @@ export function CodeNotice({ verification }: CodeNoticeProps) {
   const { error, attemptsRemaining, lockout, isClosed, isResent } = verification;
 
   if (lockout.isRunning) {
-    const text = t('auth.code.lockedText', { time: lockout.remainingTime });
+    const text = t('auth.code.lockedText', { count: lockout.remainingMinutes });
     return <Callout tone="danger" icon="lock-clock" title={t('auth.code.locked')} text={text} />;
   }
   if (isClosed) return <Callout tone="warning" text={t('auth.code.timedOut')} />;

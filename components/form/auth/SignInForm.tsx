@@ -22,12 +22,18 @@ export function SignInForm() {
   const login = useLogin();
   const form = useFormik({
     initialValues,
+    // The password field loses focus after it is cleared, which must not show as an error.
+    validateOnBlur: false,
     validationSchema: object({
       username: string().trim().required(t('auth.signIn.usernameRequired')),
       password: string().required(t('auth.signIn.passwordRequired')),
     }),
-    onSubmit: (values, { setSubmitting }) =>
-      login.mutate(values, { onSettled: () => setSubmitting(false) }),
+    onSubmit: (values, { resetForm, setSubmitting }) =>
+      login.mutate(values, {
+        // This screen stays in the stack, where the next person could reveal the password.
+        onSuccess: () => resetForm({ values: { ...values, password: '' } }),
+        onError: () => setSubmitting(false),
+      }),
   });
 
   return (
