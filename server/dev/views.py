@@ -4,6 +4,7 @@ import datetime as dt
 from dataclasses import dataclass
 
 from django.core.cache import cache
+from django.db import OperationalError
 from rest_framework.exceptions import ValidationError
 from rest_framework.generics import get_object_or_404
 from rest_framework.request import Request
@@ -46,7 +47,11 @@ class ScenarioView(DevView):
     def post(self, request: Request) -> Response:
         scenario = parse_schema(ScenarioRequest, request.data)
         now = _parse_now(scenario.now)
-        load_scenario(scenario.name, now)
+        try:
+            load_scenario(scenario.name, now)
+        except OperationalError:
+            # A deadlock with a request left over from the previous test, which can now finish.
+            load_scenario(scenario.name, now)
         fault_state.mode = FaultMode.NONE
         sent_sms.clear()
         sent_mail.clear()

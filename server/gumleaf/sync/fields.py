@@ -6,8 +6,9 @@ from django.db.models import TextChoices
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from gumleaf.accounts.phones import parse_phone
 from gumleaf.sync.names import normalize_name
-from gumleaf.sync.parsing import parse_cents, parse_date, parse_phone, parse_time
+from gumleaf.sync.parsing import parse_cents, parse_date, parse_time
 
 ValueT = TypeVar("ValueT")
 

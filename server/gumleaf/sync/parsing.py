@@ -6,8 +6,6 @@ from contextlib import suppress
 from decimal import Decimal
 from functools import lru_cache
 
-import phonenumbers
-
 YEAR_RANGE = range(1990, 2100)
 # Applied after every separator has become a space. No numeric format puts the month first.
 DATE_FORMATS = ("%d %m %Y", "%Y %m %d", "%d %b %Y", "%b %d %Y", "%d %m %y", "%d %b %y")
@@ -62,17 +60,6 @@ def parse_cents(text: str) -> int:
     sign, digits, suffix = match.groups()
     cents = int(Decimal(digits.replace(",", "")) * 100)
     return -cents if sign == "-" or suffix in ("cr", "-") else cents
-
-
-def parse_phone(text: str) -> str:
-    """Return E.164. The default country is Australia, where the leading 0 is optional."""
-    with suppress(phonenumbers.NumberParseException):
-        number = phonenumbers.parse(text, "AU")
-        if phonenumbers.is_valid_number(number):
-            return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
-    raise ValueError(
-        f'"{text}" isn\'t one complete phone number. Give all 10 digits, with the area code.'
-    )
 
 
 def _match_date(text: str, date_format: str) -> dt.date | None:

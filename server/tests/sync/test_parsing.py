@@ -3,7 +3,8 @@ import datetime as dt
 import pytest
 from hypothesis import given, settings, strategies
 
-from gumleaf.sync.parsing import parse_cents, parse_date, parse_phone, parse_time
+from gumleaf.accounts.phones import parse_phone
+from gumleaf.sync.parsing import parse_cents, parse_date, parse_time
 
 
 @pytest.mark.parametrize(
