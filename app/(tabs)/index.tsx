@@ -8,7 +8,7 @@ export default function ChatScreen() {
   const { query } = useChatHistory();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
       <Screen
         testID="chat-screen"
         headerVariant="tab"

@@ -40,9 +40,9 @@ function renderItem(item: ListItem) {
   }
 }
 
-/** An answer is read from its first line. A proposal is shown from its end, where Confirm is. */
-function isAnswer(entry?: ChatEntry): boolean {
-  return entry?.kind === 'reply' && entry.message.cards.every((card) => card.type !== 'action');
+/** Text and warnings come first and must be seen. A bare card is shown from its Confirm button. */
+function startsWithText(entry?: ChatEntry): boolean {
+  return entry?.kind === 'reply' && Boolean(entry.message.text || entry.message.notes.length);
 }
 
 /**
@@ -60,7 +60,9 @@ export function MessageCell({ item, index, style, onLayout }: CellRendererProps<
     onLayout?.(event);
     if (isRevealedRef.current) return;
     isRevealedRef.current = true;
-    revealDistance(isAnswer(entry) ? event.nativeEvent.layout.height + REQUEST_ROW_HEIGHT : 0);
+    revealDistance(
+      startsWithText(entry) ? event.nativeEvent.layout.height + REQUEST_ROW_HEIGHT : 0,
+    );
   }
 
   return (

@@ -43,7 +43,9 @@ def answer_request(user: User, request: ChatRequest) -> dict[str, Any]:
     scope = load_scope(user, request.centre_id)
     exchanges = list_recent_exchanges(scope)
     # The model may take seconds, so interpretation precedes the transaction.
-    interpretation = _interpret(request.text, scope, [exchange.entry for exchange in exchanges])
+    interpretation = _interpret_text(
+        request.text, scope, [exchange.entry for exchange in exchanges]
+    )
 
     with transaction.atomic():
         request_message, is_new = Message.objects.get_or_create(
@@ -77,7 +79,7 @@ def _validate_length(text: str) -> None:
         )
 
 
-def _interpret(text: str, scope: ChatScope, history: Sequence[HistoryEntry]) -> Interpretation:
+def _interpret_text(text: str, scope: ChatScope, history: Sequence[HistoryEntry]) -> Interpretation:
     context = build_request_context(scope)
     interpretation = interpret_request(text, context, history)
     if interpretation.unmatched_parts and is_model_configured():
