@@ -1,4 +1,4 @@
-"""Scores the extraction on incident_descriptions.jsonl, which is model-written and model-labelled."""
+"""incident_descriptions.jsonl is model-written and model-labelled."""
 
 import json
 from pathlib import Path

@@ -27,8 +27,16 @@ def test_template_adds_only_a_greeting_and_a_sign_off(propose_send, message):
     )
 
 
-def test_instruction_becomes_a_request():
-    assert build_message_input(text="to pack a hat").body == "Please pack a hat."
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("to pack a hat", "Please pack a hat."),
+        ("about the excursion form", "A note about the excursion form."),
+        ("if he is coming on Friday", "Please let us know if he is coming on Friday."),
+    ],
+)
+def test_fragment_becomes_a_sentence(text, expected):
+    assert build_message_input(text=text).body == expected
 
 
 def test_nothing_is_stored_or_sent_before_confirm(propose_send, message, mailoutbox):

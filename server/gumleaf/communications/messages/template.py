@@ -6,6 +6,11 @@ from gumleaf.accounts.models import CentreMembership
 from gumleaf.communications.text import format_sentence
 
 DEFAULT_GREETING = "Hi"
+SENTENCE_OPENINGS = {
+    r"^to (please )?": "please ",
+    r"^about ": "a note about ",
+    r"^(if|whether) ": r"please let us know \1 ",
+}
 HONORIFIC_PATTERN = re.compile(r"(mr|mrs|ms|miss|mx|dr)\b", re.IGNORECASE)
 
 
@@ -15,7 +20,10 @@ def build_default_sign_off(membership: CentreMembership) -> str:
 
 def format_message_body(request_text: str) -> str:
     """Turn the rest of "Tell Ava's mum ..." into a sentence: "to pack a hat" is a request."""
-    return format_sentence(re.sub(r"^to (please )?", "please ", request_text.strip()))
+    text = request_text.strip()
+    for pattern, replacement in SENTENCE_OPENINGS.items():
+        text = re.sub(pattern, replacement, text)
+    return format_sentence(text)
 
 
 def compose_message(*, greeting: str, recipient_name: str, body: str, sign_off: str) -> str:

@@ -103,6 +103,6 @@ def _find_field_errors(message: MessageInput, reachable: Sequence[Contact]) -> I
             "contact_ids", "no_recipient", "Nobody on file can receive this message."
         )
     elif not message.contact_ids:
-        yield build_field_error("contact_ids", "required", "Tick who it goes to.")
+        yield build_field_error("contact_ids", "required", "Choose who it goes to.")
     if not message.body:
         yield build_field_error("body", "required", "Write the message.")
