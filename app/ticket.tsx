@@ -8,7 +8,7 @@ const PREFILLED_SUBJECT_LENGTH = 100;
 
 export default function TicketScreen() {
   const { actionId, text = '' } = useLocalSearchParams<Params>();
-  const subject = text.slice(0, PREFILLED_SUBJECT_LENGTH);
+  const subject = [...text].slice(0, PREFILLED_SUBJECT_LENGTH).join('');
 
   return (
     <SendScreen actionId={actionId} initialInput={{ kind: 'ticket', subject, description: text }} />

@@ -65,7 +65,7 @@ test('a new warning needs a second Confirm', async () => {
   const { confirmations } = await openForm(incident, { updateResult: { notes: [seriousNote] } });
 
   await pressButton('Confirm');
-  await screen.findByText(/Confirm again to go ahead/);
+  await screen.findByText(/then confirm again/);
   expect(confirmations).toHaveLength(0);
   await pressButton('Confirm');
 

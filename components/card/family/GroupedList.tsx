@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { ListCell } from '@/components/ui/ListCell';
 import { spacing } from '@/constants/theme';
@@ -31,11 +30,11 @@ export function GroupedList({ groups, emptyMessage, onRefresh }: GroupedListProp
     })),
   );
 
+  // FlashList 2.0.2 throws when a layout event arrives for a row that a search has just removed.
   return (
-    <FlashList
+    <FlatList
       data={cells}
       keyExtractor={({ row }) => String(row.key)}
-      getItemType={({ isFirst }) => (isFirst ? 'rowWithHeading' : 'row')}
       renderItem={({ item: { heading, row, isFirst, isLast } }) => (
         <>
           {isFirst && <View style={styles.heading}>{heading}</View>}
@@ -46,7 +45,6 @@ export function GroupedList({ groups, emptyMessage, onRefresh }: GroupedListProp
       )}
       ListEmptyComponent={<NoSearchResults emptyMessage={emptyMessage} />}
       refreshControl={<RefreshControl {...refreshProps} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
