@@ -33,6 +33,7 @@ test('voice, listening', async ({ page, app, captureScreen }) => {
   await app.signIn('priya.nair');
   // A key press holds the button through the changes of viewport.
   await page.getByRole('button', { name: 'Speak' }).focus();
+  await page.addStyleTag({ content: ':focus { outline: none; }' });
   await page.keyboard.down('Enter');
   await speakSegment(page, 'Mia Chen ate most of her');
   await captureScreen('voice-listening');
