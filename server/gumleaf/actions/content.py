@@ -1,12 +1,21 @@
 from typing import Any
 
+from pydantic import TypeAdapter
+
 from gumleaf.actions.models import PendingAction
 from gumleaf.actions.schemas.action import ActionContent, ActionPayload
 from gumleaf.common.serializers import serialize_schema
 
+# The DRF serializer would apply the rules for requests, which trim text and limit lengths.
+_payload_adapter = TypeAdapter(ActionPayload)
+
 
 def build_payload(content: ActionContent) -> dict[str, Any]:
     return serialize_schema(ActionPayload(content=content))
+
+
+def parse_payload(payload: dict[str, Any]) -> ActionContent:
+    return _payload_adapter.validate_python(payload).content
 
 
 def revise_content(action: PendingAction, content: ActionContent) -> None:

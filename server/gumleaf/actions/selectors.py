@@ -5,13 +5,13 @@ from django.utils import timezone
 from gumleaf.accounts.models import CentreMembership, User
 from gumleaf.accounts.permissions import Permission, require_permission
 from gumleaf.accounts.scoping import get_permitted_row
+from gumleaf.actions.content import parse_payload
 from gumleaf.actions.models import ActionKind, PendingAction
-from gumleaf.actions.schemas.action import Action, ActionContent, ActionPayload
+from gumleaf.actions.schemas.action import Action, ActionContent
 from gumleaf.actions.schemas.arguments import CorrectionArguments, RollArguments
 from gumleaf.actions.schemas.records import RecordsContent
 from gumleaf.actions.tools.sends.registry import SEND_TOOLS
 from gumleaf.centres.schemas import CentreReference
-from gumleaf.common.serializers import parse_schema
 
 STALLED_SEND_MESSAGE = "Sending was interrupted."
 
@@ -19,6 +19,17 @@ STALLED_SEND_MESSAGE = "Sending was interrupted."
 def get_required_permission(kind: str) -> Permission:
     tool = SEND_TOOLS.get(ActionKind(kind))
     return tool.permission if tool else Permission.DAILY_TASKS
+
+
+def get_action_permission(action: PendingAction) -> Permission:
+    """Return the permission needed to see the action. A colleague's attendance is Team data."""
+    content = get_content(action)
+    names_colleague = isinstance(content, RecordsContent) and any(
+        subject and subject.is_staff_member and subject.id != action.user_id
+        for item in content.items
+        for subject in (item.subject, *item.candidates)
+    )
+    return Permission.TEAM if names_colleague else get_required_permission(action.kind)
 
 
 def get_own_action(
@@ -29,13 +40,13 @@ def get_own_action(
     if for_update:
         actions = actions.select_for_update(no_key=True)
     action, membership = get_permitted_row(user, actions, action_id)
-    require_permission(membership, get_required_permission(action.kind))
+    require_permission(membership, get_action_permission(action))
     action.user = user
     return action, membership
 
 
 def get_content(action: PendingAction) -> ActionContent:
-    return parse_schema(ActionPayload, action.payload).content
+    return parse_payload(action.payload)
 
 
 def describe_action(action: PendingAction) -> Action:

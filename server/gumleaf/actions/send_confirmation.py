@@ -3,11 +3,9 @@ from django.utils import timezone
 from gumleaf.accounts.models import CentreMembership
 from gumleaf.actions.content import build_payload, revise_content
 from gumleaf.actions.models import ActionState, PendingAction
-from gumleaf.actions.schemas.action import ActionPayload
 from gumleaf.actions.schemas.sends import SendContent
 from gumleaf.actions.tools.sends.registry import deliver_send, evaluate_send
 from gumleaf.centre_system.gateway import GatewayError
-from gumleaf.common.serializers import parse_schema
 
 
 def confirm_send(action: PendingAction, membership: CentreMembership, shown: SendContent) -> None:
@@ -16,8 +14,7 @@ def confirm_send(action: PendingAction, membership: CentreMembership, shown: Sen
     A retry skips that check: the content is frozen after the first attempt.
     """
     if action.state == ActionState.PROPOSED:
-        payload = build_payload(evaluate_send(membership, shown.arguments))
-        current = parse_schema(ActionPayload, payload).content
+        current = evaluate_send(membership, shown.arguments)
         if shown.field_errors or current != shown:
             revise_content(action, current)
             return

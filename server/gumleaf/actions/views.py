@@ -2,8 +2,10 @@ from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from gumleaf.accounts.requests import get_request_user
@@ -15,11 +17,23 @@ from gumleaf.actions.selectors import describe_action, get_own_action
 from gumleaf.common.serializers import get_serializer, parse_schema, serialize_schema
 
 
+class ProposalThrottle(UserRateThrottle):
+    """Limits the requests that validate a card, each of which takes the centre's lock."""
+
+    scope = "proposals"
+    rate = "240/minute"
+
+    def allow_request(self, request: Request, view: APIView) -> bool:
+        return request.method in SAFE_METHODS or super().allow_request(request, view)
+
+
 def render_action(action: PendingAction, status_code: int = status.HTTP_200_OK) -> Response:
     return Response(serialize_schema(describe_action(action)), status=status_code)
 
 
 class ActionListView(APIView):
+    throttle_classes = [ProposalThrottle]
+
     @extend_schema(request=get_serializer(ActionProposal), responses={201: get_serializer(Action)})
     def post(self, request: Request) -> Response:
         """Propose an action. Nothing is saved or sent until it is confirmed."""
@@ -30,6 +44,8 @@ class ActionListView(APIView):
 
 
 class ActionDetailView(APIView):
+    throttle_classes = [ProposalThrottle]
+
     @extend_schema(responses=get_serializer(Action))
     def get(self, request: Request, pk: UUID) -> Response:
         action, _ = get_own_action(get_request_user(request), pk)
@@ -59,6 +75,8 @@ class ActionCancelView(APIView):
 
 
 class ActionUndoView(APIView):
+    throttle_classes = [ProposalThrottle]
+
     @extend_schema(request=None, responses={201: get_serializer(Action)})
     def post(self, request: Request, pk: UUID) -> Response:
         """Propose a new action that voids the records that this one saved."""

@@ -120,7 +120,8 @@ def _validate_absence(
 
 def _validate_not_signed_in(child: Child, events: Sequence[AttendanceEvent]) -> None:
     movements = [event for event in events if event.type != AttendanceEventType.ABSENCE]
-    if not movements:
+    # While a sign-in is being corrected, events holds only the movements that follow it.
+    if not movements or movements[0].type != AttendanceEventType.SIGN_IN:
         return
     sign_in, latest = movements[0], movements[-1]
     message = (

@@ -16,12 +16,12 @@ def apply_change(
 ) -> list[RecordT]:
     """Return the sequence that a change would give, in time order.
 
-    Among records of the same minute, a replacement keeps the original's position.
+    Records of the same minute are read back in entry order, so added goes last among them.
     """
-    changed = [added if record == removed else record for record in records]
-    if removed is None:
+    changed = [record for record in records if record != removed]
+    if added:
         changed.append(added)
-    return sorted(filter(None, changed), key=lambda record: record.occurred_at)
+    return sorted(changed, key=lambda record: record.occurred_at)
 
 
 def build_conflict_error(centre: Centre, label: str, record: Record) -> RuleViolationError:

@@ -38,6 +38,10 @@ class Subject:
     room_name: str | None
     age_months: int | None
 
+    @property
+    def is_staff_member(self) -> bool:
+        return self.age_months is None
+
 
 @dataclass(frozen=True, kw_only=True)
 class Collector:

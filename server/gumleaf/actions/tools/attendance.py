@@ -7,7 +7,7 @@ from gumleaf.actions.tools import child_notes
 from gumleaf.actions.tools.care import CHILD_ARGUMENTS
 from gumleaf.actions.tools.context import RecordContext
 from gumleaf.actions.tools.definition import ToolDefinition, ToolGroup
-from gumleaf.actions.tools.items import resolve_child, resolve_instant
+from gumleaf.actions.tools.items import resolve_child, resolve_destination_room, resolve_instant
 from gumleaf.attendance.models import AttendanceEvent, AttendanceEventType
 from gumleaf.attendance.selectors import find_booking
 from gumleaf.attendance.services import record_attendance_event
@@ -28,8 +28,7 @@ class AttendanceTool(ToolDefinition):
         self, context: RecordContext, item: RecordItem, arguments: AttendanceArguments
     ) -> list[Record]:
         room_id = arguments.destination_room_id
-        room = context.get_room(room_id) if room_id else None
-        item.destination_room_name = room.name if room else None
+        room = resolve_destination_room(context, item, room_id) if room_id else None
         child = resolve_child(
             context, item, arguments, expects_present_child=self.expects_present_child
         )

@@ -3,13 +3,15 @@
 import datetime as dt
 from collections.abc import Iterator
 from contextlib import contextmanager
+from uuid import UUID
 
 from gumleaf.accounts.models import User
 from gumleaf.actions.schemas.arguments import AttendanceArguments, CareArguments, LocalTime
 from gumleaf.actions.schemas.records import RecordItem, Subject
 from gumleaf.actions.tools.context import RecordContext
 from gumleaf.centres.clock import combine_local_time
-from gumleaf.common.errors import RuleViolationError
+from gumleaf.centres.models import Room
+from gumleaf.common.errors import RuleViolationError, build_field_error
 from gumleaf.families.models import Child
 from gumleaf.staffing.selectors import find_user_room
 
@@ -58,6 +60,18 @@ def resolve_child(
     child = context.get_child(arguments.child_id)
     item.subject = context.describe_child(child)
     return child
+
+
+def resolve_destination_room(context: RecordContext, item: RecordItem, room_id: UUID) -> Room:
+    room = context.get_room(room_id)
+    item.destination_room_name = room.name
+    if not room.is_active:
+        item.field_errors.append(
+            build_field_error(
+                "destination_room_id", "inactive", f"{room.name} is closed. Choose another room."
+            )
+        )
+    return room
 
 
 def describe_staff_member(user: User) -> Subject:

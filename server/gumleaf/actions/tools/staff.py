@@ -6,7 +6,11 @@ from gumleaf.actions.schemas.arguments import StaffArguments
 from gumleaf.actions.schemas.records import RecordItem
 from gumleaf.actions.tools.context import RecordContext
 from gumleaf.actions.tools.definition import ToolDefinition, ToolGroup
-from gumleaf.actions.tools.items import describe_staff_member, resolve_instant
+from gumleaf.actions.tools.items import (
+    describe_staff_member,
+    resolve_destination_room,
+    resolve_instant,
+)
 from gumleaf.centres.models import Room
 from gumleaf.common.errors import RuleViolationError
 from gumleaf.common.models import Record
@@ -30,12 +34,12 @@ class StaffTool(ToolDefinition):
         member = _resolve_staff_member(context, item, arguments)
         arguments = replace(arguments, staff_id=member.user_id)
         if self.event_type == StaffEventType.SIGN_IN:
+            _validate_active_member(member)
             arguments = _apply_rostered_destination(member, arguments)
         item.arguments = arguments
 
         needs_destination = self.argument_names == DESTINATION_ARGUMENTS
-        room = _resolve_destination(context, arguments) if needs_destination else None
-        item.destination_room_name = room.name if room else None
+        room = _resolve_destination(context, item, arguments) if needs_destination else None
         event = record_staff_event(
             centre=context.centre,
             user=member.user,
@@ -63,6 +67,13 @@ def _resolve_staff_member(
     return member
 
 
+def _validate_active_member(member: CentreMembership) -> None:
+    if not member.is_active:
+        raise RuleViolationError(
+            "staff_id", "inactive", f"{member.user.first_name} no longer works at this centre."
+        )
+
+
 def _apply_rostered_destination(
     member: CentreMembership, arguments: StaffArguments
 ) -> StaffArguments:
@@ -74,13 +85,15 @@ def _apply_rostered_destination(
     return replace(arguments, destination_room_id=shift.room_id, is_non_contact=not shift.room_id)
 
 
-def _resolve_destination(context: RecordContext, arguments: StaffArguments) -> Room | None:
+def _resolve_destination(
+    context: RecordContext, item: RecordItem, arguments: StaffArguments
+) -> Room | None:
     """Return the room to enter, or None for non-contact time."""
     if arguments.is_non_contact:
         return None
     if arguments.destination_room_id is None:
         raise RuleViolationError("destination_room_id", "required", "Choose a room.")
-    return context.get_room(arguments.destination_room_id)
+    return resolve_destination_room(context, item, arguments.destination_room_id)
 
 
 STAFF_TOOLS = {
