@@ -51,5 +51,12 @@ class ConflictError(DomainError):
     status_code = HTTPStatus.CONFLICT
 
 
+class RequestTooLargeError(DomainError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+    def __init__(self) -> None:
+        super().__init__("request_too_large", "That's too large to send.")
+
+
 class ServiceUnavailableError(DomainError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE

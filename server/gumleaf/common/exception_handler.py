@@ -1,23 +1,37 @@
 """Renders every error as an ErrorResponse."""
 
+import logging
 from collections.abc import Iterator
 from http import HTTPStatus
 from typing import Any
 
+from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, JsonResponse
 from djangorestframework_camel_case.util import camelize
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
-from gumleaf.common.errors import AccessDeniedError, DomainError, build_field_error
+from gumleaf.common.errors import (
+    AccessDeniedError,
+    DomainError,
+    ServiceUnavailableError,
+    build_field_error,
+)
 from gumleaf.common.schemas import ErrorResponse, FieldError
 from gumleaf.common.serializers import serialize_schema
+
+logger = logging.getLogger(__name__)
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, exceptions.PermissionDenied):
         exception = AccessDeniedError()
+    if isinstance(exception, InterfaceError | OperationalError):
+        logger.error("A database operation failed.", exc_info=exception)
+        exception = ServiceUnavailableError(
+            "database_unavailable", "Gumleaf is unavailable for a moment. Try again."
+        )
     if isinstance(exception, DomainError):
         return Response(serialize_schema(exception.to_response()), status=exception.status_code)
 
@@ -60,21 +74,21 @@ def _describe_api_exception(exception: Exception, response: Response) -> ErrorRe
 
 
 def render_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return _render_error(
+    return render_error(
         HTTPStatus.BAD_REQUEST, "bad_request", "The request is malformed or too large."
     )
 
 
 def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return _render_error(HTTPStatus.NOT_FOUND, "not_found", "Not found.")
+    return render_error(HTTPStatus.NOT_FOUND, "not_found", "Not found.")
 
 
 def render_server_error(request: HttpRequest) -> JsonResponse:
-    return _render_error(
+    return render_error(
         HTTPStatus.INTERNAL_SERVER_ERROR, "server_error", "Something went wrong. Try again."
     )
 
 
-def _render_error(status: HTTPStatus, code: str, message: str) -> JsonResponse:
+def render_error(status: int, code: str, message: str) -> JsonResponse:
     data = serialize_schema(ErrorResponse(code=code, message=message))
     return JsonResponse(camelize(data), status=status)

@@ -48,6 +48,7 @@ MIDDLEWARE = [
     "gumleaf.config.request_logging.log_requests",
     "django.middleware.security.SecurityMiddleware",
     "gumleaf.common.middleware.add_server_time_header",
+    "gumleaf.common.middleware.disable_caching",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -100,7 +101,7 @@ STATICFILES_DIRS = [BASE_DIR / "gumleaf" / "config" / "static"]
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["gumleaf.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["gumleaf.common.parsers.DepthLimitedJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "gumleaf.common.openapi.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "gumleaf.common.exception_handler.handle_exception",
