@@ -29,12 +29,16 @@ def get_roster_days(
     return {centre_id: days[0] for centre_id, days in _load_days(dates, user_ids).items()}
 
 
-def get_roster_weeks(
+def get_current_days_and_weeks(
     centres: Sequence[Centre], date: dt.date | None = None, user_ids: Collection[UUID] | None = None
-) -> dict[UUID, RosterWeek]:
-    """Return the week that holds date. The defaults are those of get_roster_days."""
-    dates = {centre: _list_week_dates(date or get_local_date(centre)) for centre in centres}
-    return {centre_id: _build_week(days) for centre_id, days in _load_days(dates, user_ids).items()}
+) -> tuple[dict[UUID, RosterDay], dict[UUID, RosterWeek]]:
+    """Return today's roster, and that of the week that holds date (default: this week)."""
+    today = {centre: get_local_date(centre) for centre in centres}
+    dates = {centre: _list_week_dates(date or today[centre]) for centre in centres}
+    weeks = {key: _build_week(days) for key, days in _load_days(dates, user_ids).items()}
+    if date:
+        return get_roster_days(centres, user_ids=user_ids), weeks
+    return {centre.id: weeks[centre.id].days[today[centre].weekday()] for centre in centres}, weeks
 
 
 def select_current_shift(day: RosterDay, user_id: UUID) -> RosterShift | None:

@@ -6,7 +6,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import fields
 from uuid import UUID
 
-from django.db.models import Count, Sum
+from django.db.models import Count, Q, Sum
 from django.utils import timezone
 
 from gumleaf.attendance.models import AttendanceInterval
@@ -14,18 +14,17 @@ from gumleaf.care.models import CareEvent, CareEventType
 from gumleaf.care.sequence import Sleep, replay_care_events
 from gumleaf.centres.clock import get_local_date
 from gumleaf.centres.models import Centre
-from gumleaf.centres.selectors import build_day_filter
 from gumleaf.common.collections import group_by
 from gumleaf.reports.day.schemas import CareTotals
 
 
 def get_care_totals(
     centres: Sequence[Centre],
-    date: dt.date | None,
+    record_filter: Q,
     intervals_by_child: Mapping[UUID, Sequence[AttendanceInterval]],
 ) -> dict[UUID, CareTotals]:
-    """Return the totals on date for each child id in intervals_by_child."""
-    events = CareEvent.objects.filter(build_day_filter(centres, date))
+    """Total the records that match record_filter, for each child id in intervals_by_child."""
+    events = CareEvent.objects.filter(record_filter)
     counts: Counter[tuple[UUID, str]] = Counter()
     millilitres: Counter[UUID] = Counter()
     for child_id, event_type, event_count, total_ml in events.values_list(

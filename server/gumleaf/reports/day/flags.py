@@ -13,7 +13,7 @@ from gumleaf.common.collections import group_by
 from gumleaf.common.schemas import NoteTone
 from gumleaf.common.text import format_count
 from gumleaf.ratios.notes import NO_RESPONSIBLE_PERSON_NOTE
-from gumleaf.reports.day.schemas import BriefingFlag, FlagKind, RoomForecast
+from gumleaf.reports.day.schemas import BriefingFlag, FlagKind, ForecastHour, RoomForecast
 from gumleaf.staffing.certificates import EXPIRY_WARNING_PERIOD
 from gumleaf.staffing.models import Certificate
 from gumleaf.staffing.schemas import ForgottenSignOut, RosterShift, ShiftCoverage
@@ -41,17 +41,22 @@ def flag_forecast(forecast: RoomForecast) -> Iterator[BriefingFlag]:
         )
     for is_short, run in groupby(forecast.hours, lambda entry: entry.missing_count > 0):
         if is_short:
-            hours = list(run)
-            worst = max(hours, key=lambda entry: entry.missing_count)
-            yield BriefingFlag(
-                kind=FlagKind.FORECAST_BREACH,
-                tone=NoteTone.DANGER,
-                title=f"{format_count(worst.missing_count, 'educator')} short, "
-                f"{hours[0].hour:02}:00–{hours[-1].hour + 1:02}:00",
-                text=f"{room.name} needs {worst.required_count}, {worst.rostered_count} rostered",
-                room_id=room.id,
-                hour=worst.hour,
-            )
+            yield _flag_short_hours(room, list(run))
+
+
+def _flag_short_hours(room: RoomReference, hours: list[ForecastHour]) -> BriefingFlag:
+    worst = max(hours, key=lambda entry: entry.missing_count)
+    shortfall = format_count(worst.missing_count, "educator")
+    if any(entry.missing_count < worst.missing_count for entry in hours):
+        shortfall = f"Up to {shortfall}"
+    return BriefingFlag(
+        kind=FlagKind.FORECAST_BREACH,
+        tone=NoteTone.DANGER,
+        title=f"{shortfall} short, {hours[0].hour:02}:00–{hours[-1].hour + 1:02}:00",
+        text=f"{room.name} needs {worst.required_count}, {worst.rostered_count} rostered",
+        room_id=room.id,
+        hour=worst.hour,
+    )
 
 
 def flag_vacant_shifts(

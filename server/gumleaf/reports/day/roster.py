@@ -16,8 +16,7 @@ from gumleaf.reports.day.presence import (
 from gumleaf.reports.day.schemas import RosterReport
 from gumleaf.staffing.models import StaffActivity, StaffInterval
 from gumleaf.staffing.roster import (
-    get_roster_days,
-    get_roster_weeks,
+    get_current_days_and_weeks,
     get_user_room_ids,
     select_current_shift,
 )
@@ -29,8 +28,7 @@ def build_roster_reports(
     """Return one report for each of one user's memberships, with the week that holds date."""
     user_id = memberships[0].user_id
     centres = [membership.centre for membership in memberships]
-    days = get_roster_days(centres, user_ids=[user_id])
-    weeks = get_roster_weeks(centres, date, user_ids=[user_id])
+    days, weeks = get_current_days_and_weeks(centres, date, user_ids=[user_id])
     room_ids = get_user_room_ids(memberships, days)
     intervals = get_staff_intervals(centres)
     forgotten_sign_outs = get_forgotten_staff_sign_outs(centres)

@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
+from django.db.models import Q
 from django.utils import timezone
 
 from gumleaf.attendance.models import AttendanceInterval
@@ -25,7 +26,7 @@ def build_summary_reports(
 ) -> list[SummaryReport]:
     """Return one report for each centre. date defaults to each centre's own, room_id to all."""
     rooms_by_centre = get_rooms_by_centre(centres, include_inactive=True)
-    children_by_room = _summarize_children(centres, date)
+    children_by_room = _summarize_children(centres, _build_record_filter(centres, date, room_id))
     return [
         SummaryReport(
             centre=CentreReference.from_centre(centre),
@@ -41,6 +42,17 @@ def build_summary_reports(
     ]
 
 
+def _build_record_filter(
+    centres: Sequence[Centre], date: dt.date | None, room_id: UUID | None
+) -> Q:
+    """Match the day's rows, of all children or of those who spent time in room_id."""
+    day_filter = build_day_filter(centres, date)
+    if room_id is None:
+        return day_filter
+    room_intervals = AttendanceInterval.objects.filter(day_filter, room_id=room_id)
+    return day_filter & Q(child__in=room_intervals.values("child"))
+
+
 def _summarize_room(room: Room, children: Sequence[ChildDaySummary]) -> RoomSummary:
     return RoomSummary(
         room=RoomReference.from_room(room),
@@ -51,14 +63,14 @@ def _summarize_room(room: Room, children: Sequence[ChildDaySummary]) -> RoomSumm
 
 
 def _summarize_children(
-    centres: Sequence[Centre], date: dt.date | None
+    centres: Sequence[Centre], record_filter: Q
 ) -> defaultdict[UUID, list[ChildDaySummary]]:
     centres_by_id = {centre.id: centre for centre in centres}
-    day_intervals = AttendanceInterval.objects.filter(build_day_filter(centres, date))
+    day_intervals = AttendanceInterval.objects.filter(record_filter)
     intervals_by_child = group_by(
         day_intervals.select_related("child"), lambda interval: interval.child_id
     )
-    care_totals = get_care_totals(centres, date, intervals_by_child)
+    care_totals = get_care_totals(centres, record_filter, intervals_by_child)
 
     children_by_room: defaultdict[UUID, list[ChildDaySummary]] = defaultdict(list)
     for child_id, intervals in intervals_by_child.items():

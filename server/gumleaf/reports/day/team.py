@@ -15,15 +15,14 @@ from gumleaf.reports.day.presence import (
 )
 from gumleaf.reports.day.schemas import StaffDeparture, StaffPresence, TeamReport
 from gumleaf.staffing.models import StaffInterval
-from gumleaf.staffing.roster import get_roster_days, get_roster_weeks
+from gumleaf.staffing.roster import get_current_days_and_weeks
 from gumleaf.staffing.schemas import RosterShift
 
 
 def build_team_reports(centres: Sequence[Centre], date: dt.date | None = None) -> list[TeamReport]:
     """Return one report for each centre, with the week that holds date."""
     now = timezone.now()
-    days = get_roster_days(centres)
-    weeks = get_roster_weeks(centres, date)
+    days, weeks = get_current_days_and_weeks(centres, date)
     intervals_by_centre = get_staff_intervals(centres)
     responsible_persons = get_responsible_persons(centres)
     forgotten_sign_outs = get_forgotten_staff_sign_outs(centres)

@@ -124,6 +124,13 @@ def test_consecutive_short_hours_are_one_flag(manager, room):
     ]
 
 
+def test_varying_shortfall_is_flagged_with_its_maximum(manager, room):
+    book_children(room, 5)
+    roster_educator(room, end="12:00")
+
+    assert build_report(manager).flags[0].title == "Up to 2 educators short, 08:00–16:00"
+
+
 def test_named_day_uses_the_ages_on_that_day(manager, room):
     book_children(room, 5, date=TOMORROW, child__date_of_birth=dt.date(2025, 2, 9))
 
