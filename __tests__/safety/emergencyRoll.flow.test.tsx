@@ -62,6 +62,15 @@ test('the filter leaves those who are not accounted for', async () => {
   expect(screen.getByText('Rohan Mehta')).toBeOnTheScreen();
 });
 
+test('a person ticked under the filter keeps their row', async () => {
+  await renderRoll();
+  fireEvent.press(screen.getByText('Still to find'));
+
+  tickPerson(/Ava Thompson/);
+
+  expect(screen.getByRole('checkbox', { name: /Ava Thompson/ })).toBeChecked();
+});
+
 test("a child's contacts open offline", async () => {
   await renderRoll();
   await setOnline(false);

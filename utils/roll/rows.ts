@@ -2,8 +2,6 @@ import i18n from '@/i18n';
 
 import type { RollCall, RollChild, RollGroup, RollStaffMember } from './types';
 
-export type RollFilter = 'everyone' | 'unaccounted';
-
 export type RollEntry = { id: string; isAccounted: boolean } & (
   | { type: 'child'; sheet: RollChild }
   | { type: 'staff'; member: RollStaffMember }
@@ -26,44 +24,43 @@ function buildSection(id: string, title: string, entries: RollEntry[], detail?: 
   ];
 }
 
-function buildGroupRows(group: RollGroup, accountedIds: string[], filter: RollFilter): RollRow[] {
+function buildGroupEntries({ children, staff }: RollGroup, accountedIds: string[]): RollEntry[] {
   const getTickState = (id: string) => ({ id, isAccounted: accountedIds.includes(id) });
-  const entries = [
-    ...group.children.map((sheet): RollEntry => ({
+  return [
+    ...children.map((sheet): RollEntry => ({
       type: 'child',
       sheet,
       ...getTickState(sheet.child.id),
     })),
-    ...group.staff.map((member): RollEntry => ({
-      type: 'staff',
-      member,
-      ...getTickState(member.id),
-    })),
+    ...staff.map((member): RollEntry => ({ type: 'staff', member, ...getTickState(member.id) })),
   ];
-  const unaccountedEntries = entries.filter(({ isAccounted }) => !isAccounted);
-  const total = entries.length;
-
-  return buildSection(
-    group.room?.id ?? 'elsewhere',
-    group.room?.name ?? i18n.t('roll.elsewhere'),
-    filter === 'unaccounted' ? unaccountedEntries : entries,
-    i18n.t('roll.groupProgress', { accounted: total - unaccountedEntries.length, total }),
-  );
 }
 
+/** An entry in `hiddenIds` is left out only while it is accounted for. */
 export function buildRollRows(
   groups: RollGroup[],
   { accountedIds, addedNames }: RollCall,
-  filter: RollFilter,
+  hiddenIds: string[],
 ): RollRow[] {
+  const isVisible = ({ id, isAccounted }: RollEntry) => !isAccounted || !hiddenIds.includes(id);
   const addedEntries = addedNames.map((name): RollEntry => ({
     type: 'added',
     id: name,
     name,
     isAccounted: true,
   }));
+  const groupRows = groups.flatMap((group) => {
+    const entries = buildGroupEntries(group, accountedIds);
+    const accounted = entries.filter(({ isAccounted }) => isAccounted).length;
+    return buildSection(
+      group.room?.id ?? 'elsewhere',
+      group.room?.name ?? i18n.t('roll.elsewhere'),
+      entries.filter(isVisible),
+      i18n.t('roll.groupProgress', { accounted, total: entries.length }),
+    );
+  });
   return [
-    ...(filter === 'everyone' ? buildSection('added', i18n.t('roll.added'), addedEntries) : []),
-    ...groups.flatMap((group) => buildGroupRows(group, accountedIds, filter)),
+    ...buildSection('added', i18n.t('roll.added'), addedEntries.filter(isVisible)),
+    ...groupRows,
   ];
 }

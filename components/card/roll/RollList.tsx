@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { HealthAlertList } from '@/components/card/room/HealthAlertList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,13 +10,15 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import type { RollCallController } from '@/hooks/useRollCall';
-import { buildRollRows, type RollFilter, type RollRow } from '@/utils/roll/rows';
+import { buildRollRows, type RollRow } from '@/utils/roll/rows';
 import type { RollChild, RollReport } from '@/utils/roll/types';
 
 import { EarlierRollCallCard } from './EarlierRollCallCard';
 import { RollContactSheet } from './RollContactSheet';
 import { RollEntryRow } from './RollEntryRow';
 import { RollProgress } from './RollProgress';
+
+type RollFilter = 'everyone' | 'unaccounted';
 
 interface RollListProps {
   report: RollReport;
@@ -27,8 +28,16 @@ interface RollListProps {
 export function RollList({ report, controller }: RollListProps) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<RollFilter>('everyone');
+  const [hiddenIds, setHiddenIds] = useState<string[]>([]);
   const [contactSheet, setContactSheet] = useState<RollChild | null>(null);
   const hasPeople = report.groups.length > 0;
+
+  // A row ticked after this stays in view: if it vanished, a double tap would tick the next child.
+  function applyFilter(nextFilter: RollFilter) {
+    const { accountedIds, addedNames } = controller.rollCall;
+    setFilter(nextFilter);
+    setHiddenIds(nextFilter === 'unaccounted' ? [...accountedIds, ...addedNames] : []);
+  }
 
   function renderRow({ item: row }: { item: RollRow }) {
     return row.type === 'heading' ? (
@@ -55,7 +64,7 @@ export function RollList({ report, controller }: RollListProps) {
               { value: 'unaccounted', label: t('roll.filter.unaccounted') },
             ]}
             value={filter}
-            onChange={setFilter}
+            onChange={applyFilter}
           />
         </>
       )}
@@ -75,12 +84,11 @@ export function RollList({ report, controller }: RollListProps) {
       <View style={styles.progress}>
         <RollProgress rollCall={controller.rollCall} />
       </View>
-      <FlashList
-        data={buildRollRows(report.groups, controller.rollCall, filter)}
+      <FlatList
+        data={buildRollRows(report.groups, controller.rollCall, hiddenIds)}
         renderItem={renderRow}
         keyExtractor={({ type, id }) => `${type}:${id}`}
-        getItemType={({ type }) => type}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={20}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={
