@@ -8,7 +8,9 @@ interface EducatorIconsProps {
   ratio: Ratio;
 }
 
-const MAX_ICON_COUNT = 8;
+const ICON_SIZE = 22;
+const ICONS_PER_ROW = 4;
+const MAX_ICON_COUNT = 2 * ICONS_PER_ROW;
 
 /** One figure for each educator, present or missing. It repeats the counts, so it is decorative. */
 export function EducatorIcons({ ratio }: EducatorIconsProps) {
@@ -20,9 +22,9 @@ export function EducatorIcons({ ratio }: EducatorIconsProps) {
     <View style={styles.icons}>
       {Array.from({ length: iconCount }, (_, index) =>
         index < ratio.educatorCount ? (
-          <Icon key={index} name="account" size={22} color="brand" />
+          <Icon key={index} name="account" size={ICON_SIZE} color="brand" />
         ) : (
-          <Icon key={index} name="account-alert-outline" size={22} color="danger" />
+          <Icon key={index} name="account-alert-outline" size={ICON_SIZE} color="danger" />
         ),
       )}
     </View>
@@ -30,5 +32,11 @@ export function EducatorIcons({ ratio }: EducatorIconsProps) {
 }
 
 const styles = StyleSheet.create({
-  icons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  icons: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: ICON_SIZE * ICONS_PER_ROW,
+  },
 });

@@ -49,5 +49,5 @@ export function RoomRatioCard({ entry }: RoomRatioCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  counts: { flexDirection: 'row', alignItems: 'center' },
+  counts: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -21,8 +21,8 @@ export function CareCounts({ care }: CareCountsProps) {
       tool: 'start_sleep',
     },
     { count: care.mealCount, key: 'meals', tool: 'record_meal' },
-    { count: care.bottleCount, key: 'bottles', tool: 'record_bottle' },
     { count: care.nappyCount, key: 'nappies', tool: 'record_nappy' },
+    { count: care.bottleCount, key: 'bottles', tool: 'record_bottle' },
     { count: care.toiletCount, key: 'toileting', tool: 'record_toilet' },
   ] as const;
   const recordedEntries = entries.filter(({ count }) => count > 0);
