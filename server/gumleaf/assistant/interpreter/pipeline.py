@@ -54,10 +54,10 @@ def interpret_tokens(
     latest = (history[-1].calls or ()) if history else ()
     all_earlier = [call for entry in history for call in entry.calls or ()]
     clauses = split_clauses(annotate_tokens(tokens, is_follow_up=bool(latest)))
-    clauses = [
-        clause if clause.is_elliptical else adopt_earlier_tool(clause, latest, text, context)
-        for clause in clauses
-    ]
+    for index, clause in enumerate(clauses):
+        clauses[index] = adopt_earlier_tool(clause, latest, text, context)
+        if clauses[index].tool and not clauses[index].is_elliptical:
+            break
     follow_ups = resolve_follow_ups(link_clauses(clauses, text, context), history, context)
     entries = [
         inherit_earlier_target(ClauseCalls(clause, list(follow_up.calls)), all_earlier)

@@ -4,7 +4,7 @@ from collections import defaultdict
 from functools import cache, lru_cache
 
 from gumleaf.assistant.interpreter.phrases import load_matcher
-from gumleaf.assistant.interpreter.tokens import Mood, Token, Tokens
+from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, has_kind
 from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists
 
 
@@ -44,3 +44,9 @@ def collect_concepts(tokens: Tokens, *moods: Mood) -> set[str]:
         if not moods or token.mood in moods
         for concept in token.concepts
     }
+
+
+def states_event(tokens: Tokens) -> bool:
+    return has_kind(tokens, Kind.AMOUNT) or any(
+        token.concepts - get_concept_group("neutral") for token in tokens
+    )

@@ -11,7 +11,7 @@ from gumleaf.assistant.interpreter.tokens import (
     get_token,
     has_concept,
 )
-from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
 
 
 def is_inside_period(tokens: Tokens, index: int) -> bool:
@@ -72,9 +72,11 @@ def choose_opening_mood(stretch: Tokens, previous_mood: Mood, terminator: str) -
         token.text in ("not", "no", "nobody") for token in stretch
     ):
         return Mood.QUESTION
-    if has_concept(stretch, "deferred"):
+    # "Soon" or "yet" in the body of a message says nothing about the instruction to send it.
+    is_draft = has_concept(stretch[: first_index + 6], "message", "tell", "ticket", "incident")
+    if has_concept(stretch, "deferred") and not (is_draft or has_word(stretch, "past_verb")):
         return Mood.FUTURE
-    if has_concept(stretch, "not_yet", "elsewhere"):
+    if has_concept(stretch, "not_yet", "elsewhere") and not is_draft:
         return Mood.NEGATED
     is_continuation = stretch[0].text in ("and", "or", "then") and not (
         is_word(first, "subject") or has_concept(stretch, "polite")

@@ -48,7 +48,11 @@ def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCal
     is_addition = has_concept(clause.tokens, "same") or has_word(clause.openers, "addition")
     if is_addition and {earlier.detail, stated.detail} == {"wet", "soiled"}:
         stated = replace(stated, detail="wet_and_soiled")
-    if earlier.text and stated.text:
+    if (
+        earlier.text
+        and stated.text
+        and (is_addition or not has_concept(clause.tokens[:3], "correction"))
+    ):
         stated = replace(stated, text=f"{earlier.text}. {stated.text}")
     if earlier.room and not stated.children:
         excluded = deduplicate_references([*earlier.excluded_children, *stated.excluded_children])

@@ -75,6 +75,12 @@ def find_free_text(tokens: Tokens, tool: Tool, request_text: str) -> str | None:
     start, end = find_instruction(tokens, tool)
     if tool is Tool.CREATE_INCIDENT_DRAFT and get_token(tokens, end + 1).kind is Kind.CHILD:
         end += get_text(tokens, end) == "for"
+    if tool is Tool.CREATE_MESSAGE_DRAFT and not any(
+        t.kind is Kind.CHILD and not t.is_excluded for t in tokens[start:end]
+    ):
+        # "Leave out Ruby's family" would name her to every other family.
+        tokens = tokens[: next((i for i in range(end, len(tokens)) if tokens[i].is_excluded), None)]
+        tokens = tokens[: skip_words(tokens, len(tokens) - 1, "conjunction", step=-1) + 1]
     before = quote_body(tokens[skip_words(tokens, 0, "opener") : start], request_text)
     after = quote_body(tokens[skip_words(tokens, end, "body_opener") :], request_text)
     return ". ".join(filter(None, (before, after))) or None

@@ -114,12 +114,19 @@ def link_to_next(entry: ClauseCalls, following: ClauseCalls) -> list[ToolCall]:
     if not following.calls or clause.tool not in CHILD_RECORD_TOOLS:
         return calls
     source = following.calls[0]
+    if clause.tool is Tool.MOVE_CHILD:
+        calls = [
+            replace(c, destination_room=c.destination_room or source.destination_room)
+            for c in calls
+        ]
     is_unplaced = clause.tool is Tool.RECORD_NAPPY and not has_concept(
         clause.tokens, "nappy", "change"
     )
     is_shared = has_concept(following.clause.tokens, "both", "portion_all")
     if is_unplaced and source.tool is Tool.RECORD_TOILET and is_shared:
         calls = [replace(call, tool=source.tool) for call in calls]
+    if has_concept(following.clause.tokens, "shared_time"):
+        calls = [replace(call, time=call.time or source.time) for call in calls]
     if source.tool is clause.tool:
         calls = [replace(call, meal_type=call.meal_type or source.meal_type) for call in calls]
     if source.tool in CHILD_RECORD_TOOLS and following.clause.first_word.kind is not Kind.CHILD:

@@ -13,7 +13,8 @@ from gumleaf.assistant.interpreter.tokens import (
 from gumleaf.assistant.interpreter.tools import Tool
 from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
 
-MIN_BARE_AMOUNT_ML = 10
+MIN_BARE_AMOUNT_ML = 13
+MAX_BARE_AMOUNT_ML = 600
 
 
 def is_amount(tokens: Tokens, index: int) -> bool:
@@ -22,9 +23,13 @@ def is_amount(tokens: Tokens, index: int) -> bool:
         return token.kind is Kind.AMOUNT
     if is_word(get_token(tokens, index + 1), "counted_noun") or token.number % 1:
         return False
-    if token.clock and token.number >= 600 and has_kind(tokens, Kind.AMOUNT):
+    if token.clock and token.number >= MAX_BARE_AMOUNT_ML and has_kind(tokens, Kind.AMOUNT):
         return False
-    return token.number >= MIN_BARE_AMOUNT_ML or token.number == 0
+    return (
+        token.number >= MIN_BARE_AMOUNT_ML
+        or token.number == 0
+        or (token.number == 10 and is_word(get_token(tokens, index - 1), "consumed"))
+    )
 
 
 def is_bare_time(tokens: Tokens, index: int) -> bool:
@@ -36,7 +41,9 @@ def is_bare_time(tokens: Tokens, index: int) -> bool:
     if token.concepts or token.continues_phrase or is_word(following, "counted_noun"):
         return False
     if token.number is None or token.number >= 100 or token.number % 1:
-        return True
+        # "Max 120" is a bottle, but "Max asleep 120" is 1:20.
+        is_volume = token.number in range(100, MAX_BARE_AMOUNT_ML) and token.end - token.start == 3
+        return not (is_volume and is_word(previous, "before_volume"))
     if token.number == 1 and token.end - token.start > 1 and not is_word(previous, "approximation"):
         return False
     is_last = following.kind is not Kind.WORD or is_word(following, "after_bare_time")

@@ -62,9 +62,13 @@ def find_excluded_children(tokens: Tokens) -> References:
 
 def find_injured_children(tokens: Tokens) -> References:
     """Return Oliver for "Hunter bit Oliver" and for "Oliver was bitten by Hunter"."""
+    if has_concept(tokens, "unnamed_victim"):
+        return ()
+    if has_concept(tokens, "mutual"):
+        return collect_references(select_kind(tokens, Kind.CHILD)[:2])
     for indexes in find_name_lists(tokens):
         preceding = tokens[max(indexes[0] - 6, 0) : indexes[0]]
-        if not preceding or preceding[-1].text == "by":
+        if not preceding or preceding[-1].text == "by" or has_concept(preceding[-2:], "stumble"):
             continue
         is_named = preceding[-1].text == "for" and has_concept(preceding, "incident")
         is_object = is_word(preceding[-1], "aggression_verb") or (
@@ -81,7 +85,7 @@ def find_injured_children(tokens: Tokens) -> References:
         for indexes in name_lists
         if 0 < injury_index - indexes[-1] <= 4
         and not is_word(get_word_before(tokens, indexes[0]), "companion_marker")
-        and not has_concept(tokens[indexes[-1] : injury_index + 1], "aggression")
+        and not is_word(tokens[indexes[-1] + 1], "aggression_verb")
     ]
     chosen = subjects[-1:] or name_lists[:1]
     return collect_references(tokens[index] for indexes in chosen for index in indexes)
@@ -124,6 +128,9 @@ def find_other_staff(tokens: Tokens) -> References:
     for indexes in find_name_lists(tokens, Kind.STAFF):
         is_mentioned = is_word(get_word_before(tokens, indexes[0]), "colleague_marker")
         if not is_mentioned and not has_word(tokens, "first_person_singular"):
-            is_covered = has_concept(tokens[: indexes[0]], "cover", "take_over")
+            is_covered = (
+                has_concept(tokens[: indexes[0]], "cover", "take_over")
+                and get_word_before(tokens, indexes[0]).text != "to"
+            )
             return () if is_covered else collect_references(tokens[index] for index in indexes)
     return ()

@@ -3,11 +3,11 @@
 import datetime as dt
 from dataclasses import replace
 
+from gumleaf.assistant.interpreter.annotation.concepts import states_event
 from gumleaf.assistant.interpreter.annotation.moods import is_separator
 from gumleaf.assistant.interpreter.arguments.quantities import select_times
 from gumleaf.assistant.interpreter.calls import ToolCall
 from gumleaf.assistant.interpreter.clauses.ellipsis import count_unexplained_words
-from gumleaf.assistant.interpreter.clauses.fragments import states_event
 from gumleaf.assistant.interpreter.clauses.tool_relations import find_period_tools
 from gumleaf.assistant.interpreter.entities.dates import resolve_date
 from gumleaf.assistant.interpreter.entities.times import resolve_clock

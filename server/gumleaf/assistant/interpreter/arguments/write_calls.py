@@ -11,6 +11,10 @@ from gumleaf.assistant.interpreter.arguments.quantities import find_amount_drunk
 from gumleaf.assistant.interpreter.arguments.read_calls import find_other_centres
 from gumleaf.assistant.interpreter.arguments.timing import apply_timing
 from gumleaf.assistant.interpreter.calls import ToolCall
+from gumleaf.assistant.interpreter.clauses.tool_relations import (
+    STAFF_TOOLS_BY_CHILD_TOOL,
+    find_counterpart,
+)
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.tokens import Kind, Tokens, has_concept, has_kind
 from gumleaf.assistant.interpreter.tools import STAFF_TOOLS, Tool
@@ -102,6 +106,12 @@ def build_write_calls(
     calls = build_untimed_calls(tokens, tool, request_text, context)
     if tool in UNTIMED_TOOLS:
         return calls
+    if (
+        has_concept(tokens, "child_and_user")
+        and find_counterpart(tool, is_for_child=True) in STAFF_TOOLS_BY_CHILD_TOOL
+    ):
+        counterpart = find_counterpart(tool, is_for_child=tool in STAFF_TOOLS)
+        calls += build_untimed_calls(tokens, counterpart, request_text, context)
     if has_kind(tokens, Kind.CENTRE):
         calls = [replace(call, centre=find_other_centres(tokens, context)[0]) for call in calls]
     return [timed for call in calls for timed in apply_timing(call, tokens, context.local_now)]

@@ -13,14 +13,20 @@ from sklearn.svm import LinearSVC
 from gumleaf.assistant.interpreter.annotation.concepts import tag_concepts
 from gumleaf.assistant.interpreter.annotation.exclusions import mark_exclusions
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
-from gumleaf.assistant.interpreter.classification.evidence import find_min_scores
-from gumleaf.assistant.interpreter.classification.features import extract_features
+from gumleaf.assistant.interpreter.classification.evidence import Evidence, weigh_evidence
+from gumleaf.assistant.interpreter.classification.features import (
+    extract_features,
+    select_content_tokens,
+)
 from gumleaf.assistant.interpreter.examples import Example, load_examples
-from gumleaf.assistant.interpreter.tokens import Token, Tokens
+from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens
+from gumleaf.assistant.interpreter.vocabulary import is_word
 
 FALLBACK_LABELS = ("small_talk", "follow_up", "unsupported")
-FALLBACK_HANDICAP = 0.25
-"""These labels need no evidence, so they must beat one that has some by this much."""
+EVIDENCE_MARGIN = 0.3
+"""A label with weak evidence, or none, must beat one with strong evidence by this much."""
+MIN_TYPICAL_SCORE = -0.2
+UNFAMILIAR_WORD_PENALTY = 0.3
 
 
 class Prediction(NamedTuple):
@@ -63,11 +69,41 @@ def load_classifier() -> Classifier:
     return Classifier(load_examples())
 
 
-def classify_clause(tokens: Tokens) -> list[Prediction]:
-    """Return the labels that `tokens` hold evidence for, best first."""
-    min_scores = find_min_scores(tokens)
-    predictions = load_classifier().score_labels(tokens)
-    return sorted(
-        (each for each in predictions if each.score >= min_scores[each.label]),
-        key=lambda each: FALLBACK_HANDICAP * (each.label in FALLBACK_LABELS) - each.score,
+@cache
+def list_label_words(label: str) -> frozenset[str]:
+    examples = (example for example in load_examples() if example.label == label)
+    return frozenset(token.text for example in examples for token in example.tokens)
+
+
+def is_typical(prediction: Prediction, tokens: Tokens) -> bool:
+    """Tell "Ava's gone" from "Ava's gone head first off the bike", which has unfamiliar words."""
+    unfamiliar_count = sum(
+        token.kind is Kind.WORD
+        and token.text not in list_label_words(prediction.label)
+        and not is_word(token, "function_word")
+        for token in select_content_tokens(tokens)
     )
+    return prediction.score >= MIN_TYPICAL_SCORE + UNFAMILIAR_WORD_PENALTY * unfamiliar_count
+
+
+def classify_clause(tokens: Tokens) -> Prediction:
+    """Return the best label among those that `tokens` hold evidence for."""
+    evidence = weigh_evidence(tokens)
+    predictions = [
+        each
+        for each in load_classifier().score_labels(tokens)
+        if evidence[each.label] is Evidence.STRONG
+        or (
+            evidence[each.label] is Evidence.WEAK
+            and each.score >= MIN_TYPICAL_SCORE
+            and is_typical(each, tokens)
+        )
+    ]
+
+    def get_rank(prediction: Prediction) -> float:
+        is_unsure = (
+            prediction.label in FALLBACK_LABELS or evidence[prediction.label] is Evidence.WEAK
+        )
+        return prediction.score - EVIDENCE_MARGIN * is_unsure
+
+    return max(predictions, key=get_rank)

@@ -28,6 +28,14 @@ def is_explanation(fragment: Clause, others: Sequence[Clause]) -> bool:
     tokens = fragment.tokens
     if fragment.tool is Tool.CREATE_TICKET:
         return not has_concept(tokens, "ticket")
+    if fragment.tool is Tool.SIGN_IN_CHILD and any(o.tool is Tool.RECORD_HEADCOUNT for o in others):
+        return not fragment.children
+    if (
+        fragment.tool in CHILD_RECORD_TOOLS
+        and has_concept(tokens, "entry", "mistake")
+        and not is_instruction(fragment)
+    ):
+        return any(other.tool is Tool.VOID_RECORD for other in others)
     if fragment.tool is Tool.MARK_CHILD_ABSENT:
         return not (fragment.children or is_instruction(fragment))
     if fragment.tool in CHILD_RECORD_TOOLS and fragment.first_word.text == "i":
@@ -53,7 +61,8 @@ def is_unrequested_incident(fragment: Clause, earlier: Sequence[Clause]) -> bool
     """Recognise the symptom in "sign Ava out, she has a fever"."""
     if fragment.tool is not Tool.CREATE_INCIDENT_DRAFT or has_concept(fragment.tokens, "incident"):
         return False
-    if fragment.score < 0:
+    is_about_child = not earlier or any(each.children for each in (*earlier, fragment))
+    if fragment.score < 0 or not is_about_child:
         return True
     requests = [other for other in earlier if other.tool and other.score > CLEAR_SCORE]
     if fragment.children or not requests:

@@ -4,8 +4,11 @@ from gumleaf.assistant.interpreter.annotation.concepts import collect_concepts, 
 from gumleaf.assistant.interpreter.annotation.exclusions import has_room_target
 from gumleaf.assistant.interpreter.arguments.quantities import select_times
 from gumleaf.assistant.interpreter.calls import DialogueAct
-from gumleaf.assistant.interpreter.clauses.clause import Clause
-from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
+from gumleaf.assistant.interpreter.clauses.clause import Clause, label_tokens
+from gumleaf.assistant.interpreter.clauses.tool_relations import (
+    CONTRADICTORY_TOOLS,
+    describe_same_event,
+)
 from gumleaf.assistant.interpreter.entities.name_phrases import get_ids
 from gumleaf.assistant.interpreter.tokens import Kind, Mood, has_concept, has_kind, select_kind
 from gumleaf.assistant.interpreter.tools import (
@@ -17,6 +20,7 @@ from gumleaf.assistant.interpreter.tools import (
 )
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
 
+DOUBTFUL_SCORE = 0.45
 SEPARATE_ACTS = (DialogueAct.MEDICATION, DialogueAct.TEMPERATURE, DialogueAct.INTENTION)
 RECORD_EDIT_TOOLS = (Tool.VOID_RECORD, Tool.UPDATE_RECORD)
 
@@ -98,6 +102,8 @@ def changes_subject(current: Clause, fragment: Clause) -> bool:
             current.tokens, "child_pronoun", "who"
         )
         return (has_target(current) and not is_heading) or has_pronoun or is_about_staff(current)
+    if fragment.first_word.text in ("me", "myself") and current.children:
+        return True
     if 0 < len(fragment.children) < len(current.children):
         return True
     if current.tokens[-1].is_excluded and has_word(fragment.tokens[:3], "singular_reference"):
@@ -119,7 +125,10 @@ def repeats_argument(current: Clause, fragment: Clause) -> bool:
     tool = current.tool or fragment.tool
     if tool is None or tool in READ_TOOLS:
         return False
-    if select_times(current.tokens, tool) and select_times(fragment.tokens, fragment.tool or tool):
+    is_now = fragment.tokens[-1].text == "now" and has_word(fragment.openers, "addition")
+    if select_times(current.tokens, tool) and (
+        is_now or select_times(fragment.tokens, fragment.tool or tool)
+    ):
         return True
     first, second = (collect_concepts(each.tokens, Mood.ASSERTED) for each in (current, fragment))
     meal_types = get_concept_group("meal_type")
@@ -147,9 +156,33 @@ def stands_alone(clause: Clause) -> bool:
         or has_kind(clause.tokens, Kind.TIME, Kind.AMOUNT)
     )
     has_subject = has_target(clause) or has_concept(clause.tokens, "first_person")
+    is_explicit |= has_word(clause.openers, "addition") and has_word(
+        clause.tokens[2:], "handover_object"
+    )
     if is_explicit or (has_subject and clause.tool not in READ_TOOLS):
         return clause.is_confident_tool
     return clause.score > 0.1
+
+
+def reads_as_one(current: Clause, fragment: Clause) -> bool:
+    """Tell whether a doubtful fragment leaves the other's score intact when they are joined."""
+    weaker, stronger = sorted((current, fragment), key=lambda clause: clause.score)
+    is_sequence = has_kind([*current.tokens, *fragment.tokens], Kind.TIME) or is_instruction(
+        fragment
+    )
+    if {current.tool, fragment.tool} in CONTRADICTORY_TOOLS and not is_sequence:
+        return True
+    is_new_question = (
+        is_question(fragment) and has_word(fragment.openers, "topic_change") and weaker.score > 0
+    )
+    if (
+        is_new_question
+        or weaker.score > DOUBTFUL_SCORE
+        or has_kind(weaker.tokens, Kind.TIME, Kind.AMOUNT)
+    ):
+        return False
+    joined = label_tokens([*current.core_tokens, *fragment.core_tokens])
+    return joined.tool is stronger.tool and joined.score > max(stronger.score - 0.3, 0.1)
 
 
 def starts_new_clause(current: Clause, fragment: Clause) -> bool:
@@ -158,8 +191,20 @@ def starts_new_clause(current: Clause, fragment: Clause) -> bool:
     if fragment.tool in FREE_TEXT_TOOLS and (fragment.is_confident_tool or not current.tool):
         return not introduces_free_text(current, fragment)
     if current.tool in RECORD_EDIT_TOOLS or fragment.tool in RECORD_EDIT_TOOLS:
-        is_addition = has_word(fragment.openers, "addition") and fragment.is_confident_tool
-        return is_addition and current.is_confident_tool
+        is_other_child = bool(current.children) and names_other_child(current, fragment)
+        is_addition = (
+            has_word(fragment.openers, "addition")
+            or (is_other_child and current.tool in RECORD_EDIT_TOOLS)
+            or (is_instruction(fragment) and is_instruction(current))
+        )
+        is_repeated = current.tool is fragment.tool and not is_other_child
+        return (
+            is_addition
+            and not is_repeated
+            and current.is_confident_tool
+            and fragment.score > 0
+            and fragment.tool is not None
+        )
     if changes_subject(current, fragment):
         return True
     if fragment.act in SEPARATE_ACTS:
@@ -176,7 +221,9 @@ def starts_new_clause(current: Clause, fragment: Clause) -> bool:
     if current.tool in READ_TOOLS and fragment.tool in READ_TOOLS:
         # "Who's in today, staff wise" is one question.
         is_asked = is_instruction(fragment) or is_word(fragment.first_word, "auxiliary")
-        is_listed = has_word(fragment.openers, "addition") or not is_question(current)
-        if not (is_asked or is_listed or current.tokens[-1].text == "?"):
+        is_listed = has_word(fragment.openers, "topic_change") or not is_question(current)
+        if fragment.tokens[0].text == "or" or not (
+            is_asked or is_listed or current.tokens[-1].text == "?"
+        ):
             return False
-    return stands_alone(current) and stands_alone(fragment)
+    return stands_alone(current) and stands_alone(fragment) and not reads_as_one(current, fragment)

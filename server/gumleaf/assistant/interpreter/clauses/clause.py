@@ -1,14 +1,15 @@
 """A run of tokens with its label."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.classification.classifier import classify_clause
-from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, get_token
+from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, get_token, has_concept
 from gumleaf.assistant.interpreter.tools import READ_TOOLS, Tool
 from gumleaf.assistant.interpreter.vocabulary import skip_words
 
+LEAD_LENGTH = 6
 MIN_SCORE = -0.65
 MIN_READ_SCORE = -0.85
 CONFIDENT_SCORE = -0.4
@@ -26,6 +27,12 @@ class Clause:
     is_elliptical: bool = False
     """The clause borrows its tool from the one before: "and Kai at 12:25"."""
     unsupported_fragments: tuple[Tokens, ...] = ()
+    remark_tokens: frozenset[Token] = frozenset()
+    """The tokens of small talk inside the clause: "silly me", "bless him"."""
+
+    @property
+    def core_tokens(self) -> list[Token]:
+        return [token for token in self.tokens if token not in self.remark_tokens]
 
     @property
     def tool(self) -> Tool | None:
@@ -54,10 +61,17 @@ class Clause:
 
 
 def label_tokens(marked_tokens: Tokens) -> Clause:
-    label, score = classify_clause(marked_tokens)[0]
+    label, score = classify_clause(marked_tokens)
     min_score = MIN_READ_SCORE if label in READ_TOOLS else MIN_SCORE
     return Clause(marked_tokens, label if score >= min_score else UNSUPPORTED, score)
 
 
 def build_clause(tokens: Tokens) -> Clause:
-    return label_tokens(mark_moods(tokens))
+    """Label `tokens`. The opening words alone decide a message, whose body may say anything."""
+    marked_tokens = mark_moods(tokens)
+    lead_tokens = marked_tokens[: skip_words(tokens, 0, "opener") + LEAD_LENGTH]
+    if len(lead_tokens) < len(tokens) and has_concept(lead_tokens, "message", "tell", "ticket"):
+        lead = label_tokens(lead_tokens)
+        if lead.tool in (Tool.CREATE_MESSAGE_DRAFT, Tool.CREATE_TICKET) and lead.score > 0:
+            return replace(lead, tokens=marked_tokens)
+    return label_tokens(marked_tokens)

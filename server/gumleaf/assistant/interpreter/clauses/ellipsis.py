@@ -1,6 +1,7 @@
 """Recognises a clause that only makes sense with an earlier tool: "Leo 150", "same for Kai"."""
 
 from gumleaf.assistant.interpreter.annotation.concepts import collect_concepts, get_concept_group
+from gumleaf.assistant.interpreter.arguments.quantities import select_times
 from gumleaf.assistant.interpreter.clauses.clause import FOLLOW_UP, Clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
 from gumleaf.assistant.interpreter.tokens import Kind, Mood, Tokens, has_concept, has_kind
@@ -24,17 +25,22 @@ def has_other_tool(clause: Clause, tool: Tool) -> bool:
     if clause.tool is None or describe_same_event(clause.tool, tool):
         return False
     if clause.tool in STAFF_TOOLS and tool not in STAFF_TOOLS:
-        return has_word(clause.tokens, "first_person")
+        return has_word(clause.core_tokens, "first_person")
     if clause.tool in READ_TOOLS:
         return tool not in READ_TOOLS and clause.score > 0
     # "Rose 820" may be a time, but "Rose had 120" is a bottle.
-    has_words = any(t.kind is Kind.WORD and not is_word(t, "opener") for t in clause.tokens)
-    return has_words and clause.score > 0 and not has_concept(clause.tokens, "correction", "edit")
+    has_words = any(t.kind is Kind.WORD and not is_word(t, "opener") for t in clause.core_tokens)
+    is_untimed = not select_times(clause.tokens, tool)
+    return (
+        (has_words or is_untimed)
+        and clause.score > 0
+        and not has_concept(clause.tokens, "correction", "edit")
+    )
 
 
 def is_elliptical(clause: Clause, tool: Tool) -> bool:
     """Tell whether `clause` states arguments of `tool` and no event of its own."""
-    tokens = clause.tokens
+    tokens = clause.core_tokens
     value_concepts = get_concept_group(f"after {tool}")
     concepts = collect_concepts(tokens, Mood.ASSERTED, Mood.QUESTION, Mood.FUTURE)
     if concepts - value_concepts - get_concept_group("neutral"):
@@ -45,7 +51,7 @@ def is_elliptical(clause: Clause, tool: Tool) -> bool:
         token.kind in (Kind.NUMBER, Kind.AMOUNT, Kind.TIME) and token.mood is not Mood.NEGATED
         for token in tokens
     )
-    if has_other_tool(clause, tool):
+    if has_other_tool(clause, tool) or (tool in STAFF_TOOLS and clause.children):
         return False
     if not has_value and any(token.mood is Mood.NEGATED for token in tokens):
         return clause.label == FOLLOW_UP and has_kind(tokens, *NAME_KINDS)

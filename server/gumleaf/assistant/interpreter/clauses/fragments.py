@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from itertools import pairwise
 
-from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
+from gumleaf.assistant.interpreter.annotation.concepts import states_event
 from gumleaf.assistant.interpreter.annotation.moods import is_separator, starts_question
 from gumleaf.assistant.interpreter.annotation.name_lists import find_name_lists
 from gumleaf.assistant.interpreter.calls import DialogueAct
@@ -30,9 +30,12 @@ def cut_tokens(tokens: Tokens, indexes: Iterable[int]) -> list[Tokens]:
     return [tokens[start:end] for start, end in pairwise(bounds)]
 
 
-def states_event(tokens: Tokens) -> bool:
-    return has_kind(tokens, Kind.AMOUNT) or any(
-        token.concepts - get_concept_group("neutral") for token in tokens
+def starts_instruction(tokens: Tokens, index: int) -> bool:
+    """Tell the verb in "... call his mum" from the noun in "on a work call"."""
+    return (
+        is_word(tokens[index], "request_opener")
+        and not is_word(tokens[index - 1], "incomplete_ending")
+        and is_word(get_token(tokens, index + 1), "request_object")
     )
 
 
@@ -46,7 +49,8 @@ def is_boundary(tokens: Tokens, start: int, index: int) -> bool:
         return False
     if token.text == ":" and not has_kind(tokens[start:index], Kind.CHILD):
         return get_token(tokens, index + 1).kind is not Kind.CHILD  # A heading stays with its list.
-    if previous.text == "?" or is_separator(tokens, index):
+    is_until = token.text == "until" and is_word(get_token(tokens, index + 1), "subject")
+    if previous.text == "?" or is_until or is_separator(tokens, index):
         return True
     if is_word(token, "question_word") and is_word(get_token(tokens, index + 1), "auxiliary"):
         return (
@@ -64,7 +68,7 @@ def is_boundary(tokens: Tokens, start: int, index: int) -> bool:
     return (
         is_question
         or is_word(token, "subject_pronoun")
-        or (is_word(token, "request_opener") and not is_word(previous, "incomplete_ending"))
+        or (starts_instruction(tokens, index))
         or has_concept([token], "polite", "separator")
     )
 
@@ -175,26 +179,25 @@ def split_between_children(tokens: Tokens) -> list[Tokens]:
 
 
 def score_event_split(tokens: Tokens, index: int) -> float | None:
+    """Score a split before a verb or a name, or after a time or an amount."""
     token, previous = tokens[index], tokens[index - 1]
-    starts_event = is_word(token, "predicate_start") or states_event([token])
-    is_target = token.kind is Kind.CHILD or "whole_room" in token.concepts
-    if token.continues_phrase or token.is_excluded or not (starts_event or is_target):
+    is_after_value = previous.kind in (Kind.TIME, Kind.AMOUNT, Kind.NUMBER) and states_event(
+        [token]
+    )
+    is_target = token.kind is Kind.CHILD or token.text == "everyone"
+    is_opening = is_word(token, "predicate_start") or is_target or is_word(token, "command")
+    if token.continues_phrase or token.is_excluded or not (is_after_value or is_opening):
         return None
     if is_word(previous, "incomplete_ending") or not states_event(tokens[:index]):
         return None
-    if is_word(token, "incomplete_ending") and not (is_target or is_word(token, "predicate_start")):
-        return None
-    if previous.concepts & get_concept_group("detail") and "nappy" in token.concepts:
-        return None
-    if index == len(tokens) - 1 and previous.kind is not Kind.TIME:
-        return None
     first, second = build_clause(tokens[:index]), build_clause(tokens[index:])
-    if not (first.tool and second.tool) or min(first.score, second.score) < 0.2:
+    min_score = 0.1 if is_after_value else 0.45
+    if not (first.tool and second.tool) or min(first.score, second.score) < min_score:
         return None
     is_timed = all(has_kind(clause.tokens, Kind.TIME) for clause in (first, second))
     if describe_same_event(first.tool, second.tool) and not is_timed:
         return None
-    return first.score + second.score + is_word(token, "predicate_start")
+    return first.score + second.score + is_opening
 
 
 def split_between_events(tokens: Tokens) -> list[Tokens]:

@@ -1,7 +1,9 @@
 """Joins fragments into clauses, one for each request."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
+from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.clauses.background import demote_background
@@ -18,12 +20,17 @@ from gumleaf.assistant.interpreter.clauses.clause import (
 )
 from gumleaf.assistant.interpreter.clauses.ellipsis import is_elliptical
 from gumleaf.assistant.interpreter.clauses.fragments import split_fragments
-from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
-from gumleaf.assistant.interpreter.tokens import Mood, Tokens, has_concept
+from gumleaf.assistant.interpreter.clauses.tool_relations import (
+    PERIOD_END_TOOLS,
+    describe_same_event,
+    find_counterpart,
+)
+from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, has_concept
 from gumleaf.assistant.interpreter.tools import (
     CHILD_RECORD_TOOLS,
     FREE_TEXT_TOOLS,
     READ_TOOLS,
+    STAFF_TOOLS,
     WRITE_TOOLS,
     Tool,
 )
@@ -34,9 +41,22 @@ DOMINANT_TOOLS = FREE_TEXT_TOOLS | {*RECORD_EDIT_TOOLS, Tool.CHECK_BREAK_COVERAG
 """Tools whose requests mention other events without asking for them."""
 
 
-def inherit_tool(clause: Clause, previous: Clause | None) -> Clause:
-    if previous and previous.tool and is_elliptical(clause, previous.tool):
-        return replace(clause, label=previous.label, score=previous.score, is_elliptical=True)
+def inherit_tool(clause: Clause, earlier: Sequence[Clause]) -> Clause:
+    """Give an elliptical clause the last tool, as in "sign me in at 7 and Emre at 7:10"."""
+    for previous in reversed(earlier):
+        if previous.tool is None:
+            continue
+        tool = previous.tool
+        is_user = clause.first_word.text in ("me", "myself")
+        if clause.children or is_user:
+            tool = find_counterpart(tool, is_for_child=not is_user)
+        if has_concept(clause.tokens, "finish") and clause.tool is None:
+            tool = PERIOD_END_TOOLS.get(tool, tool)
+        if is_elliptical(clause, tool) or (is_user and tool in STAFF_TOOLS):
+            return replace(
+                clause, label=tool, score=previous.score, is_elliptical=tool is previous.tool
+            )
+        break
     return clause
 
 
@@ -65,6 +85,8 @@ def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Cl
         is_question = joined.tool is Tool.SEARCH_HELP and not current.children
         return joined if is_question and fragment.tool is Tool.SEARCH_HELP else current
     if fragment.act is DialogueAct.CANCEL or has_concept(fragment.tokens, "retraction"):
+        if has_concept(joined.tokens, "mistake", "entry") and has_target(current):
+            return replace(joined, label=Tool.VOID_RECORD, score=fragment.score)
         return current if current.tool in RECORD_EDIT_TOOLS else fragment
     parts = [part for part in (current, fragment) if part.tool]
     if not parts:
@@ -87,18 +109,35 @@ def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Cl
     return joined if is_outvoted else best
 
 
+def list_remark_tokens(clause: Clause) -> frozenset[Token]:
+    is_remark = (
+        clause.label in (DialogueAct.SMALL_TALK, DialogueAct.CONFIRM, UNSUPPORTED)
+        and all(token.kind in (Kind.WORD, Kind.PUNCTUATION) for token in clause.tokens)
+        and not has_concept(clause.tokens, *get_concept_group("informative"))
+    )
+    return frozenset(clause.tokens) if is_remark else clause.remark_tokens
+
+
 def join_clauses(current: Clause, fragment: Clause) -> Clause:
-    joined = label_tokens([*current.tokens, *fragment.tokens])
-    source = choose_label_source(current, fragment, joined)
+    tokens = [*current.tokens, *fragment.tokens]
+    remark_tokens = list_remark_tokens(current) | list_remark_tokens(fragment)
+    joined = label_tokens([token for token in tokens if token not in remark_tokens] or tokens)
+    if (
+        not joined.tool
+        and remark_tokens
+        and (whole := label_tokens(tokens)).score > OUTVOTING_MARGIN
+    ):
+        joined = whole if whole.tool else joined
     unsupported = tuple(
         part.tokens
         for part in (current, fragment)
         if part.label == UNSUPPORTED and not part.unsupported_fragments
     )
     return replace(
-        source,
-        tokens=[*current.tokens, *fragment.tokens],
+        choose_label_source(current, fragment, joined),
+        tokens=tokens,
         unsupported_fragments=current.unsupported_fragments + unsupported,
+        remark_tokens=remark_tokens,
     )
 
 
@@ -113,9 +152,7 @@ def split_clauses(tokens: Tokens) -> list[Clause]:
             joined_tokens = mark_moods([*clauses[-1].tokens, *fragment.tokens])
             clauses[-1] = replace(clauses[-1], tokens=joined_tokens)
         elif starts_new_clause(clauses[-1], fragment):
-            previous = next((clause for clause in reversed(clauses) if clause.tool), None)
-            clauses.append(inherit_tool(fragment, previous))
+            clauses.append(inherit_tool(fragment, clauses))
         else:
-            previous = next((clause for clause in reversed(clauses[:-1]) if clause.tool), None)
-            clauses[-1] = inherit_tool(join_clauses(clauses[-1], fragment), previous)
+            clauses[-1] = inherit_tool(join_clauses(clauses[-1], fragment), clauses[:-1])
     return clauses

@@ -17,6 +17,21 @@ OVERLAPPING_TOOLS = (
     {Tool.SET_RESPONSIBLE_PERSON, Tool.GET_RESPONSIBLE_PERSON},
 )
 
+CONTRADICTORY_TOOLS = (
+    {Tool.START_SLEEP, Tool.END_SLEEP},
+    {Tool.START_SLEEP, Tool.SIGN_OUT_CHILD},
+    {Tool.SIGN_IN_CHILD, Tool.SIGN_OUT_CHILD},
+    {Tool.START_BREAK, Tool.END_BREAK},
+    {Tool.SIGN_IN_STAFF, Tool.SIGN_OUT_STAFF},
+)
+"""Pairs that cannot both have happened to one person just now."""
+
+STAFF_TOOLS_BY_CHILD_TOOL = {
+    Tool.SIGN_IN_CHILD: Tool.SIGN_IN_STAFF,
+    Tool.SIGN_OUT_CHILD: Tool.SIGN_OUT_STAFF,
+    Tool.MOVE_CHILD: Tool.MOVE_STAFF,
+}
+
 PERIOD_END_TOOLS = {
     Tool.START_SLEEP: Tool.END_SLEEP,
     Tool.SIGN_IN_CHILD: Tool.SIGN_OUT_CHILD,
@@ -32,3 +47,9 @@ def describe_same_event(first: Tool, second: Tool) -> bool:
 
 def find_period_tools(tool: Tool) -> tuple[Tool, Tool] | None:
     return next((pair for pair in PERIOD_END_TOOLS.items() if tool in pair), None)
+
+
+def find_counterpart(tool: Tool, *, is_for_child: bool) -> Tool:
+    """Return the child's or the staff member's form of a sign-in, sign-out or move."""
+    pair = next((pair for pair in STAFF_TOOLS_BY_CHILD_TOOL.items() if tool in pair), (tool, tool))
+    return pair[0] if is_for_child else pair[1]

@@ -21,7 +21,7 @@ neutral: >
   same_time, another, morning, evening, background, pleasantry, confirm, mistake, edit, log, entry,
   both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel,
   afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient,
-  forget
+  forget, child_and_user, stumble, mutual, unnamed_victim, shared_time
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
 after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change
@@ -33,8 +33,8 @@ after record_bottle: portion_none, nothing, drink, offer, leftover
 after move_child: in, move
 after move_staff: in, move
 after sign_in_staff: in
-after sign_in_child: in
-after sign_out_child: out
+after sign_in_child: in, came
+after sign_out_child: out, gone
 after record_headcount: in
 after get_ratios: in
 after get_attendance: in
@@ -44,3 +44,12 @@ after get_room_summary: in
 after create_message_draft: all_families
 after sign_out_staff: out
 staff: first_person, break, clock_in, clock_out, responsible_person, cover, non_contact
+informative: >
+  wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing, portion_all, portion_most,
+  portion_some, portion_none, implied_all, implied_some, breakfast, morning_tea, lunch,
+  afternoon_tea, late_snack, mistake, entry, question_tag, cot, breathing, check, unchanged, nappy,
+  toilet, bottle, sleep, slept, sleep_start, wake, rest, sunscreen, whole_room, my_room, technology,
+  fault, body_part, first_aid, ratio, break, arrive, depart, collect, both, same, in, out, up, down,
+  gone, came
+after end_sleep: finish
+after get_contacts: relative

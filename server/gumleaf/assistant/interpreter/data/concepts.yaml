@@ -3,11 +3,11 @@
 
 # Nappies and toileting
 nappy: >
-  nappy, nappies, pull up/ups changed/was/wet/dry, wet/dry/soiled/dirty/his/her pull up/ups, pullup,
-  pullups, pampers, bum/bottom/bums/butt change/changed/changes, change table/mat,
-  fresh/clean bum/bottom, bums, poonami, blowout, blow out, poosplosion, pooplosion, poocano,
-  's pull up/ups, nappy round/run/rounds, all nappies, ('s/his/her) bum/bottom/butt/tush/bot,
-  all the nappies
+  nappy, nappies, wet/dry/soiled/dirty/his/her pull up/ups, pullup, pullups, pampers,
+  bum/bottom/bums/butt change/changed/changes, change table/mat, fresh/clean bum/bottom, bums,
+  poonami, blowout, blow out, poosplosion, pooplosion, poocano, 's pull up/ups,
+  nappy round/run/rounds, all nappies, ('s/his/her) bum/bottom/butt/tush/bot, all the nappies,
+  pull up/ups (changed/was/is/wet/dry/soiled/dirty/change), pull ups
 change: change, changed, changing, changes, freshened * up, cleaned * up
 wet: >
   wet, wee, weed, weeing, peed, peeing, urine, urinated, urinate, soaked, soaking, sopping, soggy,
@@ -15,7 +15,8 @@ wet: >
   wet pull up/ups, wettie, pissed, piss, leaked, wizz, whizz, pipi, wets,
   $wet_word and/$slash/plus a? $soiled_word, $soiled_word and/$slash/plus a? $wet_word, waterlogged,
   squishy, heavy, dripping, wringing, a leak, a slash, sprinkle, piddled, pissy, wetty, flooded,
-  moist
+  moist, spent a penny, wet/soaked/leaked all? through? his/her/their/the $clothes, wet $clothes,
+  $clothes $be? all? wet/soaked
 soiled: >
   soiled, dirty, poo, pooed, pooped, pooey, poopy, pooy, pooing, pooping, poohey, pooie, bm, bowel,
   bowels, bowel movement/motion, stool, stools, faeces, feces, number 2/3, number twos/threes,
@@ -26,7 +27,8 @@ soiled: >
   stank, ripe, chocolate, brown, poopie, poo poo, sharted, diarrhoea, runny, a present, pebbles,
   skid, skidmark, humdinger, filthy, mucky, poopsplosion, shitty, crime scene, biohazard, mudslide,
   bomb, doozy, shocker, a load, a dump, parcel, nuclear, toxic, poo bomb, poopocalypse, apoocalypse,
-  poomageddon, shart, grogan, pong, funky, stinkbomb, loaded, solid 1
+  poomageddon, shart, grogan, pong, funky, stinkbomb, loaded, solid 1, done/did a big 1,
+  his/her business
 dry: dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet
 wet_and_soiled: the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty
 both: both
@@ -54,7 +56,9 @@ toilet_accident: >
   not quite? make it to the toilet/potty/loo/bathroom/dunny, wet through his/her $clothes,
   not hold it/on, weed/peed/pooed all over, oopsie in, wee/poo down his/her leg/legs, sprung a leak,
   $clothes and socks/shoes/$clothes $be? all? wet/soaked, oopsie, whoopsie, did not get to,
-  new/spare/fresh undies/knickers, ({child}/he/she) $have? leaked (on/in), caught short
+  new/spare/fresh undies/knickers, ({child}/he/she) $have? leaked (on/in), caught short,
+  $wet_verb all? in/through/down/on? his/her/their/the $clothes,
+  $wet_verb himself/herself/themselves, (wee/poo/2/1/it) in his/her/their $clothes
 
 # Sleep and rest
 sleep_start: >
@@ -83,7 +87,7 @@ sleep_start: >
   {number} winks, nanna/nana/power nap, hit the pillow, sound as a pound, $go bye byes,
   dropped off (at) (last),
   dropped off (finally/eventually/straight/easily/quickly/after/while/during),
-  (finally/eventually) dropped off
+  (finally/eventually) dropped off, get/getting/got * off? to sleep, a moe, off with the pixies
 down: >
   down, $go down, $put/laid/settled/got * down, settled, tucked * in,
   down for $own? nap/sleep/snooze/kip,
@@ -103,7 +107,8 @@ wake: >
   up and kicking/going/chatting/crying/yelling/screaming, sitting/standing up in $own cot/bed,
   chatting/babbling/singing away? in $own cot, peepers, nap $be? over/done/finished, bushy tailed,
   back from the dead/land, open/opened the/his/her eyes/eye, no more sleeping/sleep,
-  back on deck (after) (his/her) (snooze/nap/sleep/kip), wake ups, wakeups
+  back on deck (after) (his/her) (snooze/nap/sleep/kip), wake ups, wakeups,
+  $come/got/is/hopped/'s off his/her bed/mat
 up: up, $get * up
 rest: >
   rest, rested, resting, rests, quiet time, lie/lay/laid/lying/lied/laying down, liedown, laydown,
@@ -127,7 +132,8 @@ check: >
   check, checks, checked, checking, looked/look in? on/at, peeked, peek, squiz, sighted, observed,
   stuck/popped/poked my head, eyeballed, did the rounds, gander, stickybeak, sticky beak, sticky,
   look in, had a look, glance, glanced, peep, peeped, sussed, poked my nose, been in to? see/check,
-  look see, optic
+  look see, optic, check/checked/checking * in (his/her/the/their/bed/on),
+  popped/looked/went/been/called in on
 breathing: breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising, colour $be? good, good colour
 cot: cot, cots, bed, beds, mat, mats, stretcher, cot/sleep room, sleepers, crib, bassinet
 ongoing: been, for the last/past
@@ -140,9 +146,9 @@ unchanged: >
 
 # Meals and bottles
 eat: >
-  $eat, fed, feed, munched, nibbled, scoffed, gobbled, devoured, demolished, inhaled, wolfed, hoovered, smashed,
-  polished * off, picked at, tucked into, did/would/does/do/will not eat/touch, no/not eat, barely/hardly ate/touched,
-  did not eat/have much/all, not eat much/all, only picked
+  $eat, fed, feed, munched, nibbled, scoffed, gobbled, devoured, demolished, inhaled, wolfed,
+  hoovered, smashed, polished * off, picked at, tucked into, did/would/does/do/will not eat/touch,
+  no/not eat, barely/hardly ate/touched, did not eat/have much/all, not eat much/all, only picked
 meal: >
   meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
   servings, helping, helpings, cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
@@ -167,7 +173,8 @@ portion_all: >
   every last/single? bit of, licked the/his/her plate/bowl clean,
   not a crumb/scrap/skerrick/speck left, down to the last, clean sweep, whole shebang/kit,
   the entire thing/lot, all gone, went back for more, asked for more, full serve/portion/amount,
-  2/3 lots/plates/rounds, double helping/helpings/serve, plate spotless, did not leave
+  2/3 lots/plates/rounds, double helping/helpings/serve, plate spotless, did not leave,
+  ($eat/it/had) all
 implied_all: >
   finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed,
   scoffed, gobbled, hoovered, annihilated, destroyed, ate * up, knocked off (his/her),
@@ -184,7 +191,9 @@ portion_most: >
   a little? bit/little left, a lot, the bulk, ate well, heaps,
   left just/only? the crusts/crust/peas/veggies/skin, most of, 3 $slash 4, pretty much ate/finished,
   just about finished, good go, all bar a/the, nearly cleared/cleaned, almost cleared/cleaned,
-  more than half, a decent amount, bulk of, only left
+  more than half, a decent amount, bulk of, only left, best part of, better part of, lion 's share,
+  good part of,
+  everything/all on? his/her? plate? except/but/bar/apart/besides for/from? (the/his/her/a)
 portion_some: >
   half, a little/tiny/small? bit, little/tiny/small bit/amount/portion, a little, bit of, a few,
   few, a couple, couple, nibbled, nibble, nibbles, picked at, only picked, pecked,
@@ -196,7 +205,8 @@ portion_some: >
   1 $slash 2/4/3, less than half, had a go at, a bite/spoonful/mouthful or 2, grazed on,
   played with, pushed * around, only ate/had the, just ate the, a tad, couple of spoons, hardly,
   barely, halfway, half way, a nibble, a lick, sparrow, like a bird, a fraction, bits and pieces,
-  barely a, hardly a, a handful, a few pieces
+  barely a, hardly a, a handful, a few pieces, left most, left nearly/almost all/everything,
+  left the majority, left most of
 implied_some: some, did not eat/have all, not eat all, did not finish
 portion_none: >
   none, nothing, nil, refused, refuse, refuses, refusing, refusal, rejected, declined,
@@ -216,9 +226,11 @@ portion_none: >
   gave * a miss, gave $own? (morning/afternoon?) ($meal_noun/bottle) a miss, would not have it,
   not have a bar of, squat, diddly, zip, spat the dummy, on strike, would not latch,
   did/would not have 1, not 1 bit, rejecting, wants nothing,
-  skipped (lunch/breakfast/morning/afternoon/his/her)
+  skipped (lunch/breakfast/morning/afternoon/his/her), neither
 half: half
-bottle: bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, top up
+bottle: >
+  bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, (a) top up,
+  top up (of/bottle/feed), ({amount}) top up
 drink: >
   $drink, sculled, skulled, guzzled, downed, chugged, necked, drained, sipped, gulped, knocked back,
   sucked * down, slurped, did/would/does/do/will not even? drink, no/not drink,
@@ -253,36 +265,42 @@ arrive: >
   arrived, arrive, arrives, arrival, arrivals, arriving,
   rocked/turned/showed/shown/rolled/fronted/rock up,
   rocked/rolled/walked/strolled/wandered/toddled/waltzed/bounced/walk in, $come/got/get in/here,
-  came, come, dropped/drop/drops/dropping * off/in, dropped/drop {child}/him/her/them, dropoff,
-  was/got/been dropped, brought/bring/brings/bought * in, brought/bring, landed,
-  in/through the door/gate, off the school? bus, made it in, reached,
-  and $own? $relative $have? just? arrived/came, and $own? $relative are here,
-  in the building/house, is with us, joined us, $come to the? centre/school/daycare,
-  $come over/across/in? from school/kindy, $come in/by on? the? bus, coming just? now, turn/show up,
-  delivered, made an appearance/entrance, graced us, in da house,
+  dropped/drop/drops/dropping * off/in, dropped/drop {child}/him/her/them, dropoff,
+  was/got/been dropped, brought/bring/brings/bought * in, in/through the door/gate,
+  off the school? bus, made it in, and $own? $relative $have? just? arrived/came,
+  and $own? $relative are here, in the building/house, is with us, joined us,
+  $come to the? centre/school/daycare, $come over/across/in? from school/kindy,
+  $come in/by on? the? bus, coming just? now, turn/show up, delivered, made an appearance/entrance,
+  graced us, in da house,
   blew/blown/breezed/barrelled/bowled/swanned/bounded/burst/marched/ran/skipped/trotted/sauntered/cruised/wheeled/carried/snuck/lobbed/popped/stomped/zoomed in,
-  lobbed, lobbed up, touched down, appeared, fronted, pulled up/in, rocking/turning/walking up/in,
-  clocked on, drop and run/go, handed * over to me/us, dumped, made it, on the premises, on board,
-  checked in, reported for duty, entered the building/chat, offloaded, dropoffs, drop offs, sign ins
+  lobbed, lobbed up, touched down, fronted, pulled up/in, rocking/turning/walking up/in, clocked on,
+  drop and run/go, handed * over to me/us, on the premises, checked in, reported for duty,
+  entered the building/chat, offloaded, dropoffs, drop offs, sign ins,
+  came/come/landed/reached (at/with/around/about/late/early/{time}/already/just/now),
+  brought/bring ({child}/him/her), reached the? centre,
+  collected/picked/got/fetched/walked * up? from the? school/class/classroom/bus/kindy,
+  off the school run/pickup, came/come through,
+  leave/left (him/her/{child}) (with/here/at) (us/me/the/{time}/at)
 here: here, present, on site, onsite, attending, attended
 in: in
 out: out
 depart: >
-  left, leave, leaves, leaving, departed, departure, depart, gone, $go/$head/off back? home, home,
-  $take/sent/bring * home, hometime, $go/done/off/out/left for the/today? day/{date},
-  $head/took/taken/shot/choofed/nicked/buggered/toddled off, shot through, out the door,
-  out of here, bailed, went with, left the building, said bye/goodbye, $be going now, $be off now,
-  on his/her way home, on his/her way out, headed out, taken by, gone with, $be off with,
-  clocked off, toddled home, done and dusted, $go/sent/$take * home sick/unwell/early/ill,
-  waved/saw/seen/handed/hand * off/goodbye, handed * over/back to $own? $relative,
-  (he/she/they/{child}) went (at/about/around/{time}), hit the road/frog, done a runner, scarpered,
-  skedaddled, choofed, vamoosed,
+  departed, departure, depart, $go/$head/off back? home, $take/sent/bring * home, hometime,
+  $go/done/off/out/left for the/today? day/{date}, shot through, out the door, out of here, bailed,
+  left the building, said bye/goodbye, $be going now, $be off now, on his/her way home,
+  on his/her way out, headed out, taken by, gone with, clocked off, toddled home, done and dusted,
+  $go/sent/$take * home sick/unwell/early/ill, waved/saw/seen/handed/hand * off/goodbye,
+  handed * over/back to $own? $relative, (he/she/they/{child}) went (at/about/around/{time}),
+  hit the road/frog, done a runner, scarpered, skedaddled, choofed, vamoosed,
   nicked/racked/pissed/scooted/trotted/wandered/zoomed/headed/cleared/pushed/set/took/ridden off,
   flown the coop, is history, knocked off, called it a day, early mark, gone gone, out the gate,
-  off the premises, homeward, made tracks, peaced out, dipped, jetted, legged it, bounced, off home,
+  off the premises, homeward, made tracks, peaced out, jetted, legged it, off home,
   off with (his/her/$relative), offsite, off site, exited, on the way home, waved * goodbye,
-  gone for good, bolted, not coming back, not be back,
-  $go to $own? swimming/dentist/doctor/doctors/appointment/speech/hospital
+  gone for good, bolted, $go to $own? swimming/dentist/doctor/doctors/appointment/speech/hospital,
+  left/leaving (at/with/early/for/around/about/{time}/{date}), away home, released to,
+  took/taken/shot/choofed/nicked/buggered/toddled/head/heads/heading/headed off,
+  walked/walking/rode/riding home, finished for the day, close/closed off {child} 's attendance,
+  $go back (already/$punctuation)
 collect: >
   picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
   fetched, fetch, picked,
@@ -297,10 +315,17 @@ collect: >
   been got/grabbed/nabbed/taken, done/did the? pick up, been and got/gone,
   (mum/dad) $have {child}/him/her ($punctuation/now),
   $relative $have? just? grabbed/nabbed (him/her/them/{child}),
-  scooped/grabbed/nabbed/taken/snatched by (his/her?) ($relative), pickups, pick ups, departures
+  scooped/grabbed/nabbed/taken/snatched by (his/her?) ($relative), pickups, pick ups, departures,
+  $relative $have? just? come/came back? and taken/took/got/collected/picked,
+  $relative $be? just? taking/grabbing/getting/collecting (him/her/them/{child}),
+  $relative pick/fetch/collect
 relative_arrives: >
-  $relative $be/$have? just/already? here/arrived/came/come/rang/called/phoned/said/says, $relative $be at the door/gate,
-  $relative $have? just? rocked/turned/showed up, $relative $have? just? came/walked/popped in
+  $relative $be/$have? just/already? here/arrived/came/come/rang/called/phoned/said/says,
+  $relative $be at the door/gate, $relative $have? just? rocked/turned/showed up,
+  $relative $have? just? came/walked/popped in,
+  $relative $be/$have? just? come/came/coming/got back, $relative $be back,
+  $relative $be on the phone/line, $relative $be asking/wondering/waiting/wanting,
+  $relative wants/wanted/asked
 move: >
   move, moved, moving, moves, transfer, transferred, transferring, transition, transitioned,
   transitioning, shifted, shifting, shift {child}/me/him/her, swap, swapped, swapping, relocate,
@@ -314,8 +339,10 @@ move: >
   graduated, migrated, defected, gatecrashing, next door, camped, parked, hanging with/in,
   having a play/visit/go in/with, gone up/down to, stationed, based in
 absent: >
-  absent, absence, absences, not coming in?, will not be in/here/coming/attending, not in/attending/here {date}, away, off/home sick, sick {date}, no show,
-  staying/stayed/kept/keeping * at? home, on holiday/holidays, not attending, not come {date}, at home {date}, called in sick, day off
+  absent, absence, absences, not coming in?, will not be in/here/coming/attending,
+  not in/attending/here {date}, off/home sick, sick {date}, no show,
+  staying/stayed/kept/keeping * at? home, on holiday/holidays, not attending, not come {date},
+  at home {date}, called in sick, day off, away ({date})
 return: >
   returned, return, returns, $be/$come/got back, $sign * back in, back from, brought/dropped * back, back again, re sign, back on site
 headcount: >
@@ -336,14 +363,16 @@ undo: >
   ctrl/control z, axe, kill (that/it/the), can that, zap, yeet, backspace, rewind, back that out,
   pull that, drop (that/it/the) (last/entry/record), cancel/scratch (the/my/that) (last/previous),
   unsign, un sign/log, lose (that/the), take * off the record, take (the/that/my) (last/previous),
-  take off {child} 's, discard (the/my) (last/previous), get that off, toss (that/it/the), turf
+  take off {child} 's, discard (the/my) (last/previous), get that off, toss (that/it/the), turf,
+  was/is a mistake/error ($punctuation), never happened, should not be there
 cancel: >
   cancel, never mind, nevermind, nvm, forget it/that, forget about it/that, scratch that/it, discard, dismiss, abort, disregard, ignore that/it/this,
   do not worry/bother, do not save/send/log/record it/that/this, leave it
 retraction: just kidding, only joking, never mind, nevermind, nvm
 mistake: >
-  mistake, mistakenly, wrong, wrongly, by accident, accidentally, error, in error, twice, duplicate, double/doubled up, stuffed/messed/mucked/buggered * up, incorrect,
-  did not mean, should not have/be
+  mistake, mistakenly, wrong, wrongly, by accident, accidentally, error, in error, twice, duplicate,
+  double/doubled up, stuffed/messed/mucked/buggered * up, incorrect, did not mean,
+  should not have/be, double (logged/entered/recorded)
 entry: >
   record, records, entry, entries, log, logs, logged, saved, recorded, entered,
   last/previous 1/thing/action, card, what i just, i just? put in, i just? added/did/made
@@ -364,7 +393,7 @@ clock_in: >
   i am on duty/shift, kicking off, i worked (from/{time}), bundying on/in, on for the day,
   in for the day, start my day, starting my day, start/starting (my?) duty,
   i am on (now/from/$punctuation), i have rocked up, on the tools, starting (now/at/{time}),
-  ready to start/roll/work
+  ready to start/roll/work, time in ($punctuation/for/please/now/at)
 clock_out: >
   $clock * out/off, knock/knocked/knocking * off, $finish my/the? shift/work/working,
   shift/work $have? $finish, end of my? shift,
@@ -376,7 +405,7 @@ clock_out: >
   a wrap (for/$punctuation), that is a wrap, tools down, down tools, pulling the pin, over and out,
   i am gone/gonski/history, hanging up my, punching/bundying out/off, bundy me off, time to go home,
   done and dusted for, my day $be done/over/finished, duty/work $be? over/finished/finish/done,
-  logging off, signing off, off duty/shift, tap me off/out
+  logging off, signing off, off duty/shift, tap me off/out, time out (for) (me)
 break: >
   $break_noun, lunch/tea/meal/coffee/rest/toilet/loo/bathroom break,
   my lunch/tea/10/{number}/{duration}, my morning/afternoon tea, $go/off/$head/out on/to/for lunch,
@@ -384,7 +413,9 @@ break: >
   my lunch time, grab/grabbing some/a? lunch/bite/feed, taking 10/5, ({staff}/me) on/at lunch,
   off/out/going/go for a/my/some feed/bite/breather/sanga/coffee/tea/lunch/food/vape, taking 5,
   my half ($punctuation/hour), lunch run, tea time for me, going to eat,
-  (i) (am?) $go for eat/eating/rest, rest pause
+  (i) (am?) $go for eat/eating/rest, rest pause,
+  start/starting my? lunch (now/break/$punctuation/at), lunch time? (for) (me),
+  (i) (am/have) (done/finished) with? my? lunch, (off/out) for 10/5, (i) have/take/eat lunch
 back: >
   back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty,
   back to/at work/it, back from, $be/$come/got back, back in/with, off (my/the?) (break/lunch),
@@ -407,14 +438,15 @@ step_away: >
   leave/left/leaving the/my/this? floor/room, off the floor, without me, spare/lose me,
   if i go/leave/left/went/take/step/pop/duck, me to go/leave,
   right/okay/good/clear/free/safe to go/leave, duck/pop/nip/run to,
-  i go/leave (on/for/now/$punctuation)
+  i go/leave (on/for/now/$punctuation), leave {staff}
 
 # Drafts
 message: >
   message, messages, text, email, e mail, write/draft/compose to, a/quick note, note to/for/home,
   reminder, notice, announcement, notification, heads up, drop * a line, a line, dm, ping,
   send/write/draft an? update, broadcast, letter, memo, send to ({child}/the/all/$relative),
-  send this/something to
+  send this/something to, drop/dropped * $relative a line/note,
+  drop (the?) ({room}) $relative a line/note
 tell: >
   tell, let * know, know, notify, inform, remind, advise, ask, send, write, flick, shoot,
   alert {child}/the/all, warn, thank {child}, say to, pass on,
@@ -430,8 +462,8 @@ injury: >
   came off the/a/his/her, bumped, bump, banged, bang, bonked, knocked, knock, whacked, smacked, hit,
   grazed, graze, grazes, scraped, scrape, skinned, scratched, scratch, scratches, cut, gash, split,
   bruise, bruised, bruising, swollen, swelling, lump, egg on, bleeding, bled, blood, bleed,
-  nosebleed, bloody nose/lip, bitten, bit, bite mark/marks, teeth marks, red mark, left a mark,
-  stung, sting, burn, burnt, burned, scalded, jammed, caught/shut/trapped/squashed/slammed his/her,
+  nosebleed, bloody nose/lip, bitten, bite mark/marks, teeth marks, red mark, left a mark, stung,
+  sting, burn, burnt, burned, scalded, jammed, caught/shut/trapped/squashed/slammed his/her,
   pinched, splinter, sprained, twisted, rolled his/her, hurt, hurts, injured, injure, collided,
   ran into, crashed into, clashed, choked, choking, choke, swallowed, fracture, fractured,
   dislocated, broke/broken his/her, concussion, chipped, poked, sand in his/her, up his/her nose,
@@ -449,7 +481,11 @@ injury: >
   bull ant, tick bite, spider, mozzie, gagged, gagging, in/up his/her ear/nostril,
   ate (a/some) (bead/berry/sand/mushroom/rock/battery/coin/snail),
   done/did his/her (ankle/knee/wrist/shoulder), wore a (cricket?) (ball/block/bat/swing),
-  have/has blood
+  have/has blood, jarred, got pinched/caught/stuck/squashed/jammed, head/face first,
+  over the handlebars,
+  got/was/been clipped/hit/struck/whacked/kicked/pushed/bowled/knocked/bitten/scratched,
+  sick all down/over, bit ({child}/him/her/his/another/a/by/on/through/himself/herself/me),
+  tripped/fell/slipped/stumbled over/on ({child})
 illness: >
   vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing,
   puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish,
@@ -471,7 +507,8 @@ ticket: >
   support team/request/case/ticket/people, report a/the/this? bug/fault/problem/issue/glitch,
   bug report, log/raise/lodge/open a/an job/fault/bug/issue/case/problem, feature request,
   service desk, techs, techies, developers, software people/company/team, tell/contact it,
-  with it about, from/with it (look/to/please/about), someone from it, get it (to/onto/on)
+  with it about, from/with it (look/to/please/about), someone from it, get it (to/onto/on),
+  flag/raise/log it/this with it, with it (that), can/could someone help/fix/sort/look
 technology: >
   kiosk, ipad, ipads, tablet, app, system, software, screen, printer, wifi, wi fi, internet, login, password, portal, website, computer, laptop, page, sync, syncing, upload, uploading, button, pin, pins, qr
 fault: >
@@ -495,7 +532,7 @@ ratio: >
   enough of us, enough hands/bodies/people, too many $children_noun,
   ({room}) (room?) over/under/short, within numbers, in numbers, on numbers, our numbers,
   how many more, room for more/another, how many $staff_noun do/does i/we/{room} need,
-  $staff_noun $be? needed/required, at capacity
+  $staff_noun $be? needed/required, at capacity, this/that many $children_noun, on my own
 numbers: numbers, how many, number of, total
 briefing: >
   briefing, brief, briefings, rundown, run down, outlook, day ahead, look/looking/looks like,
@@ -505,29 +542,33 @@ briefing: >
   be short/tight/under, goss, gossip, the go (for/{date}), the story (for/{date}),
   the plan (for/{date}), state of play, sitrep, the scoop, the drill,
   heads up (for/on) ({date}/the), in for ({date}), walking into, on the cards/agenda,
-  morning/daily brief, the skinny, download on
+  morning/daily brief, the skinny, download on, to action, action items, flagged, red flags,
+  how full/busy
 booking: >
   booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments,
   numbers like? for/on/looking (like?) (for?) ({date}), our numbers like? for/on ({date}),
-  numbers ({date}), ({date}) ('s) numbers
+  numbers ({date}), ({date}) ('s) numbers, due in ({date}/on/next)
 forecast: >
   forecast, forecasts, hourly, hour by hour, projected, projection, predicted, busiest, peak,
   each/every hour, which/what hours/hour (will/are/do) (we)
 vacancy: >
   vacant, vacancy, vacancies, unfilled, uncovered, open/empty/spare/unassigned shift/shifts, gap,
   gaps, holes, need/needs/needing filling/covering/cover, to fill, be filled, not filled/covered,
-  need any/a? casual/casuals/relief/agency
+  need any/a? casual/casuals/relief/agency, $staff_noun for all the? shifts,
+  shifts/shift $be? all? covered/filled
 certificate: >
   certificate, certificates, cert, certs, certification, certifications, qualification, qualifications, quals, wwcc, wwc, wwccs, blue/ochre card/cards, cpr, working with children check/checks?,
   expiring, expired, expire, expires, expiry, lapse, lapsed, lapsing, out of date, renewal, renew, renewing, police check/checks, wwvp
 summary: >
   summary, summaries, summarise, summarize, recap, wrap, wrap up, wrapup, end of the? day, eod,
   daily/day/room report/sheet/log, overview, round up, roundup, some up, day 's report, debrief,
-  day sheet, everything logged/recorded, report of/for (my/the/this/{room}/{date})
+  day sheet, everything logged/recorded, report of/for (my/the/this/{room}/{date}),
+  how $be/$have/did the/our/my/{date}/{room} 's? day/morning/afternoon? gone/go/been/going,
+  how was the/our day/morning, overall, pan/panned out, shape/shaped up
 attendance: >
   attendance, roll, still to come/arrive, yet to come/arrive, waiting on/for, still here,
   have we got, do we have, we got, do i have, have i got, missing, have/do we/i still got/have,
-  we/i still got/have, still expecting, on the roll
+  we/i still got/have, still expecting, on the roll, due in ($punctuation/still), due to arrive/come
 due: >
   due, overdue, needs, need, needing, next, outstanding, coming up, todo, tasks, task, jobs,
   ready for, waiting for $own, owed a, pending, reapply, reapplying,
@@ -539,7 +580,8 @@ health: >
   egg, eggs, sesame, soy, vegetarian, vegan, halal, kosher, diabetes, diabetic, epilepsy, epileptic,
   eczema, action/management plan/plans, alert, alerts, conditions, condition, restrictions,
   can not eat/have, not allowed, nut/egg/dairy/gluten free, ascia, reactions, sensitivities,
-  sensitive to, puffers, food issues, special needs, risk minimisation
+  sensitive to, puffers, food issues, special needs, risk minimisation,
+  watch/careful with food/eating, food wise
 status: >
   how old, age, birthday, born, dob, date of birth, last, timeline, status, 's day, his/her day, update on, up to, been, doing, so far, tell me about, history, info, details, profile, latest
 roster: >
@@ -551,7 +593,8 @@ team: >
   full/whole/entire/everyone/complete/centre/master 's? weekly/week? roster/shifts/schedule,
   who is else? on/working/rostered/opening/closing, who else,
   who works/opens/closes/starts/finishes, on duty, on shift, all the? shifts/rosters,
-  leave list/calendar, who is off, for their shift/shifts
+  leave list/calendar, who is off, for their shift/shifts, who is running? late,
+  who have/do we got/have on, which of the girls/ladies/guys, who $be rostered
 contact: >
   call, ring, phone, dial, contact, contacts, number, numbers for, mobile, telephone, buzz,
   a bell/tingle, get a? hold of, get in touch, reach, get onto/on to?, emergency,
@@ -569,12 +612,22 @@ money: >
 how_to: >
   how do/can/would/should/does/could/will i/we/you/one/someone/parents/families/staff/a, how to,
   how i/we can/do/should?, where do/can/would/should i/we/you, where i/we can, where to,
-  where in/on the, steps, instructions, guide, tutorial, procedure, process,
-  walk/talk/take/run me through, teach me, explain, show me how, way to, is it possible, manual,
-  what do i do/press/tap/click, which button/menu/screen, what button, help adding/setting/changing,
-  what happens if/when, how does, where is the, what does,
+  where in/on the, steps, instructions, guide, tutorial, procedure, walk/talk/take/run me through,
+  teach me, show me how, is it possible, manual, what do i do/press/tap/click,
+  which button/menu/screen, what button, help adding/setting/changing, how does,
   help me (with/to/add/find/change/set/work/figure/understand/enrol/make/create/edit/print),
-  help article/articles/guide/page/with/on/for
+  help article/articles/guide/page/with/on/for,
+  how on/the/exactly/in? the? earth/heck/hell/exactly/dickens/world/blazes do/can/would/does i/we/you/1,
+  somewhere/anywhere/place to,
+  can i/we (change/edit/add/print/export/upload/attach/enrol/create/set/reset/archive/merge/schedule) (a/an/my/the/someone/more/multiple),
+  (in/on) the system/portal/software,
+  how $be (fees/bookings/invoices/ratios) (calculated/set/worked),
+  supposed to (do/record/log/enter),
+  where is the (button/setting/settings/option/page/screen/menu/tab/report/bit/section/form/link),
+  what happens (if/when) (i/a/we) (forget/delete/cancel/press/tap/parent/child/undo/void),
+  (a/any/best/quickest/easiest/right/the) way to, explain, the/a process,
+  (how) (am) (i) meant/supposed to, what does (at/a/this/that/it/responsible/rp/breach/non),
+  mean ($punctuation)
 help: help
 capability: >
   what can/do you do/help/handle/know, what else can/do you/i, what you can, what i can,
@@ -582,23 +635,28 @@ capability: >
   options, menu, examples, able to do, capable, good for,
   sort/sorts/kind/kinds/type/types of things/stuff/questions/thing, what are you, who are you,
   what can/does this, how does this app/thing? work, how do you work, how do i use you/this,
-  what things/stuff, tricks, skills, can you do, everything/things/stuff you can,
+  what things/stuff, tricks, skills, everything/things/stuff you can,
   what/everything/things can/you you/can help me? with?, you can help with what,
   what do you know how to do, what should i ask/say/type, things i can ask/say/do,
-  what is this app/assistant/thing? for, how can you help, what to ask/say
+  what is this app/assistant/thing? for, how can you help, what to ask/say,
+  (what/else/things/stuff/all) can you do, (jobs/tasks) can you do
 switch: switch, switching, swap, change, flip, flick, jump, toggle, select, go to, take me, over to, back to, hop, open, set, use, view, load
 centre: $centre_noun
 all_centres: >
-  all/both/every/each of? my/our/the? 2/3/4? $centre_noun, across the/my/our? centres/services/sites/board/group/company/business/organisation, across all/both, everywhere, any/either of? my/our/the? $centre_noun, company wide,
-  which $centre_noun, my/our centres/services/sites
-other_centre: other $centre_noun
+  all/both/every/each of? my/our/the? 2/3/4? $centre_noun,
+  across the/my/our? centres/services/sites/board/group/company/business/organisation,
+  across all/both, everywhere, any/either of? my/our/the? $centre_noun, company wide,
+  which $centre_noun, my/our centres/services/sites, other centres/services/sites
+other_centre: other centre/center/service/site/location/campus
 
 # Not recorded
 medication: >
   medication, medications, medicine, meds, panadol, paracetamol, nurofen, neurofen, ibuprofen, antibiotic, antibiotics, amoxicillin, amoxil, penicillin, antihistamine, zyrtec, claratyne, phenergan, ventolin,
   puffer, inhaler, puffs, puff, spacer, preventer, dose, doses, dosed, syrup, drops, bonjela, teething gel, insulin, mg, dymadon, tylenol, advil, prednisone, redipred, infacol, gripe water, vitamin, vitamins, probiotic,
   tablets, ritalin, melatonin, steroid, cortisone, hydralyte, losec, omeprazole, gaviscon, keflex, cephalexin, cough mixture, pan a dol/doll, new/neuro fen/rofen, eczema cream, ointment, his/her tablet, prescription, administered, iron supplement, laxative, movicol, osmolax
-temperature: temperature, temp, temps, temperatures, degrees, thermometer, celsius
+temperature: >
+  temperature, temp, temps, temperatures, degrees, thermometer, celsius,
+  feels/feeling/felt a? bit? hot/warm
 other_drink: water, juice, cordial
 
 # Scope
@@ -606,16 +664,21 @@ whole_room: >
   everyone, whole/entire/full room/group/class/gang/crew/mob/bunch,
   all of? the/my/our/these? little? $children_noun/ones/{room}/room/child/baby, all of them,
   them all, every/each single? $child_noun/1, every/each single? (nappy/cot),
-  the whole? lot of them, (they/we) ($be/$have?) all,
-  all ($be/$have/$eat/$go/$drink/did/got/asleep/awake/down/up/sleeping/rested/resting/woke/slept/sunscreened/changed/refused/finished/fell/napping/wet/dry/soiled/dirty),
-  (for/on/to) all, for/on/to the room/group, the room ($be/$have/ate/went),
-  ({room}) ($children_noun/room?) ($be/$have?) all, nappy/toilet round/run/rounds, all round,
-  all the? nappies, my/this whole? lot, my kids/children/mob/crew,
-  the $children_noun ($be/$have/ate/went), the $children_noun all, all (except/but/bar/apart),
-  room wide, for/on the whole? lot, all my/our/the? families/parents, the rest of them,
-  the rest of the room/group/$children_noun/{room}, the others, all the others/rest, everyone else,
-  the rest ($be/$have/ate/wet/went/did/all/slept),
-  room ($be/$have) (had/all/asleep/awake/up/down/been/eaten)
+  the whole? lot of them, (they/we) ($be/$have?) all, (for/on/to) all, for/on/to the room/group,
+  the room ($be/$have/ate/went), ({room}) ($children_noun/room?) ($be/$have?) all,
+  nappy/toilet round/run/rounds, all round, all the? nappies, my/this whole? lot,
+  my kids/children/mob/crew, the $children_noun ($be/$have/ate/went), the $children_noun all,
+  all (except/but/bar/apart), room wide, for/on the whole? lot, all my/our/the? families/parents,
+  the rest of them, the rest of the room/group/$children_noun/{room}, the others,
+  all the others/rest, everyone else, the rest ($be/$have/ate/wet/went/did/all/slept),
+  room ($be/$have) (had/all/asleep/awake/up/down/been/eaten),
+  whole/entire/full tribe/troop/troupe/herd/flock/pack/squad/team/cohort/clan/posse/brood/circus/zoo,
+  all ($be/$have/ate/eat/eating/$go/$drink/did/got/asleep/awake/down/up/sleeping/rested/resting/woke/slept/sunscreened/changed/refused/finished/fell/napping/wet/dry/soiled/dirty/lathered/creamed/slip/snoozing/conked/zonked/crashed/demolished/smashed/devoured/used/sat/took/lay/tucked/out/slopped/polished/nodded/drifted),
+  all the/my troops/gang/tribe/crew/mob/rascals/monsters/terrors/angels/darlings/rugrats/friends/sleepers,
+  each/all of them/us, each and every, across the room, (the) whole lot ($be/$have/ate/went),
+  every last 1 of them, all $child_noun present, round/around the whole? room, (none) of them,
+  (none) of the $children_noun,
+  ($have/$be) all (gone/been/had/eaten/fallen/woken/got/done/just/now/finally)
 others: >
   everyone else, the others, the rest of them, the rest of the room/group/$children_noun/{room},
   all the others/rest, the rest ($be/$have/ate/wet/went/did/all/slept)
@@ -633,31 +696,33 @@ leave_out: missed out, was/were not here/there, sat out
 
 # Grammar
 negator: >
-  not, never, no, nobody, without, neither, nor, no need, no 1, instead of, rather than, unable,
-  yet to, skipped, missed, failed to,
-  nearly/almost (fell/tripped/slipped/bit/choked/had/got/hit/wet/woke/went), no longer
+  not, never, no, nobody, without, no need, no 1, instead of, rather than, unable, yet to, skipped,
+  missed, failed to, nearly/almost (fell/tripped/slipped/bit/choked/had/got/hit/wet/woke/went),
+  no longer
 not_yet: yet, not yet
 future: >
-  will,
-  going to/2 do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab,
-  about to, might, may, maybe, should, planning to/on, plan to, thinking of/about, hoping, hope,
+  will, about to, might, may, should, planning to/on, plan to, thinking of/about, hoping, hope,
   hopefully, needs, due, nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake,
   wants, getting ready, ready for/to, trying to, supposed to, meant to, warming, heating, preparing,
   making, waiting, if, remind me, is/'s/are coming/picking/collecting, on $own way, running late,
-  still have/need/got to, better, must, usually, normally, always, getting sleepy/tired,
+  still have/need/got to, must, usually, normally, always, getting sleepy/tired,
   looks/seems tired/sleepy, wish, time for/to ({child}/change/put/give/wake/feed),
   i need the/a (toilet/loo/wee/break/nap/rest/sleep/coffee/holiday/bathroom/lie/drink),
-  back in ({number}/5/10/{duration}/a), dying/busting/desperate for/to, hanging out? for
+  back in ({number}/5/10/{duration}/a), dying/busting/desperate for/to, hanging out? for,
+  pretending/pretend/pretends, better (get/go/change/do/put/ring/call/give/check/wake/take),
+  maybe (i/we/he/she/later/{child}),
+  going to (do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab/rest/sit/drop/lie/ask/let/raise/reapply/attempt/stay/finish/knock/bring/chuck/slap/swap)
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
-  in about? {duration}, after this, eventually, afterwards, next week/month/year/term,
-  in {number}/5/10 ($punctuation)
+  in about? {duration}, after this, next week/month/year/term, in {number}/5/10 ($punctuation),
+  any minute/second/moment, in the next
 polite: >
   can/could/would/will you,
-  can/could we/i please? get/log/record/have/sign/put/add/mark/do/send/raise/undo/start a/an/the/that/{child},
+  can/could we/i (please?) (get/log/record/have/sign/put/add/mark/do/send/raise/undo/start/delete/remove) (a/an/the/that/{child}),
   would you mind, do you mind,
-  i need/want/have to log/record/sign/report/raise/undo/clock/message/send/write/delete/remove/tell/let/lodge,
-  i would like to, need you to, let us, just letting you know, can/could (someone/support/it)
+  i need/want/have to (log/record/sign/report/raise/undo/clock/message/send/write/delete/remove/tell/let/lodge),
+  i would like to, need you to, let us, can/could (someone/support/it), just letting you know,
+  too late (to) (delete/undo/remove)
 exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
   ({child}) ($comma?) who, did/do all (the/their/my/of),
@@ -671,9 +736,13 @@ indirect_question: >
   check/see/know/wondering/wonder if/whether/when/who/what/how, whether, find out,
   not sure if/whether, remind me when/what/who/how, what time, how much/many/long,
   have (all) (the) ({room}/$children_noun/$staff_noun),
-  not remember/recall if/whether/when/what/how, wondering, i wonder
+  not remember/recall if/whether/when/what/how, wondering, i wonder,
+  wants/wanting/wanted/like to know, asking/asked/asks if/whether/how/what/when
 correction: >
-  actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction, wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on, scratch that, not
+  actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction,
+  wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on,
+  scratch that, not, i tell a lie, silly me, my apologies, apologies, pardon, beg your pardon,
+  misspoke, got that wrong, i lie, i mean ($punctuation)
 meant: meant, i mean, instead, should $have? be/been
 same: same, too, also, as well, aswell, ditto, likewise, so did/is/has/was/does/are/have, add, plus, include, do not forget, forgot {child}, repeat
 same_time: same time
@@ -692,7 +761,7 @@ background: >
   a bit of a,
   a bit late/early/upset/teary/grumpy/red/sad/runny/tired/grizzly/cranky/unsettled/loose,
   rest of the day/afternoon/shift/morning/week, for a little? bit/while, hang/hold on, from home,
-  no worries/problem/dramas/fuss/tears, in time, of course, little 1, come on, with lunch,
+  no worries/problem/dramas/fuss/tears, of course, little 1, come on,
   all (good/day/morning/afternoon/over/by/done/fine/okay/right/clean/cleaned/smiles/sorted/fresh/well),
   emergency roll, given/gave/give/giving up, hit us/me,
   cleaned/clean/tidied/tidy/washed/wash/packed/pack/lined/line/cheered/rugged/dressed/topped/stood/stand/sat/sit/catching/hurry/hop/grown/growing/held/fed/worked/keep/filled/backed/warmed/mixed/used up,
@@ -706,7 +775,22 @@ background: >
   should have (logged/recorded/signed/put/entered/clocked),
   (about/when/after/since) ($relative) leaving/going/left, brought (a/some/it) (bit?) (back/up),
   (bit/some/it) back up, hit (confirm/save/the/send) (button?) ($punctuation/too/by/on/before),
-  ready to go, ($relative) (just?) bolted/left/ran/dashed off? ($punctuation)
+  ready to go, ($relative) (just?) bolted/left/ran/dashed off? ($punctuation),
+  count me/us (in/as/out), dog 's breakfast, a lie ($punctuation), (i) left (it/him/her/them),
+  attended to, before he/she/they goes/go/went down/home, tucked up,
+  without (a/any) (peep/fuss/fight/tear/murmur/sound/whimper/trouble/help), all down (his/her/the),
+  wee ({child}), (a) wee (bit/little/rest/sleep/nap/while/lie/snooze), for another day, home corner,
+  at/in nap/rest/sleep/quiet time, ended/end/ends/wound up, (not/it/toilet/potty/loo/there) in time,
+  (tablet/medicine/water/milk) with lunch,
+  bit (late/early/upset/teary/grumpy/red/sad/runny/tired/grizzly/cranky/unsettled/more/earlier/later/ago/before/after),
+  as soon as, call it (some/most/all/none/half/{number}/{time}/{amount}), due to, not coming back,
+  not be back, in a bit of,
+  picked/pick/dropped/drop/collected/brought up/off/in? ($own/some/more) ($thing),
+  dropped/brought off/in? (more/some/extra),
+  (threw/dropped/spilled/spilt/washed/washing/sterilised/lost/labelled/holding) ($own/{child}) ('s?) bottle/bottles,
+  sitting/calming/settling/coming/looking/climbing/getting down,
+  (my/the/a) phone ($punctuation/is/died), (work) call, most of (them/us),
+  most of the ($children_noun)
 pleasantry: >
   thanks, hello, hi, hey, hiya, gday, g'day, good morning/afternoon/evening/night/job/work, bye, goodbye, see you, legend, awesome, great, perfect, lovely, cool, nice, brilliant, lol, haha, how are you, no worries
 confirm: yes, yeah, confirm, confirmed, go ahead, go for it, save/send/do/submit it/that, that is right/correct/it, looks/sounds good/right/fine, approve, sure, save, okay
@@ -716,14 +800,18 @@ show: >
   i need/want to see/know/check, can/could i see/view
 elsewhere: >
   at home, in the car, overnight, on the weekend, over the weekend, all night,
-  before he/she came/arrived, before drop off
+  before he/she came/arrived, before drop off, dolls, dolly, teddies, blocked, leaking (tap/again),
+  needs cleaning, out of order
 farewell: >
   see/catch you/everyone, back ({date}), back on ({date}), until ({date}),
   not be back/in ({date}/until/on)
 supplies: >
   out of (nappies/wipes/formula/sunscreen/milk/bottles/spare), low on, running low/out,
   run/ran out of, needs/need more, no more (nappies/formula/sunscreen), down to his/her last,
-  last nappy in, bring more/in/some, spare nappies, order, buy, restock
+  last nappy in, bring more/in/some, spare nappies, order, buy, restock,
+  (gave/handed/returned) ($relative) (back?) (his/her/the) bottles/bottle/nappies,
+  dropped off/in (more/some/a/the/extra) ($thing/nappies/formula/bottles/milk),
+  brought in? (more/some/extra)
 aside: >
   sweetheart, sweetie, darling, honey, hun, mate, buddy, bud, love, good girl/boy, shh, shush,
   put that/it down/back, get/hop/sit down please/from/off, hang/hold on, 1 sec/second/moment,
@@ -738,7 +826,10 @@ aside: >
   not/no (now) (sweetie/darling/mate), there you go,
   in a minute (sweetie/darling/mate/honey/sweetheart), leave it alone, walking feet,
   inside voice/voices, hands off, off the table, wash your hands,
-  yes (darling/sweetie/sweetheart/mate)
+  yes (darling/sweetie/sweetheart/mate), hooroo, darl, pet, dear, poor pet/darling/kid/mite/little,
+  silly me, clever girl/boy/cookie, bless his/her cotton? socks/heart,
+  the little? rascal/monkey/piglet/ratbag/champ, i tell a lie, bro, bruh, sis, lovey, sir, madam,
+  maam, po, ah well, oh well, oh dear, no cap, fr, ngl, lowkey, highkey, slay, bestie
 repair: >
   no $comma? sorry/wait/actually/hang, sorry, i mean/meant, wait, actually, make that, oops,
   correction, scratch that, hang on no, or rather
@@ -751,3 +842,14 @@ half_bottle: >
   half (of?) (his/her/the/a) (bottle) ($comma?) (about/so/only?) ({amount})
 next_recipient: and ({child}) ('s) ($relative) (about/that/to)
 forget: forgot, forget, forgotten, missed, catching/catch up, backdate, late entry
+child_and_user: >
+  {child} and me/i/myself (in/out/to/into/over/across/are/have/both/went/moved/just/back),
+  me/myself and {child}, (us) both (in/out/to)
+gone: left, leave, leaves, leaving, gone, home, bounced, dipped, went with
+came: came, come, brought/bring, landed, reached, made it, appeared, dumped, on board
+away: away
+lasted: lasted/went (until)
+stumble: tripped/fell/slipped/stumbled over/on ({child})
+unnamed_victim: ({child}) ($aggression_verb) another/a child/kid/friend/baby/peer
+mutual: (bumped/banged/knocked/clashed/butted/hit) heads
+shared_time: ($comma) both/all (at/around/about) ({time})

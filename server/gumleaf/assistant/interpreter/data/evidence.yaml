@@ -6,45 +6,53 @@
 
 every child record: never undo entry, never cancel entry, never how_to, never incident
 sign_in_child: >
-  sign_in target, arrive target, here {child}, here whole_room, in {child} -{room} -cot,
-  clock_in {child}, sign_in child_noun, in child_pronoun {time}, never {staff} -{child},
-  never first_person {room} -{child} -whole_room, never portion_none, weak arrive {time}
+  sign_in target, arrive target, clock_in {child}, sign_in child_noun, never {staff} -{child},
+  never first_person {room} -{child} -whole_room, never portion_none, weak arrive {time},
+  weak here {child}, weak here whole_room, weak in {child} -{room} -cot,
+  weak in child_pronoun {time}, weak came target
 sign_out_child: >
   sign_out target, depart target, collect target, collect relative, clock_out {child},
   out child_pronoun {time}, never {staff} -{child}, never first_person {room} -{child} -whole_room,
   never {amount}, never portion_none, weak depart {time}, collect {time}, weak out {child},
-  out {child} {time}
+  out {child} {time}, sign_out child_noun, weak gone target, gone target relative -illness -injury
 move_child: >
-  {child} {room}, child_pronoun {room} -{staff}, whole_room {room} move, {child} my_room,
-  {child} with_me, move {room} -first_person -{staff}, move child_noun, move my_room {room},
-  never portion_none, weak move {child}
-mark_child_absent: absent {child}, absent child_pronoun -{staff}, absent child_noun log
+  {child} {room}, child_pronoun {room} -{staff}, whole_room {room} move,
+  move {room} -first_person -{staff}, move child_noun, move my_room {room}, never portion_none,
+  weak move {child}, weak {child} with_me, weak {child} my_room
+mark_child_absent: >
+  absent {child}, absent child_pronoun -{staff}, absent child_noun log, weak away target
 record_child_return: return {child}, return child_pronoun -{staff}, never {room}
 record_nappy: >
-  nappy, change target -{room}, change whole_room, wet, soiled, dry, wet_and_soiled target,
-  never toilet -nappy -change, never toilet_accident -nappy,
-  never supplies -wet -soiled -{amount} -change, never portion_none -nothing
-record_toilet: toilet, toilet_accident, accident target, never portion_none -nothing
+  nappy, change whole_room, wet, soiled, dry, wet_and_soiled target, never toilet -nappy -change,
+  never toilet_accident -nappy, never supplies -wet -soiled -{amount} -change,
+  never portion_none -nothing, weak change target -{room}
+record_toilet: >
+  toilet, toilet_accident, accident target, never portion_none -nothing,
+  never first_person -target -log -polite
 start_sleep: >
-  sleep_start, down target, down {time}, sleep {time}, sleep {number}, sleep {duration},
-  sleep start, sleep log, sleep now, sleep entry, slept {time}, slept {duration}, slept {number},
-  slept whole_room, cot out, weak sleep {child}, weak slept {child}, weak cot {child},
-  weak out {child} -sign_out, weak sleep whole_room, never unchanged -{time} -{duration},
-  never portion_none
+  sleep_start, sleep {time}, sleep {number}, sleep {duration}, sleep start, sleep log, sleep now,
+  sleep entry, slept {time}, slept {duration}, slept {number}, slept whole_room, weak sleep {child},
+  weak slept {child}, weak cot {child}, weak out {child} -sign_out, weak sleep whole_room,
+  never unchanged -{time} -{duration}, never portion_none, weak down target, weak down {time},
+  weak cot out, down target cot, down target sleep, never first_person -target -log -polite
 end_sleep: >
-  wake, up target, up {time}, finish sleep, finish sleep_start, never portion_none,
-  never relative -wake -finish -{time}
-record_rest: rest, never portion_none
+  wake, finish sleep, finish sleep_start, never portion_none, never relative -wake -finish -{time},
+  weak up target, weak up {time}, up target sleep, up target slept, up target cot, sleep lasted,
+  never {amount}, never first_person -target -log -polite
+record_rest: rest, never portion_none, never first_person -target -log -polite
 record_sleep_check: >
-  sleep_check, check cot, check breathing, check sleep_start, check sleep, check unchanged, breathing cot,
-  breathing unchanged, breathing whole_room, breathing sleep_start, check finish, breathing {child}
+  sleep_check, check cot, check breathing, check sleep_start, check sleep, check unchanged,
+  breathing cot, breathing unchanged, breathing whole_room, breathing sleep_start, check finish,
+  breathing {child}, never due
 record_meal: >
   eat, meal, breakfast, morning_tea, lunch, afternoon_tea, late_snack, food target,
-  never medication -eat, never {amount} -eat, bites -body_part
+  never medication -eat, never {amount} -eat, bites -body_part,
+  never first_person -target -log -polite
 record_bottle: >
   bottle, {amount}, drink, {number} child_pronoun, never medication -bottle,
   never medication {amount} -drink, never temperature -bottle, never other_drink -bottle,
-  never supplies -wet -soiled -{amount} -change, weak {number} {child}
+  never supplies -wet -soiled -{amount} -change, weak {number} {child}, {number} target implied_all,
+  {number} target offer, {number} target portion_all, eat {number}
 record_sunscreen: sunscreen, never supplies -wet -soiled -{amount} -change, never portion_none
 record_headcount: headcount
 void_record: >
@@ -52,17 +60,20 @@ void_record: >
   cancel sunscreen
 update_record: edit, change {time}, change {amount}, change {number}, change entry, change {child}
 sign_in_staff: >
-  clock_in, sign_in, arrive first_person, here first_person, in first_person, start {room}, arrive {staff}, start {staff},
-  arrive now -target -relative, start {time} -target, never {child}, never deferred, never is_future -now -polite -{time}
+  clock_in, sign_in, arrive first_person, arrive {staff}, start {staff},
+  arrive now -target -relative, never {child}, never deferred, never is_future -now -polite -{time},
+  weak here first_person, weak in first_person, weak start {room}, weak start {time} -target,
+  weak came first_person
 sign_out_staff: >
-  clock_out, sign_out, depart first_person, depart -target -relative, finish first_person, depart {staff}, finish {staff},
-  never {child}, never deferred, never is_future -now -polite
+  clock_out, sign_out, depart first_person, depart -target -relative, depart {staff},
+  finish {staff}, never {child}, never deferred, never is_future -now -polite,
+  weak gone first_person, weak gone {staff}, weak gone now -target, weak finish first_person
 start_break: >
-  break, lunch first_person, step_away lunch, lunch start, never {child}, never deferred -back,
-  never is_future -now -polite, never portion_none
+  break, step_away lunch, lunch start, never {child}, never deferred -back,
+  never is_future -now -polite, never portion_none, weak lunch first_person
 end_break: >
-  break back, break finish, back first_person, back -target, lunch finish first_person, back {staff}, break up,
-  never {child}, never deferred, never is_future -now -polite
+  break back, break finish, lunch finish first_person, back {staff}, break up, never {child},
+  never deferred, never is_future -now -polite, weak back first_person, weak back -target
 move_staff: >
   {room} first_person, {room} {staff}, {room} move, {room} cover, {room} now, {room} switch,
   non_contact, move first_person, never {child}, never deferred, never is_future -now -polite,
@@ -76,16 +87,18 @@ create_incident_draft: >
   never collect -injury -illness -incident
 create_ticket: ticket, technology fault
 
-get_ratios: ratio, numbers, team {room}, cover {room}, weak {room} briefing
+get_ratios: ratio, numbers, team {room}, cover {room}, weak {room} briefing, never how_to
 check_break_coverage: >
   break is_question, step_away, lunch first_person is_question, toilet first_person is_question,
   cover first_person, break cover, break ratio, break check, break confirm, never {child},
   break first_person is_question
-get_responsible_person: responsible_person
+get_responsible_person: responsible_person, never first_person -is_question -show -tell -check
 get_briefing: >
   briefing, booking, forecast, vacancy, certificate, first_aid, ratio is_future, ratio evening,
-  summary, ratio deferred, ratio {time}, ratio future, weak {date} is_question
-get_room_summary: summary, {room} is_question, my_room is_question, briefing {room}, briefing my_room, {room} status, entry {room}, never {child}
+  summary, ratio deferred, ratio {time}, ratio future, weak {date} is_question, never how_to
+get_room_summary: >
+  summary, {room} is_question, my_room is_question, briefing {room}, briefing my_room,
+  {room} status, entry {room}, never {child}, never how_to
 get_attendance: >
   attendance, numbers, question_word child_noun, child_noun here, is_question whole_room,
   is_question arrive, is_question depart, is_question collect, is_question absent,
@@ -95,40 +108,47 @@ get_attendance: >
   who unchanged, who {room}, who my_room, never sleep_start, never nappy, never bottle,
   never sunscreen, never health, never team -child_noun, never responsible_person, never money,
   never certificate, never vacancy, never ratio, never summary, never forecast, never roster,
-  never booking -arrive -here -negator -unchanged
+  never booking -arrive -here -negator -unchanged, is_question gone, is_question came,
+  child_noun gone, is_question away, never exclamation who -is_question, never how_to
 get_due_care_tasks: >
   due, is_question sleep_start, is_question unchanged, is_question nappy, is_question bottle,
   is_question sunscreen, is_question sleep_check, is_question sleep, is_question change,
   is_question down, is_question cot, is_question wake, is_question check, is_question slept,
   child_noun sleep_start, child_noun unchanged, cot -target, who sleep_start, never {child},
   never responsible_person, never money, never certificate, never vacancy, never ratio,
-  never summary, never forecast, never health, never roster
+  never summary, never forecast, never health, never roster, never exclamation who -is_question,
+  never how_to
 get_child_status: >
   {child} is_question, {child} status, {child} summary, {child} health, {child} briefing,
   {child} entry, child_pronoun health, {child} show, never money, child_pronoun is_question -they,
-  child_pronoun status -they, weak child_pronoun is_question
+  child_pronoun status -they, weak child_pronoun is_question, never {staff} -{child},
+  never exclamation who -is_question
 get_health_alerts: >
-  health, medication is_question, never {child}, never child_pronoun -they -who, never certificate
+  health, medication is_question, never {child}, never child_pronoun -they -who, never certificate,
+  never exclamation who -is_question, never how_to
 get_roster: >
   roster, never {child}, never {staff} -first_person, never responsible_person, never money,
   never certificate, never vacancy, never ratio, never forecast, weak first_person is_question,
   first_person is_question {date}, first_person is_question start, first_person is_question finish,
   first_person is_question clock_out, first_person is_question clock_in,
-  first_person is_question deferred
+  first_person is_question deferred, never how_to -{date}
 get_team: >
   team, {staff}, roster, who clock_in, who clock_out, who break, who lunch, who non_contact,
   is_question clock_in, never {child}, break is_question -first_person, weak who,
   never responsible_person, never money, never certificate, never vacancy, never ratio,
-  never summary, never forecast
+  never summary, never forecast, never exclamation who -is_question, never step_away, never how_to
 get_contacts: >
-  contact, who relative, who collect {child}, who collect child_pronoun, weak collect is_question
-get_balance: money, due all_families
-search_help: how_to, help, is_question technology, is_question first_person -{child}, is_question all_families
-list_capabilities: capability, help
+  contact, who relative, who collect {child}, who collect child_pronoun, weak collect is_question,
+  never exclamation who -is_question
+get_balance: money, due all_families, never how_to
+search_help: >
+  how_to, help, weak is_question technology, weak is_question first_person -{child},
+  weak is_question all_families
+list_capabilities: capability, help, never fault
 switch_centre: >
   {centre}, all_centres, other_centre, switch centre, weak switch
 
-cancel: cancel
+cancel: cancel, weak correction
 confirm: confirm
 medication: medication
 temperature: temperature

@@ -2,13 +2,11 @@
 # A word that has no use of its own in a request belongs in replacements.yaml.
 eight: ate
 "8": ate
-ate: eight
 four: for
 "4": for
 two: to, too
 "2": to
-too: to, two
-to: two, too
+too: to
 won: one
 we: wee
 sing: sign
@@ -18,7 +16,6 @@ accept: except
 expect: except
 launch: lunch
 hear: here
-know: no
 their: there
 there: their
 of: off
@@ -26,9 +23,4 @@ form: from
 passed: past
 arrest: rest
 do: due
-meals: mils
-miles: mils
-males: mils
 hour: our
-our: hour
-for: four

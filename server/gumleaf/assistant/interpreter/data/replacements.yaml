@@ -168,7 +168,7 @@ picked up: pickedup, p $slash u
 undo: un do, undue
 accident: axe ident/dent
 incident: insident, insid ent, in sedent, incidence
-".": full stop, fullstop, new line/paragraph, exclamation mark/point
+".": full stop, fullstop, new line/paragraph, exclamation mark/point, period ($punctuation)
 ",": comma
 "?": question mark
 who have: who've
@@ -198,7 +198,7 @@ call: cool ({child}), coal ({child}), cole ({child})
 ate: ({child}/he/she) hate/at/ape/aid/ait (all/most/some/none/everything/nothing)
 dry: (was/is) try, try (nappy), drive (nappy)
 dirty: (a) thirty/30 (nappy), dirtied (nappy)
-mils: mil 's, mill 's
+mils: mil 's, mill 's, ($tens_word) meals/miles/males/mails/mules/meal
 fees: fee 's, (outstanding/unpaid/overdue) feet/feeds
 woke: ({child}/just) walk/walked/work/wok/woak (up)
 rest: (a) wrest/breast/vest
@@ -213,3 +213,13 @@ except: (everyone/room/{room}/all) accept/expect/exempt, accept/expect (for?) ({
 formula: for mula, form you/u la
 out: (sign/signed) ({child}/him/her/me) put/our/oit/ot/ou
 see you: seeya, cya, seeyas, seeyou, c u/ya, catchya, cu
+:: colon
+going on: brb
+two: >
+  (at/until/since/by/about/around/past) to/too ($minute_word/$punctuation),
+  to/too (hundred/ounces/oclock/hours)
+four: >
+  (at/until/since/by/past) for/fore ($minute_word/$punctuation),
+  (had/drank/took/about) for (hundred/ounces/oz)
+eight: (at/until/since/by/about/around/past/from) ate, ate (ounces/oz/oclock/thirty/fifteen/forty)
+one: (at/until/since/by/about/around/past/from/to) won, won ($tens_word/fifteen)

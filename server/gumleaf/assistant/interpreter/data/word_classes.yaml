@@ -30,10 +30,14 @@ before_bare_time: >
 
 # People
 mother: mum mums mom moms mummy mommy mother mothers mama mumma mam stepmum ma mumsy
-father: dad dads daddy father fathers papa stepdad daddo
-parent: parent parents family families folks fam oldies olds rents
-grandmother: grandma grandmother nan nana nanna gran granny nonna oma yiayia grandmum grandparent grandparents
-grandfather: grandpa grandfather grandad granddad pop poppy pa nonno opa gramps
+father: dad dads daddy father fathers papa stepdad daddo da
+parent: parent parents family families folks fam oldies olds rents whanau
+grandmother: >
+  grandma grandmother nan nana nanna gran granny nonna oma yiayia grandmum grandparent grandparents
+  lola nani dadi popo nainai abuela baba teta
+grandfather: >
+  grandpa grandfather grandad granddad pop poppy pa nonno opa gramps lolo dada abuelo koro papou
+  pappou jiddo
 aunt: aunt aunty auntie
 uncle: uncle
 sibling: brother sister cousin
@@ -55,11 +59,13 @@ now: now just currently
 
 # Name lists and their surroundings
 list_separator: ", and"
-list_link: ", and or / plus also um uh"
+list_link: >
+  , and or / plus um uh nor
 child_list: "{child} $list_separator"
 object: >
   {child} {staff} {room} 's him her them me us myself everyone both all it that this the little baby
-  bub kids children twins room whole back straight miss mr a child kid someone
+  bub kids children twins room whole back straight miss mr a child kid someone himself herself
+  themselves
 object_start: $object $list_separator
 article: the a an our little baby
 generic_site_word: room rooms class classroom group centre service campus site the early learning childcare child care education elc street st road rd avenue parade kids children 's
@@ -82,7 +88,7 @@ impact_preposition: at into on onto over of in
 origin_marker: from of left leaving leave not than
 destination_marker: to into in
 colleague_marker: for from with of by until than
-exclusion_link: for on from little baby the of um uh to miss 2 both
+exclusion_link: for on from little baby the of um uh to miss 2 both young poor old wee mr master our
 weak_exception: but
 
 # Clause structure
@@ -111,7 +117,7 @@ continues_clause: >
   $auxiliary $question_word $relative that if whether after before until as since once think said
   say says saying know hope time long much often old days day hours shift shifts room not nappy
   bottle one thing entry record reckon sure stuff anything things something everything who kids
-  children he she it there
+  children he she it there chance way possible possibility okay alright fine mind
 singular_verb: is was has 's
 predicate_start: >
   $singular_verb are were have had ate drank did went fell woke got took refused slept arrived left
@@ -140,7 +146,8 @@ recipient_link: and , or / 's
 message_lead_end: $recipient {child} {room} know message note text email reminder up writing room home update
 message_lead: >
   $message_lead_end 's a an the to for of in all and , his her their my our this both quick whole
-  every each heads out off with him new short children kids
+  every each heads out off with him new short children kids thanks you something nice little lovely
+  friendly gentle kind urgent general group through across over along please
 instruction_word: >
   log raise open create start write draft lodge submit file send make do put prepare compose fill
   record flick shoot get new a an the in up out with to for it this that please can could would you
@@ -184,7 +191,8 @@ centre_noun: centre centres center centers service services site sites location 
 meal_noun: lunch breakfast tea snack meal food lunches dinner plate bowl it
 clothes: >
   pants undies shorts trousers knickers underwear leggings jocks clothes dress underpants trackies
-  skirt daks dacks strides bloomers tights pj pjs nickers boxers outfit
+  skirt daks dacks strides bloomers tights pj pjs nickers boxers outfit pant undie short trouser
+  britches drawers
 wet_word: wet wee weed peed urine
 soiled_word: soiled dirty poo pooed pooped pooey poopy bm stool
 unit: ml mls mils mills millilitres oz ounces minutes mins hours oclock
@@ -203,3 +211,18 @@ never_corrected: not no never will might may nearly almost soon later
 comparison: than unlike like as since until
 before_child: $sign changed fed gave sunscreened
 request_opener: also sign clock undo delete tell message call ring show move send
+wet_verb: >
+  wet weed peed wee pee piddled tinkled widdled pissed urinated soaked leaked wetted drenched soiled
+  pooed pooped poo dirtied messed crapped shat filled
+minute_word: >
+  five ten fifteen twenty thirty forty fifty oh o oclock pm hundred 05 10 15 20 25 30 35 40 45 50 55
+tens_word: ten twenty thirty forty fifty sixty seventy eighty ninety hundred five
+before_volume: $handover_object fed had gave given took
+past_verb: >
+  was were had ate drank did went fell woke got took came arrived left slept finished downed smashed
+  demolished sculled
+request_object: $object $own in out on off $command $question_word can
+thing: >
+  jumper hat bag shoes teddy dummy clothes jacket form forms paperwork artwork painting lunchbox
+  wipes toy toys book blanket sheets things stuff belongings medication cake keys phone cup spoon
+  pen rock stick block

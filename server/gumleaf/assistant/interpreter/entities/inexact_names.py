@@ -33,6 +33,7 @@ from gumleaf.assistant.interpreter.tokens import (
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, load_lists
 
 MAX_MISHEARD_LENGTH = 3
+MIN_SITE_SCORE = 0.7
 MIN_TYPO_SCORE = 0.72
 MIN_MISHEARD_SCORE = 0.78
 MIN_OTHER_NAME_SCORE = 0.82
@@ -118,6 +119,8 @@ class InexactNameMatcher:
         if match is None or (len(span) == 1 and match.form is not Form.GIVEN):
             return None
         fit = score_name_fit(tokens, start, end, match.kind)
+        if match.kind in (Kind.ROOM, Kind.CENTRE) and len(span) > 1 and fit >= STRONG_FIT:
+            return match if match.score >= MIN_SITE_SCORE else None
         if any(map(is_unknown_word, span)):
             fit += 10 * (match.score - MIN_MISHEARD_SCORE)
             return match if match.score >= MIN_MISHEARD_SCORE and fit >= GOOD_FIT else None

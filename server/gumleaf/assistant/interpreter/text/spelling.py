@@ -2,6 +2,7 @@
 
 import math
 from functools import cache
+from itertools import pairwise, starmap
 from typing import NamedTuple
 
 from rapidfuzz import process
@@ -11,11 +12,17 @@ from gumleaf.assistant.interpreter.phrases import load_matcher
 from gumleaf.assistant.interpreter.text.language_model import (
     count_example_words,
     get_english_frequency,
-    get_symbol,
     load_language_model,
 )
 from gumleaf.assistant.interpreter.text.numbers import load_number_words
-from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, get_text
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    SpanMatch,
+    Token,
+    Tokens,
+    get_text,
+    replace_spans,
+)
 from gumleaf.assistant.interpreter.vocabulary import load_lists
 
 MIN_LENGTH_FOR_TWO_EDITS = 6
@@ -52,6 +59,8 @@ def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
     for candidate, edit_count, _ in process.extract(
         word, list_spellings(), scorer=OSA.distance, score_cutoff=max_edits, limit=None
     ):
+        if edit_count > 1 and len(candidate) < 8 and not count_example_words()[candidate]:
+            continue
         fit = model.score_fit(candidate, tokens, index, index + 1)
         score = (
             fit
@@ -97,16 +106,9 @@ def choose_homophone(tokens: Tokens, index: int) -> str:
     model = load_language_model()
     word = tokens[index].text
     alternatives = load_lists("homophones.yaml").get(word)
-    if not alternatives:
+    is_in_number = {word, get_text(tokens, index + 1)} <= {*load_number_words(), "hundred"}
+    if not alternatives or is_in_number:
         return word
-    number_words = load_number_words()
-    following = get_text(tokens, index + 1)
-    is_after_number = get_symbol(get_text(tokens, index - 1)) == Kind.NUMBER.placeholder
-    is_in_number = following in ("hundred", "zero", "oclock") or number_words.get(following, 0) > 12
-    if is_in_number and (
-        word in number_words or not (is_after_number or word in ("for", "to", "ate"))
-    ):
-        return next((each for each in (word, *alternatives) if each in number_words), word)
 
     def score_word(candidate: str) -> float:
         margin = HOMOPHONE_MARGIN if candidate == word else 0.0
@@ -115,8 +117,20 @@ def choose_homophone(tokens: Tokens, index: int) -> str:
     return max((word, *alternatives), key=score_word)
 
 
+def match_split_word(tokens: Tokens, index: int) -> SpanMatch | None:
+    """Rejoin a long word that dictation has split: "per son", "an a phylaxis"."""
+    model = load_language_model()
+    for end in (index + 3, index + 2):
+        words = [token.text for token in tokens[index:end] if token.kind is Kind.WORD]
+        word = "".join(words)
+        is_split = len(words) == end - index and not all(starmap(model.has_pair, pairwise(words)))
+        if is_split and len(word) >= MIN_LENGTH_FOR_TWO_EDITS and count_example_words()[word]:
+            return end, Token(word, tokens[index].start, tokens[end - 1].end)
+    return None
+
+
 def correct_spelling(tokens: Tokens) -> list[Token]:
-    result = list(tokens)
+    result = replace_spans(tokens, match_split_word)
     for index in reversed(range(len(result))):
         token = result[index]
         if is_unknown_word(token) and (correction := find_correction(result, index)):

@@ -288,6 +288,119 @@ small_talk: |
   that was a long sleep
   she's upset about dad leaving
   he brought some back up
+  silly me
+  I tell a lie
+  hooroo
+  toodle oo
+  poor pet
+  clever girl
+  bless her heart
+  hollow legs that one
+  the little piglet
+  what a little champion
+  I'm parched
+  I'm knackered
+  I'm buggered
+  you're a treasure
+  noted
+  understood
+  fair enough
+  good to know
+  right you are
+  well I never
+  would you believe it
+  can you believe it
+  wouldn't you know it
+  about time
+  there we go
+  that'll do
+  never a dull moment
+  all in a day's work
+  he's a happy chappy
+  she's in a lovely mood
+  he's full of beans
+  she's a bit clingy
+  he's staying with them
+  she'll be there a while
+  with a bit of help
+  ready for outside
+  we've just come in from the yard
+  the cook was asking
+  the director asked
+  it's been one of those days
+  I'm run off my feet
+  it's like a zoo in here
+  no cap
+  so real
+  I can't even
+  dead
+  mood
+  big yikes
+  kindly do the needful
+  thank you very much dear
+  sorry for the trouble
+  sorry to bother you
+  sorry for my English
+  if you don't mind
+  if you would
+  be a dear
+  he didn't even need a pat
+  she put up a fight
+  it was a struggle
+  what a mess
+  what a smell
+  phew
+  phwoar
+  yuck
+  gross
+  oh my goodness
+  heavens
+  crikey
+  strewth
+  {child} keeps rubbing his eyes
+  lunch smells amazing
+  {child} get out of the bin please
+  {child} refused to have sunscreen
+  what's the weather {date}
+  {child} had a drink of water
+  {child} is just lying there staring at the fan
+  put {child} on {child}
+  what a morning
+  {staff} makes the best coffee
+  are you there?
+  {child} has a dentist appointment at {time}
+  I'd love a nap
+  {child}'s mum rang to say hi
+  {child}'s bottle is in the warmer
+  {child} has been so happy {date}
+  applied nappy rash cream to {child}
+  that was a big poo lol, anyway
+  sorry, wrong app
+  {child}'s mum wants him to have a sleep {date}
+  {child}'s just having a cuddle before he goes down
+  {child}, sweetheart, we sit on our bottoms
+  I could murder a cup of tea
+  lovely, thanks for that
+  {child} should be here by {time}
+  the bus is late again
+  is it home time yet
+  can someone grab the door
+  we've run out of size 4 nappies
+  {child} rolled over for the first time!
+  {child} had a big weekend apparently
+  {child} is a great eater
+  {child}'s dad dropped off more nappies
+  {child}'s mum picked up her jumper
+  {child} threw her bottle across the room
+  {child} loves her sleeping bag
+  {child} is feeding the chickens
+  {child} left her shoes outside
+  {child} came up to me for a cuddle
+  {child}'s getting changed for water play
+  I dropped my phone
+  lunch is here
+  I woke up at {time}
+  {child} is sitting down
 
 intention: |
   I'll change {child} soon
@@ -396,6 +509,37 @@ intention: |
   better get {child} to bed
   {child} may need a change
   she may go home early
+  {child} is due for a bottle soon
+  {child}'s mum is picking him up at {time}
+  should probably do sunscreen
+  I need a break from this noise lol
+  {child} will be late {date}
+  we're about to have afternoon tea
+  {child} might need a change
+  hopefully {child} sleeps longer {date}
+  I'm going to do a headcount after this
+  {child}'s dad is running late
+  {child}'s moving to {room} next term
+  if {child} wakes up I'll give him a bottle
+  {child} says he needs the toilet
+  {child} might be getting a cold
+  {child}'s mum said she'll be here at {time}
+  remind me to do {child}'s nappy at {time}
+  nearly time for lunch
+  I think {child} is about to fall asleep
+  {child} is supposed to be picked up at {time}
+  later I change {child}
+  I must remember to do {child}'s sunscreen
+  we were going to do a headcount but never did
+  {child}'s mum has rung to say she'll be late
+  {child} is pretending to be asleep
+  {child} was meant to go home at {time}
+  {child} wants to go home
+  I'm going to sign {child} out when his dad gets here
+  {child} isn't due for a bottle until {time}
+  {child} won't settle
+  {child} usually has a sleep after lunch
+  {child} is teething so he might not eat much
 
 negation: |
   {child} isn't asleep
@@ -501,6 +645,23 @@ negation: |
   stayed awake
   {child} refused to sleep
   {child} wouldn't let me put sunscreen on
+  {child} nearly fell off the chair
+  {child} didn't end up going home
+  mum said {child} had a bottle at home before she came
+  don't clock me out yet
+  {child} did not have a bottle
+  no poo from {child} {date}
+  nobody's asleep
+  I've just put {child} in his cot, he's not asleep yet
+  we didn't do sunscreen because it's raining
+  {child} wouldn't sit on the toilet
+  can't wait for my break
+  {child} doesn't sleep anymore
+  {child} is not yet sleep
+  the dolls are all having a sleep in home corner
+  {child} nearly had an accident but made it
+  nobody has been picked up yet
+  the toilet in {room} is blocked
 
 medication: |
   gave {child} panadol
@@ -537,6 +698,11 @@ medication: |
   gave {child} panadol for her fever
   {child} had {amount} of nurofen for teething pain
   {child} had his tablet with lunch
+  gave {child} {amount} of Dymadon
+  {child} had his Ventolin at {time}
+  gave {child} his reflux meds in his bottle
+  {child} had her antibiotics with her bottle
+  {child} took her Ritalin at {time}
 
 temperature: |
   {child}'s temp is {number}
@@ -557,6 +723,9 @@ temperature: |
   temp check on everyone
   cot room temperature is {number}
   fridge temp 4 degrees
+  {child} feels hot
+  she felt a bit warm
+  {child} is {number}
 
 cancel: |
   cancel
@@ -587,6 +756,10 @@ cancel: |
   cancel that one
   cancel the message
   cancel this
+  no
+  nope
+  no thanks
+  no don't
 
 confirm: |
   yes
