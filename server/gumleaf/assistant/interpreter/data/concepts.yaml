@@ -16,7 +16,8 @@ wet: >
   $wet_word and/$slash/plus a? $soiled_word, $soiled_word and/$slash/plus a? $wet_word, waterlogged,
   squishy, heavy, dripping, wringing, a leak, a slash, sprinkle, piddled, pissy, wetty, flooded,
   moist, spent a penny, wet/soaked/leaked all? through? his/her/their/the $clothes, wet $clothes,
-  $clothes $be? all? wet/soaked
+  $clothes $be? all? wet/soaked, do/did/make/made a? small 1/job, full of? water, susu, shee shee,
+  xixi
 soiled: >
   soiled, dirty, poo, pooed, pooped, pooey, poopy, pooy, pooing, pooping, poohey, pooie, bm, bowel,
   bowels, bowel movement/motion, stool, stools, faeces, feces, number 2/3, number twos/threes,
@@ -28,8 +29,11 @@ soiled: >
   skid, skidmark, humdinger, filthy, mucky, poopsplosion, shitty, crime scene, biohazard, mudslide,
   bomb, doozy, shocker, a load, a dump, parcel, nuclear, toxic, poo bomb, poopocalypse, apoocalypse,
   poomageddon, shart, grogan, pong, funky, stinkbomb, loaded, solid 1, done/did a big 1,
-  his/her business
-dry: dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet
+  his/her business, done/did/do/made/make potty, do/did/make/made a? big 1/job
+dry: >
+  dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet,
+  no wet/wee/urine $comma/and/or? no poo/dirty/stool/soiled, not wet or/not dirty/soiled,
+  neither wet nor dirty/soiled
 wet_and_soiled: the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty
 both: both
 nothing: >
@@ -58,7 +62,9 @@ toilet_accident: >
   $clothes and socks/shoes/$clothes $be? all? wet/soaked, oopsie, whoopsie, did not get to,
   new/spare/fresh undies/knickers, ({child}/he/she) $have? leaked (on/in), caught short,
   $wet_verb all? in/through/down/on? his/her/their/the $clothes,
-  $wet_verb himself/herself/themselves, (wee/poo/2/1/it) in his/her/their $clothes
+  $wet_verb himself/herself/themselves, (wee/poo/2/1/it) in his/her/their $clothes,
+  can/could not hold, $wet_verb on floor/carpet/mat/bed,
+  (urine/stool/motion) in his/her/the? $clothes
 
 # Sleep and rest
 sleep_start: >
@@ -108,7 +114,8 @@ wake: >
   chatting/babbling/singing away? in $own cot, peepers, nap $be? over/done/finished, bushy tailed,
   back from the dead/land, open/opened the/his/her eyes/eye, no more sleeping/sleep,
   back on deck (after) (his/her) (snooze/nap/sleep/kip), wake ups, wakeups,
-  $come/got/is/hopped/'s off his/her bed/mat
+  $come/got/is/hopped/'s off his/her bed/mat,
+  stand/stood/sit/sat/$get up from $own? bed/cot/mat/sleep
 up: up, $get * up
 rest: >
   rest, rested, resting, rests, quiet time, lie/lay/laid/lying/lied/laying down, liedown, laydown,
@@ -119,7 +126,8 @@ rest: >
   lay/lying/laid/lie/laying quietly/awake/still, vegged, veged, vegging, chillax, chillaxed,
   chillaxing, lounged, lounging, lazed, zoned out, mellowed, recharged, feet up, horizontal,
   quiet spell/lie/lay/moment, chill/calm time, bludge, lay/laid/lying there (with/quietly/awake),
-  meditation, rested his/her eyes/body, wind down, wound down, ({child}) (had/took) (a) breather
+  meditation, rested his/her eyes/body, wind down, wound down, ({child}) (had/took) (a) breather,
+  relax, lie/lying/lay on mat/bed
 sleep_check: >
   sleep/sleeping/cot/cots/sids/breathing/bed/sleeper/sleepers/nap/safety/rest room? check/checks/checked/checking/obs/round,
   safe sleep, {duration} check/checks,
@@ -133,7 +141,7 @@ check: >
   stuck/popped/poked my head, eyeballed, did the rounds, gander, stickybeak, sticky beak, sticky,
   look in, had a look, glance, glanced, peep, peeped, sussed, poked my nose, been in to? see/check,
   look see, optic, check/checked/checking * in (his/her/the/their/bed/on),
-  popped/looked/went/been/called in on
+  popped/looked/went/been/called in on, (i) look/see/watch/saw (the/{child}/all)
 breathing: breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising, colour $be? good, good colour
 cot: cot, cots, bed, beds, mat, mats, stretcher, cot/sleep room, sleepers, crib, bassinet
 ongoing: been, for the last/past
@@ -226,7 +234,7 @@ portion_none: >
   gave * a miss, gave $own? (morning/afternoon?) ($meal_noun/bottle) a miss, would not have it,
   not have a bar of, squat, diddly, zip, spat the dummy, on strike, would not latch,
   did/would not have 1, not 1 bit, rejecting, wants nothing,
-  skipped (lunch/breakfast/morning/afternoon/his/her), neither
+  skipped (lunch/breakfast/morning/afternoon/his/her), neither, reject, decline, deny, denied
 half: half
 bottle: >
   bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, (a) top up,
@@ -280,7 +288,9 @@ arrive: >
   brought/bring ({child}/him/her), reached the? centre,
   collected/picked/got/fetched/walked * up? from the? school/class/classroom/bus/kindy,
   off the school run/pickup, came/come through,
-  leave/left (him/her/{child}) (with/here/at) (us/me/the/{time}/at)
+  leave/left (him/her/{child}) (with/here/at) (us/me/the/{time}/at),
+  ({child}/he/she/now/just/already/is) reach (with/at/here/centre/the/already/now/$punctuation),
+  entered/enter/presented (at/the/with), $come inside (at/with)
 here: here, present, on site, onsite, attending, attended
 in: in
 out: out
@@ -300,7 +310,8 @@ depart: >
   left/leaving (at/with/early/for/around/about/{time}/{date}), away home, released to,
   took/taken/shot/choofed/nicked/buggered/toddled/head/heads/heading/headed off,
   walked/walking/rode/riding home, finished for the day, close/closed off {child} 's attendance,
-  $go back (already/$punctuation)
+  $go back (already/$punctuation), $go/return/returned/back home, exit, dispersed, dismissed,
+  $go out (already/with), $go away with, (is) leave (already/with/at/now), checkout
 collect: >
   picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
   fetched, fetch, picked,
@@ -415,7 +426,8 @@ break: >
   my half ($punctuation/hour), lunch run, tea time for me, going to eat,
   (i) (am?) $go for eat/eating/rest, rest pause,
   start/starting my? lunch (now/break/$punctuation/at), lunch time? (for) (me),
-  (i) (am/have) (done/finished) with? my? lunch, (off/out) for 10/5, (i) have/take/eat lunch
+  (i) (am/have) (done/finished) with? my? lunch, (off/out) for 10/5, (i) have/take/eat lunch,
+  (i) (am?) $go to/for? eat/have/take my? lunch
 back: >
   back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty,
   back to/at work/it, back from, $be/$come/got back, back in/with, off (my/the?) (break/lunch),
@@ -431,7 +443,8 @@ responsible_person: >
   holding the fort, at the helm, calling the shots, 2 ic, incharge, take/taking/took charge,
   responsibility, the reins, acting director, big cheese, head honcho, top dog, boss lady/man,
   captain, in command, the keys, steering the ship, head chook, big boss, pic, person in charge,
-  day to day charge, rps, manning the fort, wearing the badge/hat, chief
+  day to day charge, rps, manning the fort, wearing the badge/hat, chief, boss, manager on duty,
+  duty manager
 take_over: $take * over, takeover, handed/handing/hand * over, handover, stepping up
 step_away: >
   step/pop/duck/nip/nick/slip/sneak/head/run/dash out/off/away,
@@ -485,7 +498,9 @@ injury: >
   over the handlebars,
   got/was/been clipped/hit/struck/whacked/kicked/pushed/bowled/knocked/bitten/scratched,
   sick all down/over, bit ({child}/him/her/his/another/a/by/on/through/himself/herself/me),
-  tripped/fell/slipped/stumbled over/on ({child})
+  tripped/fell/slipped/stumbled over/on ({child}),
+  stuck/caught/trapped in the/a? door/gate/drawer/fence/hinge/chair, slip, hitted, falled, bited,
+  cutted, bleeded, hurted, swell
 illness: >
   vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing,
   puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish,
@@ -543,11 +558,13 @@ briefing: >
   the plan (for/{date}), state of play, sitrep, the scoop, the drill,
   heads up (for/on) ({date}/the), in for ({date}), walking into, on the cards/agenda,
   morning/daily brief, the skinny, download on, to action, action items, flagged, red flags,
-  how full/busy
+  how full/busy, snapshot, dashboard, daily picture
 booking: >
   booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments,
   numbers like? for/on/looking (like?) (for?) ({date}), our numbers like? for/on ({date}),
-  numbers ({date}), ({date}) ('s) numbers, due in ({date}/on/next)
+  numbers ({date}), ({date}) ('s) numbers, due in ({date}/on/next),
+  ({date}) (how) (many) ($children_noun) (are?) coming,
+  ($children_noun/many) (are?) coming (in?) ({date})
 forecast: >
   forecast, forecasts, hourly, hour by hour, projected, projection, predicted, busiest, peak,
   each/every hour, which/what hours/hour (will/are/do) (we)
@@ -639,7 +656,7 @@ capability: >
   what/everything/things can/you you/can help me? with?, you can help with what,
   what do you know how to do, what should i ask/say/type, things i can ask/say/do,
   what is this app/assistant/thing? for, how can you help, what to ask/say,
-  (what/else/things/stuff/all) can you do, (jobs/tasks) can you do
+  (what/else/things/stuff/all) can you do, (jobs/tasks) can you do, you can do what
 switch: switch, switching, swap, change, flip, flick, jump, toggle, select, go to, take me, over to, back to, hop, open, set, use, view, load
 centre: $centre_noun
 all_centres: >
@@ -704,14 +721,16 @@ future: >
   will, about to, might, may, should, planning to/on, plan to, thinking of/about, hoping, hope,
   hopefully, needs, due, nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake,
   wants, getting ready, ready for/to, trying to, supposed to, meant to, warming, heating, preparing,
-  making, waiting, if, remind me, is/'s/are coming/picking/collecting, on $own way, running late,
-  still have/need/got to, must, usually, normally, always, getting sleepy/tired,
-  looks/seems tired/sleepy, wish, time for/to ({child}/change/put/give/wake/feed),
+  making, waiting, if, remind me, on $own way, running late, still have/need/got to, must, usually,
+  normally, always, getting sleepy/tired, looks/seems tired/sleepy, wish,
+  time for/to ({child}/change/put/give/wake/feed),
   i need the/a (toilet/loo/wee/break/nap/rest/sleep/coffee/holiday/bathroom/lie/drink),
   back in ({number}/5/10/{duration}/a), dying/busting/desperate for/to, hanging out? for,
   pretending/pretend/pretends, better (get/go/change/do/put/ring/call/give/check/wake/take),
   maybe (i/we/he/she/later/{child}),
-  going to (do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab/rest/sit/drop/lie/ask/let/raise/reapply/attempt/stay/finish/knock/bring/chuck/slap/swap)
+  going to (do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab/rest/sit/drop/lie/ask/let/raise/reapply/attempt/stay/finish/knock/bring/chuck/slap/swap),
+  is/'s/are coming (at/in/to/later/soon/late/{date}/{time}/back/early/around/for),
+  is/'s/are picking/collecting
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
   in about? {duration}, after this, next week/month/year/term, in {number}/5/10 ($punctuation),
@@ -737,7 +756,8 @@ indirect_question: >
   not sure if/whether, remind me when/what/who/how, what time, how much/many/long,
   have (all) (the) ({room}/$children_noun/$staff_noun),
   not remember/recall if/whether/when/what/how, wondering, i wonder,
-  wants/wanting/wanted/like to know, asking/asked/asks if/whether/how/what/when
+  wants/wanting/wanted/like to know, asking/asked/asks if/whether/how/what/when,
+  confirm/verify/check that/whether/if/who, double check, make sure ({child})
 correction: >
   actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction,
   wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on,
@@ -853,3 +873,4 @@ stumble: tripped/fell/slipped/stumbled over/on ({child})
 unnamed_victim: ({child}) ($aggression_verb) another/a child/kid/friend/baby/peer
 mutual: (bumped/banged/knocked/clashed/butted/hit) heads
 shared_time: ($comma) both/all (at/around/about) ({time})
+in_nappy: in (his/her/the/their?) (nappy/pull/pullup)

@@ -28,7 +28,7 @@ record_nappy: >
   never portion_none -nothing, weak change target -{room}
 record_toilet: >
   toilet, toilet_accident, accident target, never portion_none -nothing,
-  never first_person -target -log -polite
+  never first_person -target -log -polite, never in_nappy
 start_sleep: >
   sleep_start, sleep {time}, sleep {number}, sleep {duration}, sleep start, sleep log, sleep now,
   sleep entry, slept {time}, slept {duration}, slept {number}, slept whole_room, weak sleep {child},
@@ -73,7 +73,8 @@ start_break: >
   never is_future -now -polite, never portion_none, weak lunch first_person
 end_break: >
   break back, break finish, lunch finish first_person, back {staff}, break up, never {child},
-  never deferred, never is_future -now -polite, weak back first_person, weak back -target
+  never deferred, never is_future -now -polite, weak back first_person, weak back -target,
+  never responsible_person
 move_staff: >
   {room} first_person, {room} {staff}, {room} move, {room} cover, {room} now, {room} switch,
   non_contact, move first_person, never {child}, never deferred, never is_future -now -polite,

@@ -21,6 +21,4 @@ there: their
 of: off
 form: from
 passed: past
-arrest: rest
-do: due
 hour: our

@@ -74,7 +74,7 @@ someone: somebody, some one
 nobody: noone
 and: n, $and_symbol, aand, aaand, aaaand, adn, nad
 at: $at_symbol
-you: u, ya, yas, youse
+you: u, ya, yas, youse, ewe
 your: ur
 are: r
 with: w, w $slash, wiv
@@ -125,14 +125,18 @@ sign: sine, sighn, sgin, sigh, sien
 signed: sined, signd, sighed
 sign in: signin, sing in, sign inn
 sign out: signout, sing out
-in: inn, (sign/signed/clock) ({child}/him/her/me) im/un/ib/and ($punctuation/at)
-some: sum
-none: nun
+in: >
+  inn, (sign/signed/clock) ({child}/him/her/me) im/un/ib/and ($punctuation/at),
+  (sign/signed) ({child}/him/her/me) i/and/an ($punctuation/at)
+some: sum, 10/20/25/30/40 $percent_symbol/percent
+none: nun, 0/zero $percent_symbol/percent
 whole: hole
 break: brake
 check: cheque, czech, chk, chq
 checks: cheques, czechs, chex
-due: dew, jew
+due: >
+  dew, jew,
+  (is/who/are/anyone/whose/anything/nappies/bottles/checks) do (for/a/$punctuation/in/next/now/soon)
 ring: wring
 week: weak, wk
 mat: matt
@@ -154,7 +158,6 @@ still asleep: still a sleep
 fast asleep: fast/sound a sleep
 awake: a wake
 woke up: wokeup, work up
-had a rest: had arrest
 bottle: bot bot, botty, bottie, btl, bott, $bottle_symbol, (a/his/her) battle/model/bottel
 helpdesk: help desk
 kiosk: key osk/ask
@@ -223,3 +226,23 @@ four: >
   (had/drank/took/about) for (hundred/ounces/oz)
 eight: (at/until/since/by/about/around/past/from) ate, ate (ounces/oz/oclock/thirty/fifteen/forty)
 one: (at/until/since/by/about/around/past/from/to) won, won ($tens_word/fifteen)
+overdue: over do/due/dew
+a rest: arrest
+rested: arrested
+eleven: a leaven/leven/lemon, e leven, elevin
+ten: (at/until/past) tan/tin, tan (past/minutes)
+three: (at/until/past/from) tree/free
+six: (at/until/past/from) sex/sics/sicks
+nine: (at/until/past/from) nein/mine/line
+twelve: (at/until/past/from) twelfth/twelves
+quarter: (at) court/quota/corner a/er?, caught/court a (past/to)
+half past: ha/hop/halve/have past/passed/pass, half pass/passed
+thirty: >
+  (one/two/three/four/five/six/seven/eight/nine/ten/eleven/twelve) dirty/thirsty ($punctuation/pm/am)
+snack: (late) snake/snap/smack
+allergy: alley g/gee, aller g
+arrived: a rived, arrive d
+percent: $percent_symbol, per cent
+all: 100/hundred $percent_symbol/percent
+most: 70/75/80/85/90/95 $percent_symbol/percent
+half: 50/fifty $percent_symbol/percent

@@ -226,3 +226,4 @@ thing: >
   jumper hat bag shoes teddy dummy clothes jacket form forms paperwork artwork painting lunchbox
   wipes toy toys book blanket sheets things stuff belongings medication cake keys phone cup spoon
   pen rock stick block
+percent_symbol: "%"

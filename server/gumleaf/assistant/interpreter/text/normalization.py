@@ -11,7 +11,7 @@ TOKEN_PATTERN = re.compile(
     rf"""
     (?P<number>[0-9]{{1,2}}[:;][0-9]{{2}}(?![0-9]) | [0-9]{{1,9}}(?:\.[0-9]{{1,2}}(?![0-9]))?)
     | (?P<meridiem>(?<!{LETTER})[ap]\.m\b\.?)
-    | (?P<word>'s\b | {LETTER}+(?:'(?!s\b){LETTER}+)* | [&+@\u2600-\u27bf\U0001f300-\U0001faff])
+    | (?P<word>'s\b | {LETTER}+(?:'(?!s\b){LETTER}+)* | [&+@%\u2600-\u27bf\U0001f300-\U0001faff])
     | (?P<punctuation>[.,;:!?\n()/] | (?<!{LETTER})- | -(?!{LETTER}))
     """,
     re.VERBOSE | re.IGNORECASE,
