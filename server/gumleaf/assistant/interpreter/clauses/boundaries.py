@@ -185,6 +185,13 @@ def reads_as_one(current: Clause, fragment: Clause) -> bool:
     return joined.tool is stronger.tool and joined.score > max(stronger.score - 0.3, 0.1)
 
 
+def is_request(clause: Clause) -> bool:
+    """A bare name, as in "staff on leave, Hillside", is an argument whatever its label."""
+    return bool(clause.tool) and has_kind(
+        clause.tokens[len(clause.openers) :], Kind.WORD, Kind.AMOUNT
+    )
+
+
 def starts_new_clause(current: Clause, fragment: Clause) -> bool:
     if current.tool in FREE_TEXT_TOOLS:
         return ends_free_text(current, fragment)
@@ -213,7 +220,7 @@ def starts_new_clause(current: Clause, fragment: Clause) -> bool:
         return fragment.tool is not None and fragment.tool is not Tool.CHECK_BREAK_COVERAGE
     if repeats_argument(current, fragment):
         return True
-    if current.tool is None or fragment.tool is None:
+    if not (is_request(current) and is_request(fragment)):
         return False
     if describe_same_event(current.tool, fragment.tool):
         is_added = has_word(fragment.openers, "addition") and current.tool is not fragment.tool

@@ -111,7 +111,9 @@ class InexactNameMatcher:
             return None
         if len(span) > 1 and all(model.has_pair(*pair) for pair in pairwise(words)):
             return None
-        if len(span) == 1 and model.score_fit(words[0], tokens, start, end) > MIN_FIT:
+        if len(span) == 1 and (
+            len(words[0]) == 1 or model.score_fit(words[0], tokens, start, end) > MIN_FIT
+        ):
             return None
         match = self.name_index.find_similar(
             pronounce_span(span, self.request_text), by_sound_only=True

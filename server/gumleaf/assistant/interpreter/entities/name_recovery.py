@@ -34,7 +34,7 @@ def get_min_score(tokens: Tokens, start: int, end: int) -> float:
         )
     else:
         is_familiar = all(model.has_pair(left.text, right.text) for left, right in pairwise(span))
-    if is_familiar or has_word(span, "never_in_name"):
+    if is_familiar or len(span) == len(span[0].text) == 1 or has_word(span, "never_in_name"):
         return MIN_FAMILIAR_SCORE
     is_in_examples = all(count_example_words()[token.text] for token in span)
     return MIN_DOMAIN_WORD_SCORE if is_in_examples else MIN_SCORE
