@@ -182,7 +182,8 @@ portion_all: >
   not a crumb/scrap/skerrick/speck left, down to the last, clean sweep, whole shebang/kit,
   the entire thing/lot, all gone, went back for more, asked for more, full serve/portion/amount,
   2/3 lots/plates/rounds, double helping/helpings/serve, plate spotless, did not leave,
-  ($eat/it/had) all
+  ($eat/it/had) all, the whole/entirety of (his/her/their/it/lunch/breakfast/morning/afternoon),
+  in full, in its entirety, entirely, every last/single? piece/grain/thing
 implied_all: >
   finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed,
   scoffed, gobbled, hoovered, annihilated, destroyed, ate * up, knocked off (his/her),
@@ -348,7 +349,8 @@ move: >
   sent, pulled * into, now in/with,
   roped/dragged/thrown/chucked/stuck/plonked/drafted/called/booted/kicked/pinched/borrowed/posted/banished/loaned/shipped/shuffled/bounced/flicked/punted * in/into/to/over/off/across,
   graduated, migrated, defected, gatecrashing, next door, camped, parked, hanging with/in,
-  having a play/visit/go in/with, gone up/down to, stationed, based in
+  having a play/visit/go in/with, gone up/down to, stationed, based in,
+  yoinked/yanked/nabbed/poached/stolen/nicked/hauled/lured/summoned/shoved/yeeted/swept/rostered * in/into/to/over
 absent: >
   absent, absence, absences, not coming in?, will not be in/here/coming/attending,
   not in/attending/here {date}, off/home sick, sick {date}, no show,
@@ -656,7 +658,12 @@ capability: >
   what/everything/things can/you you/can help me? with?, you can help with what,
   what do you know how to do, what should i ask/say/type, things i can ask/say/do,
   what is this app/assistant/thing? for, how can you help, what to ask/say,
-  (what/else/things/stuff/all) can you do, (jobs/tasks) can you do, you can do what
+  (what/else/things/stuff/all) can you do, (jobs/tasks) can you do, you can do what,
+  kind/kinds/sort/sorts/type/types of requests/request/commands/jobs/tasks/help/info/information,
+  do/can you understand/support/handle/cover/offer, what are you (for/here/meant),
+  are you able to ($punctuation/do/help), show me around, give me a/the tour, what have you got,
+  what is your job/purpose/deal, whatcha got, what do you actually/even/exactly do,
+  what can you actually/even/exactly do
 switch: switch, switching, swap, change, flip, flick, jump, toggle, select, go to, take me, over to, back to, hop, open, set, use, view, load
 centre: $centre_noun
 all_centres: >

@@ -88,7 +88,9 @@ create_incident_draft: >
   never collect -injury -illness -incident
 create_ticket: ticket, technology fault
 
-get_ratios: ratio, numbers, team {room}, cover {room}, weak {room} briefing, never how_to
+get_ratios: >
+  ratio, numbers, team {room}, cover {room}, weak {room} briefing, never how_to,
+  never {child} -ratio
 check_break_coverage: >
   break is_question, step_away, lunch first_person is_question, toilet first_person is_question,
   cover first_person, break cover, break ratio, break check, break confirm, never {child},
@@ -96,7 +98,8 @@ check_break_coverage: >
 get_responsible_person: responsible_person, never first_person -is_question -show -tell -check
 get_briefing: >
   briefing, booking, forecast, vacancy, certificate, first_aid, ratio is_future, ratio evening,
-  summary, ratio deferred, ratio {time}, ratio future, weak {date} is_question, never how_to
+  summary, ratio deferred, ratio {time}, ratio future, weak {date} is_question, never how_to,
+  never {child} -booking
 get_room_summary: >
   summary, {room} is_question, my_room is_question, briefing {room}, briefing my_room,
   {room} status, entry {room}, never {child}, never how_to

@@ -51,6 +51,12 @@ def list_spellings() -> list[str]:
     return sorted(filter(str.isalpha, words))
 
 
+def is_plausible_double_typo(word: str, candidate: str) -> bool:
+    """Unlisted slang is often two edits from some word: "yoinked" is not "zonked"."""
+    is_familiar = len(candidate) >= 8 or count_example_words()[candidate] > 1
+    return is_familiar and word[0] == candidate[0] and len(set(word) - set(candidate)) <= 1
+
+
 def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
     model = load_language_model()
     word = tokens[index].text
@@ -59,7 +65,7 @@ def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
     for candidate, edit_count, _ in process.extract(
         word, list_spellings(), scorer=OSA.distance, score_cutoff=max_edits, limit=None
     ):
-        if edit_count > 1 and len(candidate) < 8 and not count_example_words()[candidate]:
+        if edit_count > 1 and not is_plausible_double_typo(word, candidate):
             continue
         fit = model.score_fit(candidate, tokens, index, index + 1)
         score = (
