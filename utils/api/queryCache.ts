@@ -11,15 +11,36 @@ import Constants from 'expo-constants';
 import { isForbiddenError } from './errors';
 import { CACHE_MAX_AGE_MS, queryClient } from './queryClient';
 
+/** Android cannot read back an AsyncStorage entry of more than about 2 MB. */
+const MAX_CACHE_LENGTH = 1_000_000;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
 let activeCache: { userId: string; persister: Persister; unsubscribe: () => void } | undefined;
 
 function shouldPersistQuery({ meta, state }: Query): boolean {
   return meta?.persist !== false && state.data !== undefined && !isForbiddenError(state.error);
 }
 
+/** Keeps the most recently updated queries whose JSON fits in `MAX_CACHE_LENGTH`. */
+function limitCacheLength(queries: StoredQuery[]): StoredQuery[] {
+  const newestFirst = [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const keptQueries: StoredQuery[] = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+
+  for (const query of newestFirst) {
+    const { length } = JSON.stringify(query);
+    if (length <= remainingLength) {
+      keptQueries.push(query);
+      remainingLength -= length;
+    }
+  }
+  return keptQueries;
+}
+
 /** Stores the last data of a query whose refetch failed as a success: errors don't survive JSON. */
 function serializeCache(cache: PersistedClient): string {
-  const queries = cache.clientState.queries.map((query) => ({
+  const queries = limitCacheLength(cache.clientState.queries).map((query) => ({
     ...query,
     state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
   }));
