@@ -10,7 +10,7 @@ from gumleaf.accounts.models import CentreMembership, User
 from gumleaf.accounts.permissions import list_permissions
 from gumleaf.accounts.scoping import get_active_memberships
 from gumleaf.actions.models import PendingAction
-from gumleaf.actions.selectors import describe_action
+from gumleaf.actions.selectors import describe_action, get_action_permission
 from gumleaf.assistant.cards import ActionCard
 from gumleaf.assistant.models import Message, MessageRole
 from gumleaf.assistant.reply import Reply, format_grant
@@ -65,12 +65,13 @@ def _serialize_header(message: Message) -> dict[str, Any]:
 def _serialize_content(
     message: Message, grants: set[str], actions: dict[UUID, PendingAction]
 ) -> dict[str, Any]:
-    if not grants.issuperset(message.required_grants):
+    # Retention may purge an action before its message.
+    own_actions = [actions[key] for key in message.action_ids if key in actions]
+    # An edit can change the permission that an action needs, so that one is not stored.
+    action_grants = [format_grant(action, get_action_permission(action)) for action in own_actions]
+    if not grants.issuperset([*message.required_grants, *action_grants]):
         return serialize_schema(Reply(lines=[AccessDeniedError().message]).to_content())
     action_cards = serialize_schemas(
-        ActionCard(action=describe_action(actions[action_id]))
-        for action_id in message.action_ids
-        # Retention may purge an action before its message.
-        if action_id in actions
+        ActionCard(action=describe_action(action)) for action in own_actions
     )
     return {**message.content, "cards": message.content["cards"] + action_cards}

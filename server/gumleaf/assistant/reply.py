@@ -1,15 +1,15 @@
 from dataclasses import dataclass, field
 
-from gumleaf.accounts.models import CentreMembership
 from gumleaf.accounts.permissions import Permission
 from gumleaf.actions.models import PendingAction
 from gumleaf.assistant.cards import Card, Suggestion
 from gumleaf.assistant.schemas import CentreSelection, ChatContent
+from gumleaf.common.models import CentreOwnedModel
 from gumleaf.common.schemas import Note
 
 
-def format_grant(membership: CentreMembership, permission: Permission) -> str:
-    return f"{membership.centre_id}:{permission}"
+def format_grant(row: CentreOwnedModel, permission: Permission) -> str:
+    return f"{row.centre_id}:{permission}"
 
 
 @dataclass(kw_only=True)

@@ -9,7 +9,7 @@ from django.utils import timezone
 from gumleaf.accounts.models import User
 from gumleaf.accounts.permissions import has_permission
 from gumleaf.actions.models import ActionKind, ActionState, PendingAction
-from gumleaf.actions.selectors import can_undo_action, get_content, get_required_permission
+from gumleaf.actions.selectors import can_undo_action, get_action_permission, get_content
 from gumleaf.actions.services import cancel_action, propose_undo
 from gumleaf.assistant.cards import Suggestion
 from gumleaf.assistant.interpreter import Tool
@@ -81,16 +81,14 @@ def _list_actions_of_today(scope: ChatScope) -> QuerySet[PendingAction]:
 
 def _find_latest_action(scope: ChatScope) -> PendingAction | None:
     """Lock and return the uncancelled card that was last proposed or confirmed, on any screen."""
-    permitted_kinds = [
-        kind
-        for kind in ActionKind
-        if all(has_permission(row, get_required_permission(kind)) for row in scope.memberships)
-    ]
-    return (
+    action = (
         _list_actions_of_today(scope)
-        .filter(kind__in=permitted_kinds)
         .exclude(state=ActionState.CANCELLED)
         .select_for_update(no_key=True)
         .order_by(Coalesce("confirmed_at", "created_at"))
         .last()
     )
+    if action is None:
+        return None
+    [membership] = [row for row in scope.memberships if row.centre_id == action.centre_id]
+    return action if has_permission(membership, get_action_permission(action)) else None

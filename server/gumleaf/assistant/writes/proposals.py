@@ -7,11 +7,10 @@ from gumleaf.accounts.models import CentreMembership
 from gumleaf.actions.schemas.action import ActionInput
 from gumleaf.actions.schemas.records import MAX_ITEM_COUNT, RecordInput, RecordsInput
 from gumleaf.actions.schemas.sends import SendInput
-from gumleaf.actions.selectors import get_required_permission
 from gumleaf.actions.services import propose_action
 from gumleaf.assistant.interpreter import Tool, ToolCall
 from gumleaf.assistant.interpreter.tools import DRAFT_TOOLS, WRITE_TOOLS
-from gumleaf.assistant.reply import Reply, format_grant
+from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.scope import ChatScope
 from gumleaf.assistant.writes.items import RecordDraft, build_record_draft
 from gumleaf.assistant.writes.rooms import RoomTargets
@@ -78,5 +77,4 @@ def propose_input(action_input: ActionInput, membership: CentreMembership) -> Re
         action = propose_action(membership, action_input)
     except AccessDeniedError as error:
         return Reply(lines=[error.message])
-    grant = format_grant(membership, get_required_permission(action.kind))
-    return Reply(proposed_actions=[action], required_grants={grant})
+    return Reply(proposed_actions=[action])
