@@ -40,8 +40,7 @@ class BalanceListView(APIView):
     def get(self, request: Request) -> Response:
         centres, child_ids = _get_request_scope(request, Permission.BALANCES)
         reports = build_balance_reports(centres, child_ids=child_ids)
-        # no-store keeps balances out of the phone's HTTP cache.
-        return Response(serialize_schemas(reports), headers={"Cache-Control": "no-store"})
+        return Response(serialize_schemas(reports))
 
 
 def _get_request_scope(
