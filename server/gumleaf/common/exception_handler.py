@@ -12,6 +12,7 @@ from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
+from gumleaf.common.database import replace_broken_connections
 from gumleaf.common.errors import (
     AccessDeniedError,
     DomainError,
@@ -29,6 +30,7 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
         exception = AccessDeniedError()
     if isinstance(exception, InterfaceError | OperationalError):
         logger.error("A database operation failed.", exc_info=exception)
+        replace_broken_connections()
         exception = ServiceUnavailableError(
             "database_unavailable", "Gumleaf is unavailable for a moment. Try again."
         )

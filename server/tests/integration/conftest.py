@@ -6,17 +6,11 @@ from django.conf import settings
 from django.db import connection
 
 from gumleaf.ratios.services import restore_published_rules
-from tests.integration.deployment import Deployment
-from tests.production import DEFAULT_DATABASE_URL
+from tests.integration.deployment import Deployment, build_database_url
 
 
 def generate_database_name():
     return f"test_gumleaf_{secrets.token_hex(4)}"
-
-
-def build_database_url(name):
-    address, separator, query = DEFAULT_DATABASE_URL.partition("?")
-    return f"{address.rpartition('/')[0]}/{name}{separator}{query}"
 
 
 @pytest.fixture(scope="session")

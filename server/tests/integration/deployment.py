@@ -4,9 +4,20 @@ import sys
 from contextlib import ExitStack
 
 import httpx
+import psutil
 
 from tests.integration.processes import find_free_port, run_process, wait_until
-from tests.production import SERVER_DIRECTORY, build_production_environment, run_management_command
+from tests.production import (
+    DEFAULT_DATABASE_URL,
+    SERVER_DIRECTORY,
+    build_production_environment,
+    run_management_command,
+)
+
+
+def build_database_url(name):
+    address, separator, query = DEFAULT_DATABASE_URL.partition("?")
+    return f"{address.rpartition('/')[0]}/{name}{separator}{query}"
 
 
 class Deployment(ExitStack):
@@ -16,6 +27,7 @@ class Deployment(ExitStack):
         super().__init__()
         self.directory = directory
         self.redis_port = find_free_port()
+        self.web_processes = {}
         self.environment = build_production_environment(
             DATABASE_URL=database_url,
             REDIS_URL=f"redis://127.0.0.1:{self.redis_port}/0",
@@ -41,19 +53,30 @@ class Deployment(ExitStack):
         self.redis_process.terminate()
         self.redis_process.wait()
 
-    def start_web_servers(self, count=1):
+    def start_web_servers(self, count=1, arguments=()):
         """Start `count` gunicorn processes with one worker each, and return their base URLs."""
         processes = {}
         for _ in range(count):
             address = f"127.0.0.1:{find_free_port()}"
             processes[f"http://{address}"] = self._start_module(
-                "gunicorn", "--bind", address, "--workers", "1"
+                "gunicorn", "--bind", address, "--workers", "1", *arguments
             )
-        wait_until(lambda: all(_is_ready(url, process) for url, process in processes.items()))
+        self.web_processes |= processes
+        self.wait_until_ready()
         return list(processes)
 
+    def wait_until_ready(self):
+        wait_until(lambda: all(_is_ready(*entry) for entry in self.web_processes.items()))
+
+    def kill_web_worker(self, base_url):
+        """Send SIGKILL to the server's only worker. gunicorn then starts another."""
+        [worker] = psutil.Process(self.web_processes[base_url].pid).children()
+        worker.kill()
+
     def start_worker(self):
-        self._start_module("celery", "--app", "gumleaf.config", "worker", "--concurrency", "1")
+        return self._start_module(
+            "celery", "--app", "gumleaf.config", "worker", "--concurrency", "1"
+        )
 
     def run_command(self, *arguments):
         result = run_management_command(self.environment, *arguments)

@@ -1,0 +1,30 @@
+import pytest
+
+from tests.assistant.chat.requests import post_chat
+from tests.centre_system.stub import Reply
+from tests.integration.faults.endpoints import serve_endpoint
+from tests.integration.processes import wait_until
+
+pytestmark = pytest.mark.integration
+
+REQUEST_COUNT = 30
+UNKNOWN_PHRASING = "purple monkey dishwasher"
+
+
+def test_ratios_answers_while_30_chat_requests_wait_on_the_model(
+    deployment, executor, clients, centre, children
+):
+    client = clients[0]
+    with serve_endpoint(deployment.environment["ASSISTANT_MODEL_URL"]) as model:
+        model.replies = [Reply(200, is_delayed=True)] * REQUEST_COUNT
+        chats = []
+        for _ in range(REQUEST_COUNT):
+            chats.append(executor.submit(post_chat, client, UNKNOWN_PHRASING, centre))
+            wait_until(lambda: len(model.requests) == len(chats))
+
+        [report] = client.get("/ratios").json()
+        waiting_count = sum(not chat.done() for chat in chats)
+
+    assert report["service"]["childCount"] == len(children)
+    assert waiting_count == REQUEST_COUNT
+    assert {chat.result().json()["code"] for chat in chats} == {"assistant_unavailable"}

@@ -1,0 +1,59 @@
+import json
+import signal
+
+import pytest
+from websockets.sync.client import connect
+
+from gumleaf.accounts.sessions import create_session
+from tests.action_requests import build_item, post_confirm, save_records
+from tests.assistant.chat.requests import get_action, send_request
+from tests.integration.faults.cards import assert_saved_exactly
+from tests.integration.processes import START_TIMEOUT_SECONDS, wait_until
+
+pytestmark = pytest.mark.integration
+
+
+@pytest.fixture
+def stopped_redis(deployment):
+    deployment.stop_redis()
+    yield
+    deployment.start_redis()
+
+
+@pytest.fixture
+def unresponsive_redis(deployment):
+    deployment.redis_process.send_signal(signal.SIGSTOP)
+    yield
+    deployment.redis_process.send_signal(signal.SIGCONT)
+
+
+@pytest.mark.parametrize("outage", ["stopped_redis", "unresponsive_redis"])
+def test_chat_request_is_saved_once_during_an_outage(request, outage, clients, centre, children):
+    request.getfixturevalue(outage)
+
+    card = get_action(send_request(clients[0], "Wet nappy for the whole room", centre))
+    post_confirm(clients[0], card)
+
+    assert_saved_exactly(post_confirm(clients[1], card).json())
+
+
+def test_open_socket_gets_events_again_after_a_restart(
+    deployment, base_urls, clients, centre, educator, children
+):
+    headcount = build_item("record_headcount", children[0], item={"isSelected": True})
+
+    def save_and_receive_event():
+        save_records(clients[0], centre, headcount)
+        try:
+            return socket.recv(timeout=1)
+        except TimeoutError:
+            return None
+
+    with connect(f"{base_urls[1].replace('http', 'ws')}/events", proxy=None) as socket:
+        socket.send(create_session(educator.user))
+        socket.recv(START_TIMEOUT_SECONDS)
+        deployment.stop_redis()
+        deployment.start_redis()
+        event = json.loads(wait_until(save_and_receive_event))
+
+    assert event == {"type": "centreChanged", "centreId": str(centre.id)}
