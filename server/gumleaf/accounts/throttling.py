@@ -56,4 +56,6 @@ PASSWORD_RESETS_BY_ADDRESS = RateLimit("password_resets_by_address", 50)
 
 def get_client_address(request: HttpRequest | Request) -> str:
     """Return the client's IP address, trusting X-Forwarded-For only as far as NUM_PROXIES."""
-    return BaseThrottle().get_ident(request if isinstance(request, Request) else Request(request))
+    api_request = request if isinstance(request, Request) else Request(request)
+    # A request over a Unix socket has no address.
+    return BaseThrottle().get_ident(api_request) or "unknown"

@@ -4,6 +4,8 @@ from django.core.files.uploadedfile import UploadedFile
 from django.db.models import BigIntegerField
 from rest_framework import serializers
 
+from gumleaf.communications.serializers import BinaryFileField
+
 MAX_AUDIO_MEGABYTES = 5
 
 
@@ -17,7 +19,7 @@ class HistoryQuerySerializer(serializers.Serializer[Any]):
 
 
 class TranscriptionRequestSerializer(serializers.Serializer[Any]):
-    audio = serializers.FileField()
+    audio = BinaryFileField()
     language = serializers.RegexField(r"^[a-z]{2,3}(-[A-Za-z0-9]{2,8})*$", default="en-AU")
 
     def validate_audio(self, audio: "UploadedFile[bytes]") -> "UploadedFile[bytes]":

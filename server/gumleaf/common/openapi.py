@@ -3,6 +3,7 @@ from typing import Any
 from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import Direction
+from rest_framework.fields import TimeField
 
 from gumleaf.common.schemas import ErrorResponse
 from gumleaf.common.serializers import TaggedUnionField, get_serializer
@@ -23,6 +24,16 @@ class TaggedUnionExtension(OpenApiSerializerFieldExtension):
                 "mapping": references,
             },
         }
+
+
+class LocalTimeExtension(OpenApiSerializerFieldExtension):
+    """OpenAPI's "time" format requires seconds and a UTC offset, and local times have neither."""
+
+    target_class = TimeField
+    match_subclasses = True
+
+    def map_serializer_field(self, auto_schema: AutoSchema, direction: Direction) -> dict[str, Any]:
+        return {"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$", "example": "08:15"}
 
 
 class ErrorAwareSchema(AutoSchema):

@@ -4,6 +4,7 @@ from inflection import camelize
 from rest_framework import serializers, status
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.throttling import SimpleRateThrottle
 from rest_framework.views import APIView
 
 from gumleaf.common.serializers import get_serializer, serialize_schema
@@ -26,9 +27,17 @@ class SyncRemovalSerializer(serializers.Serializer[Row]):
     )
 
 
+class SyncThrottle(SimpleRateThrottle):
+    rate = "600/minute"
+
+    def get_cache_key(self, request: Request, view: APIView) -> str:
+        return f"throttle_sync_{get_request_connection(request).id}"
+
+
 class SyncView(APIView):
     authentication_classes = [SyncKeyAuthentication]
     permission_classes = [HasSyncKey]
+    throttle_classes = [SyncThrottle]
 
 
 class HeartbeatView(SyncView):

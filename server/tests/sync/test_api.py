@@ -110,3 +110,9 @@ def test_error_that_quotes_a_lone_surrogate_is_rendered(sync_client):
     response = sync_client.post("/sync/child-attendance", body, content_type="application/json")
 
     assert response.json()["results"][0]["status"] == "failed"
+
+
+def test_second_person_with_the_same_email_fails(post_rows):
+    rows = [{"name": name, "email": "office@example.com"} for name in ("Jess Carter", "Mei Lin")]
+
+    assert post_rows("staff", *rows) == ["created", "failed"]

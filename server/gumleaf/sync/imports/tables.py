@@ -85,7 +85,10 @@ def _read_xlsx(content: bytes) -> Table:
     try:
         _validate_workbook_size(content)
         dataset = tablib.Dataset().load(content, "xlsx", headers=False, read_only=False)
-    except (zipfile.BadZipFile, KeyError, OSError, SyntaxError, ValueError) as error:
+    except UnusableFileError:
+        raise
+    # openpyxl has no exception type for a corrupt workbook: any of a dozen built-in ones escapes.
+    except Exception as error:
         raise UnusableFileError(
             'The file isn\'t a readable .xlsx workbook. Save it again, or as "CSV UTF-8".'
         ) from error

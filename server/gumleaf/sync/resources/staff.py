@@ -7,6 +7,7 @@ from django.db.models import QuerySet
 
 from gumleaf.accounts.models import CentreMembership, User
 from gumleaf.accounts.services import send_invitation
+from gumleaf.centres.models import Centre
 from gumleaf.common.errors import RuleViolationError
 from gumleaf.sync.resources.base import Resource, RowChange
 from gumleaf.sync.resources.values import (
@@ -28,9 +29,15 @@ class StaffResource(Resource[CentreMembership]):
     serializer_class = SyncStaffMemberSerializer
     is_match_key_unique = True
 
+    def __init__(self, centre: Centre) -> None:
+        super().__init__(centre)
+        self._account_values_by_user: dict[User, dict[str, Any]] = {}
+
     def resolve_values(self, row: Row) -> dict[str, Any]:
+        user = self._resolve_user(row)
+        self._validate_same_account_values(user, row)
         values = {
-            "user_id": self._resolve_user(row).id,
+            "user_id": user.id,
             **pick_filled_values(row, "role", "is_active"),
             **pick_flags(row, "financial_access"),
         }
@@ -76,6 +83,16 @@ class StaffResource(Resource[CentreMembership]):
                 "email", "email_taken", "This email belongs to someone with another ID."
             )
         return user
+
+    def _validate_same_account_values(self, user: User, row: Row) -> None:
+        values = pick_filled_values(row, *ACCOUNT_FIELDS)
+        if self._account_values_by_user.setdefault(user, values) != values:
+            raise RuleViolationError(
+                "email",
+                "duplicate",
+                "An earlier row has the same email or ID with different details. "
+                "Give each person their own.",
+            )
 
     def _can_edit_account(self, user: User) -> bool:
         # Whoever sets the e-mail and mobile can take the account over, so one centre's key or file
