@@ -97,7 +97,7 @@ def interpret_with_repairs(
 def count_gaps(interpretation: Interpretation) -> int:
     """Count what the user would be asked for."""
     if not interpretation.calls:
-        return 2 if interpretation.unmatched_parts else 0
+        return len(interpretation.unmatched_parts)
     return sum(lacks_name(call) + lacks_value(call) for call in interpretation.calls)
 
 
@@ -110,8 +110,12 @@ def interpret_with_recovery(
     for recover_tokens in (partial(recover_name, request_text=text, context=context), recover_word):
         if count_gaps(best) and (recovered := recover_tokens(tokens)):
             attempt = interpret_with_repairs(recovered, text, context, history)
-            is_complete = attempt.calls and not attempt.unmatched_parts
-            if is_complete and count_gaps(attempt) < min(count_gaps(best), 1 + bool(best.calls)):
+            max_gap_count = count_gaps(best) - 1 if best.calls else 0
+            if (
+                attempt.calls
+                and not attempt.unmatched_parts
+                and count_gaps(attempt) <= max_gap_count
+            ):
                 tokens, best = recovered, attempt
     return best
 

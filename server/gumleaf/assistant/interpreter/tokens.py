@@ -1,8 +1,9 @@
 """The token that every stage reads and returns."""
 
 import datetime as dt
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from enum import StrEnum, auto
+from itertools import pairwise
 from typing import NamedTuple
 
 from gumleaf.assistant.interpreter.calls import Reference
@@ -66,6 +67,8 @@ Tokens = Sequence[Token]
 SpanMatch = tuple[int, Token]
 """The index after a matched span, and the token that replaces the span."""
 
+SpanMatcher = Callable[[Tokens, int], SpanMatch | None]
+
 BOUNDARY = Token(".", kind=Kind.PUNCTUATION)
 
 
@@ -105,9 +108,7 @@ def merge_tokens(tokens: Tokens, kind: Kind) -> Token:
     return Token(kind.placeholder, tokens[0].start, tokens[-1].end, kind)
 
 
-def replace_spans(
-    tokens: Tokens, match_span: Callable[[Tokens, int], SpanMatch | None]
-) -> list[Token]:
+def replace_spans(tokens: Tokens, match_span: SpanMatcher) -> list[Token]:
     """Scan from left to right and replace each span that `match_span` finds at an index."""
     result = []
     index = 0
@@ -121,3 +122,8 @@ def quote_tokens(tokens: Tokens, request_text: str) -> str:
     """Return the user's own words for `tokens`, without the punctuation around them."""
     words = [token for token in tokens if token.kind is not Kind.PUNCTUATION]
     return request_text[words[0].start : words[-1].end] if words else ""
+
+
+def cut_tokens(tokens: Tokens, indexes: Iterable[int]) -> list[Tokens]:
+    bounds = sorted({0, *indexes, len(tokens)})
+    return [tokens[start:end] for start, end in pairwise(bounds)]

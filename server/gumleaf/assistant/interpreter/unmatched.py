@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
 from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls
 from gumleaf.assistant.interpreter.arguments.quantities import is_amount, select_times
 from gumleaf.assistant.interpreter.calls import DialogueAct, SkippedPart, ToolCall, UnmatchedPart
@@ -96,6 +97,12 @@ def find_skipped_parts(entries: Sequence[ClauseCalls], request_text: str) -> lis
     parts = []
     for clause, calls in entries:
         acts = [clause.act] if clause.act and not calls and is_understood(clause) else []
+        is_remark = clause.act is DialogueAct.SMALL_TALK or (
+            clause.act in (DialogueAct.INTENTION, DialogueAct.NEGATION)
+            and not has_concept(clause.tokens, *get_concept_group("informative"))
+        )
+        if is_remark and any(entry.calls for entry in entries):
+            acts = []
         if clause.tool in CHILD_RECORD_TOOLS or clause.tool is None:
             acts += [act for act in UNRECORDED_ACTS if has_concept(clause.tokens, act)]
         text = quote_tokens(clause.tokens, request_text)

@@ -11,7 +11,6 @@ from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
 from gumleaf.assistant.interpreter.entities.amounts import ML_PER_OUNCE
 from gumleaf.assistant.interpreter.tokens import Kind, has_concept, select_kind
-from gumleaf.assistant.interpreter.vocabulary import has_word
 
 
 def share_candidate(child: Reference, others: References) -> bool:
@@ -45,7 +44,7 @@ def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCal
         earlier = ToolCall(
             stated.tool, *target, time=earlier.time, date=earlier.date, detail=detail
         )
-    is_addition = has_concept(clause.tokens, "same") or has_word(clause.openers, "addition")
+    is_addition = has_concept(clause.tokens, "same") or clause.is_addition
     if is_addition and {earlier.detail, stated.detail} == {"wet", "soiled"}:
         stated = replace(stated, detail="wet_and_soiled")
     if (

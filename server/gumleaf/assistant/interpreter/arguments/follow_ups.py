@@ -59,10 +59,21 @@ def adopt_earlier_tool(
     return clause
 
 
+def is_marked_as_correction(clause: Clause) -> bool:
+    """A "no" marks one only at the start, and not in "wet nappy for Leo, no poo"."""
+    cue_tokens = clause.tokens if clause.is_elliptical else clause.tokens[: len(clause.openers) + 2]
+    return (
+        any("correction" in token.concepts and token.text != "not" for token in cue_tokens)
+        or has_concept(clause.tokens, "edit", "meant", "mistake")
+        or any(token.is_excluded and token.text == "not" for token in clause.tokens)
+        or (has_concept(clause.tokens, "correction") and not clause.children)
+    )
+
+
 def is_correction(stated: ToolCall, earlier: ToolCall, clause: Clause) -> bool:
     tokens = clause.tokens
-    is_addition = has_concept(tokens, "same", "another") or has_word(clause.openers, "addition")
-    is_marked = has_concept(tokens, "correction", "edit")
+    is_addition = has_concept(tokens, "same", "another", "forget") or clause.is_addition
+    is_marked = is_marked_as_correction(clause)
     if stated.tool in READ_TOOLS or earlier.tool in READ_TOOLS or has_concept(tokens, "another"):
         return False
     is_same_target = not (stated.room or stated.staff) and all(
@@ -79,6 +90,10 @@ def is_correction(stated: ToolCall, earlier: ToolCall, clause: Clause) -> bool:
         is_later_event = is_addition and stated.time and earlier.time and not is_marked
         is_answer = clause.is_elliptical or corrections.fills_gap(earlier, stated)
         return (is_marked or is_answer) and not is_later_event
+    if any(
+        corrections.share_candidate(each, earlier.children) for each in stated.excluded_children
+    ):
+        return True
     names_only = set(list_stated_fields(stated)) <= {"children", "excluded_children", "room"}
     is_answer = clause.is_elliptical and (names_only or corrections.is_unresolved(earlier))
     return (is_marked or is_answer) and not is_addition
@@ -156,8 +171,10 @@ def resolve_follow_ups(
     is_new_round = any(call.room for entry in entries for call in entry.calls)
 
     def is_independent(clause: Clause) -> bool:
-        refers_back = clause.is_elliptical or has_concept(
-            clause.tokens, "correction", "edit", "same"
+        refers_back = (
+            clause.is_elliptical
+            or is_marked_as_correction(clause)
+            or has_concept(clause.tokens, "same")
         )
         return (latest.is_confirmed or is_new_round) and not refers_back
 
@@ -179,7 +196,7 @@ def inherit_earlier_target(entry: ClauseCalls, earlier: Calls) -> ClauseCalls:
         if call.children or call.staff or (not is_singular and (call.room or call.destination_room))
     ]
     has_reference = has_concept(clause.tokens, "child_pronoun", "there", "same", "relative")
-    is_continuation = has_word(clause.openers, "addition") or clause.tool is Tool.END_SLEEP
+    is_continuation = clause.is_addition or clause.tool is Tool.END_SLEEP
     follows_question = (
         bool(sources) and sources[-1] is earlier[-1] and earlier[-1].tool in READ_TOOLS
     )

@@ -8,6 +8,7 @@ from gumleaf.assistant.interpreter.tokens import (
     get_token,
     has_concept,
     quote_tokens,
+    select_kind,
 )
 from gumleaf.assistant.interpreter.tools import Tool
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
@@ -44,6 +45,9 @@ def find_instruction(tokens: Tokens, tool: Tool) -> tuple[int, int]:
         return 0, skip_words(tokens, 0, "append_lead") if has_concept(tokens, "append") else 0
     start = skip_words(tokens, index - 1, "instruction_word", step=-1) + 1
     if tool is Tool.CREATE_MESSAGE_DRAFT:
+        if is_word(get_token(tokens, start - 1), "recipient"):  # "Give Kai's folks a heads up."
+            recipient_start = skip_words(tokens, start - 1, "recipient_phrase", step=-1)
+            start = skip_words(tokens, recipient_start, "instruction_word", step=-1) + 1
         return start, start + find_message_lead_end(tokens[start:], index - start)
     end = index + 1
     for next_index in range(end, len(tokens)):
@@ -62,10 +66,13 @@ def select_recipient_tokens(tokens: Tokens) -> Tokens:
 
 def quote_body(tokens: Tokens, request_text: str) -> str:
     words = [index for index, token in enumerate(tokens) if token.kind is not Kind.PUNCTUATION]
-    if not words or all(is_word(tokens[index], "instruction_word") for index in words):
+    if all(is_word(tokens[i], "instruction_word") or tokens[i].kind is Kind.CHILD for i in words):
         return ""
     question_mark = "?" if get_text(tokens, words[-1] + 1) == "?" else ""
     body = quote_tokens(tokens, request_text)
+    for token in select_kind(tokens, Kind.PUNCTUATION):
+        if token.end - token.start > 1:  # Dictated as "comma" or "full stop".
+            body = body.replace(f" {request_text[token.start : token.end]}", token.text)
     return body + ")" * (body.count("(") > body.count(")")) + question_mark
 
 
@@ -81,6 +88,7 @@ def find_free_text(tokens: Tokens, tool: Tool, request_text: str) -> str | None:
         # "Leave out Ruby's family" would name her to every other family.
         tokens = tokens[: next((i for i in range(end, len(tokens)) if tokens[i].is_excluded), None)]
         tokens = tokens[: skip_words(tokens, len(tokens) - 1, "conjunction", step=-1) + 1]
+    end += [token.text for token in tokens[end : end + 2]] == ["to", "say"]
     before = quote_body(tokens[skip_words(tokens, 0, "opener") : start], request_text)
     after = quote_body(tokens[skip_words(tokens, end, "body_opener") :], request_text)
     return ". ".join(filter(None, (before, after))) or None

@@ -19,7 +19,6 @@ from gumleaf.assistant.interpreter.arguments.write_calls import (
     set_target,
 )
 from gumleaf.assistant.interpreter.calls import ToolCall
-from gumleaf.assistant.interpreter.clauses.boundaries import is_instruction, is_question
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.tokens import Kind, has_concept, has_kind, select_kind
@@ -75,7 +74,7 @@ def inherit_occasion(
 
 def is_listed_read(clause: Clause) -> bool:
     """Tell whether `clause` is a further item of a list, with no verb or question of its own."""
-    is_bare = not (is_instruction(clause) or is_question(clause) or clause.is_elliptical)
+    is_bare = not (clause.is_instruction or clause.is_question or clause.is_elliptical)
     return (clause.tool in READ_TOOLS or clause.tool is Tool.RECORD_HEADCOUNT) and is_bare
 
 

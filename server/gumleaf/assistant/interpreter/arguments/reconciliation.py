@@ -12,7 +12,6 @@ from gumleaf.assistant.interpreter.arguments.targets import (
     get_user_room,
 )
 from gumleaf.assistant.interpreter.calls import DialogueAct, Reference, ToolCall
-from gumleaf.assistant.interpreter.clauses.boundaries import is_instruction
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import (
     describe_same_event,
@@ -58,7 +57,7 @@ def add_exceptions(call: ToolCall, entries: Sequence[ClauseCalls]) -> ToolCall:
 
 def is_explanation(call: ToolCall, clause: Clause, all_calls: Sequence[ToolCall]) -> bool:
     """Tell whether `call` only explains another: "except Leo, he's asleep", "Tom's back so"."""
-    if is_instruction(clause) or call.time is not None:
+    if clause.is_instruction or call.time is not None:
         return False
     if call.staff:
         return any(other.tool in STAFF_TOOLS and not other.staff for other in all_calls)

@@ -52,7 +52,7 @@ def load_conditions() -> dict[str, list[Condition]]:
 
 def collect_facts(tokens: Tokens, *moods: Mood) -> set[str]:
     facts = collect_concepts(tokens, *moods) | (collect_concepts(tokens) & TARGET_FACTS)
-    facts |= {f"is_{token.mood}" for token in tokens}
+    facts |= {"anything", *(f"is_{token.mood}" for token in tokens)}
     facts |= {
         token.text
         for token in tokens

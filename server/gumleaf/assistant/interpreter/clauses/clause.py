@@ -2,17 +2,19 @@
 
 from dataclasses import dataclass, replace
 
+from gumleaf.assistant.interpreter.annotation.exclusions import has_room_target
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.classification.classifier import classify_clause
-from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, get_token, has_concept
+from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, get_token, has_concept
 from gumleaf.assistant.interpreter.tools import READ_TOOLS, Tool
-from gumleaf.assistant.interpreter.vocabulary import skip_words
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
 
 LEAD_LENGTH = 6
 MIN_SCORE = -0.65
 MIN_READ_SCORE = -0.85
 CONFIDENT_SCORE = -0.4
+CLEAR_SCORE = 0.3
 UNSUPPORTED = "unsupported"
 FOLLOW_UP = "follow_up"
 TOOLS_BY_LABEL = {tool.value: tool for tool in Tool}
@@ -58,6 +60,29 @@ class Clause:
     @property
     def first_word(self) -> Token:
         return get_token(self.tokens, len(self.openers))
+
+    @property
+    def is_clear_tool(self) -> bool:
+        return self.tool is not None and self.score > CLEAR_SCORE
+
+    @property
+    def has_target(self) -> bool:
+        return bool(self.children) or has_room_target(self.tokens)
+
+    @property
+    def is_addition(self) -> bool:
+        return has_word(self.openers, "addition")
+
+    @property
+    def is_question(self) -> bool:
+        return any(token.mood is Mood.QUESTION for token in self.tokens)
+
+    @property
+    def is_instruction(self) -> bool:
+        """The clause addresses the assistant rather than narrating."""
+        if self.tool in READ_TOOLS and is_word(self.first_word, "question_word"):
+            return True
+        return is_word(self.first_word, "command") or "polite" in self.first_word.concepts
 
 
 def label_tokens(marked_tokens: Tokens) -> Clause:

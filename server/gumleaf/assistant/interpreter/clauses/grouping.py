@@ -7,18 +7,14 @@ from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.clauses.background import demote_background
-from gumleaf.assistant.interpreter.clauses.boundaries import (
-    RECORD_EDIT_TOOLS,
-    has_target,
-    starts_new_clause,
-)
+from gumleaf.assistant.interpreter.clauses.boundaries import starts_new_clause
 from gumleaf.assistant.interpreter.clauses.clause import (
     UNSUPPORTED,
     Clause,
     build_clause,
     label_tokens,
 )
-from gumleaf.assistant.interpreter.clauses.ellipsis import is_elliptical
+from gumleaf.assistant.interpreter.clauses.ellipsis import count_unexplained_words, is_elliptical
 from gumleaf.assistant.interpreter.clauses.fragments import split_fragments
 from gumleaf.assistant.interpreter.clauses.tool_relations import (
     PERIOD_END_TOOLS,
@@ -30,6 +26,7 @@ from gumleaf.assistant.interpreter.tools import (
     CHILD_RECORD_TOOLS,
     FREE_TEXT_TOOLS,
     READ_TOOLS,
+    RECORD_EDIT_TOOLS,
     STAFF_TOOLS,
     WRITE_TOOLS,
     Tool,
@@ -85,14 +82,14 @@ def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Cl
         is_question = joined.tool is Tool.SEARCH_HELP and not current.children
         return joined if is_question and fragment.tool is Tool.SEARCH_HELP else current
     if fragment.act is DialogueAct.CANCEL or has_concept(fragment.tokens, "retraction"):
-        if has_concept(joined.tokens, "mistake", "entry") and has_target(current):
+        if has_concept(joined.tokens, "mistake", "entry") and current.has_target:
             return replace(joined, label=Tool.VOID_RECORD, score=fragment.score)
         return current if current.tool in RECORD_EDIT_TOOLS else fragment
     parts = [part for part in (current, fragment) if part.tool]
     if not parts:
         is_guess = joined.tool in WRITE_TOOLS and joined.score < -OUTVOTING_MARGIN / 2
         return replace(joined, label=UNSUPPORTED) if is_guess else joined
-    if not has_target(joined) and not has_concept(joined.tokens, "child_pronoun"):
+    if not joined.has_target and not has_concept(joined.tokens, "child_pronoun"):
         parts = [
             part for part in parts if part.tool not in CHILD_RECORD_TOOLS or part.score > 0.5
         ] or parts
@@ -118,6 +115,15 @@ def list_remark_tokens(clause: Clause) -> frozenset[Token]:
     return frozenset(clause.tokens) if is_remark else clause.remark_tokens
 
 
+def is_unaccounted(fragment: Clause) -> bool:
+    """Tell "and order more paint", which must be reported, from "please note the check"."""
+    if fragment.label != UNSUPPORTED or fragment.unsupported_fragments:
+        return False
+    if has_concept(fragment.tokens, "illness", "injury", "supplies") or fragment.score > 0:
+        return True
+    return bool(list_remark_tokens(fragment)) and count_unexplained_words(fragment.tokens) > 1
+
+
 def join_clauses(current: Clause, fragment: Clause) -> Clause:
     tokens = [*current.tokens, *fragment.tokens]
     remark_tokens = list_remark_tokens(current) | list_remark_tokens(fragment)
@@ -128,11 +134,7 @@ def join_clauses(current: Clause, fragment: Clause) -> Clause:
         and (whole := label_tokens(tokens)).score > OUTVOTING_MARGIN
     ):
         joined = whole if whole.tool else joined
-    unsupported = tuple(
-        part.tokens
-        for part in (current, fragment)
-        if part.label == UNSUPPORTED and not part.unsupported_fragments
-    )
+    unsupported = tuple(part.tokens for part in (current, fragment) if is_unaccounted(part))
     return replace(
         choose_label_source(current, fragment, joined),
         tokens=tokens,

@@ -8,6 +8,18 @@ meal_portion: portion_all, portion_most, portion_some, portion_none, implied_all
 meal_type: breakfast, morning_tea, lunch, afternoon_tea, late_snack
 scope: whole_room, my_room, all_centres, other_centre
 
+# A fragment beside a child record is about the user only with one of these.
+staff: first_person, break, clock_in, clock_out, responsible_person, cover, non_contact
+
+# A fragment with one of these is never dismissed as a remark.
+informative: >
+  wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing, portion_all, portion_most,
+  portion_some, portion_none, implied_all, implied_some, breakfast, morning_tea, lunch,
+  afternoon_tea, late_snack, mistake, entry, question_tag, cot, breathing, check, unchanged, nappy,
+  toilet, bottle, sleep, slept, sleep_start, wake, rest, sunscreen, whole_room, my_room, technology,
+  fault, body_part, first_aid, ratio, break, arrive, depart, collect, both, same, in, out, up, down,
+  gone, came
+
 # "No" negates only these: "no sleep" is a negation and "no it was Leo" is not.
 negated_by_no: >
   nappy, change, wet, soiled, toilet, accident, sleep, sleep_start, rest, bottle, sunscreen, meal,
@@ -43,13 +55,5 @@ after get_health_alerts: in
 after get_room_summary: in
 after create_message_draft: all_families
 after sign_out_staff: out
-staff: first_person, break, clock_in, clock_out, responsible_person, cover, non_contact
-informative: >
-  wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing, portion_all, portion_most,
-  portion_some, portion_none, implied_all, implied_some, breakfast, morning_tea, lunch,
-  afternoon_tea, late_snack, mistake, entry, question_tag, cot, breathing, check, unchanged, nappy,
-  toilet, bottle, sleep, slept, sleep_start, wake, rest, sunscreen, whole_room, my_room, technology,
-  fault, body_part, first_aid, ratio, break, arrive, depart, collect, both, same, in, out, up, down,
-  gone, came
 after end_sleep: finish
 after get_contacts: relative

@@ -34,7 +34,8 @@ dry: >
   dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet,
   no wet/wee/urine $comma/and/or? no poo/dirty/stool/soiled, not wet or/not dirty/soiled,
   neither wet nor dirty/soiled
-wet_and_soiled: the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty
+wet_and_soiled: >
+  the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty
 both: both
 nothing: >
   nothing, nil, nada, zilch, no luck/result/results/success/joy/go/action/output/dice,
@@ -65,6 +66,8 @@ toilet_accident: >
   $wet_verb himself/herself/themselves, (wee/poo/2/1/it) in his/her/their $clothes,
   can/could not hold, $wet_verb on floor/carpet/mat/bed,
   (urine/stool/motion) in his/her/the? $clothes
+in_nappy: in (his/her/the/their?) (nappy/pull/pullup)
+attempt: tried/try/trying/attempted (to/for), had a try
 
 # Sleep and rest
 sleep_start: >
@@ -98,7 +101,8 @@ down: >
   down, $go down, $put/laid/settled/got * down, settled, tucked * in,
   down for $own? nap/sleep/snooze/kip,
   $put * down for $own? (morning/afternoon?) nap/sleep/snooze/kip
-sleep: sleep, nap, naps, snooze, kip, zzz, zz, zzzz, siesta, catnap, shut eye, shuteye, sleeps, a wink
+sleep: >
+  sleep, nap, naps, snooze, kip, zzz, zz, zzzz, siesta, catnap, shut eye, shuteye, sleeps, a wink
 slept: slept, napped, snoozed, kipped, dozed, sleeped
 wake: >
   awake, woke, woken, wake, wakes, waking, waked, awoke, awoken, awakened, wakeup, wakey,
@@ -117,6 +121,7 @@ wake: >
   $come/got/is/hopped/'s off his/her bed/mat,
   stand/stood/sit/sat/$get up from $own? bed/cot/mat/sleep
 up: up, $get * up
+lasted: lasted/went (until)
 rest: >
   rest, rested, resting, rests, quiet time, lie/lay/laid/lying/lied/laying down, liedown, laydown,
   down time, downtime, relaxed, relaxing, relaxation, chilled, chill, chilling,
@@ -142,7 +147,9 @@ check: >
   look in, had a look, glance, glanced, peep, peeped, sussed, poked my nose, been in to? see/check,
   look see, optic, check/checked/checking * in (his/her/the/their/bed/on),
   popped/looked/went/been/called in on, (i) look/see/watch/saw (the/{child}/all)
-breathing: breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising, colour $be? good, good colour
+breathing: >
+  breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising,
+  colour $be? good, good colour
 cot: cot, cots, bed, beds, mat, mats, stretcher, cot/sleep room, sleepers, crib, bassinet
 ongoing: been, for the last/past
 unchanged: >
@@ -161,10 +168,12 @@ meal: >
   meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
   servings, helping, helpings, cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
   clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty
+bites: bites, spoonfuls, mouthfuls, a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites
 food: >
-  pasta, rice, sandwich, sandwiches, sanga, sangas, fruit, toast, cereal, porridge, weetbix, yoghurt, yogurt, puree, veggies, vegies,
-  vegetables, banana, apple, crackers, cheese, spag bol, spaghetti, curry, soup, chicken, noodles, muffin, mash, pikelets, lasagne,
-  watermelon, bolognese, risotto, sausages, pizza, wrap, oats, biscuit, bikkies, sushi
+  pasta, rice, sandwich, sandwiches, sanga, sangas, fruit, toast, cereal, porridge, weetbix,
+  yoghurt, yogurt, puree, veggies, vegies, vegetables, banana, apple, crackers, cheese, spag bol,
+  spaghetti, curry, soup, chicken, noodles, muffin, mash, pikelets, lasagne, watermelon, bolognese,
+  risotto, sausages, pizza, wrap, oats, biscuit, bikkies, sushi
 breakfast: breakfast
 morning_tea: morning tea/snack/fruit, fruit time/break, recess, little lunch
 lunch: lunch, lunches, lunchtime, lunch time
@@ -248,6 +257,9 @@ offer: offered, offer, made, made up, prepared, warmed, out of
 leftover: >
   left, left over, leftover, remaining, all but, leaving, remained, tipped out, short of,
   left (about/around/only/just?) ({number}/{amount})
+half_bottle: >
+  ({amount}) ($comma?) (about/so/only?) half (of?) (his/her/the/a) (bottle),
+  half (of?) (his/her/the/a) (bottle) ($comma?) (about/so/only?) ({amount})
 
 sunscreen: >
   sunscreen, sunscreened, sunscreening, suncreamed, spf, spf {number}, zinc, zinced,
@@ -292,6 +304,7 @@ arrive: >
   leave/left (him/her/{child}) (with/here/at) (us/me/the/{time}/at),
   ({child}/he/she/now/just/already/is) reach (with/at/here/centre/the/already/now/$punctuation),
   entered/enter/presented (at/the/with), $come inside (at/with)
+came: came, come, brought/bring, landed, reached, made it, appeared, dumped, on board
 here: here, present, on site, onsite, attending, attended
 in: in
 out: out
@@ -313,6 +326,7 @@ depart: >
   walked/walking/rode/riding home, finished for the day, close/closed off {child} 's attendance,
   $go back (already/$punctuation), $go/return/returned/back home, exit, dispersed, dismissed,
   $go out (already/with), $go away with, (is) leave (already/with/at/now), checkout
+gone: left, leave, leaves, leaving, gone, home, bounced, dipped, went with
 collect: >
   picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
   fetched, fetch, picked,
@@ -356,8 +370,10 @@ absent: >
   not in/attending/here {date}, off/home sick, sick {date}, no show,
   staying/stayed/kept/keeping * at? home, on holiday/holidays, not attending, not come {date},
   at home {date}, called in sick, day off, away ({date})
+away: away
 return: >
-  returned, return, returns, $be/$come/got back, $sign * back in, back from, brought/dropped * back, back again, re sign, back on site
+  returned, return, returns, $be/$come/got back, $sign * back in, back from, brought/dropped * back,
+  back again, re sign, back on site
 headcount: >
   headcount, count/counted/counting the/some? heads/noses, roll call, rollcall,
   count/counted/counting all? the/my/our? $children_noun/room/everyone/them/{room},
@@ -379,8 +395,9 @@ undo: >
   take off {child} 's, discard (the/my) (last/previous), get that off, toss (that/it/the), turf,
   was/is a mistake/error ($punctuation), never happened, should not be there
 cancel: >
-  cancel, never mind, nevermind, nvm, forget it/that, forget about it/that, scratch that/it, discard, dismiss, abort, disregard, ignore that/it/this,
-  do not worry/bother, do not save/send/log/record it/that/this, leave it
+  cancel, never mind, nevermind, nvm, forget it/that, forget about it/that, scratch that/it,
+  discard, dismiss, abort, disregard, ignore that/it/this, do not worry/bother,
+  do not save/send/log/record it/that/this, leave it
 retraction: just kidding, only joking, never mind, nevermind, nvm
 mistake: >
   mistake, mistakenly, wrong, wrongly, by accident, accidentally, error, in error, twice, duplicate,
@@ -438,7 +455,8 @@ start: $start
 finish: $finish, close, wrap * up
 cover: cover, covering, covered, coverage, relieve, relieving, relief, filling/fill/stepping in
 non_contact: >
-  non contact, noncontact, programming, planning, office, off the? floor, admin, paperwork, kitchen, meeting, documentation, prep time, study time
+  non contact, noncontact, programming, planning, office, off the? floor, admin, paperwork, kitchen,
+  meeting, documentation, prep time, study time
 responsible_person: >
   rp, responsible person/persons/educator/officer, person responsible, responsible, in charge,
   nominated/certified supervisor, supervisor, running the show/place/joint/centre, the boss,
@@ -467,10 +485,17 @@ tell: >
   alert {child}/the/all, warn, thank {child}, say to, pass on,
   let (the/all/his/her/their/my/our/{child}/{room}/$relative/them/everyone),
   update ({child}/the/all/his/her)
-all_families: families, parents, mums and dads, all/every/each the/our/my? families/parents/family/parent
-append: add that/in, also say/mention, and say/mention, mention, put in that, include that, add to it/that, add we/she/he/i
+all_families: >
+  families, parents, mums and dads, all/every/each the/our/my? families/parents/family/parent
+append: >
+  add that/in, also say/mention, and say/mention, mention, put in that, include that,
+  add to it/that, add we/she/he/i
+next_recipient: and ({child}) ('s) ($relative) (about/that/to)
 incident: >
-  incident, incidents, incident/accident/injury/illness/trauma/bite/biting report/form/record/draft/log, write * up, ouch report, injury, report an? accident/injury
+  incident, incidents,
+  incident/accident/injury/illness/trauma/bite/biting report/form/record/draft/log, write * up,
+  ouch report, injury, report an? accident/injury,
+  start/do/write/fill/draft in/out/up? a/the report/form
 injury: >
   fell, fall, fallen, falls, fell/fall/fallen down/over/off/out/backwards, tripped, trip, slipped,
   stumbled, tumbled, tumble, toppled, stacked, stack, faceplanted, face planted, came a cropper,
@@ -513,11 +538,20 @@ illness: >
   hurled, upchucked, spewy, power spew, chuck up, gastro, the runs, conjunctivitis, gunky,
   high temp/temperature, lips are blue, puffy, face swelled, swelled, dizzy, nauseous, itchy,
   tummy ache/pain/bug, under the weather, not himself/herself, short of breath
-aggression: $aggression_verb, threw, thrown, throw, ran/crashed/rode/bumped/banged into/over, stepped/stood/stomped/trod/landed/jumped on, chunk/bite out, swung, sank, slammed, shut, dropped a, tipped
+aggression: >
+  $aggression_verb, threw, thrown, throw, ran/crashed/rode/bumped/banged into/over,
+  stepped/stood/stomped/trod/landed/jumped on, chunk/bite out, swung, sank, slammed, shut,
+  dropped a, tipped
+stumble: tripped/fell/slipped/stumbled over/on ({child})
+mutual: (bumped/banged/knocked/clashed/butted/hit) heads
+unnamed_victim: ({child}) ($aggression_verb) another/a child/kid/friend/baby/peer
 body_part: >
-  head, forehead, knee, knees, elbow, lip, lips, chin, nose, eye, eyes, eyebrow, cheek, arm, leg, finger, fingers, thumb, toe, hand, hands, wrist, ankle, foot, face, mouth, tooth,
-  teeth, tongue, shin, shoulder, ear, neck, noggin, skin, palm, palms, forearm, hair, thigh, scone
-first_aid: ice, icepack, iced, cold pack/compress/cloth/washer, bandaid, bandage, first aid, ambulance, hospital, plaster, saline, triple 0
+  head, forehead, knee, knees, elbow, lip, lips, chin, nose, eye, eyes, eyebrow, cheek, arm, leg,
+  finger, fingers, thumb, toe, hand, hands, wrist, ankle, foot, face, mouth, tooth, teeth, tongue,
+  shin, shoulder, ear, neck, noggin, skin, palm, palms, forearm, hair, thigh, scone
+first_aid: >
+  ice, icepack, iced, cold pack/compress/cloth/washer, bandaid, bandage, first aid, ambulance,
+  hospital, plaster, saline, triple 0
 witness: saw it, witnessed, witness, witnesses
 ticket: >
   ticket, tickets, helpdesk, support, tech/it/technical support/team/people/guys/help/department,
@@ -525,9 +559,12 @@ ticket: >
   bug report, log/raise/lodge/open a/an job/fault/bug/issue/case/problem, feature request,
   service desk, techs, techies, developers, software people/company/team, tell/contact it,
   with it about, from/with it (look/to/please/about), someone from it, get it (to/onto/on),
-  flag/raise/log it/this with it, with it (that), can/could someone help/fix/sort/look
+  flag/raise/log it/this with it, with it (that), can/could someone help/fix/sort/look,
+  helpdesk request/job/case
 technology: >
-  kiosk, ipad, ipads, tablet, app, system, software, screen, printer, wifi, wi fi, internet, login, password, portal, website, computer, laptop, page, sync, syncing, upload, uploading, button, pin, pins, qr
+  kiosk, ipad, ipads, tablet, app, system, software, screen, printer, wifi, wi fi, internet, login,
+  password, portal, website, computer, laptop, page, sync, syncing, upload, uploading, button, pin,
+  pins, qr
 fault: >
   frozen, freezing, freezes, froze, crash, crashes, crashing, broken, glitch, glitching, glitchy,
   bug, error, errors, playing up, carked it, on the blink/fritz, offline, stuck, slow, blank,
@@ -576,8 +613,10 @@ vacancy: >
   need any/a? casual/casuals/relief/agency, $staff_noun for all the? shifts,
   shifts/shift $be? all? covered/filled
 certificate: >
-  certificate, certificates, cert, certs, certification, certifications, qualification, qualifications, quals, wwcc, wwc, wwccs, blue/ochre card/cards, cpr, working with children check/checks?,
-  expiring, expired, expire, expires, expiry, lapse, lapsed, lapsing, out of date, renewal, renew, renewing, police check/checks, wwvp
+  certificate, certificates, cert, certs, certification, certifications, qualification,
+  qualifications, quals, wwcc, wwc, wwccs, blue/ochre card/cards, cpr,
+  working with children check/checks?, expiring, expired, expire, expires, expiry, lapse, lapsed,
+  lapsing, out of date, renewal, renew, renewing, police check/checks, wwvp
 summary: >
   summary, summaries, summarise, summarize, recap, wrap, wrap up, wrapup, end of the? day, eod,
   daily/day/room report/sheet/log, overview, round up, roundup, some up, day 's report, debrief,
@@ -602,7 +641,8 @@ health: >
   sensitive to, puffers, food issues, special needs, risk minimisation,
   watch/careful with food/eating, food wise
 status: >
-  how old, age, birthday, born, dob, date of birth, last, timeline, status, 's day, his/her day, update on, up to, been, doing, so far, tell me about, history, info, details, profile, latest
+  how old, age, birthday, born, dob, date of birth, last, timeline, status, 's day, his/her day,
+  update on, up to, been, doing, so far, tell me about, history, info, details, profile, latest
 roster: >
   roster, rosters, rostered, shift, shifts, schedule, scheduled, timetable, my hours, hours,
   working, work, works, am i on/in/off, i am on, the early/late/open/close, an early, a late,
@@ -664,7 +704,13 @@ capability: >
   are you able to ($punctuation/do/help), show me around, give me a/the tour, what have you got,
   what is your job/purpose/deal, whatcha got, what do you actually/even/exactly do,
   what can you actually/even/exactly do
-switch: switch, switching, swap, change, flip, flick, jump, toggle, select, go to, take me, over to, back to, hop, open, set, use, view, load
+show: >
+  show, display, list, view, pull/bring up, look up, give me, get me, open, see,
+  i need/want (the/my/{room}/{date}/{centre}/attendance/ratios/ratio/allergies/contacts/balances/bookings/summary/briefing),
+  i need/want to see/know/check, can/could i see/view
+switch: >
+  switch, switching, swap, change, flip, flick, jump, toggle, select, go to, take me, over to,
+  back to, hop, open, set, use, view, load
 centre: $centre_noun
 all_centres: >
   all/both/every/each of? my/our/the? 2/3/4? $centre_noun,
@@ -675,13 +721,29 @@ other_centre: other centre/center/service/site/location/campus
 
 # Not recorded
 medication: >
-  medication, medications, medicine, meds, panadol, paracetamol, nurofen, neurofen, ibuprofen, antibiotic, antibiotics, amoxicillin, amoxil, penicillin, antihistamine, zyrtec, claratyne, phenergan, ventolin,
-  puffer, inhaler, puffs, puff, spacer, preventer, dose, doses, dosed, syrup, drops, bonjela, teething gel, insulin, mg, dymadon, tylenol, advil, prednisone, redipred, infacol, gripe water, vitamin, vitamins, probiotic,
-  tablets, ritalin, melatonin, steroid, cortisone, hydralyte, losec, omeprazole, gaviscon, keflex, cephalexin, cough mixture, pan a dol/doll, new/neuro fen/rofen, eczema cream, ointment, his/her tablet, prescription, administered, iron supplement, laxative, movicol, osmolax
+  medication, medications, medicine, meds, panadol, paracetamol, nurofen, neurofen, ibuprofen,
+  antibiotic, antibiotics, amoxicillin, amoxil, penicillin, antihistamine, zyrtec, claratyne,
+  phenergan, ventolin, puffer, inhaler, puffs, puff, spacer, preventer, dose, doses, dosed, syrup,
+  drops, bonjela, teething gel, insulin, mg, dymadon, tylenol, advil, prednisone, redipred, infacol,
+  gripe water, vitamin, vitamins, probiotic, tablets, ritalin, melatonin, steroid, cortisone,
+  hydralyte, losec, omeprazole, gaviscon, keflex, cephalexin, cough mixture, pan a dol/doll,
+  new/neuro fen/rofen, eczema cream, ointment, his/her tablet, prescription, administered,
+  iron supplement, laxative, movicol, osmolax
 temperature: >
   temperature, temp, temps, temperatures, degrees, thermometer, celsius,
   feels/feeling/felt a? bit? hot/warm
 other_drink: water, juice, cordial
+supplies: >
+  out of (nappies/wipes/formula/sunscreen/milk/bottles/spare), low on, running low/out,
+  run/ran out of, needs/need more, no more (nappies/formula/sunscreen), down to his/her last,
+  last nappy in, bring more/in/some, spare nappies, order, buy, restock,
+  (gave/handed/returned) ($relative) (back?) (his/her/the) bottles/bottle/nappies,
+  dropped off/in (more/some/a/the/extra) ($thing/nappies/formula/bottles/milk),
+  brought in? (more/some/extra)
+elsewhere: >
+  at home, in the car, overnight, on the weekend, over the weekend, all night,
+  before he/she came/arrived, before drop off, dolls, dolly, teddies, blocked, leaking (tap/again),
+  needs cleaning, out of order
 
 # Scope
 whole_room: >
@@ -706,8 +768,12 @@ whole_room: >
 others: >
   everyone else, the others, the rest of them, the rest of the room/group/$children_noun/{room},
   all the others/rest, the rest ($be/$have/ate/wet/went/did/all/slept)
-my_room: my/this/our own? room/group/class/classroom, in here, into here, my/this lot, my kids/children
+my_room: >
+  my/this/our own? room/group/class/classroom, in here, into here, my/this lot, my kids/children
 with_me: with me/us, to me/us, over here
+child_and_user: >
+  {child} and me/i/myself (in/out/to/into/over/across/are/have/both/went/moved/just/back),
+  me/myself and {child}, (us) both (in/out/to)
 there: there
 except: >
   except, excepting, excluding, exclude, apart/aside from, other than, bar, barring, minus, besides,
@@ -728,8 +794,8 @@ future: >
   will, about to, might, may, should, planning to/on, plan to, thinking of/about, hoping, hope,
   hopefully, needs, due, nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake,
   wants, getting ready, ready for/to, trying to, supposed to, meant to, warming, heating, preparing,
-  making, waiting, if, remind me, on $own way, running late, still have/need/got to, must, usually,
-  normally, always, getting sleepy/tired, looks/seems tired/sleepy, wish,
+  making, waiting, if, remind me, on $own way, running late, still have/need/got to, must,
+  getting sleepy/tired, looks/seems tired/sleepy, wish,
   time for/to ({child}/change/put/give/wake/feed),
   i need the/a (toilet/loo/wee/break/nap/rest/sleep/coffee/holiday/bathroom/lie/drink),
   back in ({number}/5/10/{duration}/a), dying/busting/desperate for/to, hanging out? for,
@@ -737,7 +803,8 @@ future: >
   maybe (i/we/he/she/later/{child}),
   going to (do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab/rest/sit/drop/lie/ask/let/raise/reapply/attempt/stay/finish/knock/bring/chuck/slap/swap),
   is/'s/are coming (at/in/to/later/soon/late/{date}/{time}/back/early/around/for),
-  is/'s/are picking/collecting
+  is/'s/are picking/collecting,
+  usually/normally/always (has/have/sleeps/eats/drinks/goes/comes/arrives/leaves/gets/takes/wakes/does/naps/is)
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
   in about? {duration}, after this, next week/month/year/term, in {number}/5/10 ($punctuation),
@@ -749,6 +816,7 @@ polite: >
   i need/want/have to (log/record/sign/report/raise/undo/clock/message/send/write/delete/remove/tell/let/lodge),
   i would like to, need you to, let us, can/could (someone/support/it), just letting you know,
   too late (to) (delete/undo/remove)
+separator: (up/woke/awake/arrived/{time}) with (a) (wet/dirty/soiled/dry/pooey/very/big/full)
 exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
   ({child}) ($comma?) who, did/do all (the/their/my/of),
@@ -771,12 +839,23 @@ correction: >
   scratch that, not, i tell a lie, silly me, my apologies, apologies, pardon, beg your pardon,
   misspoke, got that wrong, i lie, i mean ($punctuation)
 meant: meant, i mean, instead, should $have? be/been
-same: same, too, also, as well, aswell, ditto, likewise, so did/is/has/was/does/are/have, add, plus, include, do not forget, forgot {child}, repeat
+repair: >
+  no $comma? sorry/wait/actually/hang, sorry, i mean/meant, wait, actually, make that, oops,
+  correction, scratch that, hang on no, or rather
+forget: forgot, forget, forgotten, missed, catching/catch up, backdate, late entry
+same: >
+  same, too, also, as well, aswell, ditto, likewise, so did/is/has/was/does/are/have, add, plus,
+  include, do not forget, forgot {child}, repeat
 same_time: same time
+shared_time: ($comma) both/all (at/around/about) ({time})
+until_now: until/to just? now
 another: another, again, second, more, extra, a further
-afterwards: "{duration} later/after"
+afterwards: >
+  {duration} later/after
 morning: this morning, in the morning
 evening: this evening/afternoon, in the evening/afternoon
+
+# Phrases whose words would otherwise be read as an event.
 background: >
   after/before/during/since/until/for/through/over/despite $own? morning/afternoon? nap/rest/sleep/quiet/group/mat/story time,
   after/before/during/since/until/following $own? lunch/breakfast/bottle/nap/sleep/rest/feed/snack/change/milk/lunchtime/meal/tea/break/eating,
@@ -818,27 +897,18 @@ background: >
   sitting/calming/settling/coming/looking/climbing/getting down,
   (my/the/a) phone ($punctuation/is/died), (work) call, most of (them/us),
   most of the ($children_noun)
+
+# Conversation. The classifier ignores an aside.
 pleasantry: >
-  thanks, hello, hi, hey, hiya, gday, g'day, good morning/afternoon/evening/night/job/work, bye, goodbye, see you, legend, awesome, great, perfect, lovely, cool, nice, brilliant, lol, haha, how are you, no worries
-confirm: yes, yeah, confirm, confirmed, go ahead, go for it, save/send/do/submit it/that, that is right/correct/it, looks/sounds good/right/fine, approve, sure, save, okay
-show: >
-  show, display, list, view, pull/bring up, look up, give me, get me, open, see,
-  i need/want (the/my/{room}/{date}/{centre}/attendance/ratios/ratio/allergies/contacts/balances/bookings/summary/briefing),
-  i need/want to see/know/check, can/could i see/view
-elsewhere: >
-  at home, in the car, overnight, on the weekend, over the weekend, all night,
-  before he/she came/arrived, before drop off, dolls, dolly, teddies, blocked, leaking (tap/again),
-  needs cleaning, out of order
+  thanks, hello, hi, hey, hiya, gday, g'day, good morning/afternoon/evening/night/job/work, bye,
+  goodbye, see you, legend, awesome, great, perfect, lovely, cool, nice, brilliant, lol, haha,
+  how are you, no worries
+confirm: >
+  yes, yeah, confirm, confirmed, go ahead, go for it, save/send/do/submit it/that,
+  that is right/correct/it, looks/sounds good/right/fine, approve, sure, save, okay
 farewell: >
   see/catch you/everyone, back ({date}), back on ({date}), until ({date}),
   not be back/in ({date}/until/on)
-supplies: >
-  out of (nappies/wipes/formula/sunscreen/milk/bottles/spare), low on, running low/out,
-  run/ran out of, needs/need more, no more (nappies/formula/sunscreen), down to his/her last,
-  last nappy in, bring more/in/some, spare nappies, order, buy, restock,
-  (gave/handed/returned) ($relative) (back?) (his/her/the) bottles/bottle/nappies,
-  dropped off/in (more/some/a/the/extra) ($thing/nappies/formula/bottles/milk),
-  brought in? (more/some/extra)
 aside: >
   sweetheart, sweetie, darling, honey, hun, mate, buddy, bud, love, good girl/boy, shh, shush,
   put that/it down/back, get/hop/sit down please/from/off, hang/hold on, 1 sec/second/moment,
@@ -857,27 +927,3 @@ aside: >
   silly me, clever girl/boy/cookie, bless his/her cotton? socks/heart,
   the little? rascal/monkey/piglet/ratbag/champ, i tell a lie, bro, bruh, sis, lovey, sir, madam,
   maam, po, ah well, oh well, oh dear, no cap, fr, ngl, lowkey, highkey, slay, bestie
-repair: >
-  no $comma? sorry/wait/actually/hang, sorry, i mean/meant, wait, actually, make that, oops,
-  correction, scratch that, hang on no, or rather
-until_now: until/to just? now
-bites: bites, spoonfuls, mouthfuls, a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites
-separator: (up/woke/awake/arrived/{time}) with (a) (wet/dirty/soiled/dry/pooey/very/big/full)
-attempt: tried/try/trying/attempted (to/for), had a try
-half_bottle: >
-  ({amount}) ($comma?) (about/so/only?) half (of?) (his/her/the/a) (bottle),
-  half (of?) (his/her/the/a) (bottle) ($comma?) (about/so/only?) ({amount})
-next_recipient: and ({child}) ('s) ($relative) (about/that/to)
-forget: forgot, forget, forgotten, missed, catching/catch up, backdate, late entry
-child_and_user: >
-  {child} and me/i/myself (in/out/to/into/over/across/are/have/both/went/moved/just/back),
-  me/myself and {child}, (us) both (in/out/to)
-gone: left, leave, leaves, leaving, gone, home, bounced, dipped, went with
-came: came, come, brought/bring, landed, reached, made it, appeared, dumped, on board
-away: away
-lasted: lasted/went (until)
-stumble: tripped/fell/slipped/stumbled over/on ({child})
-unnamed_victim: ({child}) ($aggression_verb) another/a child/kid/friend/baby/peer
-mutual: (bumped/banged/knocked/clashed/butted/hit) heads
-shared_time: ($comma) both/all (at/around/about) ({time})
-in_nappy: in (his/her/the/their?) (nappy/pull/pullup)

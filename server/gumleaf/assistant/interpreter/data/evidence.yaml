@@ -2,7 +2,7 @@
 # alternatives. Within one, every fact is required, and `-fact` must be absent. An alternative
 # that begins with `never` rules the label out, and one that begins with `weak` counts only when
 # the classifier is confident. A fact is a concept, an entity placeholder,
-# `target` (a child, pronoun or room), or the mood of any word (`is_question`).
+# `target` (a child, pronoun or room), the mood of any word (`is_question`), or `anything`.
 
 every child record: never undo entry, never cancel entry, never how_to, never incident
 sign_in_child: >
@@ -81,7 +81,8 @@ move_staff: >
   weak {room}
 set_responsible_person: responsible_person, never deferred
 create_message_draft: >
-  message, tell relative, tell {child}, tell all_families, tell {room}, tell child_pronoun, tell whole_room
+  message, tell relative, tell {child}, tell all_families, tell {room}, tell child_pronoun,
+  tell whole_room
 create_incident_draft: >
   incident, injury, illness, body_part first_aid, accident body_part, weak body_part {child},
   weak aggression {child}, aggression body_part, weak first_aid {child},
@@ -158,6 +159,6 @@ medication: medication
 temperature: temperature
 intention: is_future, due
 negation: is_negated, unchanged
-small_talk: is_asserted, is_question, is_negated, is_future
-unsupported: -none
+small_talk: anything
+unsupported: anything
 follow_up: is_asserted, is_question, is_negated

@@ -102,7 +102,8 @@ yesterday 's: yesterdays
 today: 2 day, tday, tdy, to day
 today 's: todays
 afternoon: arvo, arvy, after noon, aftn, avo, aft
-morning tea: morning tee/t/tree, mourning tea/tee, mt, m $slash t, mtea, m tea, morn tea, morno, mornos, am tea
+morning tea: >
+  morning tee/t/tree, mourning tea/tee, mt, m $slash t, mtea, m tea, morn tea, morno, mornos, am tea
 afternoon tea: afternoon/arvo tee/t/tree, after noon tee, a $slash t, atea, pm tea
 breakfast: brekkie, brekky, breaky, brekki, bfast, break fast, brecky, breakie, brekie
 oclock: o'clock, o clock, oclk
@@ -150,7 +151,8 @@ sunscreen: >
   $sunscreen_symbol
 asleep: $sleep_symbol, ({child}) a sleep
 is asleep: is a sleep
-"'s asleep": "'s a sleep"
+"'s asleep": >
+  's a sleep
 are asleep: are a sleep
 all asleep: all/both a sleep
 fell asleep: fell/fallen/fall/feel/felt a sleep, feel/felt asleep

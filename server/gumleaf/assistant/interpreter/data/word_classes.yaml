@@ -1,15 +1,23 @@
 # Closed classes of normalised words, separated by spaces. `$name` includes another class.
 
 # Units and times
-millilitre: ml mls mil mils mill mills millilitre millilitres milliliter milliliters millimetres millimeters mk mll mld lm mm cc kl nl mlz
+millilitre: >
+  ml mls mil mils mill mills millilitre millilitres milliliter milliliters millimetres millimeters
+  mk mll mld lm mm cc kl nl mlz
 ounce: oz ozs ounce ounces floz
+unit: ml mls mils mills millilitres oz ounces minutes mins hours oclock
 hour: hour hours hr hrs h
 minute: minute minutes min mins mn
+minute_word: >
+  five ten fifteen twenty thirty forty fifty oh o oclock pm hundred 05 10 15 20 25 30 35 40 45 50 55
+tens_word: ten twenty thirty forty fifty sixty seventy eighty ninety hundred five
 ago: ago back earlier before
 spoken_zero: oh o
 time_suffix: oclock ish sharp hrs
 ordinal_suffix: st nd rd th
-approximation: about around approx approximately roughly like maybe only just nearly almost probably um uh er round a the another good full
+approximation: >
+  about around approx approximately roughly like maybe only just nearly almost probably um uh er
+  round a the another good full
 approximation_suffix: or so ish
 time_preposition: at since from by until between before after
 range_link: to until -
@@ -21,6 +29,7 @@ counted_noun: >
   helpings piece pieces slices times nappies children kids babies heads puff puffs sips degrees mg
   days weeks months years year more staff educators percent present plus
 consumed: $drink $take had managed finished
+before_volume: $handover_object fed had gave given took
 after_bare_time: >
   and then but this so please with when today thanks okay lol hang mate sorry btw haha
 before_bare_time: >
@@ -44,9 +53,15 @@ sibling: brother sister cousin
 carer: carer carers guardian guardians nanny babysitter neighbour caregiver
 emergency: emergency
 relative: $mother $father $parent $grandmother $grandfather $aunt $uncle $sibling $carer
-child_noun: child children childs childrens kid kids kiddos kiddo kiddies babies baby bubs bub bubbas bubbies littlies munchkins tackers cherubs kidlets toddlers preschoolers
-children_noun: children childrens kids kiddos kiddies babies bubs bubbas bubbies littlies munchkins tackers cherubs kidlets toddlers preschoolers
-staff_noun: staff staffs educator educators team teacher teachers colleague colleagues employee employees worker workers casuals coworkers adults crew
+child_noun: >
+  child children childs childrens kid kids kiddos kiddo kiddies babies baby bubs bub bubbas bubbies
+  littlies munchkins tackers cherubs kidlets toddlers preschoolers
+children_noun: >
+  children childrens kids kiddos kiddies babies bubs bubbas bubbies littlies munchkins tackers
+  cherubs kidlets toddlers preschoolers
+staff_noun: >
+  staff staffs educator educators team teacher teachers colleague colleagues employee employees
+  worker workers casuals coworkers adults crew
 sibling_group: twins kids children boys girls siblings brothers sisters triplets
 surname_cue: $sibling_group family child kid boy girl twin baby bub account one
 child_pronoun: he she him her his hers himself herself $they
@@ -58,21 +73,31 @@ who: who whose
 now: now just currently
 
 # Name lists and their surroundings
-list_separator: ", and"
+list_separator: >
+  , and
 list_link: >
   , and or / plus um uh nor
-child_list: "{child} $list_separator"
+child_list: >
+  {child} $list_separator
 object: >
   {child} {staff} {room} 's him her them me us myself everyone both all it that this the little baby
   bub kids children twins room whole back straight miss mr a child kid someone himself herself
   themselves
 object_start: $object $list_separator
 article: the a an our little baby
-generic_site_word: room rooms class classroom group centre service campus site the early learning childcare child care education elc street st road rd avenue parade kids children 's
+generic_site_word: >
+  room rooms class classroom group centre service campus site the early learning childcare child
+  care education elc street st road rd avenue parade kids children 's
 room_qualifier: in from of the ,
 never_before_child: >
   $relative the a an his her their some my our this that as by dr doctor mrs ms thanks hi hey hello
   any no very all of
+before_child: $sign changed fed gave sunscreened
+never_in_name: has had was did the and nappy wet ate
+determiner: the a an this his her their my some any early $ordinal_suffix
+handover_verb: picked collected dropped brought took grabbed
+handover_object: >
+  {child} him her them
 companion_marker: with by than as like from beside behind near
 takes_child: >
   for on to with of and little baby miss mr the by changed change put gave give move moved sign
@@ -92,8 +117,12 @@ exclusion_link: for on from little baby the of um uh to miss 2 both young poor o
 weak_exception: but
 
 # Clause structure
-punctuation: ". , : ? - /"
+punctuation: >
+  . , : ? - /
 conjunction: and but then so because or plus although however meanwhile while whereas
+connective: $punctuation and but so then also plus um uh okay oh
+subordinator: when where after before once while because since as until
+comparison: than unlike like as since until
 filler: >
   um uh er ah oh hmm lol haha tbh please just really well okay righto yeah literally finally like
   the a an at omg ugh hey fyi btw lmao umm ummm uhh erm hmmm hahaha asap gumleaf honestly basically
@@ -106,6 +135,10 @@ topic_change_word: also then plus separately
 topic_change: $topic_change_word .
 question_word: who whose what when where which why how
 question_opener: who what which how did has does is can
+question_determiner: any anyone anything reckon
+embeds_question: >
+  me us know see check out of like wondering ask asking asked show list about sure anyone everyone
+  $child_noun $staff_noun guess look
 auxiliary: did does do has have is are was were am can could will would should may shall had
 question_subject: >
   {child} {staff} {room} {centre} he she they we i you there anyone anybody any everyone someone it
@@ -131,40 +164,54 @@ time_phrase: at {time} {number} {amount} about around
 negation_end: just only instead he she they i
 intensifier: more actual real proper
 command: >
-  sign clock log record move put mark start end show give get tell message text send email call
-  ring phone make do add switch check list undo delete remove raise open create draft write let
-  note enter set bring pull lodge submit report notify remind ask inform flick shoot change
-  update fix tick chuck pop find display view cancel take count
+  sign clock log record move put mark start end show give get tell message text send email call ring
+  phone make do add switch check list undo delete remove raise open create draft write let note
+  enter set bring pull lodge submit report notify remind ask inform flick shoot change update fix
+  tick chuck pop find display view cancel take count
+request_opener: also sign clock undo delete tell message call ring show move send
+request_object: $object $own in out on off $command $question_word can
+past_verb: >
+  was were had ate drank did went fell woke got took came arrived left slept finished downed smashed
+  demolished sculled
+never_corrected: not no never will might may nearly almost soon later
 past_tense: was were did worked came attended had
 "no": "no"
 repair_cue: sorry mean meant actually wait oops correction rather make scratch
 repair_link: $repair_cue , . - no not i that it um uh oh er at hang on or a
+function_word: >
+  $filler $opener $auxiliary $subject $child_pronoun $first_person $approximation 's it that this
+  those these to for of in on with from by as be been being one ones make mean meant said say no not
+  yes too same again what how about only instead rather room time got went there here now then
+  though thanks sorry wait oops actually put down log record add change our us kids lot done also
+  both all so them do does did ish was were little baby child boy girl talking surname name last
 
 # Free text
 recipient: $relative lot everyone them
-recipient_link: and , or / 's
-message_lead_end: $recipient {child} {room} know message note text email reminder up writing room home update
+recipient_link: and , or / 's of for
+message_lead_end: >
+  $recipient {child} {room} know message note text email reminder up writing room home update line
 message_lead: >
   $message_lead_end 's a an the to for of in all and , his her their my our this both quick whole
   every each heads out off with him new short children kids thanks you something nice little lovely
-  friendly gentle kind urgent general group through across over along please
+  friendly gentle kind urgent general group through across over along please line word
 instruction_word: >
   log raise open create start write draft lodge submit file send make do put prepare compose fill
   record flick shoot get new a an the in up out with to for it this that please can could would you
-  i we need want like help me quick also and so then let us now must
-body_opener: ", . : - that saying say and because know"
+  i we need want like help me quick also and so then let us now must report onto on give chuck tell
+  contact ask email flag escalate request tech mob people guys team pop drop fire know form
+body_opener: >
+  , . : - that saying say and know because
 append_lead: $opener add mention say that put in include can you tell her him them
 
-function_word: >
-  $filler $opener $auxiliary $subject $child_pronoun $first_person $approximation 's it that this those these
-  to for of in on with from by as be been being one ones make mean meant said say no not yes
-  too same again what how about only instead rather room time got went there here now then
-  though thanks sorry wait oops actually put down log record add change our us kids lot done also
-  both all so them do does did ish was were little baby child boy girl talking surname name last
+# Symbols, which the phrase syntax cannot spell
 slash: /
-comma: ","
-and_symbol: "& +"
-at_symbol: "@"
+comma: >
+  ,
+and_symbol: >
+  & +
+at_symbol: >
+  @
+percent_symbol: "%"
 poo_symbol: 💩
 sleep_symbol: 😴 💤
 bottle_symbol: 🍼
@@ -179,15 +226,19 @@ come: come comes coming came
 get: get gets getting got gotten
 take: take takes taking took taken
 put: put puts putting pop popped popping chuck chucked whack bung stick slap plonk shove throw jot
-head: head heads heading headed duck ducking ducked nip nipping nicking popping stepping step stepped
+head: >
+  head heads heading headed duck ducking ducked nip nipping nicking popping stepping step stepped
 eat: eat eats eating ate eaten eated
 drink: drink drinks drinking drank drunk drinked
 sign: sign signs signed signing
 clock: clock clocks clocked clocking punch punched bundy
-start: start starts started starting begin begins began begun beginning commence commenced commencing
-finish: finish finishes finished finishing end ends ended ending done over complete completed stop stopped
+start: >
+  start starts started starting begin begins began begun beginning commence commenced commencing
+finish: >
+  finish finishes finished finishing end ends ended ending done over complete completed stop stopped
 break_noun: break breaks smoko cuppa breather lunchbreak
-centre_noun: centre centres center centers service services site sites location locations campus campuses
+centre_noun: >
+  centre centres center centers service services site sites location locations campus campuses
 meal_noun: lunch breakfast tea snack meal food lunches dinner plate bowl it
 clothes: >
   pants undies shorts trousers knickers underwear leggings jocks clothes dress underpants trackies
@@ -195,35 +246,11 @@ clothes: >
   britches drawers
 wet_word: wet wee weed peed urine
 soiled_word: soiled dirty poo pooed pooped pooey poopy bm stool
-unit: ml mls mils mills millilitres oz ounces minutes mins hours oclock
-handover_verb: picked collected dropped brought took grabbed
-handover_object: >
-  {child} him her them
-never_in_name: has had was did the and nappy wet ate
-subordinator: when where after before once while because since as until
-question_determiner: any anyone anything reckon
-connective: $punctuation and but so then also plus um uh okay oh
-embeds_question: >
-  me us know see check out of like wondering ask asking asked show list about sure anyone everyone
-  $child_noun $staff_noun guess look
-determiner: the a an this his her their my some any early $ordinal_suffix
-never_corrected: not no never will might may nearly almost soon later
-comparison: than unlike like as since until
-before_child: $sign changed fed gave sunscreened
-request_opener: also sign clock undo delete tell message call ring show move send
 wet_verb: >
   wet weed peed wee pee piddled tinkled widdled pissed urinated soaked leaked wetted drenched soiled
   pooed pooped poo dirtied messed crapped shat filled
-minute_word: >
-  five ten fifteen twenty thirty forty fifty oh o oclock pm hundred 05 10 15 20 25 30 35 40 45 50 55
-tens_word: ten twenty thirty forty fifty sixty seventy eighty ninety hundred five
-before_volume: $handover_object fed had gave given took
-past_verb: >
-  was were had ate drank did went fell woke got took came arrived left slept finished downed smashed
-  demolished sculled
-request_object: $object $own in out on off $command $question_word can
 thing: >
   jumper hat bag shoes teddy dummy clothes jacket form forms paperwork artwork painting lunchbox
   wipes toy toys book blanket sheets things stuff belongings medication cake keys phone cup spoon
   pen rock stick block
-percent_symbol: "%"
+recipient_phrase: $recipient {child} {room} 's all his her their

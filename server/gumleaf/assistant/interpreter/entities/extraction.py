@@ -17,7 +17,7 @@ from gumleaf.assistant.interpreter.entities.times import (
 from gumleaf.assistant.interpreter.text.normalization import normalize_tokens, split_tokens
 from gumleaf.assistant.interpreter.text.numbers import parse_numbers
 from gumleaf.assistant.interpreter.text.spelling import correct_spelling
-from gumleaf.assistant.interpreter.tokens import Token, replace_spans
+from gumleaf.assistant.interpreter.tokens import SpanMatcher, Token, replace_spans
 
 
 def extract_names(text: str, context: RequestContext) -> list[Token]:
@@ -27,7 +27,7 @@ def extract_names(text: str, context: RequestContext) -> list[Token]:
     inexact = InexactNameMatcher(name_index, text)
     phrases = NamePhraseMatcher(context, text)
     tokens = normalize_tokens(replace_spans(split_tokens(text), exact.match_certain_name))
-    matchers = (
+    matchers: tuple[SpanMatcher, ...] = (
         partial(exact.match_name, weakest_form=Form.INITIALLED),
         inexact.match_split_name,
         exact.match_name,
@@ -45,7 +45,7 @@ def extract_names(text: str, context: RequestContext) -> list[Token]:
 
 def extract_entities(text: str, context: RequestContext) -> list[Token]:
     now = context.local_now
-    matchers = (
+    matchers: tuple[SpanMatcher, ...] = (
         match_amount,
         match_duration,
         partial(match_relative_time, now=now),

@@ -1,10 +1,17 @@
 """Replaces misspelt and misheard names, and names that fit nobody."""
 
-import math
 from dataclasses import dataclass
-from functools import cache
 from itertools import pairwise
 
+from gumleaf.assistant.interpreter.entities.name_fit import (
+    FIT_PER_LETTER,
+    GOOD_FIT,
+    MIN_FIT,
+    STRONG_FIT,
+    is_likelier_typo,
+    load_given_names,
+    score_name_fit,
+)
 from gumleaf.assistant.interpreter.entities.name_index import (
     Form,
     NameIndex,
@@ -12,25 +19,20 @@ from gumleaf.assistant.interpreter.entities.name_index import (
     pronounce_span,
 )
 from gumleaf.assistant.interpreter.entities.names import (
-    COMMON_WORD_FREQUENCY,
     build_name_token,
-    is_capitalised_mid_sentence,
 )
+from gumleaf.assistant.interpreter.entities.unknown_names import is_unknown_child
 from gumleaf.assistant.interpreter.text.language_model import (
-    count_example_words,
     get_english_frequency,
     load_language_model,
 )
-from gumleaf.assistant.interpreter.text.spelling import find_correction, is_unknown_word
+from gumleaf.assistant.interpreter.text.spelling import is_unknown_word
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
     SpanMatch,
     Tokens,
-    get_text,
-    get_token,
-    has_kind,
 )
-from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, load_lists
+from gumleaf.assistant.interpreter.vocabulary import has_word
 
 MAX_MISHEARD_LENGTH = 3
 MIN_SITE_SCORE = 0.7
@@ -38,42 +40,8 @@ MIN_TYPO_SCORE = 0.72
 MIN_MISHEARD_SCORE = 0.78
 MIN_OTHER_NAME_SCORE = 0.82
 MIN_DOMAIN_WORD_SCORE = 0.87
-MIN_FIT = -1.0
-GOOD_FIT = 0.5
-SLOT_BONUS = 2.0
-STRONG_FIT = 1.8
-
-
-@cache
-def load_given_names() -> frozenset[str]:
-    return frozenset({*load_lists("given_names.yaml")["names"], *load_lists("nicknames.yaml")})
-
-
-def score_name_fit(tokens: Tokens, start: int, end: int, kind: Kind = Kind.CHILD) -> float:
-    """Score a name over tokens[start:end], together with the surname in "know a williams"."""
-    if get_token(tokens, end).kind is Kind.CHILD and end - start > 1:
-        end += 1
-    previous_index = start - 1 - (get_text(tokens, start - 1) in ("in", "out"))
-    is_slot = kind is Kind.CHILD and (
-        is_word(get_token(tokens, previous_index), "before_child")
-        or get_text(tokens, end) == "family"
-    )
-    return (
-        load_language_model().score_fit(kind.placeholder, tokens, start, end) + SLOT_BONUS * is_slot
-    )
-
-
-def is_likelier_typo(tokens: Tokens, index: int, name_fit: float) -> bool:
-    correction = find_correction(tokens, index)
-    if correction is None:
-        return False
-    # A long word is seldom one edit from a vocabulary word by chance.
-    length_bonus = 0.7 * (min(max(len(tokens[index].text), 5), 9) - 2 - 3 * correction.edit_count)
-    frequency_bonus = 0.6 * math.log(count_example_words()[correction.words[0]] + 1) - 0.7
-    return (
-        correction.fit + length_bonus + min(frequency_bonus, 0.5 * (len(tokens[index].text) - 2))
-        > name_fit
-    )
+LONGER_SPAN_BONUS = 0.12
+FIT_PER_SCORE = 10
 
 
 @dataclass(frozen=True)
@@ -93,10 +61,10 @@ class InexactNameMatcher:
         if is_other_name:
             return match if match.score >= MIN_OTHER_NAME_SCORE else None
         # A closer spelling makes up for a less usual position in the sentence.
-        fit += 10 * (match.score - MIN_MISHEARD_SCORE)
+        fit += FIT_PER_SCORE * (match.score - MIN_MISHEARD_SCORE)
         if is_english:
             return match if match.score >= MIN_MISHEARD_SCORE and fit >= GOOD_FIT else None
-        fit += 0.7 * max(len(word) - 3, 0) * (match.score >= MIN_MISHEARD_SCORE)
+        fit += FIT_PER_LETTER * max(len(word) - 3, 0) * (match.score >= MIN_MISHEARD_SCORE)
         is_plausible = match.score >= MIN_TYPO_SCORE and fit >= MIN_FIT
         return match if is_plausible and not is_likelier_typo(tokens, index, fit) else None
 
@@ -124,7 +92,7 @@ class InexactNameMatcher:
         if match.kind in (Kind.ROOM, Kind.CENTRE) and len(span) > 1 and fit >= STRONG_FIT:
             return match if match.score >= MIN_SITE_SCORE else None
         if any(map(is_unknown_word, span)):
-            fit += 10 * (match.score - MIN_MISHEARD_SCORE)
+            fit += FIT_PER_SCORE * (match.score - MIN_MISHEARD_SCORE)
             return match if match.score >= MIN_MISHEARD_SCORE and fit >= GOOD_FIT else None
         min_fit = STRONG_FIT if len(span) == 1 else GOOD_FIT
         return match if match.score >= MIN_DOMAIN_WORD_SCORE and fit >= min_fit else None
@@ -148,9 +116,8 @@ class InexactNameMatcher:
         can_precede_name = load_language_model().has_pair(
             tokens[index].text, match.kind.placeholder
         )
-        is_beaten = overlapping and overlapping[1].score > match.score + 0.12 * (
-            not can_precede_name
-        )
+        min_lead = 0.0 if can_precede_name else LONGER_SPAN_BONUS
+        is_beaten = overlapping and overlapping[1].score > match.score + min_lead
         if is_beaten and match.form is not Form.FULL:
             return None
         return end, build_name_token(tokens[index:end], match.kind, match.ids, self.request_text)
@@ -167,31 +134,3 @@ class InexactNameMatcher:
         if not is_unknown_word(tokens[index]) or not is_unknown_child(tokens, index):
             return None
         return index + 1, build_name_token([tokens[index]], Kind.CHILD, (), self.request_text)
-
-
-def is_unknown_child(tokens: Tokens, index: int) -> bool:
-    """Tell whether a word that fits nobody stands where a child's name would."""
-    token = tokens[index]
-    if is_word(get_token(tokens, index - 1), "never_before_child"):
-        return False
-    # In "Karen picked up Rose" the unknown name is an adult's.
-    if is_word(get_token(tokens, index + 1), "handover_verb") and has_word(
-        tokens[index + 2 : index + 4], "handover_object"
-    ):
-        return False
-    fit = score_name_fit(tokens, index, index + 1)
-    frequency = get_english_frequency(token.text)
-    if not token.is_capitalised and is_likelier_typo(tokens, index, fit + GOOD_FIT):
-        return False
-    if {token.text, token.text.removesuffix("s")} & load_given_names():
-        return frequency < COMMON_WORD_FREQUENCY or token.is_capitalised or fit >= GOOD_FIT
-    if is_likelier_typo(tokens, index, GOOD_FIT if token.is_capitalised else 3 * MIN_FIT):
-        return False
-    if is_capitalised_mid_sentence(tokens, index):
-        return fit >= GOOD_FIT
-    is_alone = all(get_token(tokens, index + step).kind is Kind.PUNCTUATION for step in (-1, 1))
-    if is_alone or (has_kind(tokens, Kind.CHILD) and (frequency or fit < STRONG_FIT)):
-        return False
-    if frequency == 0:
-        return fit >= GOOD_FIT
-    return token.is_capitalised and frequency < COMMON_WORD_FREQUENCY and fit >= STRONG_FIT

@@ -79,7 +79,7 @@ def pronounce_span(span: Tokens, request_text: str) -> str:
 @cache
 def load_nicknames() -> dict[str, set[str]]:
     """Index by sound, so that Jaxon has the nicknames of Jackson."""
-    nicknames = defaultdict(set)
+    nicknames: dict[str, set[str]] = defaultdict(set)
     for name, entries in load_lists("nicknames.yaml").items():
         nicknames[build_phonetic_key(name)] |= {entry.replace(" ", "") for entry in entries}
     return dict(nicknames)

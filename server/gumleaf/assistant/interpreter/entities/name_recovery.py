@@ -3,7 +3,7 @@
 from itertools import pairwise
 
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.entities.inexact_names import score_name_fit
+from gumleaf.assistant.interpreter.entities.name_fit import score_name_fit
 from gumleaf.assistant.interpreter.entities.name_index import (
     Form,
     NameMatch,

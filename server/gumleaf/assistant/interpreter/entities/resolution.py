@@ -5,8 +5,8 @@ from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.entities.inexact_names import (
     MIN_OTHER_NAME_SCORE,
     MIN_TYPO_SCORE,
-    load_given_names,
 )
+from gumleaf.assistant.interpreter.entities.name_fit import load_given_names
 from gumleaf.assistant.interpreter.entities.name_index import (
     NameIndex,
     build_name_index,

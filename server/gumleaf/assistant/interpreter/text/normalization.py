@@ -35,7 +35,7 @@ def build_token(match: re.Match[str]) -> Token:
         return Token(PUNCTUATION.get(text, text), *match.span(), Kind.PUNCTUATION)
     if match.lastgroup == "number":
         return Token(text.replace(";", ":"), *match.span(), Kind.NUMBER)
-    word = fold_text(text)
+    word = fold_text(text) or text
     if word != "'s":
         word = word.replace(".", "")
     return Token(word, *match.span(), is_capitalised=text[0].isupper() and not text.isupper())
@@ -55,7 +55,8 @@ def apply_replacements(tokens: Tokens) -> list[Token]:
     while index < len(tokens):
         if match := matches.get(index):
             start, end = tokens[index].start, tokens[match.end - 1].end
-            result.extend(Token(word, start, end) for word in match.name.split())
+            kind = Kind.PUNCTUATION if match.name in ".,:?" else Kind.WORD
+            result.extend(Token(word, start, end, kind) for word in match.name.split())
             index = match.end
         else:
             result.append(tokens[index])

@@ -1,0 +1,59 @@
+
+import pytest
+
+from gumleaf.assistant.interpreter.clauses.grouping import split_clauses
+from gumleaf.assistant.interpreter.tokens import quote_tokens
+from tests.assistant.interpreter.support import (
+    annotate_text,
+)
+
+
+def list_clause_texts(text):
+    return [quote_tokens(clause.tokens, text) for clause in split_clauses(annotate_text(text))]
+
+
+@pytest.mark.parametrize(
+    "expected_texts",
+    [
+        ["Ava's up", "and Leo's down"],
+        ["ava wet", "leo soiled", "isla dry"],
+        ["wet nappy for Ava", "and Leo is asleep"],
+        ["wet nappy for ava", "dirty nappy for leo"],
+        ["leo woke at two", "had a wet nappy"],
+        ["tell Ava's mum we need wipes", "and sign Leo out"],
+        ["undo that", "and sign Leo in"],
+    ],
+)
+def test_separate_requests_are_split(expected_texts):
+    assert list_clause_texts(" ".join(expected_texts)) == expected_texts
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_tool"),
+    [
+        ("Sign, Ava in.", "sign_in_child"),
+        ("Ava, Leo and Isla are asleep", "start_sleep"),
+        ("Changed Ava, she was wet and dirty", "record_nappy"),
+        ("Sign Ava in, the kiosk is frozen", "sign_in_child"),
+        ("Going on break, back at 3", "start_break"),
+        ("Tell Ava's mum she had 120 ml, and she fell asleep at 1", "create_message_draft"),
+        ("Leo fell off his chair, then had a rest", "create_incident_draft"),
+        ("I logged Ava's bottle twice, delete one", "void_record"),
+    ],
+)
+def test_one_request_stays_whole(text, expected_tool):
+    assert [clause.tool for clause in split_clauses(annotate_text(text)) if clause.tool] == [
+        expected_tool
+    ]
+
+
+def test_elliptical_clause_takes_the_previous_tool():
+    clauses = split_clauses(annotate_text("Ava did a wee on the toilet, Leo a poo"))
+
+    assert [clause.tool for clause in clauses] == ["record_toilet", "record_toilet"]
+
+
+def test_elliptical_child_after_the_user_takes_the_childs_tool():
+    clauses = split_clauses(annotate_text("Sign me in at 8 and Ava at 8:10"))
+
+    assert [clause.tool for clause in clauses] == ["sign_in_staff", "sign_in_child"]

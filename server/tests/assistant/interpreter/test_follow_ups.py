@@ -1,0 +1,63 @@
+import datetime as dt
+from dataclasses import replace
+
+import pytest
+
+from gumleaf.assistant.interpreter import HistoryEntry, interpret_request
+from tests.assistant.interpreter.support import (
+    CONTEXT,
+    interpret_text,
+    list_call_records,
+)
+
+
+@pytest.mark.parametrize(
+    ("first_text", "follow_up", "equivalent_text"),
+    [
+        ("Ava had 120 ml at 1", "actually 150", "Ava had 150 ml at 1"),
+        ("Sign Ava in", "8:15", "Sign Ava in at 8:15"),
+        ("Wet nappy for Ava", "no dirty", "Dirty nappy for Ava"),
+        ("Mia is asleep", "Rossi", "Mia Rossi is asleep"),
+        ("Sign in Ava and Leo", "and it's Isla not Leo", "Sign in Ava and Isla"),
+        ("Sign Ava in at 2", "sorry I meant out", "Sign Ava out at 2"),
+        ("Sunscreen on everyone", "except Leo", "Sunscreen on everyone except Leo"),
+    ],
+)
+def test_correction_replaces_the_whole_call(first_text, follow_up, equivalent_text):
+    assert interpret_text(first_text, follow_up).replaced_calls == interpret_text(first_text).calls
+    assert list_call_records(first_text, follow_up) == list_call_records(equivalent_text)
+
+
+@pytest.mark.parametrize(
+    ("first_text", "follow_up", "equivalent_text"),
+    [
+        ("Ava ate all her lunch", "same for Leo", "Leo ate all his lunch"),
+        ("Ava had 120 ml", "she's asleep now", "Ava is asleep"),
+        ("Wet nappy for Ava", "wet nappy for Leo, no rash", "wet nappy for Leo"),
+        ("Ratio in Possums", "and Koalas?", "Ratio in Koalas"),
+        ("Everyone's awake", "Leo slept 11 to 11:40", "Leo slept 11 to 11:40"),
+    ],
+)
+def test_further_request_replaces_nothing(first_text, follow_up, equivalent_text):
+    assert not interpret_text(first_text, follow_up).is_correction
+    assert list_call_records(first_text, follow_up) == list_call_records(equivalent_text)
+
+
+def test_correction_retains_the_other_calls():
+    interpretation = interpret_text("Ava had 120 ml and Leo had 90 ml", "Leo's was 100")
+
+    assert [call.amount_ml for call in interpretation.retained_calls] == [120]
+
+
+def test_stored_calls_are_not_interpreted_again():
+    text = "Ava had 120 ml ten minutes ago"
+    history = [HistoryEntry(text, interpret_text(text).calls)]
+    later_context = replace(CONTEXT, now=CONTEXT.now + dt.timedelta(minutes=5))
+
+    assert interpret_request("make it 150", later_context, history).calls[0].time == dt.time(14, 20)
+
+
+def test_complete_request_after_a_confirmed_round_is_a_new_record():
+    history = [HistoryEntry("Wet nappies for everyone", is_confirmed=True)]
+
+    assert not interpret_request("Leo had a dirty nappy", CONTEXT, history).is_correction

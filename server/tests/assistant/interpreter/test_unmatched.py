@@ -1,0 +1,50 @@
+
+import pytest
+
+from gumleaf.assistant.interpreter import DialogueAct, Interpretation, SkippedPart
+from tests.assistant.interpreter.support import (
+    interpret_text,
+)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_act"),
+    [
+        ("cancel that", DialogueAct.CANCEL),
+        ("yes confirm", DialogueAct.CONFIRM),
+        ("Gave Ava 4 ml of Nurofen", DialogueAct.MEDICATION),
+        ("Ava is 37.9", DialogueAct.TEMPERATURE),
+        ("thanks", DialogueAct.SMALL_TALK),
+        ("I'll feed Ava later", DialogueAct.INTENTION),
+        ("Ava hasn't slept", DialogueAct.NEGATION),
+    ],
+)
+def test_request_without_a_tool_says_why(text, expected_act):
+    assert interpret_text(text) == Interpretation(skipped_parts=(SkippedPart(text, expected_act),))
+
+
+def test_medication_beside_a_bottle_is_reported():
+    interpretation = interpret_text("Ava had 120 ml and 5 ml of Panadol")
+
+    assert [call.amount_ml for call in interpretation.calls] == [120]
+    assert interpretation.acts == {DialogueAct.MEDICATION}
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_part"),
+    [
+        ("flibber the wotsit", "flibber the wotsit"),
+        ("Sign Ava in and order more glue", "and order more glue"),
+        ("Sunscreen on everyone except the new girl", "except the new girl"),
+        ("Ava arrived with Jack", "Jack"),
+        ("Sign Ava out, she has a fever", "she has a fever"),
+    ],
+)
+def test_words_in_no_call_are_reported(text, expected_part):
+    assert [part.text for part in interpret_text(text).unmatched_parts] == [expected_part]
+
+
+def test_unmatched_part_has_its_nearest_tools():
+    (part,) = interpret_text("Sign Ava out, she has a fever").unmatched_parts
+
+    assert part.nearest_tools[0] == "create_incident_draft"
