@@ -1,4 +1,3 @@
-
 import pytest
 
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods

@@ -61,3 +61,10 @@ def test_complete_request_after_a_confirmed_round_is_a_new_record():
     history = [HistoryEntry("Wet nappies for everyone", is_confirmed=True)]
 
     assert not interpret_request("Leo had a dirty nappy", CONTEXT, history).is_correction
+
+
+@pytest.mark.parametrize("first_text", ["Leo had a dirty nappy", "Wet nappies for everyone"])
+def test_elliptical_clause_follows_its_own_request_and_not_the_history(first_text):
+    text = "Everyone ate all their lunch but Ava only had a bit"
+
+    assert interpret_text(first_text, text) == interpret_text(text)

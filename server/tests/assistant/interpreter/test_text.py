@@ -1,4 +1,3 @@
-
 import pytest
 
 from gumleaf.assistant.interpreter.text.normalization import normalize_text

@@ -1,4 +1,3 @@
-
 import pytest
 
 from gumleaf.assistant.interpreter import DialogueAct, Interpretation, SkippedPart

@@ -65,7 +65,9 @@ def choose_opening_mood(stretch: Tokens, previous_mood: Mood, terminator: str) -
     if starts_question(stretch, first_index) and stretch[0].text != "so":
         return Mood.QUESTION
     if has_concept(stretch, "question_tag") or (
-        terminator == "?" and not has_concept(stretch, "polite") and not is_word(first, "command")
+        terminator == "?"
+        and not has_concept(stretch, "polite", "hedge")
+        and not is_word(first, "command")
     ):
         return Mood.QUESTION
     if stretch[-1].text == "yet" and not any(

@@ -18,6 +18,7 @@ from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.ellipsis import is_elliptical
 from gumleaf.assistant.interpreter.clauses.tool_relations import (
     describe_same_event,
+    find_counterpart,
     find_period_tools,
 )
 from gumleaf.assistant.interpreter.context import RequestContext
@@ -43,6 +44,9 @@ def adopt_earlier_tool(
         adopted = replace(clause, label=call.tool, score=0.0, is_elliptical=True)
         if call.tool in DRAFT_TOOLS and has_concept(clause.tokens, "append", "witness"):
             return replace(adopted, is_elliptical=False)
+        staff_tool = find_counterpart(call.tool, is_for_child=False)
+        if clause.first_word.text == "me" and staff_tool is not call.tool:
+            return replace(clause, label=staff_tool, score=0.0)
         for opposite in set(find_period_tools(call.tool) or ()) - {call.tool}:
             if is_elliptical(clause, opposite) and not is_elliptical(clause, call.tool):
                 return replace(clause, label=opposite, score=0.0)
@@ -166,24 +170,27 @@ def resolve_follow_up(entry: ClauseCalls, earlier: Calls, context: RequestContex
 def resolve_follow_ups(
     entries: Sequence[ClauseCalls], history: Sequence[HistoryEntry], context: RequestContext
 ) -> list[FollowUp]:
-    """A new whole-room record, or a complete request after a Confirm, stands on its own."""
+    """Only the clauses up to the first complete one can be about the latest request."""
     latest = history[-1] if history else HistoryEntry("")
-    is_new_round = any(call.room for entry in entries for call in entry.calls)
-
-    def is_independent(clause: Clause) -> bool:
+    earlier = latest.calls
+    follow_ups = []
+    for entry in entries:
+        clause = entry.clause
         refers_back = (
             clause.is_elliptical
             or is_marked_as_correction(clause)
             or has_concept(clause.tokens, "same")
         )
-        return (latest.is_confirmed or is_new_round) and not refers_back
-
-    return [
-        resolve_follow_up(entry, latest.calls, context)
-        if latest.calls and not is_independent(entry.clause)
-        else FollowUp(entry.calls)
-        for entry in entries
-    ]
+        # A new whole-room record, or a complete request after a Confirm, stands on its own.
+        is_new = (latest.is_confirmed or any(call.room for call in entry.calls)) and not refers_back
+        follow_ups.append(
+            resolve_follow_up(entry, earlier, context)
+            if earlier and not is_new
+            else FollowUp(entry.calls)
+        )
+        if clause.tool and not clause.is_elliptical:
+            earlier = ()
+    return follow_ups
 
 
 def inherit_earlier_target(entry: ClauseCalls, earlier: Calls) -> ClauseCalls:

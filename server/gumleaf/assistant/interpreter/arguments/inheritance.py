@@ -95,7 +95,9 @@ def share_scope(call: ToolCall, source: ToolCall) -> ToolCall:
 def inherit_target(call: ToolCall, source: ToolCall, clause: Clause) -> ToolCall:
     """Give `call` the children, room or colleague of `source` when it names none."""
     has_pronoun = has_concept(clause.tokens, "child_pronoun")
-    if has_concept(clause.tokens, "there") and not call.destination_room:
+    if (
+        has_concept(clause.tokens, "there") or clause.first_word.text == "me"
+    ) and not call.destination_room:
         room = source.destination_room or source.room
         is_move = call.tool in (Tool.MOVE_CHILD, Tool.MOVE_STAFF)
         if is_move or call.tool not in CHILD_TARGET_TOOLS | STAFF_TOOLS:

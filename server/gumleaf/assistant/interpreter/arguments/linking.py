@@ -12,6 +12,7 @@ from gumleaf.assistant.interpreter.arguments.inheritance import (
     share_scope,
 )
 from gumleaf.assistant.interpreter.arguments.read_calls import build_read_calls
+from gumleaf.assistant.interpreter.arguments.targets import deduplicate_references
 from gumleaf.assistant.interpreter.arguments.timing import add_minutes, find_write_date
 from gumleaf.assistant.interpreter.arguments.write_calls import (
     UNTIMED_TOOLS,
@@ -90,6 +91,13 @@ def link_to_earlier(
         )
         if is_about_excluded or not clause.openers:
             antecedent = ToolCall(antecedent.tool, children=antecedent.excluded_children)
+    if (
+        antecedent
+        and len(antecedent.children) == 1
+        and has_concept(clause.tokens[:3], "both", "they")
+    ):
+        children = (child for each in earlier for call in each.calls for child in call.children)
+        antecedent = replace(antecedent, children=deduplicate_references(children))
     if antecedent:
         calls = [inherit_target(call, antecedent, clause) for call in calls]
     if previous is None:

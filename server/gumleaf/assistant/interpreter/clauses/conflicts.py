@@ -74,7 +74,9 @@ def repeats_argument(current: Clause, fragment: Clause) -> bool:
     values = get_concept_group("detail") | get_concept_group("meal_portion")
     if any(token.is_excluded for token in current.tokens) and current.tool:
         has_value = bool(second & values) or has_kind(fragment.tokens, Kind.AMOUNT, Kind.NUMBER)
-        return has_value and bool(first & values)
+        return has_value and (
+            bool(first & values) or has_kind(current.tokens, Kind.AMOUNT, Kind.NUMBER)
+        )
     is_nappy_and_toilet = {"nappy", "toilet"} <= first ^ second and not (
         {"nappy", "toilet"} <= first or {"nappy", "toilet"} <= second
     )

@@ -1,6 +1,5 @@
 """Cuts a request wherever a new one could begin. Grouping rejoins what belongs together."""
 
-
 from gumleaf.assistant.interpreter.annotation.concepts import states_event
 from gumleaf.assistant.interpreter.annotation.moods import is_separator, starts_question
 from gumleaf.assistant.interpreter.clauses.event_splits import split_between_events, split_off_aside
@@ -33,13 +32,17 @@ def is_boundary(tokens: Tokens, start: int, index: int) -> bool:
     if token.continues_phrase or token.text == "?" or skip_words(tokens, start, "opener") >= index:
         return False
     if previous.is_excluded and previous.kind is Kind.CHILD and not token.is_excluded:
-        return states_event(tokens[start:index]) or is_separator(tokens, index)
+        return states_event(tokens[0 if token.text == "who" else start : index]) or is_separator(
+            tokens, index
+        )
     if token.is_excluded or get_token(tokens, skip_words(tokens, index, "opener")).is_excluded:
         return False
     if token.text == ":" and not has_kind(tokens[start:index], Kind.CHILD):
         return get_token(tokens, index + 1).kind is not Kind.CHILD  # A heading stays with its list.
-    is_until = token.text == "until" and is_word(get_token(tokens, index + 1), "subject")
-    if previous.text == "?" or is_until or is_separator(tokens, index):
+    is_subordinate = is_word(token, "time_conjunction") and is_word(
+        get_token(tokens, index + 1), "clause_subject"
+    )
+    if previous.text == "?" or is_subordinate or is_separator(tokens, index):
         return True
     if is_word(token, "question_word") and is_word(get_token(tokens, index + 1), "auxiliary"):
         return (

@@ -126,6 +126,8 @@ def is_unaccounted(fragment: Clause) -> bool:
 
 def join_clauses(current: Clause, fragment: Clause) -> Clause:
     tokens = [*current.tokens, *fragment.tokens]
+    if "question_tag" in fragment.tokens[0].concepts:  # "Ava ate her lunch or not?"
+        return label_tokens([token._replace(mood=Mood.QUESTION) for token in tokens])
     remark_tokens = list_remark_tokens(current) | list_remark_tokens(fragment)
     joined = label_tokens([token for token in tokens if token not in remark_tokens] or tokens)
     if (

@@ -192,7 +192,8 @@ portion_all: >
   the entire thing/lot, all gone, went back for more, asked for more, full serve/portion/amount,
   2/3 lots/plates/rounds, double helping/helpings/serve, plate spotless, did not leave,
   ($eat/it/had) all, the whole/entirety of (his/her/their/it/lunch/breakfast/morning/afternoon),
-  in full, in its entirety, entirely, every last/single? piece/grain/thing
+  in full, in its entirety, entirely, every last/single? piece/grain/thing,
+  came back empty/clean/spotless
 implied_all: >
   finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed,
   scoffed, gobbled, hoovered, annihilated, destroyed, ate * up, knocked off (his/her),
@@ -244,7 +245,8 @@ portion_none: >
   gave * a miss, gave $own? (morning/afternoon?) ($meal_noun/bottle) a miss, would not have it,
   not have a bar of, squat, diddly, zip, spat the dummy, on strike, would not latch,
   did/would not have 1, not 1 bit, rejecting, wants nothing,
-  skipped (lunch/breakfast/morning/afternoon/his/her), neither, reject, decline, deny, denied
+  skipped (lunch/breakfast/morning/afternoon/his/her), neither, reject, decline, deny, denied,
+  left (his/her) (lunch/breakfast/morning/afternoon/meal/food)
 half: half
 bottle: >
   bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, (a) top up,
@@ -255,8 +257,8 @@ drink: >
   put away (a/his/her/{number}/{amount}), sank, sunk, slammed, skolled, sucked back, threw back
 offer: offered, offer, made, made up, prepared, warmed, out of
 leftover: >
-  left, left over, leftover, remaining, all but, leaving, remained, tipped out, short of,
-  left (about/around/only/just?) ({number}/{amount})
+  left, left over, leftover, remaining, leaving, remained, tipped out, short of,
+  left (about/around/only/just?) ({number}/{amount}), all but ({number}/{amount})
 half_bottle: >
   ({amount}) ($comma?) (about/so/only?) half (of?) (his/her/the/a) (bottle),
   half (of?) (his/her/the/a) (bottle) ($comma?) (about/so/only?) ({amount})
@@ -298,12 +300,13 @@ arrive: >
   drop and run/go, handed * over to me/us, on the premises, checked in, reported for duty,
   entered the building/chat, offloaded, dropoffs, drop offs, sign ins,
   came/come/landed/reached (at/with/around/about/late/early/{time}/already/just/now),
-  brought/bring ({child}/him/her), reached the? centre,
+  reached the? centre,
   collected/picked/got/fetched/walked * up? from the? school/class/classroom/bus/kindy,
   off the school run/pickup, came/come through,
   leave/left (him/her/{child}) (with/here/at) (us/me/the/{time}/at),
   ({child}/he/she/now/just/already/is) reach (with/at/here/centre/the/already/now/$punctuation),
-  entered/enter/presented (at/the/with), $come inside (at/with)
+  entered/enter/presented (at/the/with), $come inside (at/with),
+  brought/bring ({child}/him/her) (at/just/this/now/today/{time}/{date}/$punctuation/with/around/about/already/here)
 came: came, come, brought/bring, landed, reached, made it, appeared, dumped, on board
 here: here, present, on site, onsite, attending, attended
 in: in
@@ -337,14 +340,14 @@ collect: >
   nabbed/grabbed/snatched/scooped/took/got (him/her/them) ($punctuation/at/just/about/around/early/home/for/{time}),
   swung/stopped/popped/dropped/came by/past/in and nabbed/grabbed/took/got/picked/collected,
   pick (him/her/them/{child}), $relative $be here to get/grab/take/collect/pick, sprung, claimed,
-  rescued, retrieved, kidnapped, swooped, carted * off/home/away, whisked * off/away/home,
+  rescued, retrieved, kidnapped, carted * off/home/away, whisked * off/away/home,
   been got/grabbed/nabbed/taken, done/did the? pick up, been and got/gone,
   (mum/dad) $have {child}/him/her ($punctuation/now),
   $relative $have? just? grabbed/nabbed (him/her/them/{child}),
   scooped/grabbed/nabbed/taken/snatched by (his/her?) ($relative), pickups, pick ups, departures,
   $relative $have? just? come/came back? and taken/took/got/collected/picked,
   $relative $be? just? taking/grabbing/getting/collecting (him/her/them/{child}),
-  $relative pick/fetch/collect
+  $relative pick/fetch/collect, swooped (in)
 relative_arrives: >
   $relative $be/$have? just/already? here/arrived/came/come/rang/called/phoned/said/says,
   $relative $be at the door/gate, $relative $have? just? rocked/turned/showed up,
@@ -364,7 +367,8 @@ move: >
   roped/dragged/thrown/chucked/stuck/plonked/drafted/called/booted/kicked/pinched/borrowed/posted/banished/loaned/shipped/shuffled/bounced/flicked/punted * in/into/to/over/off/across,
   graduated, migrated, defected, gatecrashing, next door, camped, parked, hanging with/in,
   having a play/visit/go in/with, gone up/down to, stationed, based in,
-  yoinked/yanked/nabbed/poached/stolen/nicked/hauled/lured/summoned/shoved/yeeted/swept/rostered * in/into/to/over
+  yoinked/yanked/nabbed/poached/stolen/nicked/hauled/lured/summoned/shoved/yeeted/swept/rostered * in/into/to/over,
+  bring/bringing * back? into/to/over/across
 absent: >
   absent, absence, absences, not coming in?, will not be in/here/coming/attending,
   not in/attending/here {date}, off/home sick, sick {date}, no show,
@@ -423,7 +427,8 @@ clock_in: >
   i am on duty/shift, kicking off, i worked (from/{time}), bundying on/in, on for the day,
   in for the day, start my day, starting my day, start/starting (my?) duty,
   i am on (now/from/$punctuation), i have rocked up, on the tools, starting (now/at/{time}),
-  ready to start/roll/work, time in ($punctuation/for/please/now/at)
+  ready to start/roll/work, time in ($punctuation/for/please/now/at),
+  fronting/fronted/turning/rocking/showing up for work/duty
 clock_out: >
   $clock * out/off, knock/knocked/knocking * off, $finish my/the? shift/work/working,
   shift/work $have? $finish, end of my? shift,
@@ -435,7 +440,8 @@ clock_out: >
   a wrap (for/$punctuation), that is a wrap, tools down, down tools, pulling the pin, over and out,
   i am gone/gonski/history, hanging up my, punching/bundying out/off, bundy me off, time to go home,
   done and dusted for, my day $be done/over/finished, duty/work $be? over/finished/finish/done,
-  logging off, signing off, off duty/shift, tap me off/out, time out (for) (me)
+  logging off, signing off, off duty/shift, tap me off/out, time out (for) (me),
+  pulling/pull up stumps, stumps
 break: >
   $break_noun, lunch/tea/meal/coffee/rest/toilet/loo/bathroom break,
   my lunch/tea/10/{number}/{duration}, my morning/afternoon tea, $go/off/$head/out on/to/for lunch,
@@ -446,11 +452,13 @@ break: >
   (i) (am?) $go for eat/eating/rest, rest pause,
   start/starting my? lunch (now/break/$punctuation/at), lunch time? (for) (me),
   (i) (am/have) (done/finished) with? my? lunch, (off/out) for 10/5, (i) have/take/eat lunch,
-  (i) (am?) $go to/for? eat/have/take my? lunch
+  (i) (am?) $go to/for? eat/have/take my? lunch,
+  (back/returned) (in?) (the?) (saddle/room?) after lunch
 back: >
   back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty,
   back to/at work/it, back from, $be/$come/got back, back in/with, off (my/the?) (break/lunch),
-  $sign/$clock (me/us/myself) back in/on, i am off (my/the?) (break/lunch)
+  $sign/$clock (me/us/myself) back in/on, i am off (my/the?) (break/lunch),
+  back in the saddle/trenches/game/fray, back to the grind/grindstone/chaos
 start: $start
 finish: $finish, close, wrap * up
 cover: cover, covering, covered, coverage, relieve, relieving, relief, filling/fill/stepping in
@@ -479,7 +487,7 @@ message: >
   reminder, notice, announcement, notification, heads up, drop * a line, a line, dm, ping,
   send/write/draft an? update, broadcast, letter, memo, send to ({child}/the/all/$relative),
   send this/something to, drop/dropped * $relative a line/note,
-  drop (the?) ({room}) $relative a line/note
+  drop (the?) ({room}) $relative a line/note, sign out to ({child}/the)
 tell: >
   tell, let * know, know, notify, inform, remind, advise, ask, send, write, flick, shoot,
   alert {child}/the/all, warn, thank {child}, say to, pass on,
@@ -527,7 +535,7 @@ injury: >
   sick all down/over, bit ({child}/him/her/his/another/a/by/on/through/himself/herself/me),
   tripped/fell/slipped/stumbled over/on ({child}),
   stuck/caught/trapped in the/a? door/gate/drawer/fence/hinge/chair, slip, hitted, falled, bited,
-  cutted, bleeded, hurted, swell
+  cutted, bleeded, hurted, swell, swooped, nicked (his/her), bindi, prickle, thorn, pecked (his/her)
 illness: >
   vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing,
   puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish,
@@ -616,7 +624,9 @@ certificate: >
   certificate, certificates, cert, certs, certification, certifications, qualification,
   qualifications, quals, wwcc, wwc, wwccs, blue/ochre card/cards, cpr,
   working with children check/checks?, expiring, expired, expire, expires, expiry, lapse, lapsed,
-  lapsing, out of date, renewal, renew, renewing, police check/checks, wwvp
+  lapsing, out of date, renewal, renew, renewing, police check/checks, wwvp,
+  paperwork/training/ticket/tickets/checks/cards $be? about? to? running/run out,
+  runs/run/running out (soon/this/next)
 summary: >
   summary, summaries, summarise, summarize, recap, wrap, wrap up, wrapup, end of the? day, eod,
   daily/day/room report/sheet/log, overview, round up, roundup, some up, day 's report, debrief,
@@ -686,7 +696,7 @@ how_to: >
   what happens (if/when) (i/a/we) (forget/delete/cancel/press/tap/parent/child/undo/void),
   (a/any/best/quickest/easiest/right/the) way to, explain, the/a process,
   (how) (am) (i) meant/supposed to, what does (at/a/this/that/it/responsible/rp/breach/non),
-  mean ($punctuation)
+  mean ($punctuation), how are/am you/i/we supposed/meant to, trick to, how would 1
 help: help
 capability: >
   what can/do you do/help/handle/know, what else can/do you/i, what you can, what i can,
@@ -703,7 +713,7 @@ capability: >
   do/can you understand/support/handle/cover/offer, what are you (for/here/meant),
   are you able to ($punctuation/do/help), show me around, give me a/the tour, what have you got,
   what is your job/purpose/deal, whatcha got, what do you actually/even/exactly do,
-  what can you actually/even/exactly do
+  what can you actually/even/exactly do, what can/does it do
 show: >
   show, display, list, view, pull/bring up, look up, give me, get me, open, see,
   i need/want (the/my/{room}/{date}/{centre}/attendance/ratios/ratio/allergies/contacts/balances/bookings/summary/briefing),
@@ -764,7 +774,8 @@ whole_room: >
   each/all of them/us, each and every, across the room, (the) whole lot ($be/$have/ate/went),
   every last 1 of them, all $child_noun present, round/around the whole? room, (none) of them,
   (none) of the $children_noun,
-  ($have/$be) all (gone/been/had/eaten/fallen/woken/got/done/just/now/finally)
+  ($have/$be) all (gone/been/had/eaten/fallen/woken/got/done/just/now/finally),
+  all (but/except/bar) ({child})
 others: >
   everyone else, the others, the rest of them, the rest of the room/group/$children_noun/{room},
   all the others/rest, the rest ($be/$have/ate/wet/went/did/all/slept)
@@ -814,8 +825,12 @@ polite: >
   can/could we/i (please?) (get/log/record/have/sign/put/add/mark/do/send/raise/undo/start/delete/remove) (a/an/the/that/{child}),
   would you mind, do you mind,
   i need/want/have to (log/record/sign/report/raise/undo/clock/message/send/write/delete/remove/tell/let/lodge),
-  i would like to, need you to, let us, can/could (someone/support/it), just letting you know,
-  too late (to) (delete/undo/remove)
+  i would like to, need you to, let us, just letting you know, too late (to) (delete/undo/remove),
+  if you could/can/would, if you do not mind, would it be possible/okay/alright to ($record_verb),
+  is it okay/alright to ($record_verb), is it okay/alright if i ($record_verb),
+  are you able to ($command), mind ($record_verb), any chance you could/can, reckon you could/can,
+  wondering if you could/can, do me a favour, be so kind, may i ($record_verb),
+  could/can i get you to, you could/can please? ($record_verb), can/could (someone/support)
 separator: (up/woke/awake/arrived/{time}) with (a) (wet/dirty/soiled/dry/pooey/very/big/full)
 exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
@@ -824,7 +839,8 @@ exclamation: >
   (you) (know) what, (that/which) (is) what/why/how/when, (guess/look) who/what
 question_tag: >
   or not, or not yet, is that okay/alright/fine/right, yes or no, or what, or no, do you know,
-  okay/alright/right for me to, okay/alright if i, you reckon/think i/we can/could, any chance
+  okay/alright/right for me to, okay/alright if i, you reckon/think i/we can/could, any chance,
+  wise ($punctuation)
 indirect_question: >
   tell/show me if/whether/when/who/what/how/which,
   check/see/know/wondering/wonder if/whether/when/who/what/how, whether, find out,
@@ -896,7 +912,8 @@ background: >
   (threw/dropped/spilled/spilt/washed/washing/sterilised/lost/labelled/holding) ($own/{child}) ('s?) bottle/bottles,
   sitting/calming/settling/coming/looking/climbing/getting down,
   (my/the/a) phone ($punctuation/is/died), (work) call, most of (them/us),
-  most of the ($children_noun)
+  most of the ($children_noun), went/go/goes/going down (well/a/nicely/easily/badly/like),
+  (plate/bowl) came back, changed (his/her/my) mind
 
 # Conversation. The classifier ignores an aside.
 pleasantry: >
@@ -926,4 +943,8 @@ aside: >
   yes (darling/sweetie/sweetheart/mate), hooroo, darl, pet, dear, poor pet/darling/kid/mite/little,
   silly me, clever girl/boy/cookie, bless his/her cotton? socks/heart,
   the little? rascal/monkey/piglet/ratbag/champ, i tell a lie, bro, bruh, sis, lovey, sir, madam,
-  maam, po, ah well, oh well, oh dear, no cap, fr, ngl, lowkey, highkey, slay, bestie
+  maam, po, ah well, oh well, oh dear, no cap, fr, ngl, lowkey, highkey, slay, bestie,
+  {staff} told/tells me, {staff} said/says/reckons,
+  looks/seems like ({child}/he/she/we/everyone/it/they), turns out, pretty sure, apparently,
+  i believe/guess/suppose, that would be great/good/lovely/awesome, for the record, hope this works
+hedge: i think/reckon/believe/guess

@@ -76,7 +76,7 @@ now: now just currently
 list_separator: >
   , and
 list_link: >
-  , and or / plus um uh nor
+  , and or / plus um uh nor 's
 child_list: >
   {child} $list_separator
 object: >
@@ -254,3 +254,8 @@ thing: >
   wipes toy toys book blanket sheets things stuff belongings medication cake keys phone cup spoon
   pen rock stick block
 recipient_phrase: $recipient {child} {room} 's all his her their
+record_verb: >
+  log record sign put mark note add enter undo delete clock logging recording signing putting
+  marking noting adding clocking moving sending
+time_conjunction: until before after
+clause_subject: $subject_pronoun we {staff}

@@ -401,6 +401,14 @@ small_talk: |
   lunch is here
   I woke up at {time}
   {child} is sitting down
+  am I doing this right?
+  sorry, I didn't mean to send that
+  the cows are out on the road again
+  {child} gave me a big cuddle
+  {child}'s nappy bag is missing
+  put some Bepanthen on {child}
+  {child}'s mum is stuck in traffic
+  when I finish I'm having a wine
 
 intention: |
   I'll change {child} soon
@@ -540,6 +548,9 @@ intention: |
   {child} won't settle
   {child} usually has a sleep after lunch
   {child} is teething so he might not eat much
+  I reckon {child}'s about ready for a sleep
+  {child} was going to have a bottle but changed her mind
+  we might move the {room} outside
 
 negation: |
   {child} isn't asleep
@@ -703,6 +714,7 @@ medication: |
   gave {child} his reflux meds in his bottle
   {child} had her antibiotics with her bottle
   {child} took her Ritalin at {time}
+  gave {child} his {time} dose
 
 temperature: |
   {child}'s temp is {number}
