@@ -68,3 +68,10 @@ def test_elliptical_clause_follows_its_own_request_and_not_the_history(first_tex
     text = "Everyone ate all their lunch but Ava only had a bit"
 
     assert interpret_text(first_text, text) == interpret_text(text)
+
+
+@pytest.mark.parametrize("text", ["everyone wet except Leo, his was soiled", "Ava soiled"])
+def test_short_request_with_a_target_and_a_value_leaves_a_confirmed_record_alone(text):
+    history = [HistoryEntry("Ava had a wet nappy at 9", is_confirmed=True)]
+
+    assert interpret_request(text, CONTEXT, history) == interpret_text(text)

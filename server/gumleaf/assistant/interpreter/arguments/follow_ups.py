@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from gumleaf.assistant.interpreter.arguments import corrections
 from gumleaf.assistant.interpreter.arguments.inheritance import (
+    has_target,
     has_value,
     inherit_target,
     list_stated_fields,
@@ -176,19 +177,21 @@ def resolve_follow_ups(
     follow_ups = []
     for entry in entries:
         clause = entry.clause
+        is_complete = any(has_target(call) and has_value(call) for call in entry.calls)
         refers_back = (
-            clause.is_elliptical
+            (clause.is_elliptical and not is_complete)
             or is_marked_as_correction(clause)
             or has_concept(clause.tokens, "same")
         )
         # A new whole-room record, or a complete request after a Confirm, stands on its own.
-        is_new = (latest.is_confirmed or any(call.room for call in entry.calls)) and not refers_back
+        is_round = any(call.room for call in entry.calls)
+        is_new = (latest.is_confirmed or is_round) and not refers_back
         follow_ups.append(
             resolve_follow_up(entry, earlier, context)
             if earlier and not is_new
             else FollowUp(entry.calls)
         )
-        if clause.tool and not clause.is_elliptical:
+        if is_round or (clause.tool and not clause.is_elliptical):
             earlier = ()
     return follow_ups
 

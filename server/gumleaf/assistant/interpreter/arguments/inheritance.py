@@ -65,7 +65,8 @@ def overlay_call(base: ToolCall, stated: ToolCall) -> ToolCall:
 
 def repeat_call(source: ToolCall, stated: ToolCall, clause: Clause) -> ToolCall:
     """ "Same for Kai" copies the time too; "and Kai had 90" is an event with its own time."""
-    is_own_event = has_value(stated) and not has_concept(clause.tokens, "same") and not source.room
+    is_exception = source.room is not None and stated.room is None
+    is_own_event = has_value(stated) and not (is_exception or has_concept(clause.tokens, "same"))
     if is_own_event or any(token.text == "now" for token in clause.tokens):
         source = replace(source, time=None)
     return overlay_call(source, stated)
