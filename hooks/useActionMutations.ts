@@ -18,7 +18,8 @@ export function createActionQueryOptions(id: string) {
 function useCacheAction() {
   const queryClient = useQueryClient();
   return (action: Action) => {
-    queryClient.setQueryData(createActionQueryOptions(action.id).queryKey, action);
+    // Updates an existing query only: a response that arrives after sign-out must not be cached.
+    queryClient.setQueriesData({ queryKey: createActionQueryOptions(action.id).queryKey }, action);
   };
 }
 

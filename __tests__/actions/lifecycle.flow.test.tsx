@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { HttpResponse } from 'msw';
 
 import { mockApi, mockApiError, riverside, setOnline } from '@/__tests__/support';
+import { sharedDeviceChanged } from '@/redux/sessionSlice';
 
 import { buildEntry, buildItem, buildRecordsAction, markDone } from './fixtures';
 import { pressControl, renderCard } from './renderCard';
@@ -165,4 +166,12 @@ test('Undo proposes a removal that needs its own Confirm', async () => {
 
   expect(await screen.findByText('Signed in · 09:30')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+});
+
+test('on a shared device the card names the user', async () => {
+  const { store } = await renderCard(action);
+
+  act(() => void store.dispatch(sharedDeviceChanged(true)));
+
+  expect(await screen.findByText('Confirming as Priya Nair')).toBeOnTheScreen();
 });

@@ -7,8 +7,9 @@ import { NOW } from './fixtures';
 
 export async function renderCard(action, options = {}) {
   jest.useFakeTimers({ now: new Date(NOW) });
-  await renderWithProviders(<RecordsActionCard action={action} />, options);
+  const result = await renderWithProviders(<RecordsActionCard action={action} />, options);
   await screen.findByTestId('action-card');
+  return result;
 }
 
 export async function pressControl(role, name) {

@@ -26,7 +26,7 @@ export function RowContent({
 
   return (
     <View style={isLargeText ? styles.column : styles.row}>
-      <View style={!isLargeText && styles.text}>
+      <View style={isLargeText ? styles.columnText : styles.rowText}>
         <Text weight={titleWeight} color={titleColor}>
           {title}
         </Text>
@@ -46,5 +46,6 @@ export function RowContent({
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   column: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-  text: { flex: 1 },
+  rowText: { flex: 1 },
+  columnText: { alignSelf: 'stretch' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { navigateBack } from '@/utils/navigateBack';
 
 import { Icon } from './Icon';
@@ -31,6 +32,7 @@ export function ScreenHeader({
   onBack = navigateBack,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const titlesStyle = [styles.titles, useIsLargeText() && styles.wideTitles];
   const isStack = variant === 'stack';
   const titles = title ? (
     <>
@@ -70,11 +72,11 @@ export function ScreenHeader({
         />
       )}
       {onTitlePress ? (
-        <Touchable onPress={() => onTitlePress()} style={styles.titles}>
+        <Touchable onPress={() => onTitlePress()} style={titlesStyle}>
           {titles}
         </Touchable>
       ) : (
-        <View style={styles.titles}>{titles}</View>
+        <View style={titlesStyle}>{titles}</View>
       )}
       {action}
     </View>
@@ -84,6 +86,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
@@ -91,6 +94,8 @@ const styles = StyleSheet.create({
   },
   stackHeader: { paddingLeft: spacing.sm },
   titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  // Wraps a wide action onto the next line instead of breaking the title mid-word.
+  wideTitles: { minWidth: '65%' },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
 });

@@ -35,17 +35,14 @@ function describeCareValues(tool: RecordTool, values: ArgumentChanges): string {
   ]);
 }
 
-/** A saved record's values, such as "Lunch · Ate most"; empty when it has none. */
-export function describeEntryValues(entry: TimelineEntry): string {
+export function describeEntry(entry: TimelineEntry): string {
   return joinDetails([
+    // "Lunch" already says that the record is a meal.
+    !entry.mealType && i18n.t(`actions.recordTypes.${entry.type}`),
     describeCareValues(toolsByRecordType[entry.type], entry),
     entry.roomName,
     entry.collectedBy && i18n.t('actions.collectedBy', { name: entry.collectedBy }),
   ]);
-}
-
-export function describeEntry(entry: TimelineEntry): string {
-  return joinDetails([i18n.t(`actions.recordTypes.${entry.type}`), describeEntryValues(entry)]);
 }
 
 export function describeSubjects(items: readonly RecordItem[]): string {

@@ -1,22 +1,19 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { CheckboxMark } from '@/components/ui/CheckboxMark';
-import { DropdownBadge } from '@/components/ui/DropdownBadge';
 import { NoteList } from '@/components/ui/NoteList';
 import { RowContent } from '@/components/ui/RowContent';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
-import { toolAppearances } from '@/utils/actions/appearance';
-import { getRuleErrors, hasRuleError } from '@/utils/actions/recordGroups';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { getRuleErrors } from '@/utils/actions/recordGroups';
 import { describeEntry, formatItemTime } from '@/utils/actions/recordText';
-import { getRecordValue } from '@/utils/actions/recordValues';
 import type { RecordItem, Room } from '@/utils/actions/types';
 import { joinDetails } from '@/utils/format';
 
+import { ChecklistBadge } from './ChecklistBadge';
 import { FieldErrorList } from './FieldErrorList';
 
 interface ChecklistRowProps {
@@ -45,17 +42,24 @@ export const ChecklistRow = memo(function ChecklistRow({
   onSelectionChange,
   onValuePress,
 }: ChecklistRowProps) {
-  const { t } = useTranslation();
-  const { skipReason, original } = item;
+  const isLargeText = useIsLargeText();
+  const { original } = item;
   const name = item.subject?.name ?? '';
   const subtitle = joinDetails([
     original && describeEntry(original),
     showTime && formatItemTime(item, timezone),
   ]);
-  const value = getRecordValue(item, rooms);
-  const valueText = value?.text ?? t('actions.choose');
   const errors = getRuleErrors(item).filter(({ message }) => message !== sharedError);
   const toggleSelection = () => onSelectionChange(item.id, !isSelected);
+  const badge = (
+    <ChecklistBadge
+      item={item}
+      rooms={rooms}
+      isSelected={isSelected}
+      disabled={isLocked}
+      onPress={() => onValuePress(item)}
+    />
+  );
 
   return (
     <View>
@@ -76,31 +80,7 @@ export const ChecklistRow = memo(function ChecklistRow({
             subtitle={subtitle}
           />
         </Touchable>
-        <View style={styles.value}>
-          {!isSelected && skipReason && (
-            <Badge
-              label={skipReason.label}
-              {...(skipReason.code === 'asleep' && toolAppearances.start_sleep)}
-            />
-          )}
-          {isSelected && value && (
-            <DropdownBadge
-              label={valueText}
-              accessibilityLabel={t('actions.valueFor', {
-                label: value.label,
-                name,
-                value: valueText,
-              })}
-              tone={
-                hasRuleError(item, value.field)
-                  ? 'danger'
-                  : toolAppearances[item.arguments.tool].tone
-              }
-              disabled={isLocked}
-              onPress={() => onValuePress(item)}
-            />
-          )}
-        </View>
+        {!isLargeText && <View style={styles.badge}>{badge}</View>}
         {/* A second touch target for the same checkbox, so it is hidden from screen readers. */}
         <Touchable
           aria-hidden
@@ -112,6 +92,7 @@ export const ChecklistRow = memo(function ChecklistRow({
           <CheckboxMark checked={isSelected} />
         </Touchable>
       </View>
+      {isLargeText && <View style={styles.stackedBadge}>{badge}</View>}
       {isSelected && errors.length + item.notes.length > 0 && (
         <View style={styles.messages}>
           <FieldErrorList errors={errors} />
@@ -131,7 +112,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 6,
   },
-  value: { maxWidth: '40%', paddingLeft: spacing.xs },
+  stackedBadge: { alignItems: 'flex-start', paddingLeft: AVATAR_SIZE + spacing.md },
+  badge: { maxWidth: '40%', paddingLeft: spacing.xs },
   mark: {
     alignItems: 'center',
     justifyContent: 'center',

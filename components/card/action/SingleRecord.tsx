@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CardHeader } from '@/components/ui/CardHeader';
 import { CheckboxMark } from '@/components/ui/CheckboxMark';
@@ -28,7 +28,6 @@ export function SingleRecord({ item, editor, hasCheckbox }: SingleRecordProps) {
       {...toolAppearances[tool]}
       title={getToolTitle(tool)}
       subtitle={joinDetails([item.subject?.name, item.subject?.roomName, item.skipReason?.label])}
-      trailing={hasCheckbox && <CheckboxMark checked={isSelected} />}
     />
   );
 
@@ -42,7 +41,8 @@ export function SingleRecord({ item, editor, hasCheckbox }: SingleRecordProps) {
           onPress={() => editor.setItemSelected(item.id, !isSelected)}
           style={styles.checkbox}
         >
-          {header}
+          <View style={styles.header}>{header}</View>
+          <CheckboxMark checked={isSelected} />
         </Touchable>
       ) : (
         header
@@ -59,5 +59,6 @@ export function SingleRecord({ item, editor, hasCheckbox }: SingleRecordProps) {
 }
 
 const styles = StyleSheet.create({
-  checkbox: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  checkbox: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
+  header: { flex: 1 },
 });

@@ -35,6 +35,7 @@ export function RoomView({ room, selection, onRecord, onChooseRoom, onRefresh }:
   const refreshProps = usePullToRefresh(onRefresh);
   const { report, status } = room;
   const { timezone } = report.centre;
+  const listItems = buildRoomListItems(status);
   const tasks = summariseCareTasks(status, timezone, now);
   const hasSleepingChild = listSleepingChildren(status).length > 0;
 
@@ -65,8 +66,10 @@ export function RoomView({ room, selection, onRecord, onChooseRoom, onRefresh }:
     <>
       {isFocused && hasSleepingChild && <KeepAwake />}
       <FlashList
+        // FlashList can throw on a late layout event from a removed row, so it never shrinks in place.
+        key={listItems.length}
         testID="room-list"
-        data={buildRoomListItems(status)}
+        data={listItems}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}

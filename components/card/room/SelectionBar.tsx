@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { Button } from '@/components/ui/Button';
@@ -58,7 +58,7 @@ export function SelectionBar({ status, selection, onChoose }: SelectionBarProps)
         <TextLink label={t('room.clearSelection')} onPress={selection.clearSelection} />
       </View>
       {presence === 'here' ? (
-        <ScrollView horizontal style={styles.toolScrollView} contentContainerStyle={styles.tools}>
+        <View style={styles.tools}>
           {primaryTools.map((tool) => (
             <ToolButton key={tool} {...describeTool(tool)} onPress={() => onChoose(tool)} />
           ))}
@@ -69,7 +69,7 @@ export function SelectionBar({ status, selection, onChoose }: SelectionBarProps)
             accessibilityLabel={t('room.moreRecords')}
             onPress={() => setIsMoreOpen(true)}
           />
-        </ScrollView>
+        </View>
       ) : (
         <TileRow>
           {primaryTools.map((tool, index) => (
@@ -106,6 +106,10 @@ const styles = StyleSheet.create({
   },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   count: { flexGrow: 1 },
-  toolScrollView: { marginHorizontal: -spacing.md },
-  tools: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    marginHorizontal: -spacing.md,
+  },
 });

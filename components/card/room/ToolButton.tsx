@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -19,8 +19,15 @@ export function ToolButton({
   accessibilityLabel = label,
   onPress,
 }: ToolButtonProps) {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = sizes.button * Math.max(1, fontScale);
+
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.button, { minWidth }]}
+    >
       <IconTile icon={icon} tone={tone} size={42} />
       <Text variant="badge" weight="medium">
         {label}
@@ -34,7 +41,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    minWidth: sizes.button,
     paddingHorizontal: 2,
   },
 });
