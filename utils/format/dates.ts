@@ -64,7 +64,3 @@ export function formatShortDate(date: string): string {
 export function formatShortDay(date: string): string {
   return format(parseISO(date), 'EEE d');
 }
-
-export function formatWeekday(date: string): string {
-  return format(parseISO(date), 'EEEE');
-}
