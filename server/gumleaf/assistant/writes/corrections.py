@@ -39,6 +39,12 @@ ALREADY_SENT_NOTE = Note(
     title="The first one has already gone.",
     text="Confirming this card sends a second.",
 )
+POSSIBLY_SENT_NOTE = Note(
+    code="possibly_sent",
+    tone=NoteTone.WARNING,
+    title="The first one may have gone.",
+    text="Confirming this card could send a second.",
+)
 
 
 def propose_correction(
@@ -137,6 +143,8 @@ def _correct_sends(
         reply.extend(propose_input(send, context.membership))
     if after and any(action.state == ActionState.DONE for action in send_actions):
         reply.notes.append(ALREADY_SENT_NOTE)
+    elif after and any(action.confirmed_at for action in send_actions):
+        reply.notes.append(POSSIBLY_SENT_NOTE)
     return reply
 
 
