@@ -13,7 +13,7 @@ def create_application() -> ProtocolTypeRouter:
 
     # These modules import models, which requires the set-up above.
     from gumleaf.assistant.interpreter import load_interpreter
-    from gumleaf.config.body_limit import limit_body_size
+    from gumleaf.config.body_limit import BodyLimitMiddleware
     from gumleaf.realtime.routing import websocket_urlpatterns
 
     # Otherwise each worker's first request would import every view and fit the classifier.
@@ -22,7 +22,7 @@ def create_application() -> ProtocolTypeRouter:
     # The stubs of URLRouter accept only a private subclass of URLPattern.
     routes: list[Any] = websocket_urlpatterns
     return ProtocolTypeRouter(
-        {"http": limit_body_size(http_application), "websocket": URLRouter(routes)}
+        {"http": BodyLimitMiddleware(http_application), "websocket": URLRouter(routes)}
     )
 
 
