@@ -65,6 +65,7 @@ def test_every_tool_has_examples():
 def test_evidence_and_groups_name_only_known_concepts():
     known_facts = {
         *load_lists("concepts.yaml"),
+        *load_lists("cues.yaml"),
         *get_concept_group("word_class"),
         *(kind.placeholder for kind in Kind),
         *(f"is_{mood}" for mood in Mood),
@@ -78,7 +79,9 @@ def test_evidence_and_groups_name_only_known_concepts():
     assert facts.union(*load_lists("concept_groups.yaml").values()) - known_facts == set()
 
 
-@pytest.mark.parametrize("file_name", ["concepts.yaml", "replacements.yaml", "age_groups.yaml"])
+@pytest.mark.parametrize(
+    "file_name", ["concepts.yaml", "cues.yaml", "replacements.yaml", "age_groups.yaml"]
+)
 def test_no_phrase_begins_with_an_optional_word(file_name):
     phrases = chain.from_iterable(load_lists(file_name).values())
 

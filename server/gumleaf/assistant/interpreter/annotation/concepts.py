@@ -7,11 +7,13 @@ from gumleaf.assistant.interpreter.phrases import load_matcher
 from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, has_kind
 from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists
 
+CONCEPT_FILES = ("concepts.yaml", "cues.yaml")
+
 
 def tag_concepts(tokens: Tokens) -> list[Token]:
     concepts_by_index = defaultdict(set)
     continuing_indexes: set[int] = set()
-    for match in load_matcher("concepts.yaml").find_all(tokens):
+    for match in (each for name in CONCEPT_FILES for each in load_matcher(name).find_all(tokens)):
         concepts_by_index[match.indexes[0]].add(match.name)
         continuing_indexes.update(range(match.indexes[0] + 1, match.end))
     for index, token in enumerate(tokens):

@@ -77,7 +77,12 @@ def find_injured_children(tokens: Tokens) -> References:
         if is_named or is_object:
             return collect_references(tokens[index] for index in trim_list(tokens, indexes))
     injury_index = next(
-        (index for index, token in enumerate(tokens) if token.concepts & {"injury", "illness"}), 0
+        (
+            index
+            for index, token in enumerate(tokens)
+            if token.concepts & {"injury", "illness", "mishap"}
+        ),
+        0,
     )
     name_lists = list_subject_lists(tokens)
     subjects = [

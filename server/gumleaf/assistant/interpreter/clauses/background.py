@@ -31,7 +31,8 @@ def is_about_speaker(fragment: Clause, others: Sequence[Clause]) -> bool:
 def is_plan(fragment: Clause, others: Sequence[Clause]) -> bool:
     """Recognise the ends of "going on break, back at 1:30" and "gone home, not in tomorrow"."""
     if fragment.tool is Tool.MARK_CHILD_ABSENT:
-        return not (fragment.children or fragment.is_instruction)
+        is_present = any(other.tool in CHILD_RECORD_TOOLS for other in others)
+        return is_present and not (fragment.children or fragment.is_instruction)
     is_leaving = any(
         o.tool is Tool.START_BREAK and not has_kind(o.tokens, Kind.TIME) for o in others
     )
@@ -55,18 +56,22 @@ def is_explanation(fragment: Clause, others: Sequence[Clause]) -> bool:
     return fragment.tool is not Tool.SEARCH_HELP and is_subordinate(fragment)
 
 
-def is_unrequested_incident(fragment: Clause, earlier: Sequence[Clause]) -> bool:
+def is_unrequested_incident(fragments: Sequence[Clause], index: int) -> bool:
     """Recognise the symptom in "sign Ava out, she has a fever"."""
+    fragment, earlier = fragments[index], fragments[:index]
     if fragment.tool is not Tool.CREATE_INCIDENT_DRAFT or has_concept(fragment.tokens, "incident"):
         return False
-    is_about_child = not earlier or any(each.children for each in (*earlier, fragment))
-    if fragment.score < 0 or not is_about_child:
+    is_about_child = any(
+        each.children or has_concept(each.tokens, "child_pronoun") for each in fragments
+    )
+    is_at_home = any(each.tool is Tool.MARK_CHILD_ABSENT for each in fragments)
+    if fragment.score < 0 or is_at_home or not is_about_child:
         return True
     requests = [other for other in earlier if other.is_clear_tool]
     if fragment.children or not requests:
         return False
     return any(request.is_instruction for request in requests) or not has_concept(
-        fragment.tokens, "injury"
+        fragment.tokens, "injury", "mishap"
     )
 
 
@@ -75,7 +80,7 @@ def choose_label(fragments: Sequence[Clause], index: int) -> str:
     others = [each for each in fragments if each is not fragment and each.is_confident_tool]
     if not (fragment.tool and others) or any(other.tool is fragment.tool for other in others):
         return fragment.label
-    if is_unrequested_incident(fragment, fragments[:index]):
+    if is_unrequested_incident(fragments, index):
         return UNSUPPORTED  # So it is reported, with the incident draft as its nearest tool.
     if is_plan(fragment, others):
         return DialogueAct.INTENTION

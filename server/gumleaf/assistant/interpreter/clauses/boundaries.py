@@ -53,9 +53,12 @@ def reads_as_one(current: Clause, fragment: Clause) -> bool:
     if {current.tool, fragment.tool} in CONTRADICTORY_TOOLS and not is_sequence:
         return True
     weaker, stronger = sorted((current, fragment), key=lambda clause: clause.score)
-    is_new_question = fragment.is_question and has_word(fragment.openers, "topic_change")
-    is_doubtful = weaker.score <= (0 if is_new_question else DOUBTFUL_SCORE)
-    if not is_doubtful or has_kind(weaker.tokens, Kind.TIME, Kind.AMOUNT):
+    is_new_question = fragment.is_question and has_word(fragment.openers, "request_link")
+    if (
+        is_new_question
+        or weaker.score > DOUBTFUL_SCORE
+        or has_kind(weaker.tokens, Kind.TIME, Kind.AMOUNT)
+    ):
         return False
     joined = label_tokens(tokens)
     min_score = max(stronger.score - MAX_JOIN_SCORE_LOSS, MIN_UNNAMED_SCORE)
@@ -65,7 +68,7 @@ def reads_as_one(current: Clause, fragment: Clause) -> bool:
 def is_second_read(current: Clause, fragment: Clause) -> bool:
     """Tell "who's in, what's the ratio" from "who's in today, staff wise"."""
     is_asked = fragment.is_instruction or is_word(fragment.first_word, "auxiliary")
-    is_listed = has_word(fragment.openers, "topic_change") or not current.is_question
+    is_listed = has_word(fragment.openers, "request_link") or not current.is_question
     is_after_question = current.tokens[-1].text == "?"
     return fragment.tokens[0].text != "or" and (is_asked or is_listed or is_after_question)
 

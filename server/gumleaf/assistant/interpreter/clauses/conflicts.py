@@ -33,6 +33,11 @@ def is_about_staff(clause: Clause) -> bool:
 
 def changes_subject(current: Clause, fragment: Clause) -> bool:
     if names_other_child(current, fragment):
+        # The bare "wet" of "except Nora wet and Aisha soiled" is Nora's.
+        if all(token.concepts & get_concept_group("value") for token in current.tokens):
+            return (
+                has_concept(fragment.tokens, *get_concept_group("value")) and fragment.is_addition
+            )
         is_room_heading = not current.children and not has_concept(current.tokens, "whole_room")
         is_heading = is_room_heading and current.tool is None
         has_pronoun = current.tool is not None and has_concept(
@@ -71,7 +76,7 @@ def repeats_argument(current: Clause, fragment: Clause) -> bool:
     meal_types = get_concept_group("meal_type")
     if first & meal_types and (second & meal_types) - first:
         return True
-    values = get_concept_group("detail") | get_concept_group("meal_portion")
+    values = get_concept_group("value")
     if any(token.is_excluded for token in current.tokens) and current.tool:
         has_value = bool(second & values) or has_kind(fragment.tokens, Kind.AMOUNT, Kind.NUMBER)
         return has_value and (

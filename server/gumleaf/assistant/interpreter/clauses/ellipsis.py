@@ -58,5 +58,6 @@ def is_elliptical(clause: Clause, tool: Tool) -> bool:
     has_name = has_kind(tokens, *NAME_KINDS, Kind.DATE) or bool(
         concepts & get_concept_group("scope")
     )
-    allowance = MAX_UNEXPLAINED_WORDS * (has_value + (clause.label == FOLLOW_UP))
+    is_marked = clause.label == FOLLOW_UP or has_concept(clause.tokens[:3], "repair", "correction")
+    allowance = MAX_UNEXPLAINED_WORDS * (has_value + is_marked)
     return (has_value or has_name) and count_unexplained_words(tokens) <= allowance

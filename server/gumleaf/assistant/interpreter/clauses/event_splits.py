@@ -50,7 +50,7 @@ def split_between_events(tokens: Tokens) -> list[Tokens]:
     unsplit_tools = FREE_TEXT_TOOLS | {Tool.VOID_RECORD, Tool.UPDATE_RECORD}
     if build_clause(tokens).tool not in WRITE_TOOLS - unsplit_tools:
         return [tokens]
-    scores = {index: score_event_split(tokens, index) for index in range(1, len(tokens))}
+    scores = {index: score_event_split(tokens, index) for index in range(2, len(tokens))}
     splits = [(score, index) for index, score in scores.items() if score is not None]
     if not splits:
         return [tokens]

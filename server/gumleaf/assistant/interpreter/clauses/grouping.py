@@ -82,7 +82,7 @@ def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Cl
         is_question = joined.tool is Tool.SEARCH_HELP and not current.children
         return joined if is_question and fragment.tool is Tool.SEARCH_HELP else current
     if fragment.act is DialogueAct.CANCEL or has_concept(fragment.tokens, "retraction"):
-        if has_concept(joined.tokens, "mistake", "entry") and current.has_target:
+        if has_concept(joined.tokens, "mistake", "entry"):
             return replace(joined, label=Tool.VOID_RECORD, score=fragment.score)
         return current if current.tool in RECORD_EDIT_TOOLS else fragment
     parts = [part for part in (current, fragment) if part.tool]

@@ -36,6 +36,8 @@ def find_list_split(tokens: Tokens, indexes: list[int]) -> int | None:
     is_singular = is_word(after[0], "singular_verb") and after[0].text != "'s"
     if not has_predicate or not (is_object or is_singular or len(commas) == ends_with_comma == 1):
         return None
+    if len(indexes) == 2 and is_word(after[0], "plural_verb"):
+        return None
     if not states_event(after) and not is_word(after[0], "predicate_start"):
         return None
     first_tool = build_clause(tokens[: indexes[0] + 1]).tool

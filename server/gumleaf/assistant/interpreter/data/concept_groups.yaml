@@ -18,7 +18,7 @@ informative: >
   afternoon_tea, late_snack, mistake, entry, question_tag, cot, breathing, check, unchanged, nappy,
   toilet, bottle, sleep, slept, sleep_start, wake, rest, sunscreen, whole_room, my_room, technology,
   fault, body_part, first_aid, ratio, break, arrive, depart, collect, both, same, in, out, up, down,
-  gone, came
+  gone, came, mishap
 
 # "No" negates only these: "no sleep" is a negation and "no it was Leo" is not.
 negated_by_no: >
@@ -33,7 +33,7 @@ neutral: >
   same_time, another, morning, evening, background, pleasantry, confirm, mistake, edit, log, entry,
   both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel,
   afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient,
-  forget, child_and_user, stumble, mutual, unnamed_victim, shared_time, in_nappy, hedge
+  forget, child_and_user, stumble, mutual, unnamed_victim, shared_time, in_nappy, hedge, addressee
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
 after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change
@@ -57,3 +57,6 @@ after create_message_draft: all_families
 after sign_out_staff: out
 after end_sleep: finish
 after get_contacts: relative
+value: >
+  wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing, portion_all, portion_most,
+  portion_some, portion_none, implied_all, implied_some

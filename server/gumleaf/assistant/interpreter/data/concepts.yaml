@@ -17,7 +17,7 @@ wet: >
   squishy, heavy, dripping, wringing, a leak, a slash, sprinkle, piddled, pissy, wetty, flooded,
   moist, spent a penny, wet/soaked/leaked all? through? his/her/their/the $clothes, wet $clothes,
   $clothes $be? all? wet/soaked, do/did/make/made a? small 1/job, full of? water, susu, shee shee,
-  xixi
+  xixi, drizzle, dribble, trickle, splash, tiddle
 soiled: >
   soiled, dirty, poo, pooed, pooped, pooey, poopy, pooy, pooing, pooping, poohey, pooie, bm, bowel,
   bowels, bowel movement/motion, stool, stools, faeces, feces, number 2/3, number twos/threes,
@@ -42,7 +42,9 @@ nothing: >
   did/could not do anything, not a drop/thing/sausage, unsuccessful, false alarm, empty,
   without success/luck/result, did not produce, only/just sat, no anything,
   did/could not go ($punctuation/though/this/at/but/and/{time}),
-  (but) (he/she?) could/did not ($punctuation), could not manage
+  (but) (he/she?) could/did not ($punctuation), could not manage,
+  can/could/did/does not do/make anything/any, no do anything/nothing,
+  can/could not wee/poo/go ($punctuation), nothing come/came out?, not successful
 toilet: >
   toilet, toilets, toileting, toileted, potty, loo, dunny, bathroom, lavatory, pottie, wc, throne,
   potties, washroom, toilet round/run, bog, lav, toot, crapper, thunderbox, little boys/girls room,
@@ -65,9 +67,7 @@ toilet_accident: >
   $wet_verb all? in/through/down/on? his/her/their/the $clothes,
   $wet_verb himself/herself/themselves, (wee/poo/2/1/it) in his/her/their $clothes,
   can/could not hold, $wet_verb on floor/carpet/mat/bed,
-  (urine/stool/motion) in his/her/the? $clothes
-in_nappy: in (his/her/the/their?) (nappy/pull/pullup)
-attempt: tried/try/trying/attempted (to/for), had a try
+  (urine/stool/motion) in his/her/the? $clothes, not making it
 
 # Sleep and rest
 sleep_start: >
@@ -96,7 +96,8 @@ sleep_start: >
   {number} winks, nanna/nana/power nap, hit the pillow, sound as a pound, $go bye byes,
   dropped off (at) (last),
   dropped off (finally/eventually/straight/easily/quickly/after/while/during),
-  (finally/eventually) dropped off, get/getting/got * off? to sleep, a moe, off with the pixies
+  (finally/eventually) dropped off, get/getting/got * off? to sleep, a moe, off with the pixies,
+  lost the battle/fight with/against? sleep?, surrendered to sleep
 down: >
   down, $go down, $put/laid/settled/got * down, settled, tucked * in,
   down for $own? nap/sleep/snooze/kip,
@@ -119,7 +120,8 @@ wake: >
   back from the dead/land, open/opened the/his/her eyes/eye, no more sleeping/sleep,
   back on deck (after) (his/her) (snooze/nap/sleep/kip), wake ups, wakeups,
   $come/got/is/hopped/'s off his/her bed/mat,
-  stand/stood/sit/sat/$get up from $own? bed/cot/mat/sleep
+  stand/stood/sit/sat/$get up from $own? bed/cot/mat/sleep,
+  lifted/taken/got/took * from/out of? $own cot/bed
 up: up, $get * up
 lasted: lasted/went (until)
 rest: >
@@ -163,7 +165,8 @@ unchanged: >
 eat: >
   $eat, fed, feed, munched, nibbled, scoffed, gobbled, devoured, demolished, inhaled, wolfed,
   hoovered, smashed, polished * off, picked at, tucked into, did/would/does/do/will not eat/touch,
-  no/not eat, barely/hardly ate/touched, did not eat/have much/all, not eat much/all, only picked
+  no/not eat, barely/hardly ate/touched, did not eat/have much/all, not eat much/all, only picked,
+  0/nothing eaten
 meal: >
   meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
   servings, helping, helpings, cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
@@ -193,7 +196,7 @@ portion_all: >
   2/3 lots/plates/rounds, double helping/helpings/serve, plate spotless, did not leave,
   ($eat/it/had) all, the whole/entirety of (his/her/their/it/lunch/breakfast/morning/afternoon),
   in full, in its entirety, entirely, every last/single? piece/grain/thing,
-  came back empty/clean/spotless
+  came back empty/clean/spotless, spotless, 0/no crumbs/leftovers
 implied_all: >
   finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed,
   scoffed, gobbled, hoovered, annihilated, destroyed, ate * up, knocked off (his/her),
@@ -246,7 +249,8 @@ portion_none: >
   not have a bar of, squat, diddly, zip, spat the dummy, on strike, would not latch,
   did/would not have 1, not 1 bit, rejecting, wants nothing,
   skipped (lunch/breakfast/morning/afternoon/his/her), neither, reject, decline, deny, denied,
-  left (his/her) (lunch/breakfast/morning/afternoon/meal/food)
+  left (his/her) (lunch/breakfast/morning/afternoon/meal/food), 0 eaten/bites/taken/drunk/intake,
+  nothing eaten
 half: half
 bottle: >
   bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, (a) top up,
@@ -259,9 +263,6 @@ offer: offered, offer, made, made up, prepared, warmed, out of
 leftover: >
   left, left over, leftover, remaining, leaving, remained, tipped out, short of,
   left (about/around/only/just?) ({number}/{amount}), all but ({number}/{amount})
-half_bottle: >
-  ({amount}) ($comma?) (about/so/only?) half (of?) (his/her/the/a) (bottle),
-  half (of?) (his/her/the/a) (bottle) ($comma?) (about/so/only?) ({amount})
 
 sunscreen: >
   sunscreen, sunscreened, sunscreening, suncreamed, spf, spf {number}, zinc, zinced,
@@ -277,7 +278,9 @@ sign_in: >
   $sign * on, checkin,
   mark/marked/put/tick/log/record * down/off? as? here/present/arrived/attending, on the roll,
   put * in at/from, mark/put * down? as in, $put/mark * down? as in/here/present/arrived/arriving,
-  $put * in (at/from/for), $put * on the list/books/sheet
+  $put * in (at/from/for), $put * on the list/books/sheet,
+  add/put/enter/pop * to/on/in the/{date}? 's? attendance/roll/register,
+  mark/take/record the? attendance of/for, mark/take/record {child} 's attendance
 sign_out: >
   $sign/check/checked/checking/tick/ticked/tap/tapped/mark/marked/log/logged/scan * out,
   $sign/log/logging * off, checkout,
@@ -306,7 +309,9 @@ arrive: >
   leave/left (him/her/{child}) (with/here/at) (us/me/the/{time}/at),
   ({child}/he/she/now/just/already/is) reach (with/at/here/centre/the/already/now/$punctuation),
   entered/enter/presented (at/the/with), $come inside (at/with),
-  brought/bring ({child}/him/her) (at/just/this/now/today/{time}/{date}/$punctuation/with/around/about/already/here)
+  brought/bring ({child}/him/her) (at/just/this/now/today/{time}/{date}/$punctuation/with/around/about/already/here),
+  handed * over/in by (his/her?) ($relative), received from/by, in our care, into our care,
+  registered, welcomed, made his/her/their grand/big? entrance/appearance
 came: came, come, brought/bring, landed, reached, made it, appeared, dumped, on board
 here: here, present, on site, onsite, attending, attended
 in: in
@@ -328,7 +333,8 @@ depart: >
   took/taken/shot/choofed/nicked/buggered/toddled/head/heads/heading/headed off,
   walked/walking/rode/riding home, finished for the day, close/closed off {child} 's attendance,
   $go back (already/$punctuation), $go/return/returned/back home, exit, dispersed, dismissed,
-  $go out (already/with), $go away with, (is) leave (already/with/at/now), checkout
+  $go out (already/with), $go away with, (is) leave (already/with/at/now), checkout,
+  no longer in our care, left our care, out of our care
 gone: left, leave, leaves, leaving, gone, home, bounced, dipped, went with
 collect: >
   picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
@@ -397,7 +403,8 @@ undo: >
   pull that, drop (that/it/the) (last/entry/record), cancel/scratch (the/my/that) (last/previous),
   unsign, un sign/log, lose (that/the), take * off the record, take (the/that/my) (last/previous),
   take off {child} 's, discard (the/my) (last/previous), get that off, toss (that/it/the), turf,
-  was/is a mistake/error ($punctuation), never happened, should not be there
+  was/is a mistake/error ($punctuation), never happened, should not be there, withdraw, rescind,
+  revoke, invalidate, nullify
 cancel: >
   cancel, never mind, nevermind, nvm, forget it/that, forget about it/that, scratch that/it,
   discard, dismiss, abort, disregard, ignore that/it/this, do not worry/bother,
@@ -412,7 +419,8 @@ entry: >
   last/previous 1/thing/action, card, what i just, i just? put in, i just? added/did/made
 edit: >
   update, edit, amend, correct, adjust, fix, alter, modify, should $have? be/been/say/read,
-  change the time/amount/portion, change that/it to, make that/it, update ({child}/the/all/his/her)
+  change the time/amount/portion, change that/it to, make that/it, update ({child}/the/all/his/her),
+  bump/knock/put/bring/drop that/it up/down to
 log: >
   log, record, note, enter, add, put/mark/jot/write/note * down as/for,
   put/jot/write/note down a/that, mark, tick, tick * off,
@@ -428,7 +436,9 @@ clock_in: >
   in for the day, start my day, starting my day, start/starting (my?) duty,
   i am on (now/from/$punctuation), i have rocked up, on the tools, starting (now/at/{time}),
   ready to start/roll/work, time in ($punctuation/for/please/now/at),
-  fronting/fronted/turning/rocking/showing up for work/duty
+  fronting/fronted/turning/rocking/showing up for work/duty,
+  start/beginning/commencement of my/the? shift/work/day, shift start, my start time, my arrival,
+  (me) as on duty/shift, (me) on duty
 clock_out: >
   $clock * out/off, knock/knocked/knocking * off, $finish my/the? shift/work/working,
   shift/work $have? $finish, end of my? shift,
@@ -441,7 +451,8 @@ clock_out: >
   i am gone/gonski/history, hanging up my, punching/bundying out/off, bundy me off, time to go home,
   done and dusted for, my day $be done/over/finished, duty/work $be? over/finished/finish/done,
   logging off, signing off, off duty/shift, tap me off/out, time out (for) (me),
-  pulling/pull up stumps, stumps
+  pulling/pull up stumps, stumps, end/finish of my/the? shift/work, shift end/finish,
+  my finish time, my departure, (me) as off duty/shift, tapping/tagging out
 break: >
   $break_noun, lunch/tea/meal/coffee/rest/toilet/loo/bathroom break,
   my lunch/tea/10/{number}/{duration}, my morning/afternoon tea, $go/off/$head/out on/to/for lunch,
@@ -453,12 +464,13 @@ break: >
   start/starting my? lunch (now/break/$punctuation/at), lunch time? (for) (me),
   (i) (am/have) (done/finished) with? my? lunch, (off/out) for 10/5, (i) have/take/eat lunch,
   (i) (am?) $go to/for? eat/have/take my? lunch,
-  (back/returned) (in?) (the?) (saddle/room?) after lunch
+  (back/returned) (in?) (the?) (saddle/room?) after lunch, pause my shift/work,
+  during my break/lunch
 back: >
   back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty,
   back to/at work/it, back from, $be/$come/got back, back in/with, off (my/the?) (break/lunch),
   $sign/$clock (me/us/myself) back in/on, i am off (my/the?) (break/lunch),
-  back in the saddle/trenches/game/fray, back to the grind/grindstone/chaos
+  back in the saddle/trenches/game/fray, back to the grind/grindstone/chaos, tapping/tagging back in
 start: $start
 finish: $finish, close, wrap * up
 cover: cover, covering, covered, coverage, relieve, relieving, relief, filling/fill/stepping in
@@ -479,7 +491,8 @@ step_away: >
   leave/left/leaving the/my/this? floor/room, off the floor, without me, spare/lose me,
   if i go/leave/left/went/take/step/pop/duck, me to go/leave,
   right/okay/good/clear/free/safe to go/leave, duck/pop/nip/run to,
-  i go/leave (on/for/now/$punctuation), leave {staff}
+  i go/leave (on/for/now/$punctuation), leave {staff},
+  (i) disappear/vanish/escape/bail/scarper/scoot/slip/bolt/split/dip
 
 # Drafts
 message: >
@@ -487,55 +500,62 @@ message: >
   reminder, notice, announcement, notification, heads up, drop * a line, a line, dm, ping,
   send/write/draft an? update, broadcast, letter, memo, send to ({child}/the/all/$relative),
   send this/something to, drop/dropped * $relative a line/note,
-  drop (the?) ({room}) $relative a line/note, sign out to ({child}/the)
+  drop (the?) ({room}) $relative a line/note, sign out to ({child}/the),
+  ($relative) needs/need/should to? know
 tell: >
   tell, let * know, know, notify, inform, remind, advise, ask, send, write, flick, shoot,
   alert {child}/the/all, warn, thank {child}, say to, pass on,
   let (the/all/his/her/their/my/our/{child}/{room}/$relative/them/everyone),
-  update ({child}/the/all/his/her)
+  update ({child}/the/all/his/her), reassure, assure, congratulate, invite, apologise/apologize to,
+  mention to, explain to, request ({child}/the/that/$relative), suggest to, nudge,
+  chase up? ({child}/the), prompt, fill * $relative in, keep * $relative posted/updated, check with,
+  confirm with, reply/respond to, get back to, follow up with, touch base with, report to ({child}),
+  share with, relay, convey, brief ({child}), clue * $relative in, loop in, holler at, hit up,
+  message back
 all_families: >
   families, parents, mums and dads, all/every/each the/our/my? families/parents/family/parent
 append: >
   add that/in, also say/mention, and say/mention, mention, put in that, include that,
   add to it/that, add we/she/he/i
-next_recipient: and ({child}) ('s) ($relative) (about/that/to)
 incident: >
   incident, incidents,
   incident/accident/injury/illness/trauma/bite/biting report/form/record/draft/log, write * up,
   ouch report, injury, report an? accident/injury,
   start/do/write/fill/draft in/out/up? a/the report/form
 injury: >
-  fell, fall, fallen, falls, fell/fall/fallen down/over/off/out/backwards, tripped, trip, slipped,
-  stumbled, tumbled, tumble, toppled, stacked, stack, faceplanted, face planted, came a cropper,
-  came off the/a/his/her, bumped, bump, banged, bang, bonked, knocked, knock, whacked, smacked, hit,
-  grazed, graze, grazes, scraped, scrape, skinned, scratched, scratch, scratches, cut, gash, split,
-  bruise, bruised, bruising, swollen, swelling, lump, egg on, bleeding, bled, blood, bleed,
-  nosebleed, bloody nose/lip, bitten, bite mark/marks, teeth marks, red mark, left a mark, stung,
-  sting, burn, burnt, burned, scalded, jammed, caught/shut/trapped/squashed/slammed his/her,
-  pinched, splinter, sprained, twisted, rolled his/her, hurt, hurts, injured, injure, collided,
-  ran into, crashed into, clashed, choked, choking, choke, swallowed, fracture, fractured,
-  dislocated, broke/broken his/her, concussion, chipped, poked, sand in his/her, up his/her nose,
-  sunburnt, sunburn, blister, limping, fat lip, black eye, went flying, took a spill/dive,
-  wiped out, was/got pushed/kicked/punched, went missing, locked in, escaped, wound, donked,
-  clonked, a bite on, got a bite, sconed, welt, shiner, copped,
+  fell, fallen, fell/fall/fallen down/over/off/out/backwards, tripped, slipped, stumbled, tumbled,
+  tumble, toppled, stacked, faceplanted, face planted, came a cropper, came off the/a/his/her,
+  bumped, banged, bonked, smacked, grazed, graze, grazes, scraped, scrape, skinned, scratched,
+  scratch, scratches, gash, bruise, bruised, bruising, swollen, swelling, lump, egg on, bleeding,
+  bled, blood, bleed, nosebleed, bloody nose/lip, bitten, bite mark/marks, teeth marks, red mark,
+  left a mark, stung, burnt, burned, scalded, caught/shut/trapped/squashed/slammed his/her,
+  splinter, sprained, rolled his/her, hurt, hurts, injured, injure, collided, ran into,
+  crashed into, clashed, choked, choking, choke, fracture, fractured, dislocated,
+  broke/broken his/her, concussion, sand in his/her, up his/her nose, sunburnt, sunburn, blister,
+  limping, fat lip, black eye, went flying, took a spill/dive, was/got pushed/kicked/punched,
+  went missing, locked in, donked, clonked, a bite on, got a bite, sconed, welt, shiner,
   to the (head/forehead/face/eye/nose/mouth/lip/chin), rolled off, ({child}) is missing, stacked it,
   ate dirt/bark/gravel, arse over, head over heels, came off second, took a header, came a gutser,
   gutser, donged, conked (his/her), clocked (his/her), cracked (his/her),
   smashed (his/her) (head/face/chin/lip/knee/nose), bashed, clonk, boo boo, booboo, ouchie, owie,
   goose egg, blood nose, lost some skin, bark off, pranged, prang,
-  crashed (the/his/her) (bike/trike/scooter), bingle, decked it, nipped, chomped, sconned, grazing,
-  squished, squashed, stubbed, winded, burns, bumps, bruises, cuts, scrapes, falling off,
-  tipped over/backwards, overbalanced, lost his/her balance/footing, walked into, bee, wasp,
-  bull ant, tick bite, spider, mozzie, gagged, gagging, in/up his/her ear/nostril,
-  ate (a/some) (bead/berry/sand/mushroom/rock/battery/coin/snail),
+  crashed (the/his/her) (bike/trike/scooter), bingle, decked it, sconned, grazing, stubbed, winded,
+  burns, bruises, scrapes, falling off, tipped over/backwards, overbalanced,
+  lost his/her balance/footing, walked into, wasp, bull ant, tick bite, gagged, gagging,
+  in/up his/her ear/nostril, ate (a/some) (bead/berry/sand/mushroom/rock/battery/coin/snail),
   done/did his/her (ankle/knee/wrist/shoulder), wore a (cricket?) (ball/block/bat/swing),
   have/has blood, jarred, got pinched/caught/stuck/squashed/jammed, head/face first,
   over the handlebars,
   got/was/been clipped/hit/struck/whacked/kicked/pushed/bowled/knocked/bitten/scratched,
   sick all down/over, bit ({child}/him/her/his/another/a/by/on/through/himself/herself/me),
   tripped/fell/slipped/stumbled over/on ({child}),
-  stuck/caught/trapped in the/a? door/gate/drawer/fence/hinge/chair, slip, hitted, falled, bited,
-  cutted, bleeded, hurted, swell, swooped, nicked (his/her), bindi, prickle, thorn, pecked (his/her)
+  stuck/caught/trapped in the/a? door/gate/drawer/fence/hinge/chair, hitted, falled, bited, cutted,
+  bleeded, hurted, swell, swooped, nicked (his/her), bindi, prickle, thorn, pecked (his/her),
+  split (his/her/lip/open/chin/the),
+  barked/skun/gashed/nicked/sliced/grazed/dinged/dented/wrenched/strained/pulled/tweaked/busted/bust/broke/crunched/mashed/thumped/belted/walloped/clobbered/cracked/ripped/tore/torn/pricked/stabbed/scuffed/scraped/bent/popped/crushed/clunked/conked/donked (his/her) (shin/knee/knees/elbow/ankle/wrist/finger/thumb/toe/head/chin/lip/nose/arm/leg/hand/foot/forehead/shoulder/nail),
+  a over t, (a/bad/nasty/little/big/small/another) fall, fall down/over/off/from,
+  (a/small/deep/little) cut, bee/spider sting/bite, (a/the/on) bee,
+  got/was/been/'s $aggression_verb (by/with/in/on/over/off)
 illness: >
   vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing,
   puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish,
@@ -550,9 +570,6 @@ aggression: >
   $aggression_verb, threw, thrown, throw, ran/crashed/rode/bumped/banged into/over,
   stepped/stood/stomped/trod/landed/jumped on, chunk/bite out, swung, sank, slammed, shut,
   dropped a, tipped
-stumble: tripped/fell/slipped/stumbled over/on ({child})
-mutual: (bumped/banged/knocked/clashed/butted/hit) heads
-unnamed_victim: ({child}) ($aggression_verb) another/a child/kid/friend/baby/peer
 body_part: >
   head, forehead, knee, knees, elbow, lip, lips, chin, nose, eye, eyes, eyebrow, cheek, arm, leg,
   finger, fingers, thumb, toe, hand, hands, wrist, ankle, foot, face, mouth, tooth, teeth, tongue,
@@ -568,7 +585,8 @@ ticket: >
   service desk, techs, techies, developers, software people/company/team, tell/contact it,
   with it about, from/with it (look/to/please/about), someone from it, get it (to/onto/on),
   flag/raise/log it/this with it, with it (that), can/could someone help/fix/sort/look,
-  helpdesk request/job/case
+  helpdesk request/job/case,
+  report a/an technical/system/software/app/tech fault/problem/issue/error/glitch
 technology: >
   kiosk, ipad, ipads, tablet, app, system, software, screen, printer, wifi, wi fi, internet, login,
   password, portal, website, computer, laptop, page, sync, syncing, upload, uploading, button, pin,
@@ -605,7 +623,7 @@ briefing: >
   the plan (for/{date}), state of play, sitrep, the scoop, the drill,
   heads up (for/on) ({date}/the), in for ({date}), walking into, on the cards/agenda,
   morning/daily brief, the skinny, download on, to action, action items, flagged, red flags,
-  how full/busy, snapshot, dashboard, daily picture
+  how full/busy, snapshot, dashboard, daily picture, ({date}) got for/in us/me/store
 booking: >
   booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments,
   numbers like? for/on/looking (like?) (for?) ({date}), our numbers like? for/on ({date}),
@@ -626,7 +644,8 @@ certificate: >
   working with children check/checks?, expiring, expired, expire, expires, expiry, lapse, lapsed,
   lapsing, out of date, renewal, renew, renewing, police check/checks, wwvp,
   paperwork/training/ticket/tickets/checks/cards $be? about? to? running/run out,
-  runs/run/running out (soon/this/next)
+  runs/run/running out (soon/this/next),
+  first aid (certificate/certificates/cert/certs/training/expiring/expired/expires/due/current/runs/is/about/or/and)
 summary: >
   summary, summaries, summarise, summarize, recap, wrap, wrap up, wrapup, end of the? day, eod,
   daily/day/room report/sheet/log, overview, round up, roundup, some up, day 's report, debrief,
@@ -656,7 +675,7 @@ status: >
 roster: >
   roster, rosters, rostered, shift, shifts, schedule, scheduled, timetable, my hours, hours,
   working, work, works, am i on/in/off, i am on, the early/late/open/close, an early, a late,
-  opening, closing, earlies, lates, day/days off, rdo, on open/close, worked
+  opening, closing, earlies, lates, day/days off, rdo, on open/close, worked, split shift/shifts
 team: >
   $staff_noun, on annual/sick/personal? leave, annual/sick leave, sickie, sickies, called in sick,
   full/whole/entire/everyone/complete/centre/master 's? weekly/week? roster/shifts/schedule,
@@ -669,7 +688,8 @@ contact: >
   a bell/tingle, get a? hold of, get in touch, reach, get onto/on to?, emergency,
   on the phone/blower/line, digits, ph, speak/talk to/with, next of kin, authorised, authorized,
   allowed to collect/pick, can collect/pick, a hoy/holler/yell/shout, on the horn,
-  best way to reach, deets, phone no, contact info/details, fone
+  best way to reach, deets, phone no, contact info/details, fone, (can/may) $relative pick/collect,
+  allowed/able/okay/authorised to pick/collect
 money: >
   balance, balances, owe, owes, owing, owed, fee, fees, account, accounts, arrears, debt, debts,
   debtors, money, paid, pay, paying, unpaid, payment, payments, bill, bills, invoice, invoices,
@@ -738,7 +758,8 @@ medication: >
   gripe water, vitamin, vitamins, probiotic, tablets, ritalin, melatonin, steroid, cortisone,
   hydralyte, losec, omeprazole, gaviscon, keflex, cephalexin, cough mixture, pan a dol/doll,
   new/neuro fen/rofen, eczema cream, ointment, his/her tablet, prescription, administered,
-  iron supplement, laxative, movicol, osmolax
+  iron supplement, laxative, movicol, osmolax, sudocrem, sudocream, bepanthen,
+  nappy/barrier/rash/zinc cream, nappy rash cream, paw paw
 temperature: >
   temperature, temp, temps, temperatures, degrees, thermometer, celsius,
   feels/feeling/felt a? bit? hot/warm
@@ -782,9 +803,6 @@ others: >
 my_room: >
   my/this/our own? room/group/class/classroom, in here, into here, my/this lot, my kids/children
 with_me: with me/us, to me/us, over here
-child_and_user: >
-  {child} and me/i/myself (in/out/to/into/over/across/are/have/both/went/moved/just/back),
-  me/myself and {child}, (us) both (in/out/to)
 there: there
 except: >
   except, excepting, excluding, exclude, apart/aside from, other than, bar, barring, minus, besides,
@@ -802,12 +820,11 @@ negator: >
   no longer
 not_yet: yet, not yet
 future: >
-  will, about to, might, may, should, planning to/on, plan to, thinking of/about, hoping, hope,
-  hopefully, needs, due, nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake,
-  wants, getting ready, ready for/to, trying to, supposed to, meant to, warming, heating, preparing,
-  making, waiting, if, remind me, on $own way, running late, still have/need/got to, must,
-  getting sleepy/tired, looks/seems tired/sleepy, wish,
-  time for/to ({child}/change/put/give/wake/feed),
+  will, about to, might, may, should, planning to/on, plan to, hoping, hope, hopefully, needs, due,
+  nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake, wants, getting ready,
+  ready for/to, trying to, supposed to, meant to, warming, heating, preparing, making, waiting, if,
+  remind me, on $own way, running late, still have/need/got to, must, getting sleepy/tired,
+  looks/seems tired/sleepy, wish, time for/to ({child}/change/put/give/wake/feed),
   i need the/a (toilet/loo/wee/break/nap/rest/sleep/coffee/holiday/bathroom/lie/drink),
   back in ({number}/5/10/{duration}/a), dying/busting/desperate for/to, hanging out? for,
   pretending/pretend/pretends, better (get/go/change/do/put/ring/call/give/check/wake/take),
@@ -815,7 +832,8 @@ future: >
   going to (do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab/rest/sit/drop/lie/ask/let/raise/reapply/attempt/stay/finish/knock/bring/chuck/slap/swap),
   is/'s/are coming (at/in/to/later/soon/late/{date}/{time}/back/early/around/for),
   is/'s/are picking/collecting,
-  usually/normally/always (has/have/sleeps/eats/drinks/goes/comes/arrives/leaves/gets/takes/wakes/does/naps/is)
+  usually/normally/always (has/have/sleeps/eats/drinks/goes/comes/arrives/leaves/gets/takes/wakes/does/naps/is),
+  thinking of/about (moving/putting/going/taking/doing/giving/changing/having/sending/leaving/trying)
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
   in about? {duration}, after this, next week/month/year/term, in {number}/5/10 ($punctuation),
@@ -831,7 +849,6 @@ polite: >
   are you able to ($command), mind ($record_verb), any chance you could/can, reckon you could/can,
   wondering if you could/can, do me a favour, be so kind, may i ($record_verb),
   could/can i get you to, you could/can please? ($record_verb), can/could (someone/support)
-separator: (up/woke/awake/arrived/{time}) with (a) (wet/dirty/soiled/dry/pooey/very/big/full)
 exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
   ({child}) ($comma?) who, did/do all (the/their/my/of),
@@ -853,18 +870,13 @@ correction: >
   actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction,
   wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on,
   scratch that, not, i tell a lie, silly me, my apologies, apologies, pardon, beg your pardon,
-  misspoke, got that wrong, i lie, i mean ($punctuation)
+  misspoke, got that wrong, i lie, i mean ($punctuation),
+  scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left)
 meant: meant, i mean, instead, should $have? be/been
-repair: >
-  no $comma? sorry/wait/actually/hang, sorry, i mean/meant, wait, actually, make that, oops,
-  correction, scratch that, hang on no, or rather
-forget: forgot, forget, forgotten, missed, catching/catch up, backdate, late entry
 same: >
   same, too, also, as well, aswell, ditto, likewise, so did/is/has/was/does/are/have, add, plus,
   include, do not forget, forgot {child}, repeat
 same_time: same time
-shared_time: ($comma) both/all (at/around/about) ({time})
-until_now: until/to just? now
 another: another, again, second, more, extra, a further
 afterwards: >
   {duration} later/after
@@ -874,13 +886,11 @@ evening: this evening/afternoon, in the evening/afternoon
 # Phrases whose words would otherwise be read as an event.
 background: >
   after/before/during/since/until/for/through/over/despite $own? morning/afternoon? nap/rest/sleep/quiet/group/mat/story time,
-  after/before/during/since/until/following $own? lunch/breakfast/bottle/nap/sleep/rest/feed/snack/change/milk/lunchtime/meal/tea/break/eating,
   after/before/during/since/until $own? morning/afternoon tea,
   after/before/during $own? nappy change,
   after/before he/she/they $have? ate/woke/left/slept/arrived/went/goes/wakes/leaves,
   with $own bottle/dummy/milk, sleeping bag, drink/water bottle, refused/left the rest,
-  refused it? at first, at all, that is all, after all, nappy cream/rash/bag/bin, barrier cream,
-  a bit of a,
+  refused it? at first, at all, that is all, after all, a bit of a,
   a bit late/early/upset/teary/grumpy/red/sad/runny/tired/grizzly/cranky/unsettled/loose,
   rest of the day/afternoon/shift/morning/week, for a little? bit/while, hang/hold on, from home,
   no worries/problem/dramas/fuss/tears, of course, little 1, come on,
@@ -913,7 +923,13 @@ background: >
   sitting/calming/settling/coming/looking/climbing/getting down,
   (my/the/a) phone ($punctuation/is/died), (work) call, most of (them/us),
   most of the ($children_noun), went/go/goes/going down (well/a/nicely/easily/badly/like),
-  (plate/bowl) came back, changed (his/her/my) mind
+  (plate/bowl) came back, changed (his/her/my) mind,
+  missed (my/his/her/the/{child}?) ('s?) ($clock/$sign/logging/recording), split shift/shifts,
+  (after/at/before/during) drop off, (after/at/before/during) pick up,
+  (after/at/before/during) pickup, a over t, nappy rash/bag/bin,
+  after/before/since/until/following $own? break,
+  after/before/during/since/until/following $own? lunch/breakfast/bottle/nap/sleep/rest/feed/snack/change/milk/lunchtime/meal/tea/eating,
+  permission slip, scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left)
 
 # Conversation. The classifier ignores an aside.
 pleasantry: >
@@ -923,9 +939,6 @@ pleasantry: >
 confirm: >
   yes, yeah, confirm, confirmed, go ahead, go for it, save/send/do/submit it/that,
   that is right/correct/it, looks/sounds good/right/fine, approve, sure, save, okay
-farewell: >
-  see/catch you/everyone, back ({date}), back on ({date}), until ({date}),
-  not be back/in ({date}/until/on)
 aside: >
   sweetheart, sweetie, darling, honey, hun, mate, buddy, bud, love, good girl/boy, shh, shush,
   put that/it down/back, get/hop/sit down please/from/off, hang/hold on, 1 sec/second/moment,
@@ -947,4 +960,8 @@ aside: >
   {staff} told/tells me, {staff} said/says/reckons,
   looks/seems like ({child}/he/she/we/everyone/it/they), turns out, pretty sure, apparently,
   i believe/guess/suppose, that would be great/good/lovely/awesome, for the record, hope this works
-hedge: i think/reckon/believe/guess
+emergency_service: ambulance, triple 0/zero/o/oh, (call/ring/dial/phone) 0, the police, fire brigade
+mishap: >
+  fall, falls, trip, slip, stack, bump, bang, knock, knocked, hit, cut, wound, bee, spider, mozzie,
+  burn, sting, copped, bumps, cuts, wiped out, nipped, poked, squished, squashed, pinched, jammed,
+  twisted, chipped, swallowed, whacked, chomped, escaped

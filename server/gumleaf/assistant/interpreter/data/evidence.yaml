@@ -20,7 +20,8 @@ move_child: >
   move {room} -first_person -{staff}, move child_noun, move my_room {room}, never portion_none,
   weak move {child}, weak {child} with_me, weak {child} my_room
 mark_child_absent: >
-  absent {child}, absent child_pronoun -{staff}, absent child_noun log, weak away target
+  absent {child}, absent child_pronoun -{staff}, absent child_noun log, weak away target,
+  weak absent -{staff} -first_person
 record_child_return: return {child}, return child_pronoun -{staff}, never {room}
 record_nappy: >
   nappy, change whole_room, wet, soiled, dry, wet_and_soiled target, never toilet -nappy -change,
@@ -78,15 +79,17 @@ end_break: >
 move_staff: >
   {room} first_person, {room} {staff}, {room} move, {room} cover, {room} now, {room} switch,
   non_contact, move first_person, never {child}, never deferred, never is_future -now -polite,
-  weak {room}
+  weak {room}, never whole_room move -cover
 set_responsible_person: responsible_person, never deferred
 create_message_draft: >
   message, tell relative, tell {child}, tell all_families, tell {room}, tell child_pronoun,
-  tell whole_room
+  tell whole_room, addressee -is_question -contact
 create_incident_draft: >
-  incident, injury, illness, body_part first_aid, accident body_part, weak body_part {child},
-  weak aggression {child}, aggression body_part, weak first_aid {child},
-  never collect -injury -illness -incident
+  incident, injury target, illness target, weak injury, weak illness, injury body_part,
+  mishap body_part, mishap first_aid, mishap aggression {child}, weak mishap target,
+  body_part first_aid, accident body_part, weak body_part {child}, weak aggression {child},
+  aggression body_part, weak first_aid {child}, never collect -injury -illness -incident,
+  never addressee tell -incident -injury
 create_ticket: ticket, technology fault
 
 get_ratios: >
@@ -95,12 +98,12 @@ get_ratios: >
 check_break_coverage: >
   break is_question, step_away, lunch first_person is_question, toilet first_person is_question,
   cover first_person, break cover, break ratio, break check, break confirm, never {child},
-  break first_person is_question
+  break first_person is_question, who cover
 get_responsible_person: responsible_person, never first_person -is_question -show -tell -check
 get_briefing: >
-  briefing, booking, forecast, vacancy, certificate, first_aid, ratio is_future, ratio evening,
-  summary, ratio deferred, ratio {time}, ratio future, weak {date} is_question, never how_to,
-  never {child} -booking
+  briefing, booking, forecast, vacancy, certificate, ratio is_future, ratio evening, summary,
+  ratio deferred, ratio {time}, ratio future, weak {date} is_question, never how_to,
+  never {child} -booking, weak first_aid, never emergency_service
 get_room_summary: >
   summary, {room} is_question, my_room is_question, briefing {room}, briefing my_room,
   {room} status, entry {room}, never {child}, never how_to
@@ -114,7 +117,8 @@ get_attendance: >
   never sunscreen, never health, never team -child_noun, never responsible_person, never money,
   never certificate, never vacancy, never ratio, never summary, never forecast, never roster,
   never booking -arrive -here -negator -unchanged, is_question gone, is_question came,
-  child_noun gone, is_question away, never exclamation who -is_question, never how_to
+  child_noun gone, is_question away, never exclamation who -is_question, never how_to,
+  headcount is_question
 get_due_care_tasks: >
   due, is_question sleep_start, is_question unchanged, is_question nappy, is_question bottle,
   is_question sunscreen, is_question sleep_check, is_question sleep, is_question change,
@@ -127,7 +131,7 @@ get_child_status: >
   {child} is_question, {child} status, {child} summary, {child} health, {child} briefing,
   {child} entry, child_pronoun health, {child} show, never money, child_pronoun is_question -they,
   child_pronoun status -they, weak child_pronoun is_question, never {staff} -{child},
-  never exclamation who -is_question
+  never exclamation who -is_question, never collect polite
 get_health_alerts: >
   health, medication is_question, never {child}, never child_pronoun -they -who, never certificate,
   never exclamation who -is_question, never how_to
@@ -136,15 +140,17 @@ get_roster: >
   never certificate, never vacancy, never ratio, never forecast, weak first_person is_question,
   first_person is_question {date}, first_person is_question start, first_person is_question finish,
   first_person is_question clock_out, first_person is_question clock_in,
-  first_person is_question deferred, never how_to -{date}
+  first_person is_question deferred, never how_to -{date},
+  never log first_person -is_question -show, never health
 get_team: >
   team, {staff}, roster, who clock_in, who clock_out, who break, who lunch, who non_contact,
   is_question clock_in, never {child}, break is_question -first_person, weak who,
   never responsible_person, never money, never certificate, never vacancy, never ratio,
-  never summary, never forecast, never exclamation who -is_question, never step_away, never how_to
+  never summary, never forecast, never exclamation who -is_question, never step_away, never how_to,
+  never log first_person -is_question -show, never health
 get_contacts: >
   contact, who relative, who collect {child}, who collect child_pronoun, weak collect is_question,
-  never exclamation who -is_question
+  never exclamation who -is_question, collect is_question {child}, never emergency_service
 get_balance: money, due all_families, never how_to
 search_help: >
   how_to, help, weak is_question technology, weak is_question first_person -{child},
@@ -153,7 +159,7 @@ list_capabilities: capability, help, never fault
 switch_centre: >
   {centre}, all_centres, other_centre, switch centre, weak switch
 
-cancel: cancel, weak correction
+cancel: cancel, weak correction, never entry mistake
 confirm: confirm
 medication: medication
 temperature: temperature
@@ -161,4 +167,7 @@ intention: is_future, due
 negation: is_negated, unchanged
 small_talk: anything
 unsupported: anything
-follow_up: is_asserted, is_question, is_negated
+follow_up: >
+  is_asserted, is_question, is_negated, never wake, never sleep_start, never rest, never sunscreen,
+  never sign_in, never sign_out, never toilet, never arrive, never depart, never collect,
+  never headcount

@@ -95,9 +95,11 @@ through: thru
 until: till, til, untill
 what: wat, wot, wht
 now: rn, atm
-tomorrow: tmrw, tmr, tmw, tomoz, tomorow, tommorow, tommorrow, tomo, tmoz, 2 moro/morrow, tomoro
+tomorrow: >
+  tmrw, tmr, tmw, tomoz, tomorow, tommorow, tommorrow, tomo, tmoz, 2 moro/morrow, tomoro,
+  to/two/too morrow/morro/marrow/borrow ($punctuation), to/two/too morrow
 tomorrow 's: tomorrows, tmrws
-yesterday: yday, yest, yesty, ystrday
+yesterday: yday, yest, yesty, ystrday, yes to/ter/the day, yester day
 yesterday 's: yesterdays
 today: 2 day, tday, tdy, to day
 today 's: todays
@@ -194,7 +196,7 @@ went to the: wet to the
 koed: ko'd
 end my break: end my brake
 undo that: undue that, and do that, un do that
-potty: (the) party/patty/potti
+potty: (on/in/used) (the) party/patty/potti
 briefing: (morning/daily) breathing/briefly/breeding/beefing
 owe: (family/parents/they/mum/dad) oh/o
 owes: (who/family) ohs/os/oze
@@ -248,3 +250,9 @@ percent: $percent_symbol, per cent
 all: 100/hundred $percent_symbol/percent
 most: 70/75/80/85/90/95 $percent_symbol/percent
 half: 50/fifty $percent_symbol/percent
+monday: mon/mun/money day
+tuesday: choose/two's/tues/chews/twos/shoes day, two 's day
+wednesday: when 's day, wens/wednes/whens/weddings/wins day
+thursday: thirst/thurs/thirsty day
+friday: fry/fri/fried/pry day
+saturday: sat her/a day, satter day

@@ -184,6 +184,7 @@ function_word: >
   yes too same again what how about only instead rather room time got went there here now then
   though thanks sorry wait oops actually put down log record add change our us kids lot done also
   both all so them do does did ish was were little baby child boy girl talking surname name last
+  thinking
 
 # Free text
 recipient: $relative lot everyone them
@@ -234,8 +235,10 @@ sign: sign signs signed signing
 clock: clock clocks clocked clocking punch punched bundy
 start: >
   start starts started starting begin begins began begun beginning commence commenced commencing
+  initiate
 finish: >
   finish finishes finished finishing end ends ended ending done over complete completed stop stopped
+  conclude concluded concludes terminate
 break_noun: break breaks smoko cuppa breather lunchbreak
 centre_noun: >
   centre centres center centers service services site sites location locations campus campuses
@@ -259,3 +262,5 @@ record_verb: >
   marking noting adding clocking moving sending
 time_conjunction: until before after
 clause_subject: $subject_pronoun we {staff}
+plural_verb: are were have
+request_link: $addition .

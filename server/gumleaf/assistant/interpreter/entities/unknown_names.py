@@ -49,4 +49,6 @@ def is_unknown_child(tokens: Tokens, index: int) -> bool:
         return False
     if frequency == 0:
         return fit >= GOOD_FIT
+    if token.text.endswith(("ing", "ed")):
+        return False
     return token.is_capitalised and frequency < COMMON_WORD_FREQUENCY and fit >= STRONG_FIT

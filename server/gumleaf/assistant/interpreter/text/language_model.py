@@ -71,7 +71,13 @@ def load_language_model() -> LanguageModel:
     # The examples hide units inside {amount} and {duration}.
     pairs += [(Kind.NUMBER.placeholder, unit) for unit in get_words("unit")] * UNIT_PAIR_COUNT
     words = {word for name in read_sections("word_classes.yaml") for word in get_words(name)}
-    for file_name in ("concepts.yaml", "calendar.yaml", "clock.yaml", "age_groups.yaml"):
+    for file_name in (
+        "concepts.yaml",
+        "cues.yaml",
+        "calendar.yaml",
+        "clock.yaml",
+        "age_groups.yaml",
+    ):
         matcher = load_matcher(file_name)
         pairs.extend(matcher.list_word_pairs())
         words |= matcher.list_words()

@@ -409,6 +409,7 @@ small_talk: |
   put some Bepanthen on {child}
   {child}'s mum is stuck in traffic
   when I finish I'm having a wine
+  call an ambulance
 
 intention: |
   I'll change {child} soon

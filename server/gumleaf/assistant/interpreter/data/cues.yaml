@@ -1,0 +1,28 @@
+# Concepts that point out the structure of a request. Unlike those of concepts.yaml, they do not
+# override the concepts of the words inside them.
+repair: >
+  no $comma? sorry/wait/actually/hang, sorry, i mean/meant, wait, actually, make that, oops,
+  correction, scratch that, hang on no, or rather
+hedge: i think/reckon/believe/guess
+separator: (up/woke/awake/arrived/{time}) with (a) (wet/dirty/soiled/dry/pooey/very/big/full)
+next_recipient: and ({child}) ('s) ($relative) (about/that/to)
+child_and_user: >
+  {child} and me/i/myself (in/out/to/into/over/across/are/have/both/went/moved/just/back),
+  me/myself and {child}, (us) both (in/out/to)
+shared_time: ($comma) both/all (at/around/about) ({time})
+until_now: until/to just? now
+farewell: >
+  see/catch you/everyone, back ({date}), back on ({date}), until ({date}),
+  not be back/in ({date}/until/on)
+in_nappy: in (his/her/the/their?) (nappy/pull/pullup)
+half_bottle: >
+  ({amount}) ($comma?) (about/so/only?) half (of?) (his/her/the/a) (bottle),
+  half (of?) (his/her/the/a) (bottle) ($comma?) (about/so/only?) ({amount})
+attempt: tried/try/trying/attempted (to/for), had a try
+forget: forgot, forget, forgotten, missed, catching/catch up, backdate, late entry
+stumble: tripped/fell/slipped/stumbled over/on ({child})
+mutual: (bumped/banged/knocked/clashed/butted/hit) heads
+unnamed_victim: ({child}) ($aggression_verb) another/a child/kid/friend/baby/peer
+addressee: >
+  ({child}/his/her/their/{room}) ('s?) $relative (that/saying/about/re/regarding/how),
+  (to) ({child}) ('s?) $relative ($punctuation/she/he/we)
