@@ -7,8 +7,8 @@ from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
 from django.utils.module_loading import import_string
 
+from dev.production.environment import build_production_environment, run_management_command
 from gumleaf.config.cache import FailOpenRedisCache
-from tests.production import build_production_environment, run_management_command
 
 
 def load_production_settings(**overrides):

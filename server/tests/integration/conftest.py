@@ -1,12 +1,12 @@
 import secrets
 
-import psycopg
 import pytest
 from django.conf import settings
 from django.db import connection
 
+from dev.production.databases import build_database_url, create_temporary_database
+from dev.production.deployment import Deployment
 from gumleaf.ratios.services import restore_published_rules
-from tests.integration.deployment import Deployment, build_database_url
 
 
 def generate_database_name():
@@ -31,11 +31,8 @@ def deployment(transactional_db, settings, tmp_path):
 
 @pytest.fixture
 def empty_database_url():
-    name = generate_database_name()
-    with psycopg.connect(build_database_url("postgres"), autocommit=True) as server:
-        server.execute(f"CREATE DATABASE {name}")
-        yield build_database_url(name)
-        server.execute(f"DROP DATABASE {name} WITH (FORCE)")
+    with create_temporary_database(generate_database_name()) as database_url:
+        yield database_url
 
 
 @pytest.fixture

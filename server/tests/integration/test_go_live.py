@@ -5,11 +5,11 @@ import re
 import pyotp
 import pytest
 
+from dev.production.processes import wait_until
 from gumleaf.sync.models import ResourceName
 from tests.factories import PASSWORD
 from tests.integration.admin_browser import AdminBrowser
 from tests.integration.centre_system_endpoint import serve_centre_system
-from tests.integration.processes import wait_until
 from tests.sync.imports import SAMPLE_DIRECTORY
 
 pytestmark = pytest.mark.integration

@@ -3,13 +3,13 @@ import sys
 import pytest
 from django.utils import timezone
 
+from dev.production.environment import SERVER_DIRECTORY
+from dev.production.processes import run_process, wait_until
 from gumleaf.accounts.sessions import create_session
 from gumleaf.centre_system.models import OutboxEntry, OutboxStatus
 from tests.action_requests import build_item
 from tests.centre_system.stub import ACCEPTED_TOO_LATE, run_centre_system
 from tests.factories import ChildFactory, MembershipFactory
-from tests.integration.processes import run_process, wait_until
-from tests.production import SERVER_DIRECTORY
 
 pytestmark = pytest.mark.integration
 

@@ -6,14 +6,15 @@ import pytest
 from django.db import connection
 from django.utils import timezone
 
+from dev.production.databases import build_database_url
+from dev.production.deployment import Deployment
+from dev.production.processes import find_free_port
 from gumleaf.accounts.models import Role
 from gumleaf.accounts.sessions import create_session
 from gumleaf.ratios.services import restore_published_rules
 from tests.factories import CentreFactory, ChildFactory, MembershipFactory
-from tests.integration.deployment import Deployment, build_database_url
 from tests.integration.faults.cards import propose_nappies
 from tests.integration.faults.endpoints import serve_endpoint
-from tests.integration.processes import find_free_port
 from tests.records import sign_in_child
 
 

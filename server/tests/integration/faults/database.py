@@ -5,9 +5,9 @@ from contextlib import contextmanager
 import psycopg
 from django.db import connection
 
+from dev.production.processes import wait_until
 from gumleaf.actions.models import PendingAction
 from gumleaf.centre_system.models import OutboxEntry
-from tests.integration.processes import wait_until
 
 OTHER_CONNECTIONS = """
     FROM pg_stat_activity

@@ -2,13 +2,13 @@ import pytest
 from celery import Celery
 from django.utils import timezone
 
+from dev.production.processes import wait_until
 from gumleaf.centre_system.models import OutboxEntry, OutboxStatus
 from gumleaf.centre_system.tasks import deliver_outbox
 from gumleaf.common.collections import group_by
 from tests.action_requests import build_item, save_records
 from tests.integration.faults.cards import assert_saved_exactly
 from tests.integration.faults.endpoints import serve_endpoint
-from tests.integration.processes import wait_until
 
 pytestmark = pytest.mark.integration
 

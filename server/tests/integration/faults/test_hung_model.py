@@ -1,9 +1,9 @@
 import pytest
 
+from dev.production.processes import wait_until
 from tests.assistant.chat.requests import post_chat
 from tests.centre_system.stub import Reply
 from tests.integration.faults.endpoints import serve_endpoint
-from tests.integration.processes import wait_until
 
 pytestmark = pytest.mark.integration
 

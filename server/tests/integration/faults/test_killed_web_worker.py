@@ -2,6 +2,7 @@ import httpx
 import pytest
 from django.db.models import F
 
+from dev.production.processes import wait_until
 from gumleaf.actions.models import SEND_TIMEOUT, PendingAction
 from gumleaf.communications.models import MessageDraft, MessageStatus
 from tests.action_requests import post_confirm
@@ -9,7 +10,6 @@ from tests.centre_system.stub import ACCEPTED, ACCEPTED_TOO_LATE
 from tests.factories import ContactFactory
 from tests.integration.faults.cards import assert_saved_exactly
 from tests.integration.faults.database import lock_outbox, wait_until_blocked
-from tests.integration.processes import wait_until
 
 pytestmark = pytest.mark.integration
 

@@ -9,8 +9,8 @@ from websockets.exceptions import ConnectionClosedError
 from websockets.frames import CloseCode
 from websockets.sync.client import connect
 
+from dev.production.processes import START_TIMEOUT_SECONDS
 from gumleaf.config.body_limit import MAX_UPLOAD_BYTES
-from tests.integration.processes import START_TIMEOUT_SECONDS
 
 pytestmark = pytest.mark.integration
 

@@ -4,11 +4,11 @@ import signal
 import pytest
 from websockets.sync.client import connect
 
+from dev.production.processes import START_TIMEOUT_SECONDS, wait_until
 from gumleaf.accounts.sessions import create_session
 from tests.action_requests import build_item, post_confirm, save_records
 from tests.assistant.chat.requests import get_action, send_request
 from tests.integration.faults.cards import assert_saved_exactly
-from tests.integration.processes import START_TIMEOUT_SECONDS, wait_until
 
 pytestmark = pytest.mark.integration
 

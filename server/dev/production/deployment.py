@@ -1,33 +1,31 @@
 import secrets
 import subprocess
 import sys
+from collections.abc import Sequence
 from contextlib import ExitStack
+from pathlib import Path
 
 import httpx
 import psutil
 
-from tests.integration.processes import find_free_port, run_process, wait_until
-from tests.production import (
-    DEFAULT_DATABASE_URL,
+from dev.production.environment import (
     SERVER_DIRECTORY,
     build_production_environment,
     run_management_command,
 )
-
-
-def build_database_url(name):
-    address, separator, query = DEFAULT_DATABASE_URL.partition("?")
-    return f"{address.rpartition('/')[0]}/{name}{separator}{query}"
+from dev.production.processes import Process, find_free_port, run_process, wait_until
 
 
 class Deployment(ExitStack):
     """Processes with production settings that share one database and one private Redis."""
 
-    def __init__(self, database_url, directory):
+    def __init__(self, database_url: str, directory: Path, log_filter: str = "") -> None:
+        """On exit, the log lines that contain log_filter are printed."""
         super().__init__()
+        self.callback(self._print_logs, log_filter)
         self.directory = directory
         self.redis_port = find_free_port()
-        self.web_processes = {}
+        self.web_processes: dict[str, Process] = {}
         self.environment = build_production_environment(
             DATABASE_URL=database_url,
             REDIS_URL=f"redis://127.0.0.1:{self.redis_port}/0",
@@ -35,7 +33,7 @@ class Deployment(ExitStack):
             MEDIA_ROOT=str(directory / "media"),
         )
 
-    def start_redis(self):
+    def start_redis(self) -> None:
         log_path = self.directory / f"redis-{secrets.token_hex(4)}.log"
         command = [
             "redis-server",
@@ -49,41 +47,43 @@ class Deployment(ExitStack):
         self.redis_process = self.enter_context(run_process(command, log_path, cwd=self.directory))
         wait_until(lambda: "Ready to accept connections" in log_path.read_text())
 
-    def stop_redis(self):
+    def stop_redis(self) -> None:
         self.redis_process.terminate()
         self.redis_process.wait()
 
-    def start_web_servers(self, count=1, arguments=()):
-        """Start `count` gunicorn processes with one worker each, and return their base URLs."""
+    def start_web_servers(
+        self, count: int = 1, arguments: Sequence[str] = (), worker_count: int = 1
+    ) -> list[str]:
+        """Start `count` gunicorn processes, and return their base URLs."""
         processes = {}
         for _ in range(count):
             address = f"127.0.0.1:{find_free_port()}"
             processes[f"http://{address}"] = self._start_module(
-                "gunicorn", "--bind", address, "--workers", "1", *arguments
+                "gunicorn", "--bind", address, "--workers", str(worker_count), *arguments
             )
         self.web_processes |= processes
         self.wait_until_ready()
         return list(processes)
 
-    def wait_until_ready(self):
+    def wait_until_ready(self) -> None:
         wait_until(lambda: all(_is_ready(*entry) for entry in self.web_processes.items()))
 
-    def kill_web_worker(self, base_url):
+    def kill_web_worker(self, base_url: str) -> None:
         """Send SIGKILL to the server's only worker. gunicorn then starts another."""
         [worker] = psutil.Process(self.web_processes[base_url].pid).children()
         worker.kill()
 
-    def start_worker(self):
+    def start_worker(self) -> Process:
         return self._start_module(
             "celery", "--app", "gumleaf.config", "worker", "--concurrency", "1"
         )
 
-    def run_command(self, *arguments):
+    def run_command(self, *arguments: str) -> str:
         result = run_management_command(self.environment, *arguments)
         assert result.returncode == 0, result.stdout + result.stderr
         return result.stdout
 
-    def create_client(self, base_url, token=None):
+    def create_client(self, base_url: str, token: str | None = None) -> httpx.Client:
         """Return a client that sends the header that a TLS proxy would add."""
         headers = {"X-Forwarded-Proto": "https"}
         if token:
@@ -92,10 +92,15 @@ class Deployment(ExitStack):
             httpx.Client(base_url=base_url, headers=headers, timeout=60, trust_env=False)
         )
 
-    def read_log(self, module):
+    def read_log(self, module: str) -> str:
         return (self.directory / f"{module}.log").read_text()
 
-    def _start_module(self, module, *arguments):
+    def _print_logs(self, log_filter: str) -> None:
+        for log_path in self.directory.glob("*.log"):
+            with log_path.open() as log:
+                sys.stdout.writelines(line for line in log if log_filter in line)
+
+    def _start_module(self, module: str, *arguments: str) -> Process:
         return self.enter_context(
             run_process(
                 [sys.executable, "-m", module, *arguments],
@@ -107,7 +112,7 @@ class Deployment(ExitStack):
         )
 
 
-def _is_ready(base_url, process):
+def _is_ready(base_url: str, process: Process) -> bool:
     assert process.poll() is None, f"gunicorn exited with status {process.returncode}."
     try:
         return httpx.get(f"{base_url}/health/ready", trust_env=False).is_success

@@ -8,11 +8,11 @@ from pathlib import Path
 
 from cryptography.fernet import Fernet
 
-SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
+SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
 DEFAULT_DATABASE_URL = os.environ.get("DATABASE_URL", "postgres:///gumleaf")
 
 
-def build_production_environment(**overrides):
+def build_production_environment(**overrides: str) -> dict[str, str]:
     # Nothing else is inherited, so that a developer's own service keys are never used.
     inherited = {
         name: value for name, value in os.environ.items() if name.startswith(("HOME", "PATH", "PG"))
@@ -31,7 +31,9 @@ def build_production_environment(**overrides):
     }
 
 
-def run_management_command(environment, *arguments):
+def run_management_command(
+    environment: dict[str, str], *arguments: str
+) -> subprocess.CompletedProcess[str]:
     return subprocess.run(
         [sys.executable, "manage.py", *arguments],
         cwd=SERVER_DIRECTORY,
