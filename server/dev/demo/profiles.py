@@ -58,6 +58,10 @@ class ChildProfile:
     grandmother_name: str
     state: ChildState = ChildState.ROUTINE
 
+    @property
+    def full_name(self) -> str:
+        return f"{self.first_name} {self.last_name}"
+
 
 @dataclass(frozen=True)
 class RoomProfile:

@@ -1,4 +1,5 @@
 import datetime as dt
+import math
 from dataclasses import dataclass
 from functools import cached_property
 
@@ -17,6 +18,7 @@ class DemoCalendar:
 
     centre: Centre
     now: dt.datetime
+    earlier_day_count: int
 
     @cached_property
     def today(self) -> dt.date:
@@ -24,13 +26,16 @@ class DemoCalendar:
 
     @cached_property
     def open_dates(self) -> list[dt.date]:
-        """Today, and the weekdays of last week, this week and next week."""
-        dates = [self.get_date(offset - self.today.weekday()) for offset in range(-7, 14)]
+        """Today, and the weekdays of the earlier weeks, this week and next week."""
+        offsets = range(-7 * math.ceil(self.earlier_day_count / 5), 14)
+        dates = [self.get_date(offset - self.today.weekday()) for offset in offsets]
         return [date for date in dates if is_weekday(date) or date == self.today]
 
     @cached_property
     def recorded_dates(self) -> list[dt.date]:
-        return [date for date in self.open_dates if date <= self.today][-EARLIER_DAY_COUNT - 1 :]
+        return [date for date in self.open_dates if date <= self.today][
+            -self.earlier_day_count - 1 :
+        ]
 
     def get_date(self, day_offset: int) -> dt.date:
         return self.today + dt.timedelta(days=day_offset)

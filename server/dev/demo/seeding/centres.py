@@ -7,7 +7,7 @@ from django.contrib.auth.hashers import make_password
 from dev.demo.logins import ADMIN_USERNAME, DEMO_PASSWORD
 from dev.demo.profiles import PHONE_NUMBERS, CentreProfile
 from dev.demo.seeding.attendance import seed_attendance
-from dev.demo.seeding.calendar import DemoCalendar
+from dev.demo.seeding.calendar import EARLIER_DAY_COUNT, DemoCalendar
 from dev.demo.seeding.care import seed_care
 from dev.demo.seeding.families import seed_families
 from dev.demo.seeding.staff import seed_staff
@@ -15,7 +15,9 @@ from gumleaf.accounts.models import MfaMethod, User
 from gumleaf.centres.models import Centre, Room
 
 
-def seed_centres(profiles: Sequence[CentreProfile], now: dt.datetime) -> None:
+def seed_centres(
+    profiles: Sequence[CentreProfile], now: dt.datetime, earlier_day_count: int = EARLIER_DAY_COUNT
+) -> None:
     users = _create_users(profiles)
     for profile in profiles:
         centre = Centre.objects.create(
@@ -29,7 +31,7 @@ def seed_centres(profiles: Sequence[CentreProfile], now: dt.datetime) -> None:
             for room in profile.rooms
         }
         Room.objects.bulk_create(rooms.values())
-        calendar = DemoCalendar(centre, now)
+        calendar = DemoCalendar(centre, now, earlier_day_count)
         seed_staff(calendar, profile, rooms, users)
         children = seed_families(calendar, profile, rooms)
         seed_care(calendar, children, seed_attendance(calendar, children))
