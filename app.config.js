@@ -8,6 +8,12 @@ function removePushEntitlement(config) {
   });
 }
 
+function addBuildProperties(config, ios = {}) {
+  // An app built with Xcode 27 does not launch without the scene lifecycle.
+  const properties = { ios: { enableSceneSupport: true, ...ios } };
+  return { ...config, plugins: [...config.plugins, ['expo-build-properties', properties]] };
+}
+
 function addProductionConfig(config) {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
@@ -19,7 +25,7 @@ function addProductionConfig(config) {
     throw new Error('A production build needs GOOGLE_SERVICES_PLIST and GOOGLE_SERVICES_JSON.');
   }
 
-  return {
+  const firebaseConfig = {
     ...config,
     ios: { ...config.ios, googleServicesFile: iosFirebaseFile },
     android: {
@@ -30,15 +36,17 @@ function addProductionConfig(config) {
       ...config.plugins,
       ['@react-native-firebase/app', { ios: { disableSPM: true } }],
       '@react-native-firebase/crashlytics',
-      [
-        'expo-build-properties',
-        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-      ],
     ],
   };
+  return addBuildProperties(firebaseConfig, {
+    useFrameworks: 'static',
+    forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+  });
 }
 
 module.exports = ({ config }) =>
   removePushEntitlement(
-    process.env.APP_VARIANT === 'production' ? addProductionConfig(config) : config,
+    process.env.APP_VARIANT === 'production'
+      ? addProductionConfig(config)
+      : addBuildProperties(config),
   );

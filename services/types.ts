@@ -28,6 +28,7 @@ export interface RecognitionOptions {
 
 export interface SpeechRecognizer extends PermissionGuarded {
   isAvailable: () => boolean;
+  /** Resolves once the microphone is on, or has failed to start. */
   start: (options: RecognitionOptions) => Promise<void>;
   /** Stops listening. A last result can still arrive before `onEnd`. */
   stop: () => void;

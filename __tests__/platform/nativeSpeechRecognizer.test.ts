@@ -8,7 +8,8 @@ jest.mock('expo-speech-recognition', () => {
 });
 
 beforeEach(() => {
-  nativeModule.start = jest.fn();
+  nativeModule.start = jest.fn(() => nativeModule.emit('audiostart'));
+  nativeModule.setAudioSessionActiveIOS = jest.fn();
   nativeModule.supportsOnDeviceRecognition = () => true;
   nativeModule.getSupportedLocales = async () => ({ installedLocales: ['en-AU'] });
 });
@@ -68,4 +69,31 @@ test('a repeated end event is reported once', async () => {
   nativeModule.emit('end');
 
   expect(onEnd).toHaveBeenCalledTimes(1);
+});
+
+test('start stays pending until the microphone is on', async () => {
+  nativeModule.start = jest.fn();
+  const onStarted = jest.fn();
+
+  void startRecognition().then(onStarted);
+  await new Promise(setImmediate);
+
+  expect(nativeModule.start).toHaveBeenCalled();
+  expect(onStarted).not.toHaveBeenCalled();
+});
+
+test('start resolves when iOS reports a failure with no end event', async () => {
+  nativeModule.start = () => nativeModule.emit('error', { error: 'not-allowed' });
+
+  await expect(startRecognition()).resolves.toBeDefined();
+});
+
+test("the end of recognition lets other apps' audio resume", async () => {
+  await startRecognition();
+
+  nativeModule.emit('end');
+
+  expect(nativeModule.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, {
+    notifyOthersOnDeactivation: true,
+  });
 });

@@ -32,3 +32,11 @@ test('a render does not reopen the Android dialog', () => {
 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
+
+test('the time that the iOS wheel opens on is chosen without turning it', () => {
+  const onChange = jest.fn();
+
+  render(<TimeWheel value="08:15" onChange={onChange} />);
+
+  expect(onChange).toHaveBeenCalledWith('08:15');
+});

@@ -2,6 +2,7 @@ import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule as recognizer,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import type { RecognitionError, RecognitionOptions, SpeechRecognizer } from '../types';
 import { toPermissionStatus, toRequestResult } from './permissions';
@@ -36,6 +37,28 @@ async function canRecognizeOnDevice(language: string): Promise<boolean> {
   }
 }
 
+/** iOS starts asynchronously, and a stop that overtakes the start leaves the microphone on. */
+function waitForStartOutcome(): Promise<void> {
+  return new Promise((resolve) => {
+    const subscriptions = (['audiostart', 'error', 'end'] as const).map((eventName) =>
+      recognizer.addListener(eventName, () => {
+        subscriptions.forEach((subscription) => subscription.remove());
+        resolve();
+      }),
+    );
+  });
+}
+
+/** The library leaves its iOS audio session active, which keeps other apps' audio paused. */
+function releaseAudioSession(): void {
+  if (Platform.OS !== 'ios') return;
+  try {
+    recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch (error) {
+    console.warn('The audio session could not be deactivated.', error);
+  }
+}
+
 async function startRecognition(options: RecognitionOptions): Promise<void> {
   const requiresOnDeviceRecognition = await canRecognizeOnDevice(options.language);
   let lastError: RecognitionError | undefined;
@@ -50,10 +73,12 @@ async function startRecognition(options: RecognitionOptions): Promise<void> {
     }),
     recognizer.addListener('end', () => {
       subscriptions.forEach((subscription) => subscription.remove());
+      releaseAudioSession();
       options.onEnd(lastError);
     }),
   ];
 
+  const startOutcome = waitForStartOutcome();
   recognizer.start({
     lang: options.language,
     contextualStrings: options.contextualStrings.slice(0, MAX_CONTEXTUAL_STRINGS),
@@ -62,6 +87,7 @@ async function startRecognition(options: RecognitionOptions): Promise<void> {
     maxAlternatives: 1,
     requiresOnDeviceRecognition,
   });
+  await startOutcome;
 }
 
 export const speechRecognizer: SpeechRecognizer = {
