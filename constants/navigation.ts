@@ -30,7 +30,7 @@ export interface MenuItem {
   permission?: Permission;
 }
 
-export interface MenuSection {
+interface MenuSection {
   key: keyof typeof translation.navigation.sections;
   items: MenuItem[];
 }

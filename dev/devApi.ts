@@ -3,14 +3,14 @@ import { sendRequest } from '@/utils/api/requests';
 const DEV_SERVER_PORT = 8000;
 
 // The dev routes are not part of the OpenAPI file.
-export interface DemoLogin {
+interface DemoLogin {
   username: string;
   password: string;
   displayName: string;
   description: string;
 }
 
-export interface SentSms {
+interface SentSms {
   to: string;
   code: string;
 }

@@ -4,7 +4,7 @@ import { selectIsDeviceTourDone } from '@/redux/preferencesSlice';
 import { useCurrentUser } from './useCurrentUser';
 import { useSelectedCentre } from './useSelectedCentre';
 
-export type AppStage = 'signIn' | 'centrePicker' | 'tour' | 'main';
+type AppStage = 'signIn' | 'centrePicker' | 'tour' | 'main';
 
 /** The group of screens that the user can reach now. */
 export function useAppStage(): AppStage {

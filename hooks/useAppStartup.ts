@@ -37,7 +37,11 @@ export function useAppStartup(): boolean {
     const subscription = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Android can remount the app in the same runtime, after the 'active' event has passed.
+      focusManager.setFocused(undefined);
+    };
   }, []);
 
   useEffect(

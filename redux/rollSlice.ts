@@ -35,11 +35,11 @@ export const rollSlice = createSlice({
     rollCallRemoved(state, { payload: rollCall }: PayloadAction<RollCall>) {
       state.rollCalls = excludeRollCall(state.rollCalls, rollCall);
     },
+    /** Leaves `rollCalls`, because an unsaved roll call is the only copy of its record. */
     rollsRestrictedToCentres(state, { payload: centreIds }: PayloadAction<string[]>) {
       state.cachedRolls = state.cachedRolls.filter(({ report }) =>
         centreIds.includes(report.centre.id),
       );
-      state.rollCalls = state.rollCalls.filter(({ centreId }) => centreIds.includes(centreId));
     },
   },
   selectors: {

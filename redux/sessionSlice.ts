@@ -5,7 +5,7 @@ import type { User } from '@/utils/api/types';
 export type SessionEndReason = 'signedOut' | 'expired' | 'locked' | 'pinRejected';
 
 /** A session on this device. Its token and PIN hash are in secure storage. */
-export interface StoredSession {
+interface StoredSession {
   user: User;
   /** Epoch milliseconds on the device's clock. */
   lastActiveAt: number;

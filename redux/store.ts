@@ -12,6 +12,7 @@ import type { DeviceServices } from '@/services/types';
 import { centreSlice } from './centreSlice';
 import { challengeSlice } from './challengeSlice';
 import { chatSlice } from './chatSlice';
+import { formDraftSlice } from './formDraftSlice';
 import { liveUpdatesSlice } from './liveUpdatesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { rollSlice } from './rollSlice';
@@ -30,6 +31,7 @@ function createRootReducer() {
     roll: persistReducer({ ...persistConfig, key: 'roll' }, rollSlice.reducer),
     centre: persistReducer({ ...persistConfig, key: 'centre' }, centreSlice.reducer),
     chat: chatSlice.reducer,
+    formDraft: formDraftSlice.reducer,
     liveUpdates: liveUpdatesSlice.reducer,
     preferences: persistReducer({ ...persistConfig, key: 'preferences' }, preferencesSlice.reducer),
   });

@@ -4,11 +4,14 @@ import { hoursToMilliseconds } from 'date-fns';
 
 import {
   buildUser,
+  createFakeServices,
+  FakeWebSocket,
   mockApi,
   mockApiError,
   renderApp,
   restartApp,
   SESSION_TOKEN,
+  setAppState,
   setOnline,
 } from '@/__tests__/support';
 import { activityRecorded } from '@/redux/sessionSlice';
@@ -62,4 +65,24 @@ test('a manager who is made an educator loses Team on the next refused request',
   await act(() => Promise.allSettled([apiGet('/team')]));
 
   await waitFor(() => expect(screen.queryByText('Team')).toBeNull());
+});
+
+test('the app launches when the keystore cannot erase an expired session', async () => {
+  const { store } = await renderApp({ url: '/settings' });
+  act(() => void store.dispatch(activityRecorded(Date.now() - hoursToMilliseconds(12))));
+  const services = createFakeServices();
+  services.secureStorage.deleteItem = () => Promise.reject(new Error('Keystore unavailable'));
+
+  await restartApp({ services });
+
+  expect(await screen.findByText('Welcome to Gumleaf')).toBeOnTheScreen();
+});
+
+test('live updates resume when the app is remounted after time in the background', async () => {
+  await renderApp({ url: '/settings' });
+  await setAppState('background');
+
+  await restartApp();
+
+  expect(FakeWebSocket.instances.at(-1).isClosed).toBe(false);
 });

@@ -1,13 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
 import { router } from 'expo-router';
 
 import { buildRollReport } from '@/__tests__/safety/rollReport';
 import {
-  advanceTime,
   buildMembership,
   buildUser,
   mockApi,
+  pressButton,
   renderApp,
   restartApp,
   riverside,
@@ -17,55 +17,25 @@ import {
 import { selectStoredSessions } from '@/redux/sessionSlice';
 import { getSessionToken } from '@/utils/api/client';
 import { queryClient } from '@/utils/api/queryClient';
-import { startSession } from '@/utils/session';
 
-import { pressButton, signInAs } from './signIn';
-
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  digestStringAsync: async (_algorithm, text) =>
-    jest.requireActual('node:crypto').createHash('sha256').update(text).digest('hex'),
-}));
-
-const PIN = '2580';
-const jess = buildUser({ id: 'jess', displayName: 'Jess Carter' });
-
-async function enterPin(pin) {
-  await screen.findByLabelText('0 of 4 digits entered');
-  for (const digit of pin) await act(async () => fireEvent.press(screen.getByText(digit)));
-}
-
-async function choosePin() {
-  await enterPin(PIN);
-  await enterPin(PIN);
-  await screen.findByTestId('current-user-bar');
-}
-
-async function enableSharedDevice(user = buildUser()) {
-  const result = await renderApp({ url: '/settings', user });
-  await pressButton(/Shared device/);
-  await pressButton('Turn on and choose a PIN');
-  return result;
-}
-
-async function renderSharedDevice(user) {
-  const result = await enableSharedDevice(user);
-  await choosePin();
-  return result;
-}
-
-async function advanceIdleTime(durationMs) {
-  jest.setSystemTime(Date.now() + durationMs);
-  await advanceTime(5000);
-}
+import {
+  advanceIdleTime,
+  choosePin,
+  enableSharedDevice,
+  enterPin,
+  jess,
+  PIN,
+  renderSharedDevice,
+  switchToNewUser,
+  unlockAs,
+} from './sharedDevice';
+import { signInAs } from './signIn';
 
 async function openRollOfflineAs(user) {
   mockApi('get', '/emergency-roll', [buildRollReport()]);
   const { store } = await renderSharedDevice();
   await setOnline(false);
-  await pressButton('Lock');
-  await act(() => store.dispatch(startSession({ token: 'colleague-token', user })));
-  await choosePin();
+  await switchToNewUser(store, user);
   act(() => router.push('/emergency-roll'));
 }
 
@@ -89,8 +59,7 @@ test('the PIN unlocks after a restart with no connection', async () => {
   await setOnline(false);
   await restartApp();
 
-  await pressButton('Priya Nair');
-  await enterPin(PIN);
+  await unlockAs('Priya Nair');
 
   expect(await screen.findByTestId('current-user-bar')).toBeOnTheScreen();
 });
@@ -180,9 +149,7 @@ test('the cached emergency roll is hidden from a member of another centre', asyn
 
 test('turning the setting off signs out everyone else', async () => {
   const { store } = await renderSharedDevice();
-  await pressButton('Lock');
-  await act(() => store.dispatch(startSession({ token: 'token-jess', user: jess })));
-  await choosePin();
+  await switchToNewUser(store, jess);
   act(() => router.push('/settings'));
 
   await pressButton(/Shared device/);

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildUser, mockApi, mockApiError, renderApp } from '@/__tests__/support';
+import { buildUser, mockApi, mockApiError, pressButton, renderApp } from '@/__tests__/support';
 
-import { enterCode, pressButton, signInAs, smsChallenge, submitPassword } from './signIn';
+import { enterCode, signInAs, smsChallenge, submitPassword } from './signIn';
 
 const enrolment = { secret: 'ABCDEFGH', uri: 'otpauth://totp/Gumleaf:priya?secret=ABCDEFGH' };
 const authenticatorChallenge = {

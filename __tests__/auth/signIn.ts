@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { mockApi } from '@/__tests__/support';
+import { mockApi, pressButton } from '@/__tests__/support';
 
 export const smsChallenge = {
   challengeId: 'challenge-1',
@@ -9,10 +9,6 @@ export const smsChallenge = {
   resendAfterSeconds: 30,
   enrolment: null,
 };
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function submitPassword() {
   fireEvent.changeText(await screen.findByLabelText('Username or email'), 'priya.nair');

@@ -1,12 +1,15 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildUser, mockApi, renderApp, restartApp, setOnline } from '@/__tests__/support';
+import {
+  buildUser,
+  mockApi,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+} from '@/__tests__/support';
 
 const newUser = buildUser({ tourDone: false });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a fresh install shows the tour to a user who has seen it elsewhere', async () => {
   await renderApp({ isDeviceTourDone: false });

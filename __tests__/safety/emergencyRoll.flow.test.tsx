@@ -2,15 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { minutesToMilliseconds } from 'date-fns';
 
-import { pressButton } from '@/__tests__/auth/signIn';
 import {
   advanceTime,
   buildTwoCentreManager,
   mockApi,
+  pressButton,
   renderApp,
   restartApp,
   riverside,
   setOnline,
+  shutDownApp,
 } from '@/__tests__/support';
 import { selectCachedRoll } from '@/redux/rollSlice';
 import { endSession } from '@/utils/session';
@@ -144,4 +145,15 @@ test('signing out erases the stored roll', async () => {
 
   await persistor.flush();
   expect(await AsyncStorage.getItem('persist:roll')).not.toContain('Ava');
+});
+
+test('unsaved ticks survive an expired session', async () => {
+  const { store } = await renderRoll();
+  tickPerson(/Ava Thompson/);
+  await act(() => store.dispatch(endSession('expired')));
+  await shutDownApp();
+
+  await renderRoll();
+
+  expect(screen.getByRole('checkbox', { name: /Ava Thompson/ })).toBeChecked();
 });

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { pressButton } from '@/__tests__/auth/signIn';
-import { mockApi, mockApiError, renderWithProviders } from '@/__tests__/support';
+import { mockApi, mockApiError, pressButton, renderWithProviders } from '@/__tests__/support';
 import HelpScreen from '@/app/help';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));

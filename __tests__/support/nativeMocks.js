@@ -1,6 +1,9 @@
 require('@shopify/react-native-skia/jestSetup');
 require('react-native-gesture-handler/jestSetup');
 
+// Hermes has no PluralRules, so i18next uses its built-in English rule on a phone.
+delete Intl.PluralRules;
+
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -8,6 +11,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  digestStringAsync: async (algorithm, text) =>
+    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

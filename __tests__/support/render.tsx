@@ -3,6 +3,8 @@ import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { useEffect } from 'react';
 
+// With an empty Jest cache, transforming the screens inside the first test would exceed its timeout.
+import '@/components';
 import { AppFrame } from '@/components/layout/AppFrame';
 import { AppProviders } from '@/components/layout/AppProviders';
 import { createFakeServices } from '@/dev/services';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
 
 import { setApiBaseUrl, setSessionToken } from '@/utils/api/client';
 import { closeQueryCache } from '@/utils/api/queryCache';
@@ -25,17 +25,21 @@ beforeAll(() => {
 });
 
 beforeEach(async () => {
-  jest.clearAllTimers();
   server.resetHandlers();
   resetNetwork();
   resetAppState();
   FakeWebSocket.instances = [];
-  setSessionToken(null);
-  closeQueryCache();
   onlineManager.setOnline(true);
-  focusManager.setFocused(undefined);
   recordUserActivity();
   await AsyncStorage.clear();
+});
+
+// A late response would otherwise start a cache write that outlives the test file's fake clock.
+afterEach(() => {
+  cleanup();
+  setSessionToken(null);
+  closeQueryCache();
+  jest.clearAllTimers();
 });
 
 afterAll(() => server.close());

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSessionTimeouts } from '@/hooks/useSessionTimeouts';
 import { recordUserActivity } from '@/utils/userActivity';
 
 interface ActivityTrackerProps {
@@ -13,7 +14,10 @@ function observeTouch(): boolean {
   return false;
 }
 
+/** Mounted above the error boundary, so that the idle timeouts also apply to the crash screen. */
 export function ActivityTracker({ children }: ActivityTrackerProps) {
+  useSessionTimeouts();
+
   return (
     <View style={styles.container} onStartShouldSetResponderCapture={observeTouch}>
       {children}

@@ -1,5 +1,6 @@
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useEmergencyRollPrefetch } from '@/hooks/useEmergencyRoll';
+import { useFormDraftRedirect } from '@/hooks/useFormDraft';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useUserRoomReminder } from '@/hooks/useSleepCheckReminder';
 
@@ -9,5 +10,6 @@ export function SessionEffects() {
   useLiveUpdates();
   useEmergencyRollPrefetch();
   useUserRoomReminder();
+  useFormDraftRedirect();
   return null;
 }

@@ -5,7 +5,7 @@ import type { Schema } from './types';
 export type ErrorBody = Schema<'ErrorResponse'>;
 
 /** `http` is a refusal or failure that the API itself reported. The rest never reached it. */
-export type ApiErrorKind = 'http' | 'network' | 'timeout' | 'invalidResponse';
+type ApiErrorKind = 'http' | 'network' | 'timeout' | 'invalidResponse';
 
 export class ApiError extends Error {
   readonly kind: ApiErrorKind;

@@ -15,7 +15,7 @@ interface RequestOptions extends RequestParameters {
   token?: string;
 }
 
-export interface RequestFailure {
+interface RequestFailure {
   method: HttpMethod;
   /** The route template, such as `/actions/{id}`: it contains no ids or user text. */
   route: string;

@@ -24,8 +24,10 @@ export function storeToken(storage: SecureStorage, userId: string, token: string
   return storage.setItem(getStorageKeys(userId).token, token);
 }
 
+/** Never rejects: a keystore failure must not prevent the token's revocation or the app's launch. */
 export async function eraseCredentials(storage: SecureStorage, userId: string): Promise<void> {
-  await Promise.all(Object.values(getStorageKeys(userId)).map((key) => storage.deleteItem(key)));
+  const keys = Object.values(getStorageKeys(userId));
+  await Promise.allSettled(keys.map((key) => storage.deleteItem(key)));
 }
 
 /** The session token is the salt, so a PIN is valid only for the session that chose it. */

@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Callout } from '@/components/ui/Callout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { VoiceInput } from '@/hooks/useVoiceInput';
 
 import { ListeningIndicator } from './ListeningIndicator';
@@ -17,9 +16,7 @@ export function VoiceStatus({ voice: { phase, notice, dismissNotice } }: VoiceSt
   const noticeText = notice && t(`voice.notices.${notice}`);
 
   // "Listening" is not announced, because the recogniser would transcribe the screen reader.
-  useEffect(() => {
-    if (noticeText) AccessibilityInfo.announceForAccessibility(noticeText);
-  }, [noticeText]);
+  useAnnouncement(noticeText);
 
   if (phase === 'listening' || phase === 'finishing') {
     return <ListeningIndicator label={t(`voice.${phase}`)} />;
