@@ -68,8 +68,7 @@ def apply_records(membership: CentreMembership, inputs: Sequence[RecordInput]) -
         for record in inputs
         if isinstance(record.arguments, CareArguments)
     ]
-    can_change_ratios = len(care_tools) < len(inputs)
-    ratios_before = get_ratio_report(centre) if can_change_ratios else None
+    ratios_before = None if context.is_care_only else get_ratio_report(centre)
 
     result = RecordsResult(RecordsContent(items=[], notes=[]), records=[])
     for record_input in inputs:

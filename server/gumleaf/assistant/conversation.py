@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
+from django.db.models import Case, When
+from django.db.models.fields.json import KT
 from pydantic import TypeAdapter
 
 from gumleaf.actions.models import ActionState, PendingAction
-from gumleaf.assistant.history import get_actions_by_id
 from gumleaf.assistant.interpreter import HistoryEntry, Interpretation, ToolCall
 from gumleaf.assistant.models import Message, MessageRole
 from gumleaf.assistant.scope import ChatScope
@@ -43,17 +44,22 @@ def list_recent_exchanges(scope: ChatScope) -> list[Exchange]:
             user=scope.user,
             centre=scope.selected_centre,
             created_at__gte=get_day_start(centre, get_local_date(centre)),
-        ).order_by("-id")[:RECENT_MESSAGE_COUNT]
+        )
+        # A reply's content can be a whole centre's report.
+        .defer("content")
+        .annotate(request_text=Case(When(role=MessageRole.USER, then=KT("content__text"))))
+        .order_by("-id")[:RECENT_MESSAGE_COUNT]
     )
-    texts = {row.request_id: row.content["text"] for row in messages if _is_request(row)}
+    texts = {row.request_id: row.request_text for row in messages if _is_request(row)}
     replies = [row for row in reversed(messages) if not _is_request(row)]
-    actions_by_id = get_actions_by_id(replies)
+    action_ids = [action_id for reply in replies for action_id in reply.action_ids]
+    states_by_id = dict(PendingAction.objects.filter(id__in=action_ids).values_list("id", "state"))
 
     exchanges = []
     for reply in replies:
-        actions = [actions_by_id[action_id] for action_id in reply.action_ids]
-        if not _are_all_cancelled(actions):
-            is_confirmed = any(action.state == ActionState.DONE for action in actions)
+        states = {states_by_id[action_id] for action_id in reply.action_ids}
+        if states != {ActionState.CANCELLED}:
+            is_confirmed = ActionState.DONE in states
             entry = HistoryEntry(texts.get(reply.request_id, ""), load_calls(reply), is_confirmed)
             exchanges.append(Exchange(reply=reply, entry=entry))
     corrected_ids = {exchange.reply.corrected_reply_id for exchange in exchanges}
@@ -71,7 +77,3 @@ def find_corrected_reply(
 
 def _is_request(message: Message) -> bool:
     return message.role == MessageRole.USER
-
-
-def _are_all_cancelled(actions: Sequence[PendingAction]) -> bool:
-    return {action.state for action in actions} == {ActionState.CANCELLED}

@@ -9,7 +9,6 @@ from gumleaf.assistant.interpreter import Tool
 from gumleaf.assistant.scope import ChatScope
 from gumleaf.assistant.wording import get_short_names
 from gumleaf.centres.clock import get_local_now
-from gumleaf.families.models import Child
 from gumleaf.reports.floor.child_days import load_child_days
 from gumleaf.reports.floor.child_status import ChildDay
 from gumleaf.reports.floor.schemas import Presence
@@ -59,7 +58,7 @@ def load_example_context(scope: ChatScope) -> ExampleContext:
     def list_names(days: list[ChildDay]) -> list[str]:
         return [short_names[day.child.full_name] for day in filter_by_room(days) or days]
 
-    days = load_child_days([centre], Child.objects.filter(centre=centre, is_active=True))
+    days = [day for day in load_child_days([centre]) if day.child.is_active]
     awake_days = [day for day in days if day.is_here_now and not day.open_sleep]
     sleeping_days = [day for day in days if day.open_sleep]
     expected_days = [day for day in days if day.presence == Presence.EXPECTED]

@@ -20,7 +20,7 @@ from gumleaf.centres.models import Centre, Room
 from gumleaf.centres.selectors import get_rooms_by_centre
 from gumleaf.common.errors import AccessDeniedError
 from gumleaf.families.models import Child
-from gumleaf.staffing.selectors import find_user_room
+from gumleaf.staffing.selectors import find_user_room_id
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -59,7 +59,9 @@ def load_scope(user: User, centre_id: UUID | None) -> ChatScope:
     if not memberships:
         raise AccessDeniedError
     centres = {membership.centre_id: membership.centre for membership in memberships}
-    rooms_by_centre = get_rooms_by_centre(list(centres.values()))
+    rooms_by_centre = get_rooms_by_centre(list(centres.values()), include_inactive=True)
+    rooms = [room for key in centres for room in rooms_by_centre[key]]
+    user_room_id = find_user_room_id(memberships[0]) if len(memberships) == 1 else None
     children = list(Child.objects.filter(centre__in=centres, is_active=True))
     for child in children:
         child.centre = centres[child.centre_id]
@@ -68,10 +70,10 @@ def load_scope(user: User, centre_id: UUID | None) -> ChatScope:
         user=user,
         all_memberships=all_memberships,
         memberships=memberships,
-        rooms=[room for key in centres for room in rooms_by_centre[key] if room.is_active],
+        rooms=[room for room in rooms if room.is_active],
         children=children,
         staff=list(staff.only("display_name").distinct()),
-        user_room=find_user_room(memberships[0]) if len(memberships) == 1 else None,
+        user_room=next((room for room in rooms if room.id == user_room_id), None),
     )
 
 

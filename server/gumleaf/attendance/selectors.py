@@ -1,5 +1,6 @@
 import datetime as dt
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef
@@ -11,17 +12,45 @@ from gumleaf.attendance.models import (
     AttendanceInterval,
     Booking,
 )
+from gumleaf.attendance.sequence import derive_intervals, exclude_absences
 from gumleaf.centres.models import Centre
 from gumleaf.centres.selectors import build_day_filter
+from gumleaf.common.collections import group_by
 from gumleaf.families.models import Child
+
+
+@dataclass(kw_only=True)
+class AttendanceDay:
+    """One child's stored attendance on one date. A service that changes it updates this too."""
+
+    # In time order.
+    events: list[AttendanceEvent]
+    attendance_id: UUID | None
+
+    @property
+    def intervals(self) -> list[AttendanceInterval]:
+        return derive_intervals(exclude_absences(self.events))
+
+
+def load_attendance_days(child_ids: Collection[UUID], date: dt.date) -> dict[UUID, AttendanceDay]:
+    events = AttendanceEvent.objects.filter(child__in=child_ids, date=date)
+    attendances = Attendance.objects.filter(child__in=child_ids, date=date)
+    events_by_child = group_by(events, lambda event: event.child_id)
+    attendance_ids = dict(attendances.values_list("child_id", "id"))
+    return {
+        child_id: AttendanceDay(
+            events=events_by_child[child_id], attendance_id=attendance_ids.get(child_id)
+        )
+        for child_id in child_ids
+    }
+
+
+def load_attendance_day(child: Child, date: dt.date) -> AttendanceDay:
+    return load_attendance_days([child.id], date)[child.id]
 
 
 def find_booking(child: Child, date: dt.date) -> Booking | None:
     return Booking.objects.select_related("room").filter(child=child, date=date).first()
-
-
-def list_child_intervals(child: Child, date: dt.date) -> list[AttendanceInterval]:
-    return list(AttendanceInterval.objects.filter(child=child, date=date))
 
 
 def list_open_intervals(centres: Sequence[Centre]) -> list[AttendanceInterval]:

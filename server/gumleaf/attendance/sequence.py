@@ -11,6 +11,10 @@ from gumleaf.families.models import Child
 ARRIVAL_TYPES = (AttendanceEventType.SIGN_IN, AttendanceEventType.RETURN)
 
 
+def exclude_absences(events: Sequence[AttendanceEvent]) -> list[AttendanceEvent]:
+    return [event for event in events if event.type != AttendanceEventType.ABSENCE]
+
+
 def validate_sequence(
     child: Child, events: Sequence[AttendanceEvent], added: AttendanceEvent | None
 ) -> None:

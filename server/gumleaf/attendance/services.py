@@ -2,6 +2,7 @@
 
 import datetime as dt
 from collections.abc import Sequence
+from uuid import UUID
 
 from gumleaf.accounts.models import User
 from gumleaf.attendance.models import (
@@ -10,8 +11,13 @@ from gumleaf.attendance.models import (
     AttendanceEventType,
     AttendanceInterval,
 )
-from gumleaf.attendance.selectors import find_booking
-from gumleaf.attendance.sequence import ARRIVAL_TYPES, derive_intervals, validate_sequence
+from gumleaf.attendance.selectors import AttendanceDay, find_booking, load_attendance_day
+from gumleaf.attendance.sequence import (
+    ARRIVAL_TYPES,
+    derive_intervals,
+    exclude_absences,
+    validate_sequence,
+)
 from gumleaf.centres.clock import format_local_time, get_local_date, validate_not_future
 from gumleaf.centres.models import Room
 from gumleaf.centres.records import apply_change
@@ -29,10 +35,12 @@ def record_attendance_event(
     room: Room | None = None,
     collected_by: str = "",
     external_id: str = "",
+    day: AttendanceDay | None = None,
 ) -> AttendanceEvent:
     """Save an event. recorded_by is None for one that comes from the centre system.
 
     An arrival with no room enters the booked room, else the room that the child is enrolled in.
+    Pass day when it is already loaded, as it is for a whole room.
     """
     date = get_local_date(child.centre, occurred_at)
     if event_type in ARRIVAL_TYPES and room is None:
@@ -55,42 +63,44 @@ def record_attendance_event(
         source=RecordSource.APP if recorded_by else RecordSource.CENTRE_SYSTEM,
         external_id=external_id,
     )
-    _save_change(child, date, added=event)
+    _save_change(child, day or load_attendance_day(child, date), added=event)
     return event
 
 
 def void_attendance_event(
-    event: AttendanceEvent, voided_by: User | None, replacement: AttendanceEvent | None = None
+    event: AttendanceEvent,
+    voided_by: User | None,
+    replacement: AttendanceEvent | None = None,
+    day: AttendanceDay | None = None,
 ) -> None:
-    _save_change(event.child, event.date, added=replacement, removed=event, voided_by=voided_by)
+    day = day or load_attendance_day(event.child, event.date)
+    _save_change(event.child, day, added=replacement, removed=event, voided_by=voided_by)
 
 
 def _save_change(
     child: Child,
-    date: dt.date,
+    day: AttendanceDay,
     *,
     added: AttendanceEvent | None,
     removed: AttendanceEvent | None = None,
     voided_by: User | None = None,
 ) -> None:
-    stored_events = list(AttendanceEvent.objects.filter(child=child, date=date))
     if added:
-        _validate_new_event(child, added, [event for event in stored_events if event != removed])
-    events = [
-        event
-        for event in apply_change(stored_events, added, removed)
-        if event.type != AttendanceEventType.ABSENCE
-    ]
-    validate_sequence(child, events, added)
+        _validate_new_event(child, added, [event for event in day.events if event != removed])
+    events = apply_change(day.events, added, removed)
+    movements = exclude_absences(events)
+    validate_sequence(child, movements, added)
 
     if removed:
         removed.mark_voided(voided_by.id if voided_by else None)
     if added:
         added.save()
-    if stored_events:
-        Attendance.objects.filter(child=child, date=date).delete()
-    if events:
-        _create_attendance(events)
+    day.events = events
+    if movements:
+        day.attendance_id = _save_attendance(movements, day.attendance_id)
+    elif day.attendance_id:
+        Attendance.objects.filter(id=day.attendance_id).delete()
+        day.attendance_id = None
 
 
 def _validate_new_event(
@@ -119,7 +129,7 @@ def _validate_absence(
 
 
 def _validate_not_signed_in(child: Child, events: Sequence[AttendanceEvent]) -> None:
-    movements = [event for event in events if event.type != AttendanceEventType.ABSENCE]
+    movements = exclude_absences(events)
     # While a sign-in is being corrected, events holds only the movements that follow it.
     if not movements or movements[0].type != AttendanceEventType.SIGN_IN:
         return
@@ -137,10 +147,11 @@ def _validate_not_signed_in(child: Child, events: Sequence[AttendanceEvent]) -> 
     raise RuleViolationError("child_id", "already_signed_in", f"{message}.")
 
 
-def _create_attendance(events: Sequence[AttendanceEvent]) -> None:
-    sign_in = events[0]
-    intervals = derive_intervals(events)
-    attendance = Attendance.objects.create(
+def _save_attendance(movements: Sequence[AttendanceEvent], stored_id: UUID | None) -> UUID:
+    """Create the Attendance, or overwrite the one with stored_id, and return its id."""
+    sign_in = movements[0]
+    intervals = derive_intervals(movements)
+    attendance = Attendance(
         centre_id=sign_in.centre_id,
         child_id=sign_in.child_id,
         date=sign_in.date,
@@ -149,6 +160,11 @@ def _create_attendance(events: Sequence[AttendanceEvent]) -> None:
         recorded_by_id=sign_in.recorded_by_id,
         on_behalf_of_parent=sign_in.on_behalf_of_parent,
     )
+    if stored_id:
+        attendance.id = stored_id
+        attendance.intervals.all().delete()
+    attendance.save(force_update=stored_id is not None)
     for interval in intervals:
         interval.attendance = attendance
     AttendanceInterval.objects.bulk_create(intervals)
+    return attendance.id

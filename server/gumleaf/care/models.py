@@ -55,6 +55,12 @@ class CareEvent(Record):
         indexes = [
             models.Index(fields=["centre", "date"]),
             models.Index(fields=["child", "date"]),
+            # Tells who wears nappies without reading a week of each child's other events.
+            models.Index(
+                fields=["child", "date"],
+                condition=models.Q(type=CareEventType.NAPPY, voided_at=None),
+                name="care_event_nappies",
+            ),
         ]
         constraints = [
             models.CheckConstraint(

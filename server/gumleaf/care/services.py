@@ -3,7 +3,7 @@
 import datetime as dt
 
 from gumleaf.accounts.models import User
-from gumleaf.attendance.selectors import list_child_intervals
+from gumleaf.attendance.selectors import AttendanceDay
 from gumleaf.care.models import CareEvent, CareEventType
 from gumleaf.care.selectors import CareDay, load_care_day
 from gumleaf.care.sequence import replay_care_events
@@ -54,19 +54,24 @@ def record_care_event(
 
 
 def void_care_event(
-    event: CareEvent, voided_by: User, replacement: CareEvent | None = None
+    event: CareEvent,
+    voided_by: User,
+    replacement: CareEvent | None = None,
+    day: CareDay | None = None,
 ) -> None:
-    day = load_care_day(event.child, event.date)
+    day = day or load_care_day(event.child, event.date)
     _validate_change(event.child, day, added=replacement, removed=event)
     event.mark_voided(voided_by.id)
     if replacement:
         replacement.save()
 
 
-def validate_no_orphaned_care(child: Child, date: dt.date, day_before_change: CareDay) -> None:
+def validate_no_orphaned_care(
+    child: Child, day_before_change: CareDay, changed_attendance: AttendanceDay
+) -> None:
     """Refuse the attendance change just made if it leaves a care record outside attendance."""
     if day_before_change.events:
-        replay = replay_care_events(day_before_change.events, list_child_intervals(child, date))
+        replay = replay_care_events(day_before_change.events, changed_attendance.intervals)
         validate_no_new_conflict(child.centre, day_before_change.replay, replay)
 
 

@@ -1,6 +1,12 @@
+import datetime as dt
 from dataclasses import dataclass, field
 from enum import StrEnum
-from typing import Any
+from typing import Annotated, Any
+
+from pydantic import PlainSerializer
+
+# The API's local times are "HH:MM".
+TimeOfDay = Annotated[dt.time, PlainSerializer(lambda time: time.isoformat("minutes"))]
 
 
 def limit_length(max_length: int) -> dict[str, Any]:

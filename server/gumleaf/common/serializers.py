@@ -4,6 +4,7 @@ from collections.abc import Iterable, Mapping
 from functools import cache
 from typing import Any, Literal, TypeVar, get_args, get_origin, get_type_hints
 
+from pydantic import TypeAdapter
 from rest_framework import serializers
 from rest_framework_dataclasses.serializers import DataclassSerializer
 
@@ -80,9 +81,16 @@ def get_list_serializer(schema: type) -> serializers.ListSerializer[Any]:
     return serializers.ListSerializer(child=SchemaSerializer(dataclass=schema))
 
 
+@cache
+def _get_type_adapter(schema: type) -> TypeAdapter[Any]:
+    return TypeAdapter(schema)
+
+
 def serialize_schema(instance: object) -> dict[str, Any]:
+    """Return JSON-compatible data. pydantic does this ten times faster than the DRF serializer."""
     schema: type = type(instance)
-    return get_serializer(schema).to_representation(instance)
+    data: dict[str, Any] = _get_type_adapter(schema).dump_python(instance, mode="json")
+    return data
 
 
 def serialize_schemas(instances: Iterable[object]) -> list[dict[str, Any]]:

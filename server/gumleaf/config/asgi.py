@@ -1,3 +1,4 @@
+import gc
 import os
 from importlib import import_module
 from typing import Any
@@ -19,6 +20,9 @@ def create_application() -> ProtocolTypeRouter:
     # Otherwise each worker's first request would import every view and fit the classifier.
     import_module(settings.ROOT_URLCONF)
     load_interpreter()
+    # Otherwise each full collection would scan the objects loaded so far, and stall requests.
+    gc.collect()
+    gc.freeze()
     # The stubs of URLRouter accept only a private subclass of URLPattern.
     routes: list[Any] = websocket_urlpatterns
     return ProtocolTypeRouter(

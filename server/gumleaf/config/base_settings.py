@@ -49,13 +49,14 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "gumleaf.common.middleware.add_server_time_header",
     "gumleaf.common.middleware.disable_caching",
-    "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # With a sync-only middleware last, ASGI runs the whole chain without switching threads.
+    "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
 ]
 
 ROOT_URLCONF = "gumleaf.config.urls"
@@ -102,7 +103,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["gumleaf.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["gumleaf.common.parsers.DepthLimitedJsonParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["gumleaf.common.renderers.CamelCaseJsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "gumleaf.common.openapi.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "gumleaf.common.exception_handler.handle_exception",
     "NUM_PROXIES": 0,

@@ -1,10 +1,17 @@
 import logging
+from functools import cache
 from typing import Any
 
 from django.core.cache.backends.redis import RedisCache
-from redis import RedisError
+from redis import ConnectionPool, RedisError
 
 logger = logging.getLogger(__name__)
+
+
+class SharedConnectionPool:
+    """A pool_class with one pool for each URL. Under ASGI each request has a new cache client."""
+
+    from_url = staticmethod(cache(ConnectionPool.from_url))
 
 
 class FailOpenRedisCache(RedisCache):

@@ -77,6 +77,7 @@ CACHES = {
         "BACKEND": "gumleaf.config.cache.FailOpenRedisCache",
         "LOCATION": REDIS_URL,
         "OPTIONS": {
+            "pool_class": "gumleaf.config.cache.SharedConnectionPool",
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
         },

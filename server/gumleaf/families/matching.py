@@ -33,9 +33,9 @@ def split_words(text: str) -> list[str]:
     return re.findall(r"\w+", strip_accents(text).casefold().replace("'", ""))
 
 
-def matches_search(child: Child, search: str) -> bool:
+def matches_search(child: Child, contacts: Iterable[Contact], search: str) -> bool:
     """Tell whether each word of search starts a word of the child's, room's or a contact's name."""
-    contact_names = [contact.name for contact in child.contacts.all()]
+    contact_names = [contact.name for contact in contacts]
     words = split_words(
         " ".join([child.full_name, child.preferred_name, child.room.name, *contact_names])
     )

@@ -1,6 +1,6 @@
+import calendar
 import datetime as dt
 
-from dateutil.relativedelta import relativedelta
 from django.db import models
 from django.utils import timezone
 
@@ -48,8 +48,11 @@ class Child(SyncedModel):
         return f"{self.first_name} {self.last_name}"
 
     def get_age_months(self, date: dt.date) -> int:
-        age = relativedelta(date, self.date_of_birth)
-        return age.years * 12 + age.months
+        birth = self.date_of_birth
+        month_count = (date.year - birth.year) * 12 + date.month - birth.month
+        _, month_length = calendar.monthrange(date.year, date.month)
+        is_month_complete = date.day >= min(birth.day, month_length)
+        return max(month_count if is_month_complete else month_count - 1, 0)
 
     def get_expected_times(self, opens_at: dt.time, closes_at: dt.time) -> tuple[dt.time, dt.time]:
         """Return arrival and departure: usual, else as enrolled, else the opening hours."""

@@ -1,5 +1,6 @@
 import datetime as dt
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Self
 from uuid import UUID
 
@@ -102,6 +103,8 @@ class BalanceReport:
     accounts: list[FamilyBalance]
 
 
+# Parsing is slow, and each phone refreshes its centre's few hundred numbers every minute.
+@lru_cache(maxsize=100_000)
 def _format_phone(phone: str) -> str:
     try:
         number = phonenumbers.parse(phone, "AU")

@@ -8,7 +8,7 @@ from gumleaf.centres.models import Centre
 from gumleaf.centres.schemas import CentreReference
 from gumleaf.common.collections import group_by
 from gumleaf.families.matching import match_contacts, matches_search
-from gumleaf.families.models import Child, FamilyAccount, HealthAlert
+from gumleaf.families.models import Child, Contact, FamilyAccount, HealthAlert
 from gumleaf.families.schemas import (
     BalanceReport,
     ChildProfile,
@@ -33,25 +33,30 @@ def build_contacts_reports(
     relation: str = "",
 ) -> list[ContactsReport]:
     """Return the enrolled children, or those of child_ids. Contacts with relation come first."""
-    children = (
-        Child.objects.filter(centre__in=centres)
-        .select_related("room")
-        .prefetch_related("contacts", "health_alerts")
-    )
+    children = Child.objects.filter(centre__in=centres)
     children = (
         children.filter(is_active=True) if child_ids is None else children.filter(id__in=child_ids)
     )
-    children_by_centre = group_by(
-        (child for child in children if not search or matches_search(child, search)),
-        lambda child: child.centre_id,
-    )
+    # prefetch_related would build two querysets for each child, which takes longer than the rest.
+    contacts = Contact.objects.filter(centre__in=centres, child__in=children)
+    alerts = HealthAlert.objects.filter(centre__in=centres)
+    contacts_by_child = group_by(contacts.defer("centre", "created_at"), lambda row: row.child_id)
+    alerts_by_child = group_by(alerts, lambda alert: alert.child_id)
+    matching_children = [
+        child
+        for child in children.select_related("room")
+        if not search or matches_search(child, contacts_by_child[child.id], search)
+    ]
+    children_by_centre = group_by(matching_children, lambda child: child.centre_id)
     centre_ids_with_health_data = get_centre_ids_with_health_data(centres)
     return [
         ContactsReport(
             centre=CentreReference.from_centre(centre),
             has_health_data=centre.id in centre_ids_with_health_data,
             sheets=[
-                _build_contact_sheet(centre, child, relation)
+                _build_contact_sheet(
+                    centre, child, contacts_by_child[child.id], alerts_by_child[child.id], relation
+                )
                 for child in children_by_centre[centre.id]
             ],
         )
@@ -59,13 +64,19 @@ def build_contacts_reports(
     ]
 
 
-def _build_contact_sheet(centre: Centre, child: Child, relation: str) -> ContactSheet:
-    requested = match_contacts(child.contacts.all(), relation)
-    others = [contact for contact in child.contacts.all() if contact not in requested]
+def _build_contact_sheet(
+    centre: Centre,
+    child: Child,
+    contacts: Sequence[Contact],
+    alerts: Sequence[HealthAlert],
+    relation: str,
+) -> ContactSheet:
+    requested = match_contacts(contacts, relation)
+    others = [contact for contact in contacts if contact not in requested]
     others.sort(key=lambda contact: bool(contact.collection_restriction))
     return ContactSheet(
         child=ChildProfile.from_child(child, get_local_date(centre)),
-        health_alerts=[HealthAlertSummary.from_alert(alert) for alert in child.health_alerts.all()],
+        health_alerts=[HealthAlertSummary.from_alert(alert) for alert in alerts],
         contacts=[
             ContactSummary.from_contact(contact, is_requested=contact in requested)
             for contact in [*requested, *others]

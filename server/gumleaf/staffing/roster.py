@@ -49,25 +49,21 @@ def select_current_shift(day: RosterDay, user_id: UUID) -> RosterShift | None:
 
 
 def get_user_room_ids(
-    memberships: Sequence[CentreMembership],
-    days: Mapping[UUID, RosterDay],
-    date: dt.date | None = None,
+    memberships: Sequence[CentreMembership], date: dt.date | None = None
 ) -> dict[UUID, UUID | None]:
     """Return the room that one user is signed in to, else is rostered in, else their default."""
+    centres = [membership.centre for membership in memberships]
+    user_id = memberships[0].user_id
     intervals = StaffInterval.objects.filter(
-        build_day_filter([membership.centre for membership in memberships], date),
-        user_id__in={membership.user_id for membership in memberships},
-        ended_at=None,
+        build_day_filter(centres, date), user_id=user_id, ended_at=None
     )
-    signed_in_room_ids = dict(intervals.values_list("centre_id", "room_id"))
-    room_ids = {}
-    for membership in memberships:
-        shift = select_current_shift(days[membership.centre_id], membership.user_id)
-        room_ids[membership.centre_id] = (
-            signed_in_room_ids.get(membership.centre_id)
-            or (shift.room_id if shift else None)
-            or membership.default_room_id
-        )
+    room_ids: dict[UUID, UUID | None] = dict(intervals.values_list("centre_id", "room_id"))
+    if roomless_memberships := [row for row in memberships if not room_ids.get(row.centre_id)]:
+        days = get_roster_days(centres, date, [user_id])
+        for membership in roomless_memberships:
+            shift = select_current_shift(days[membership.centre_id], user_id)
+            rostered_room_id = shift.room_id if shift else None
+            room_ids[membership.centre_id] = rostered_room_id or membership.default_room_id
     return room_ids
 
 

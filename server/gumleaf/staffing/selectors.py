@@ -1,7 +1,8 @@
 from collections.abc import Sequence
+from uuid import UUID
 
 from gumleaf.accounts.models import CentreMembership
-from gumleaf.centres.models import Centre, Room
+from gumleaf.centres.models import Centre
 from gumleaf.centres.selectors import build_day_filter
 from gumleaf.staffing.models import ResponsiblePersonLog, StaffInterval
 from gumleaf.staffing.roster import get_roster_days, get_user_room_ids, select_current_shift
@@ -27,7 +28,5 @@ def find_current_shift(membership: CentreMembership) -> RosterShift | None:
     return select_current_shift(days[membership.centre_id], membership.user_id)
 
 
-def find_user_room(membership: CentreMembership) -> Room | None:
-    days = get_roster_days([membership.centre], user_ids=[membership.user_id])
-    room_id = get_user_room_ids([membership], days)[membership.centre_id]
-    return Room.objects.get(id=room_id) if room_id else None
+def find_user_room_id(membership: CentreMembership) -> UUID | None:
+    return get_user_room_ids([membership])[membership.centre_id]

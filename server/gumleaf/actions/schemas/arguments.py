@@ -6,7 +6,7 @@ from typing import Literal
 from uuid import UUID
 
 from gumleaf.care.models import CareDetail, MealPortion, MealType
-from gumleaf.common.schemas import limit_length
+from gumleaf.common.schemas import TimeOfDay, limit_length
 
 MAX_ROLL_LENGTH = 1000
 
@@ -41,7 +41,7 @@ class LocalTime:
     """A date and time in the centre's timezone. None means today and now."""
 
     date: dt.date | None = None
-    time: dt.time | None = None
+    time: TimeOfDay | None = None
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -58,7 +58,7 @@ class AttendanceArguments(LocalTime):
     child_id: UUID | None = None
     destination_room_id: UUID | None = None
     # For a sign-out of a child who was never signed in.
-    arrival_time: dt.time | None = None
+    arrival_time: TimeOfDay | None = None
     collected_by_contact_id: UUID | None = None
     # For a collector who is not one of the child's authorised contacts.
     collected_by_name: str = field(default="", metadata=limit_length(100))

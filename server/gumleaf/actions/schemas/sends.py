@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from typing import Literal
 from uuid import UUID
 
-from gumleaf.common.schemas import FieldError, Note, limit_length
+from gumleaf.common.schemas import FieldError, Note, TimeOfDay, limit_length
 from gumleaf.communications.models import TicketCategory
 from gumleaf.families.schemas import ChildProfile
 
@@ -67,7 +67,7 @@ class IncidentInput:
     candidate_ids: list[UUID] = field(default_factory=list, metadata=limit_length(MAX_ID_COUNT))
     # In the centre's timezone. date defaults to today; an unstated time stays None.
     date: dt.date | None = None
-    time: dt.time | None = None
+    time: TimeOfDay | None = None
     location: str = field(default="", metadata=limit_length(MAX_LINE_LENGTH))
     injury: str = field(default="", metadata=limit_length(MAX_DETAIL_LENGTH))
     first_aid: str = field(default="", metadata=limit_length(MAX_DETAIL_LENGTH))

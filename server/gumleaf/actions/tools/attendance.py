@@ -9,7 +9,7 @@ from gumleaf.actions.tools.context import RecordContext
 from gumleaf.actions.tools.definition import ToolDefinition, ToolGroup
 from gumleaf.actions.tools.items import resolve_child, resolve_destination_room, resolve_instant
 from gumleaf.attendance.models import AttendanceEvent, AttendanceEventType
-from gumleaf.attendance.selectors import find_booking
+from gumleaf.attendance.selectors import AttendanceDay, find_booking
 from gumleaf.attendance.services import record_attendance_event
 from gumleaf.care.services import validate_no_orphaned_care
 from gumleaf.centres.clock import get_local_date
@@ -34,7 +34,8 @@ class AttendanceTool(ToolDefinition):
         )
         occurred_at = resolve_instant(context, arguments)
         date = get_local_date(context.centre, occurred_at)
-        day = context.pop_care_day(child, date)
+        care_day = context.pop_care_day(child, date)
+        day = context.pop_attendance_day(child, date)
 
         records: list[Record] = []
         collected_by = ""
@@ -45,9 +46,9 @@ class AttendanceTool(ToolDefinition):
                 item.notes.append(child_notes.build_unbooked_note(child))
         if self.event_type == AttendanceEventType.SIGN_OUT:
             collected_by = _resolve_collector(context, item, arguments, child)
-            item.notes += child_notes.build_sleep_notes(child, day, occurred_at, "open_sleep")
-            if not day.intervals:
-                records.append(_record_missed_arrival(context, arguments, child, date))
+            item.notes += child_notes.build_sleep_notes(child, care_day, occurred_at, "open_sleep")
+            if not care_day.intervals:
+                records.append(_record_missed_arrival(context, arguments, child, date, day))
 
         event = record_attendance_event(
             child=child,
@@ -56,8 +57,9 @@ class AttendanceTool(ToolDefinition):
             recorded_by=context.user,
             room=room,
             collected_by=collected_by,
+            day=day,
         )
-        validate_no_orphaned_care(child, date, day)
+        validate_no_orphaned_care(child, care_day, day)
         return [*records, event]
 
 
@@ -88,7 +90,11 @@ def _resolve_collector(
 
 
 def _record_missed_arrival(
-    context: RecordContext, arguments: AttendanceArguments, child: Child, date: dt.date
+    context: RecordContext,
+    arguments: AttendanceArguments,
+    child: Child,
+    date: dt.date,
+    day: AttendanceDay,
 ) -> AttendanceEvent:
     if arguments.arrival_time is None:
         raise RuleViolationError(
@@ -102,6 +108,7 @@ def _record_missed_arrival(
             event_type=AttendanceEventType.SIGN_IN,
             occurred_at=resolve_instant(context, LocalTime(date=date, time=arguments.arrival_time)),
             recorded_by=context.user,
+            day=day,
         )
     except RuleViolationError as error:
         raise RuleViolationError("arrival_time", error.code, error.message) from error

@@ -1,19 +1,27 @@
 import datetime as dt
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from functools import cached_property
 from typing import TypeVar
 from uuid import UUID
 
 from gumleaf.accounts.models import CentreMembership
-from gumleaf.actions.schemas.arguments import AttendanceArguments, CareArguments
+from gumleaf.actions.schemas.arguments import (
+    AttendanceArguments,
+    CareArguments,
+    CorrectionArguments,
+)
 from gumleaf.actions.schemas.records import RecordInput, Subject
-from gumleaf.attendance.models import AttendanceInterval
+from gumleaf.attendance.models import AttendanceEvent, AttendanceInterval
+from gumleaf.attendance.selectors import AttendanceDay, load_attendance_day, load_attendance_days
+from gumleaf.care.models import CareEvent
 from gumleaf.care.selectors import CareDay, load_care_day, load_care_days
 from gumleaf.centres.clock import get_local_date
 from gumleaf.centres.models import Room
 from gumleaf.common.collections import group_by
 from gumleaf.common.errors import AccessDeniedError
 from gumleaf.families.models import Child, Contact, HealthAlert
+from gumleaf.reports.floor.timeline import TimelineRecord
+from gumleaf.staffing.models import StaffEvent
 
 RowT = TypeVar("RowT")
 
@@ -26,12 +34,25 @@ class RecordContext:
         self.centre = membership.centre
         self.user = membership.user
         self.inputs = inputs
+        self._preloaded_records = self._load_records(
+            {
+                row.arguments.record_id
+                for row in inputs
+                if isinstance(row.arguments, CorrectionArguments)
+            }
+        )
         self.child_ids = {
             record.arguments.child_id
             for record in inputs
             if isinstance(record.arguments, AttendanceArguments | CareArguments)
             and record.arguments.child_id
         }
+        self.child_ids |= {
+            record.child_id
+            for record in self._preloaded_records.values()
+            if not isinstance(record, StaffEvent)
+        }
+        self.is_care_only = all(self._is_care_input(record) for record in inputs)
         self.today = get_local_date(self.centre)
         self._preloaded_care_days = load_care_days(self.child_ids, self.today)
 
@@ -51,6 +72,19 @@ class RecordContext:
         """Return the child's current day. The preloaded copy is used once, as items change it."""
         preloaded = self._preloaded_care_days.pop(child.id, None) if date == self.today else None
         return preloaded or load_care_day(child, date)
+
+    def pop_attendance_day(self, child: Child, date: dt.date) -> AttendanceDay:
+        preloaded_days = self._preloaded_attendance_days if date == self.today else {}
+        return preloaded_days.pop(child.id, None) or load_attendance_day(child, date)
+
+    def pop_record(self, record_id: UUID) -> TimelineRecord:
+        """Return the saved record that a correction names, even if it is voided."""
+        preloaded = self._preloaded_records.pop(record_id, None)
+        record = preloaded or _get_permitted(self._load_records([record_id]), record_id)
+        record.centre = self.centre
+        if not isinstance(record, StaffEvent):
+            record.child = self.get_child(record.child_id)
+        return record
 
     def describe_child(self, child: Child) -> Subject:
         room_id = self.room_ids_by_present_child.get(child.id, child.room_id)
@@ -77,6 +111,26 @@ class RecordContext:
     def contacts_by_child(self) -> dict[UUID, list[Contact]]:
         contacts = Contact.objects.filter(child__in=self.child_ids)
         return group_by(contacts, lambda contact: contact.child_id)
+
+    def _is_care_input(self, record: RecordInput) -> bool:
+        if isinstance(record.arguments, CorrectionArguments):
+            return isinstance(self._preloaded_records.get(record.arguments.record_id), CareEvent)
+        return isinstance(record.arguments, CareArguments)
+
+    def _load_records(self, record_ids: Collection[UUID]) -> dict[UUID, TimelineRecord]:
+        if not record_ids:
+            return {}
+        lookup = {"centre": self.centre, "id__in": record_ids}
+        records: list[TimelineRecord] = [
+            *CareEvent.all_objects.filter(**lookup).select_related("recorded_by"),
+            *AttendanceEvent.all_objects.filter(**lookup).select_related("recorded_by", "room"),
+            *StaffEvent.all_objects.filter(**lookup),
+        ]
+        return {record.id: record for record in records}
+
+    @cached_property
+    def _preloaded_attendance_days(self) -> dict[UUID, AttendanceDay]:
+        return load_attendance_days(self.child_ids, self.today)
 
     @cached_property
     def _children(self) -> dict[UUID, Child]:

@@ -1,6 +1,5 @@
 from dataclasses import dataclass, replace
 from typing import TypeVar
-from uuid import UUID
 
 from gumleaf.actions.schemas.arguments import CorrectionArguments
 from gumleaf.actions.schemas.records import RecordItem
@@ -8,7 +7,6 @@ from gumleaf.actions.tools.care import CARE_TOOLS
 from gumleaf.actions.tools.context import RecordContext
 from gumleaf.actions.tools.definition import ToolDefinition, ToolGroup
 from gumleaf.actions.tools.items import describe_staff_member
-from gumleaf.attendance.models import AttendanceEvent
 from gumleaf.attendance.services import void_attendance_event
 from gumleaf.care.models import CareEvent
 from gumleaf.care.services import validate_no_orphaned_care, void_care_event
@@ -16,7 +14,7 @@ from gumleaf.centres.clock import combine_local_time
 from gumleaf.common.errors import AccessDeniedError, RuleViolationError
 from gumleaf.common.models import Record
 from gumleaf.reports.floor.schemas import TimelineEntry
-from gumleaf.reports.floor.timeline import TimelineRecord, can_correct_record, describe_record
+from gumleaf.reports.floor.timeline import can_correct_record, describe_record
 from gumleaf.staffing.models import StaffEvent
 from gumleaf.staffing.services import void_staff_event
 
@@ -34,7 +32,9 @@ class CorrectionTool(ToolDefinition):
     def apply(
         self, context: RecordContext, item: RecordItem, arguments: CorrectionArguments
     ) -> list[Record]:
-        original = _get_correctable_record(context, arguments.record_id)
+        original = context.pop_record(arguments.record_id)
+        if not can_correct_record(context.membership, original):
+            raise AccessDeniedError
         item.original = describe_record(context.membership, original)
         item.arguments = arguments = _fill_from_original(context, arguments, item.original)
         item.subject = (
@@ -56,24 +56,13 @@ class CorrectionTool(ToolDefinition):
             day = context.pop_care_day(original.child, original.date)
             if isinstance(original, CareEvent):
                 replacement = _build_replacement(context, item, arguments, original)
-                void_care_event(original, context.user, replacement)
+                void_care_event(original, context.user, replacement, day)
             else:
                 replacement = _build_replacement(context, item, arguments, original)
-                void_attendance_event(original, context.user, replacement)
-                validate_no_orphaned_care(original.child, original.date, day)
+                attendance_day = context.pop_attendance_day(original.child, original.date)
+                void_attendance_event(original, context.user, replacement, attendance_day)
+                validate_no_orphaned_care(original.child, day, attendance_day)
         return [original, replacement] if replacement else [original]
-
-
-def _get_correctable_record(context: RecordContext, record_id: UUID) -> TimelineRecord:
-    lookup = {"centre": context.centre, "id": record_id}
-    record = (
-        CareEvent.all_objects.filter(**lookup).first()
-        or AttendanceEvent.all_objects.filter(**lookup).first()
-        or StaffEvent.all_objects.filter(**lookup).first()
-    )
-    if record is None or not can_correct_record(context.membership, record):
-        raise AccessDeniedError
-    return record
 
 
 def _fill_from_original(

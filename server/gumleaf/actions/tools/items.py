@@ -13,7 +13,7 @@ from gumleaf.centres.clock import combine_local_time
 from gumleaf.centres.models import Room
 from gumleaf.common.errors import RuleViolationError, build_field_error
 from gumleaf.families.models import Child
-from gumleaf.staffing.selectors import find_user_room
+from gumleaf.staffing.selectors import find_user_room_id
 
 MAX_DAY_OFFSET = 31
 
@@ -86,8 +86,8 @@ def _list_likely_children(context: RecordContext, *, is_present: bool) -> list[C
         for child in Child.objects.filter(centre=context.centre, is_active=True)
         if (child.id in room_ids) == is_present
     ]
-    room = find_user_room(context.membership)
+    user_room_id = find_user_room_id(context.membership)
     room_children = [
-        child for child in children if room and room_ids.get(child.id, child.room_id) == room.id
+        child for child in children if room_ids.get(child.id, child.room_id) == user_room_id
     ]
     return room_children or children

@@ -1,5 +1,6 @@
 """Chooses the children that a whole-room record applies to."""
 
+import datetime as dt
 from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
@@ -13,8 +14,7 @@ from gumleaf.assistant.wording import format_day, format_not_found, format_quote
 from gumleaf.centres.models import Centre, Room
 from gumleaf.common.collections import group_by
 from gumleaf.common.schemas import Note, NoteTone
-from gumleaf.families.models import Child
-from gumleaf.reports.floor.child_days import load_child_days
+from gumleaf.reports.floor.child_days import build_room_filter, load_child_days
 from gumleaf.reports.floor.child_status import ChildDay
 from gumleaf.reports.floor.schemas import Presence
 
@@ -36,8 +36,7 @@ class RoomTargets:
         self._scope = scope
         self._centre = centre
         self._request_text = request_text
-        children = Child.objects.filter(centre=centre)
-        self._load_days = cache(lambda date: load_child_days([centre], children, date))
+        self._get_days = cache(self._load_days)
         self._pinned_child_ids: dict[tuple[Tool, Reference | None], list[UUID]] = {}
 
     def pin_children(self, calls: Sequence[ToolCall], items: Sequence[RecordItem]) -> None:
@@ -78,13 +77,17 @@ class RoomTargets:
         room = self.resolve_room(call, reference, reply)
         if room is None:
             return []
-        days = self._load_days(call.date)
+        days = self._get_days(room.id, call.date)
         child_ids = [
             day.child.id for day in days if day.room_id == room.id and _is_target(day, call)
         ]
         if not child_ids:
             reply.extend(Reply(lines=[self._describe_empty_room(call, room)]))
         return child_ids
+
+    def _load_days(self, room_id: UUID, date: dt.date | None) -> list[ChildDay]:
+        centres = [self._centre]
+        return load_child_days(centres, build_room_filter(centres, room_id, date), date)
 
     def _describe_empty_room(self, call: ToolCall, room: Room) -> str:
         if call.date:

@@ -34,12 +34,12 @@ _TOOLS_BY_RECORD_TYPE: dict[str, ToolDefinition] = {
 }
 
 
-def list_records(condition: Q) -> list[TimelineRecord]:
-    """Return the unvoided records of every kind that match condition, oldest first."""
+def list_records(condition: Q, *, include_staff: bool = True) -> list[TimelineRecord]:
+    """Return the unvoided records that match condition, oldest first."""
     records: list[TimelineRecord] = [
         *AttendanceEvent.objects.filter(condition),
         *CareEvent.objects.filter(condition),
-        *StaffEvent.objects.filter(condition),
+        *(StaffEvent.objects.filter(condition) if include_staff else []),
     ]
     return sorted(records, key=lambda record: (record.occurred_at, record.created_at))
 
@@ -59,7 +59,7 @@ def build_saved_record_draft(
 
     With no child named, it applies to the latest matching record that the user entered.
     """
-    day_records = list_records(build_day_filter([membership.centre], call.date))
+    day_records = _list_candidate_records(call, membership)
     records = [record for record in day_records if _matches_call(record, call)]
     records.sort(key=lambda record: record.created_at)
     record_tool = RECORD_TOOLS.get(call.record_tool or "")
@@ -68,9 +68,8 @@ def build_saved_record_draft(
 
     draft = RecordDraft()
     if not call.children:
-        own_records = [record for record in records if record.recorded_by_id == scope.user.id]
-        if own_records:
-            draft.items.append(_build_item(call, own_records[-1]))
+        if records:
+            draft.items.append(_build_item(call, records[-1]))
         else:
             draft.reply.lines.append(f"I can't find a saved {kind}record of yours {day}.")
     for child in call.children:
@@ -85,6 +84,14 @@ def build_saved_record_draft(
         else:
             draft.items.append(_build_item(call, *latest_records.values()))
     return draft
+
+
+def _list_candidate_records(call: ToolCall, membership: CentreMembership) -> list[TimelineRecord]:
+    day_filter = build_day_filter([membership.centre], call.date)
+    if not call.children:
+        return list_records(day_filter & Q(recorded_by=membership.user_id))
+    child_ids = [child_id for child in call.children for child_id in child.candidate_ids]
+    return list_records(day_filter & Q(child__in=child_ids), include_staff=False)
 
 
 def _ask_for_child(call: ToolCall, request_text: str, child: Reference, scope: ChatScope) -> Reply:

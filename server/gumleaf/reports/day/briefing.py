@@ -50,7 +50,7 @@ def build_briefing_reports(
     """Return one report for each of one user's memberships. date defaults to each centre's own."""
     centres = [membership.centre for membership in memberships]
     days = get_roster_days(centres, date)
-    room_ids = get_user_room_ids(memberships, days, date)
+    room_ids = get_user_room_ids(memberships, date)
     forecasts = build_room_forecasts(centres, days, date)
     expires_by = max(day.date for day in days.values()) + EXPIRY_WARNING_PERIOD
     certificates = group_by(

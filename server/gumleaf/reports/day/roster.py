@@ -29,7 +29,7 @@ def build_roster_reports(
     user_id = memberships[0].user_id
     centres = [membership.centre for membership in memberships]
     days, weeks = get_current_days_and_weeks(centres, date, user_ids=[user_id])
-    room_ids = get_user_room_ids(memberships, days)
+    room_ids = get_user_room_ids(memberships)
     intervals = get_staff_intervals(centres)
     forgotten_sign_outs = get_forgotten_staff_sign_outs(centres)
 

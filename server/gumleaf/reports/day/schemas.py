@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from gumleaf.centres.schemas import CentreReference, RoomReference
-from gumleaf.common.schemas import Note, NoteTone
+from gumleaf.common.schemas import Note, NoteTone, TimeOfDay
 from gumleaf.ratios.schemas import ResponsiblePerson
 from gumleaf.staffing.models import StaffActivity
 from gumleaf.staffing.schemas import ForgottenSignOut, RosterShift, RosterWeek, StaffLeave
@@ -154,7 +154,7 @@ class ChildDaySummary:
     name: str
     signed_in_at: dt.datetime
     signed_out_at: dt.datetime | None
-    usual_leave: dt.time
+    usual_leave: TimeOfDay
     is_sign_out_missing: bool
     care: CareTotals
 

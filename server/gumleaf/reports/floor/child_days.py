@@ -1,8 +1,9 @@
 import datetime as dt
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet, Window
+from django.db.models.functions import RowNumber
 from django.utils import timezone
 
 from gumleaf.attendance.models import AttendanceInterval, Booking
@@ -22,22 +23,30 @@ NAPPY_HISTORY = dt.timedelta(days=7)
 
 
 def load_child_days(
-    centres: Sequence[Centre], children: QuerySet[Child], date: dt.date | None = None
+    centres: Sequence[Centre], child_filter: Q | None = None, date: dt.date | None = None
 ) -> list[ChildDay]:
     """Return each child's day in a fixed number of queries. date defaults to the centre's today."""
     now = timezone.now()
+    recent_nappies = CareEvent.objects.filter(
+        child=OuterRef("id"), type=CareEventType.NAPPY, date__gte=(now - NAPPY_HISTORY).date()
+    )
+    children = Child.objects.filter(child_filter or Q(), centre__in=centres).annotate(
+        has_recent_nappy=Exists(recent_nappies)
+    )
     day_filter = build_day_filter(centres, date)
-    intervals = AttendanceInterval.objects.filter(day_filter, child__in=children)
-    events = CareEvent.objects.filter(day_filter, child__in=children)
-    bookings = Booking.objects.filter(day_filter, child__in=children)
-    alerts = HealthAlert.objects.filter(centre__in=centres, child__in=children)
+    if child_filter:
+        day_filter &= Q(child__in=[child.id for child in children])
 
+    intervals = AttendanceInterval.objects.filter(day_filter).only(
+        "child_id", "room_id", "started_at", "ended_at", "ends_with_sign_out"
+    )
+    events = _select_latest_events(CareEvent.objects.filter(day_filter))
+    alerts = HealthAlert.objects.filter(centre__in=centres)
     intervals_by_child = group_by(intervals, lambda interval: interval.child_id)
     events_by_child = group_by(events, lambda event: event.child_id)
     alerts_by_child = group_by(alerts, lambda alert: alert.child_id)
-    booked_room_ids = dict(bookings.values_list("child_id", "room_id"))
+    booked_room_ids = dict(Booking.objects.filter(day_filter).values_list("child_id", "room_id"))
     absent_ids = get_absent_child_ids(centres, date)
-    recently_changed_ids = _get_recently_changed_ids(children, now)
     centres_by_id = {centre.id: centre for centre in centres}
 
     days = []
@@ -54,15 +63,30 @@ def load_child_days(
                 care=CareDay(events_by_child[child.id], intervals_by_child[child.id]),
                 booked_room_id=booked_room_ids.get(child.id),
                 is_absent=child.id in absent_ids,
-                wears_nappies=is_infant or child.id in recently_changed_ids,
+                wears_nappies=is_infant or child.has_recent_nappy,
                 health_alerts=alerts_by_child[child.id],
             )
         )
     return days
 
 
-def _get_recently_changed_ids(children: QuerySet[Child], now: dt.datetime) -> set[UUID]:
-    nappies = CareEvent.objects.filter(
-        child=OuterRef("id"), type=CareEventType.NAPPY, date__gte=(now - NAPPY_HISTORY).date()
+def build_room_filter(centres: Sequence[Centre], room_id: UUID, date: dt.date | None = None) -> Q:
+    """Match the children who are enrolled in the room, or are booked or have been in it on date."""
+    room_filter = build_day_filter(centres, date) & Q(room_id=room_id)
+    return (
+        Q(room_id=room_id)
+        | Q(id__in=Booking.objects.filter(room_filter).values("child_id"))
+        | Q(id__in=AttendanceInterval.objects.filter(room_filter).values("child_id"))
     )
-    return set(children.filter(Exists(nappies)).values_list("id", flat=True))
+
+
+def _select_latest_events(events: QuerySet[CareEvent]) -> Iterable[CareEvent]:
+    """Keep each child's latest event of each type, in time order."""
+    recency = Window(
+        RowNumber(), partition_by=["child", "type"], order_by=["-occurred_at", "-created_at"]
+    )
+    return (
+        events.alias(recency=recency)
+        .filter(recency=1)
+        .only("child_id", "type", "occurred_at", "amount_ml", "meal_type")
+    )

@@ -31,6 +31,7 @@ class ChildDay:
     child: Child
     date: dt.date
     now: dt.datetime
+    # Holds only the latest event of each type, which is all that a status depends on.
     care: CareDay
     booked_room_id: UUID | None
     is_absent: bool

@@ -6,15 +6,14 @@ from django.db.models import Q
 from django.utils import timezone
 
 from gumleaf.accounts.models import CentreMembership
-from gumleaf.attendance.models import AttendanceInterval, Booking
 from gumleaf.centres.models import Centre, Room
 from gumleaf.centres.schemas import CentreReference, RoomReference
-from gumleaf.centres.selectors import build_day_filter, get_rooms_by_centre
+from gumleaf.centres.selectors import get_rooms_by_centre
 from gumleaf.common.collections import group_by
 from gumleaf.common.errors import AccessDeniedError
 from gumleaf.families.models import Child
 from gumleaf.families.selectors import get_centre_ids_with_health_data
-from gumleaf.reports.floor.child_days import load_child_days
+from gumleaf.reports.floor.child_days import build_room_filter, load_child_days
 from gumleaf.reports.floor.child_status import ChildDay, describe_child_day, get_task_interval
 from gumleaf.reports.floor.schemas import (
     CareTask,
@@ -36,16 +35,16 @@ def build_room_status_reports(
         for room in centre_rooms
         if room_id in (None, room.id)
     ]
-    children = Child.objects.filter(centre__in=centres)
+    child_filter = None
     if room_id:
         if not rooms:
             raise AccessDeniedError
         centres = [centre for centre in centres if centre.id == rooms[0].centre_id]
-        children = children.filter(_build_room_filter(centres, room_id))
+        child_filter = build_room_filter(centres, room_id)
 
     days = [
         day
-        for day in load_child_days(centres, children)
+        for day in load_child_days(centres, child_filter)
         if day.child.is_active or day.care.intervals
     ]
     days_by_room = group_by(days, lambda day: day.room_id)
@@ -69,7 +68,7 @@ def build_child_status_report(
     membership: CentreMembership, child: Child, date: dt.date | None = None
 ) -> ChildStatusReport:
     centre = membership.centre
-    [day] = load_child_days([centre], Child.objects.filter(centre=centre, id=child.id), date)
+    [day] = load_child_days([centre], Q(id=child.id), date)
     return ChildStatusReport(
         centre=CentreReference.from_centre(centre),
         generated_at=day.now,
@@ -78,16 +77,6 @@ def build_child_status_report(
         room=RoomReference.from_room(Room.objects.get(id=day.room_id)),
         child=describe_child_day(day),
         timeline=build_child_timeline(membership, child, day.date),
-    )
-
-
-def _build_room_filter(centres: Sequence[Centre], room_id: UUID) -> Q:
-    """Match the children who are enrolled in the room, or are booked or have been in it today."""
-    room_filter = build_day_filter(centres) & Q(room_id=room_id)
-    return (
-        Q(room_id=room_id)
-        | Q(id__in=Booking.objects.filter(room_filter).values("child_id"))
-        | Q(id__in=AttendanceInterval.objects.filter(room_filter).values("child_id"))
     )
 
 

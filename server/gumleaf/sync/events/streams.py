@@ -6,6 +6,7 @@ from typing import Any, Generic
 from django.db.models import Q, QuerySet
 
 from gumleaf.attendance.models import Attendance, AttendanceEvent, AttendanceEventType
+from gumleaf.attendance.selectors import load_attendance_day
 from gumleaf.attendance.sequence import ARRIVAL_TYPES
 from gumleaf.attendance.services import record_attendance_event, void_attendance_event
 from gumleaf.care.selectors import load_care_day
@@ -79,6 +80,7 @@ class ChildAttendanceStream(EventStream[AttendanceEvent]):
         if event_type == AttendanceEventType.SIGN_IN and departures.exists():
             event_type = AttendanceEventType.RETURN
         care_day = load_care_day(child, date)
+        attendance_day = load_attendance_day(child, date)
         record_attendance_event(
             child=child,
             event_type=event_type,
@@ -87,15 +89,17 @@ class ChildAttendanceStream(EventStream[AttendanceEvent]):
             room=self.directory.find_room(row),
             collected_by=row.get("collected_by", ""),
             external_id=row["external_id"],
+            day=attendance_day,
         )
-        validate_no_orphaned_care(child, date, care_day)
+        validate_no_orphaned_care(child, care_day, attendance_day)
 
     def void_event(
         self, event: AttendanceEvent, replacement: AttendanceEvent | None = None
     ) -> None:
         care_day = load_care_day(event.child, event.date)
-        void_attendance_event(event, None, replacement)
-        validate_no_orphaned_care(event.child, event.date, care_day)
+        attendance_day = load_attendance_day(event.child, event.date)
+        void_attendance_event(event, None, replacement, attendance_day)
+        validate_no_orphaned_care(event.child, care_day, attendance_day)
 
 
 class StaffAttendanceStream(EventStream[StaffEvent]):
