@@ -62,7 +62,7 @@ def choose_opening_mood(stretch: Tokens, previous_mood: Mood, terminator: str) -
     """Return the mood at the start of `stretch`, which runs from one separator to the next."""
     first_index = skip_words(stretch, 0, "opener")
     first = get_token(stretch, first_index)
-    if starts_question(stretch, first_index) and stretch[0].text != "so":
+    if starts_question(stretch, first_index) and not has_concept(stretch[:first_index], "echo"):
         return Mood.QUESTION
     if has_concept(stretch, "question_tag") or (
         terminator == "?"

@@ -103,6 +103,8 @@ def inherit_target(call: ToolCall, source: ToolCall, clause: Clause) -> ToolCall
         is_move = call.tool in (Tool.MOVE_CHILD, Tool.MOVE_STAFF)
         if is_move or call.tool not in CHILD_TARGET_TOOLS | STAFF_TOOLS:
             call = replace(call, destination_room=room) if is_move else replace(call, room=room)
+    if call.tool is Tool.GET_CHILD_STATUS and source.staff and not call.children:
+        return replace(call, tool=Tool.GET_TEAM, staff=source.staff)  # "Where's Bec? Is she in?"
     if call.tool in STAFF_TOOLS and has_pronoun and not has_concept(clause.tokens, "first_person"):
         return replace(call, staff=call.staff or source.staff)
     if call.tool not in CHILD_TARGET_TOOLS or has_target(call):

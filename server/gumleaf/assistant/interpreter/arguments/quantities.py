@@ -9,6 +9,7 @@ from gumleaf.assistant.interpreter.tokens import (
     get_token,
     has_concept,
     has_kind,
+    select_kind,
 )
 from gumleaf.assistant.interpreter.tools import Tool
 from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
@@ -90,7 +91,8 @@ def find_amount_drunk(tokens: Tokens) -> Token | None:
     )
     if "portion_none" in concepts and not was_drunk:
         return Token(Kind.AMOUNT.placeholder, number=0)
-    if not amounts:
+    # With an amount for each of several children, the card asks instead of guessing the order.
+    if not amounts or 1 < len(amounts) == len(select_kind(tokens, Kind.CHILD)):
         return None
     smallest = min(amounts, key=lambda token: token.number or 0)
     volume = smallest.number or 0

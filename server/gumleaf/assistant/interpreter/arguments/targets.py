@@ -92,7 +92,9 @@ def find_injured_children(tokens: Tokens) -> References:
         and not is_word(get_word_before(tokens, indexes[0]), "companion_marker")
         and not is_word(tokens[indexes[-1] + 1], "aggression_verb")
     ]
-    chosen = subjects[-1:] or name_lists[:1]
+    chosen = subjects[-1:] or [
+        each for each in name_lists[:1] if get_word_before(tokens, each[0]).text != "by"
+    ]
     return collect_references(tokens[index] for indexes in chosen for index in indexes)
 
 

@@ -45,6 +45,11 @@ def is_explanation(fragment: Clause, others: Sequence[Clause]) -> bool:
         return not has_concept(tokens, "ticket")  # "Sign Ava in, the kiosk is down."
     if fragment.tool is Tool.SIGN_IN_CHILD and Tool.RECORD_HEADCOUNT in other_tools:
         return not fragment.children  # "Headcount done, everyone's here."
+    if fragment.tool in CHILD_RECORD_TOOLS and Tool.CHECK_BREAK_COVERAGE in other_tools:
+        # "Everyone's asleep, so can I go on my break?"
+        return not (fragment.children or fragment.is_instruction) and any(
+            token.text == "so" for other in others for token in other.openers
+        )
     if fragment.tool in CHILD_RECORD_TOOLS and Tool.VOID_RECORD in other_tools:
         return has_concept(tokens, "entry", "mistake") and not fragment.is_instruction
     if fragment.tool in CHILD_RECORD_TOOLS and is_about_speaker(fragment, others):

@@ -33,7 +33,8 @@ neutral: >
   same_time, another, morning, evening, background, pleasantry, confirm, mistake, edit, log, entry,
   both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel,
   afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient,
-  forget, child_and_user, stumble, mutual, unnamed_victim, shared_time, in_nappy, hedge, addressee
+  forget, child_and_user, stumble, mutual, unnamed_victim, shared_time, in_nappy, hedge, addressee,
+  echo
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
 after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change

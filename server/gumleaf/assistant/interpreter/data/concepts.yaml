@@ -334,7 +334,8 @@ depart: >
   walked/walking/rode/riding home, finished for the day, close/closed off {child} 's attendance,
   $go back (already/$punctuation), $go/return/returned/back home, exit, dispersed, dismissed,
   $go out (already/with), $go away with, (is) leave (already/with/at/now), checkout,
-  no longer in our care, left our care, out of our care
+  no longer in our care, left our care, out of our care,
+  had to leave/go ($punctuation/early/at/home)
 gone: left, leave, leaves, leaving, gone, home, bounced, dipped, went with
 collect: >
   picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
@@ -476,7 +477,8 @@ finish: $finish, close, wrap * up
 cover: cover, covering, covered, coverage, relieve, relieving, relief, filling/fill/stepping in
 non_contact: >
   non contact, noncontact, programming, planning, office, off the? floor, admin, paperwork, kitchen,
-  meeting, documentation, prep time, study time
+  meeting, documentation, prep time, study time,
+  going to do my? programming/planning/admin/paperwork
 responsible_person: >
   rp, responsible person/persons/educator/officer, person responsible, responsible, in charge,
   nominated/certified supervisor, supervisor, running the show/place/joint/centre, the boss,
@@ -555,7 +557,7 @@ injury: >
   barked/skun/gashed/nicked/sliced/grazed/dinged/dented/wrenched/strained/pulled/tweaked/busted/bust/broke/crunched/mashed/thumped/belted/walloped/clobbered/cracked/ripped/tore/torn/pricked/stabbed/scuffed/scraped/bent/popped/crushed/clunked/conked/donked (his/her) (shin/knee/knees/elbow/ankle/wrist/finger/thumb/toe/head/chin/lip/nose/arm/leg/hand/foot/forehead/shoulder/nail),
   a over t, (a/bad/nasty/little/big/small/another) fall, fall down/over/off/from,
   (a/small/deep/little) cut, bee/spider sting/bite, (a/the/on) bee,
-  got/was/been/'s $aggression_verb (by/with/in/on/over/off)
+  got/was/been/'s $aggression_verb (by/with/in/on/over/off), knocked/pushed/bowled * over
 illness: >
   vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing,
   puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish,
@@ -569,7 +571,7 @@ illness: >
 aggression: >
   $aggression_verb, threw, thrown, throw, ran/crashed/rode/bumped/banged into/over,
   stepped/stood/stomped/trod/landed/jumped on, chunk/bite out, swung, sank, slammed, shut,
-  dropped a, tipped
+  dropped a, tipped, knocked/pushed/bowled * over
 body_part: >
   head, forehead, knee, knees, elbow, lip, lips, chin, nose, eye, eyes, eyebrow, cheek, arm, leg,
   finger, fingers, thumb, toe, hand, hands, wrist, ankle, foot, face, mouth, tooth, teeth, tongue,
@@ -586,7 +588,7 @@ ticket: >
   with it about, from/with it (look/to/please/about), someone from it, get it (to/onto/on),
   flag/raise/log it/this with it, with it (that), can/could someone help/fix/sort/look,
   helpdesk request/job/case,
-  report a/an technical/system/software/app/tech fault/problem/issue/error/glitch
+  report a/an technical/system/software/app/tech fault/problem/issue/error/glitch, needs reporting
 technology: >
   kiosk, ipad, ipads, tablet, app, system, software, screen, printer, wifi, wi fi, internet, login,
   password, portal, website, computer, laptop, page, sync, syncing, upload, uploading, button, pin,
@@ -600,7 +602,8 @@ fault: >
   cooked, wobbly, hissy, karked, spat the dummy, packed it in, given up the ghost, stuffed, rooted,
   buggered, munted, borked, dodgy, acting up, mucking up, not turning/turn on, spinning, lagging,
   laggy, down again, crapped itself, tantrum, meltdown, issue, problem, double ups, disappeared,
-  (kiosk/system/app/internet/wifi/portal/site/server) $be down, something $be wrong, wrong with
+  (kiosk/system/app/internet/wifi/portal/site/server) $be down, something $be wrong, wrong with,
+  can not get the? (ipad/app/kiosk/tablet/system/printer)
 
 # Reads
 ratio: >
@@ -689,7 +692,8 @@ contact: >
   on the phone/blower/line, digits, ph, speak/talk to/with, next of kin, authorised, authorized,
   allowed to collect/pick, can collect/pick, a hoy/holler/yell/shout, on the horn,
   best way to reach, deets, phone no, contact info/details, fone, (can/may) $relative pick/collect,
-  allowed/able/okay/authorised to pick/collect
+  allowed/able/okay/authorised to pick/collect,
+  get me ({child}/his/her) ('s?) ($relative) ($punctuation/now/please)
 money: >
   balance, balances, owe, owes, owing, owed, fee, fees, account, accounts, arrears, debt, debts,
   debtors, money, paid, pay, paying, unpaid, payment, payments, bill, bills, invoice, invoices,
@@ -737,7 +741,7 @@ capability: >
 show: >
   show, display, list, view, pull/bring up, look up, give me, get me, open, see,
   i need/want (the/my/{room}/{date}/{centre}/attendance/ratios/ratio/allergies/contacts/balances/bookings/summary/briefing),
-  i need/want to see/know/check, can/could i see/view
+  can/could i see/view, i need/want to see/check
 switch: >
   switch, switching, swap, change, flip, flick, jump, toggle, select, go to, take me, over to,
   back to, hop, open, set, use, view, load
@@ -811,13 +815,13 @@ except: >
   take * off/out (that/it/this/$punctuation/though/please), take * off the list/card,
   drop ({child}) (from/$punctuation), remove ({child}) (from/$punctuation), do not include/count,
   not for/on ({child})
-leave_out: missed out, was/were not here/there, sat out
+leave_out: missed out, was/were not here/there, sat out, excepted, excluded, aside ($punctuation)
 
 # Grammar
 negator: >
   not, never, no, nobody, without, no need, no 1, instead of, rather than, unable, yet to, skipped,
   missed, failed to, nearly/almost (fell/tripped/slipped/bit/choked/had/got/hit/wet/woke/went),
-  no longer
+  no longer, thought ({child}/he/she/it), smelt/smelled/looked (dirty/soiled/wet/like)
 not_yet: yet, not yet
 future: >
   will, about to, might, may, should, planning to/on, plan to, hoping, hope, hopefully, needs, due,
@@ -833,7 +837,11 @@ future: >
   is/'s/are coming (at/in/to/later/soon/late/{date}/{time}/back/early/around/for),
   is/'s/are picking/collecting,
   usually/normally/always (has/have/sleeps/eats/drinks/goes/comes/arrives/leaves/gets/takes/wakes/does/naps/is),
-  thinking of/about (moving/putting/going/taking/doing/giving/changing/having/sending/leaving/trying)
+  thinking of/about (moving/putting/going/taking/doing/giving/changing/having/sending/leaving/trying),
+  (break/lunch/smoko) back at ({time}), hates, loves, likes, enjoys, prefers, dislikes, learning to,
+  practising, scared of, afraid of, tends to, used to, waiting for/on ({child}), asking for,
+  asked for (a/his/her/more) (bottle/nap/sleep/rest), crying for, expecting ({child}), meaning to,
+  intend to, yet to
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
   in about? {duration}, after this, next week/month/year/term, in {number}/5/10 ($punctuation),
@@ -865,7 +873,9 @@ indirect_question: >
   have (all) (the) ({room}/$children_noun/$staff_noun),
   not remember/recall if/whether/when/what/how, wondering, i wonder,
   wants/wanting/wanted/like to know, asking/asked/asks if/whether/how/what/when,
-  confirm/verify/check that/whether/if/who, double check, make sure ({child})
+  confirm/verify/check that/whether/if/who, double check, make sure ({child}),
+  what/how about (the/their/his/her/any?) (bottles/bottle/nappies/nappy/sleep/sleeps/sunscreen/lunch/meals),
+  asking/asked about
 correction: >
   actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction,
   wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on,
@@ -874,8 +884,9 @@ correction: >
   scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left)
 meant: meant, i mean, instead, should $have? be/been
 same: >
-  same, too, also, as well, aswell, ditto, likewise, so did/is/has/was/does/are/have, add, plus,
-  include, do not forget, forgot {child}, repeat
+  same, too, also, as well, aswell, ditto, likewise, add, plus, include, do not forget,
+  forgot {child}, repeat,
+  so did/is/has/was/does/are/have ({child}) ($punctuation/and/at/too/as/{time}/{child}/now)
 same_time: same time
 another: another, again, second, more, extra, a further
 afterwards: >
@@ -929,7 +940,10 @@ background: >
   (after/at/before/during) pickup, a over t, nappy rash/bag/bin,
   after/before/since/until/following $own? break,
   after/before/during/since/until/following $own? lunch/breakfast/bottle/nap/sleep/rest/feed/snack/change/milk/lunchtime/meal/tea/eating,
-  permission slip, scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left)
+  permission slip, scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left),
+  (walked/ran/stepped/got/came) in front, walked/ran/stepped/got/came in front,
+  after/before $own? sunscreen, (threw/spilled/dropped/spilt/wore/tipped) most/half/all of?,
+  accidentally ($aggression_verb) ({child}/over/by/him/her/his)
 
 # Conversation. The classifier ignores an aside.
 pleasantry: >

@@ -26,3 +26,4 @@ unnamed_victim: ({child}) ($aggression_verb) another/a child/kid/friend/baby/pee
 addressee: >
   ({child}/his/her/their/{room}) ('s?) $relative (that/saying/about/re/regarding/how),
   (to) ({child}) ('s?) $relative ($punctuation/she/he/we)
+echo: so did/is/has/was/does/are/have {child} ($punctuation/and/at/too/as/{time}/{child}/now)

@@ -18,7 +18,7 @@ sign_out_child: >
 move_child: >
   {child} {room}, child_pronoun {room} -{staff}, whole_room {room} move,
   move {room} -first_person -{staff}, move child_noun, move my_room {room}, never portion_none,
-  weak move {child}, weak {child} with_me, weak {child} my_room
+  weak move {child}, weak {child} with_me, weak {child} my_room, never injury
 mark_child_absent: >
   absent {child}, absent child_pronoun -{staff}, absent child_noun log, weak away target,
   weak absent -{staff} -first_person
@@ -89,12 +89,12 @@ create_incident_draft: >
   mishap body_part, mishap first_aid, mishap aggression {child}, weak mishap target,
   body_part first_aid, accident body_part, weak body_part {child}, weak aggression {child},
   aggression body_part, weak first_aid {child}, never collect -injury -illness -incident,
-  never addressee tell -incident -injury
+  never addressee tell -incident -injury, never mistake -injury -illness -incident -body_part
 create_ticket: ticket, technology fault
 
 get_ratios: >
   ratio, numbers, team {room}, cover {room}, weak {room} briefing, never how_to,
-  never {child} -ratio
+  never {child} -ratio, weak {centre} is_question
 check_break_coverage: >
   break is_question, step_away, lunch first_person is_question, toilet first_person is_question,
   cover first_person, break cover, break ratio, break check, break confirm, never {child},
@@ -150,7 +150,8 @@ get_team: >
   never log first_person -is_question -show, never health
 get_contacts: >
   contact, who relative, who collect {child}, who collect child_pronoun, weak collect is_question,
-  never exclamation who -is_question, collect is_question {child}, never emergency_service
+  never exclamation who -is_question, collect is_question {child}, never emergency_service,
+  never responsible_person
 get_balance: money, due all_families, never how_to
 search_help: >
   how_to, help, weak is_question technology, weak is_question first_person -{child},

@@ -120,7 +120,9 @@ soiled: spoiled, spoilt, soil, soyled, soild, oiled
 soiled nappy: sold/solid/boiled nappy
 poo: >
   pooh, poop, pu, poos, poops, poohs, $poo_symbol, (a/and) pool/pew/boo ($punctuation/on/in/at/and)
-wee: wii, whee, oui, wees, pee, pees, pea, weewee
+wee: >
+  wii, whee, oui, wees, pee, pees, pea, weewee, (a/big/little) we,
+  (just/only/{child}) we ($punctuation/on/in/accident), we (on) (the) (toilet/potty/loo)
 did a wee: did/done a we
 wee and poo: we and/n a? poo/pooh/poop
 poo and wee: poo/pooh and a? we
@@ -202,7 +204,9 @@ owe: (family/parents/they/mum/dad) oh/o
 owes: (who/family) ohs/os/oze
 leave: (on) leaf/leaves
 call: cool ({child}), coal ({child}), cole ({child})
-ate: ({child}/he/she) hate/at/ape/aid/ait (all/most/some/none/everything/nothing)
+ate: >
+  ({child}/he/she) hate/at/ape/aid/ait (all/most/some/none/everything/nothing),
+  ({child}/he/she/everyone) 8 (all/most/some/half/none/his/her/their/it/everything)
 dry: (was/is) try, try (nappy), drive (nappy)
 dirty: (a) thirty/30 (nappy), dirtied (nappy)
 mils: mil 's, mill 's, ($tens_word) meals/miles/males/mails/mules/meal
@@ -256,3 +260,14 @@ wednesday: when 's day, wens/wednes/whens/weddings/wins day
 thursday: thirst/thurs/thirsty day
 friday: fry/fri/fried/pry day
 saturday: sat her/a day, satter day
+off: >
+  ($clock/$sign/knock/knocking/dropped/nodded/dozed/drifted) (me/him/her?) of ($punctuation/at/now/for/by/to/please)
+from: (slept/back/up/asleep/moved/move/{child}/me) form
+for: >
+  (nappy/sunscreen/bottle/check/ratio/ratios/summary/headcount/contacts/balance/lunch/due/same/number) 4 ({child}/{room}/the/everyone/a)
+to: >
+  (me/switch/go/going/went/move/moved/gone) ({child}?) 2 ({room}/{centre}/sleep/lunch/the/bed),
+  (me/switch/go/going/went/move/moved/gone/over/back/off/{child}/message/need/want/how/change/swap/quarter) two ({room}/{centre}/sleep/lunch/the/bed/all/{child}/$command),
+  (one/nine/eleven/twelve/thirty/fifteen/quarter) two (one/two/three/ten/eleven/twelve)
+past: (quarter/five/ten/twenty/5/10/20/25) passed
+too: ({child}/me/it) two ($punctuation)

@@ -29,7 +29,7 @@ counted_noun: >
   helpings piece pieces slices times nappies children kids babies heads puff puffs sips degrees mg
   days weeks months years year more staff educators percent present plus
 consumed: $drink $take had managed finished
-before_volume: $handover_object fed had gave given took
+before_volume: $handover_object fed had gave given took of
 after_bare_time: >
   and then but this so please with when today thanks okay lol hang mate sorry btw haha
 before_bare_time: >

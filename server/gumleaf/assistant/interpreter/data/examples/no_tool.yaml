@@ -410,6 +410,8 @@ small_talk: |
   {child}'s mum is stuck in traffic
   when I finish I'm having a wine
   call an ambulance
+  {child} dreams about trucks
+  {child}'s mum dropped in some cupcakes
 
 intention: |
   I'll change {child} soon
@@ -552,6 +554,11 @@ intention: |
   I reckon {child}'s about ready for a sleep
   {child} was going to have a bottle but changed her mind
   we might move the {room} outside
+  I'll sort {child}'s bottle once she's up
+  {child} hates sunscreen
+  {child} is learning to use the toilet
+  waiting for {child} to be picked up
+  need to remember to count them later
 
 negation: |
   {child} isn't asleep
@@ -674,6 +681,8 @@ negation: |
   {child} nearly had an accident but made it
   nobody has been picked up yet
   the toilet in {room} is blocked
+  {child} is refusing to sleep
+  {child} has lunch at home on {date}
 
 medication: |
   gave {child} panadol
