@@ -28,6 +28,7 @@ def test_synonyms_share_a_concept(phrase):
         ("sunscreen in a minute", "sunscreen", Mood.FUTURE),
         ("Ava fell asleep in 5 minutes", "sleep_start", Mood.ASSERTED),
         ("did Ava have a bottle", "bottle", Mood.QUESTION),
+        ("I didn't mean to wake Ava", "wake", Mood.NEGATED),
         ("did Ava's nappy", "nappy", Mood.ASSERTED),
         ("can you sign Ava in?", "sign_in", Mood.ASSERTED),
     ],

@@ -22,6 +22,19 @@ def test_request_without_a_tool_says_why(text, expected_act):
     assert interpret_text(text) == Interpretation(skipped_parts=(SkippedPart(text, expected_act),))
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Ava goes home at 4",
+        "Ava's next bottle is at 4",
+        "Hold off on signing Ava out",
+        "I forgot to put sunscreen on Ava",
+    ],
+)
+def test_event_that_has_not_happened_calls_no_tool(text):
+    assert interpret_text(text).calls == ()
+
+
 def test_medication_beside_a_bottle_is_reported():
     interpretation = interpret_text("Ava had 120 ml and 5 ml of Panadol")
 
@@ -47,3 +60,17 @@ def test_unmatched_part_has_its_nearest_tools():
     (part,) = interpret_text("Sign Ava out, she has a fever").unmatched_parts
 
     assert part.nearest_tools[0] == "create_incident_draft"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Gave Ava her antibiotic, 5 ml",
+        "Ava had 5 ml, it was Panadol",
+        "Ava had her reflux meds in her bottle",
+    ],
+)
+def test_medication_never_becomes_a_bottle(text):
+    interpretation = interpret_text(text)
+
+    assert (interpretation.calls, interpretation.acts) == ((), {DialogueAct.MEDICATION})

@@ -42,7 +42,7 @@ def mark_exclusions(tokens: Tokens) -> list[Token]:
         if marker_index is None:
             continue
         # "Not Leo, Isla" rejects one child and names another; "not Leo or Isla" rejects both.
-        is_contrast = tokens[marker_index].text == "not" and not (
+        is_contrast = "correction" in tokens[marker_index].concepts and not (
             has_room_target(tokens) or has_word(tokens[indexes[0] : indexes[-1]], "conjunction")
         )
         for index in range(marker_index, indexes[0 if is_contrast else -1] + 1):

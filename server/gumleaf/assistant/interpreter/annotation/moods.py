@@ -49,9 +49,21 @@ def starts_question(tokens: Tokens, index: int) -> bool:
     return not is_word(subject, "possible_object")
 
 
+def follows_negative_phrase(tokens: Tokens, index: int) -> bool:
+    """The "not" inside "didn't mean" still negates "to sign Ava out"."""
+    if tokens[index].continues_phrase or not get_token(tokens, index - 1).continues_phrase:
+        return False
+    start = index - 1
+    while get_token(tokens, start).continues_phrase:
+        start -= 1
+    phrase = tokens[max(start, 0) : index]
+    is_negative = any(token.text == "not" for token in phrase)
+    return is_negative and not has_concept(phrase, *get_concept_group("absorbs_negation"))
+
+
 def starts_negation(tokens: Tokens, index: int) -> bool:
     if "negator" not in tokens[index].concepts:
-        return False
+        return follows_negative_phrase(tokens, index)
     if tokens[index].text != "no" or get_token(tokens, index + 1).continues_phrase:
         return get_token(tokens, index + 1).kind is not Kind.CHILD
     noun = get_token(tokens, skip_words(tokens, index + 1, "intensifier"))
@@ -110,7 +122,6 @@ def mark_moods(tokens: Tokens) -> list[Token]:
         stretch = tokens[start:end]
         mood = choose_opening_mood(stretch, mood, get_text(tokens, end))
         for index, token in enumerate(stretch):
-            if token.concepts or mood is Mood.NEGATED:
-                mood = update_mood(stretch, index, mood)
+            mood = update_mood(stretch, index, mood)
             result.append(token if token.mood is mood else token._replace(mood=mood))
     return result

@@ -6,9 +6,11 @@ from dataclasses import replace
 from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.clauses.clause import UNSUPPORTED, Clause
-from gumleaf.assistant.interpreter.tokens import Kind, get_token, has_concept, has_kind
+from gumleaf.assistant.interpreter.tokens import Kind, get_token, has_concept, has_kind, select_kind
 from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, STAFF_TOOLS, Tool
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
+
+MAX_DOSE_ML = 20
 
 
 def is_subordinate(fragment: Clause) -> bool:
@@ -80,9 +82,18 @@ def is_unrequested_incident(fragments: Sequence[Clause], index: int) -> bool:
     )
 
 
+def is_dose(fragment: Clause) -> bool:
+    """Recognise the first half of "gave Leo 5 ml, it was Panadol"."""
+    amounts = select_kind(fragment.tokens, Kind.AMOUNT)
+    is_small = any((amount.number or 0) <= MAX_DOSE_ML for amount in amounts)
+    return fragment.tool is Tool.RECORD_BOTTLE and is_small
+
+
 def choose_label(fragments: Sequence[Clause], index: int) -> str:
     fragment = fragments[index]
     others = [each for each in fragments if each is not fragment and each.is_confident_tool]
+    if is_dose(fragment) and any(each.act is DialogueAct.MEDICATION for each in fragments):
+        return DialogueAct.MEDICATION
     if not (fragment.tool and others) or any(other.tool is fragment.tool for other in others):
         return fragment.label
     if is_unrequested_incident(fragments, index):

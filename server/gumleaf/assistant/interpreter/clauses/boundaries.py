@@ -107,7 +107,9 @@ def starts_new_clause(current: Clause, fragment: Clause) -> bool:
     if changes_subject(current, fragment):
         return True
     if fragment.act in SEPARATE_ACTS:
-        return current.tool is not None or current.act in SEPARATE_ACTS
+        return current.tool is not None or current.act in set(SEPARATE_ACTS) - {fragment.act}
+    if current.act is DialogueAct.MEDICATION and fragment.tool is Tool.RECORD_BOTTLE:
+        return has_concept(fragment.tokens, "bottle", "drink")  # A bare amount is the dose.
     if current.act in SEPARATE_ACTS:
         return fragment.tool is not None and fragment.tool is not Tool.CHECK_BREAK_COVERAGE
     return repeats_argument(current, fragment) or is_second_request(current, fragment)

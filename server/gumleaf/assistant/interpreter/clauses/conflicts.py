@@ -85,7 +85,7 @@ def repeats_argument(current: Clause, fragment: Clause) -> bool:
     is_nappy_and_toilet = {"nappy", "toilet"} <= first ^ second and not (
         {"nappy", "toilet"} <= first or {"nappy", "toilet"} <= second
     )
-    return is_nappy_and_toilet and bool(first & values and second & values)
+    return is_nappy_and_toilet and bool(first & values and (second & values or "toilet" in second))
 
 
 def moves_to_other_child(current: Clause, fragment: Clause) -> bool:

@@ -42,6 +42,8 @@ def is_elliptical(clause: Clause, tool: Tool) -> bool:
     """Tell whether `clause` states arguments of `tool` and no event of its own."""
     tokens = clause.core_tokens
     value_concepts = get_concept_group(f"after {tool}")
+    if has_concept(tokens, "same"):
+        value_concepts |= {"implied_some"}  # "River had some too."
     concepts = collect_concepts(tokens, Mood.ASSERTED, Mood.QUESTION, Mood.FUTURE)
     if concepts - value_concepts - get_concept_group("neutral"):
         return False

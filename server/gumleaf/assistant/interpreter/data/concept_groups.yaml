@@ -34,7 +34,7 @@ neutral: >
   both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel,
   afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient,
   forget, child_and_user, stumble, mutual, unnamed_victim, shared_time, in_nappy, hedge, addressee,
-  echo
+  echo, dose
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
 after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change
@@ -61,3 +61,8 @@ after get_contacts: relative
 value: >
   wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing, portion_all, portion_most,
   portion_some, portion_none, implied_all, implied_some
+
+# The "not" inside a phrase of these does not negate what follows: "didn't eat lunch" is a meal.
+absorbs_negation: >
+  portion_all, portion_most, portion_some, portion_none, implied_some, nothing, dry, wake, absent,
+  except, fault, same, polite, aside, illness

@@ -54,20 +54,20 @@ toilet_accident: >
   wet/weed/peed/soiled/pooed/pooped/wee/poo/soaked/dirtied/messed in/through? his/her/their/the $clothes,
   wet/weed/peed/soiled/pooed/pooped/wee/poo himself/herself/themselves, wet/soiled/dirty $clothes,
   wee/poo/weed/peed/pooed in $clothes, $clothes $be? all? wet/soaked/soiled, did not quite? make it,
-  not make it, did not get there in time, not reach, did not reach,
-  too late to/for the toilet/loo/potty,
+  not make it, did not get there in time, too late to/for the toilet/loo/potty,
   toilet/toileting/wee/poo/wet/potty/wetting accident/accidents, puddle, wet $own bed,
   missed the toilet/potty/loo, wee/weed/peed/pooed on/over the floor/carpet/mat,
   wee/weed/peed/pooed all? on/over/in the floor/carpet/mat/couch/chair/sandpit/bed/rug,
   not quite? get/make it? to the toilet/potty/loo/bathroom/dunny in time,
   not quite? make it to the toilet/potty/loo/bathroom/dunny, wet through his/her $clothes,
   not hold it/on, weed/peed/pooed all over, oopsie in, wee/poo down his/her leg/legs, sprung a leak,
-  $clothes and socks/shoes/$clothes $be? all? wet/soaked, oopsie, whoopsie, did not get to,
+  $clothes and socks/shoes/$clothes $be? all? wet/soaked, oopsie, whoopsie,
   new/spare/fresh undies/knickers, ({child}/he/she) $have? leaked (on/in), caught short,
   $wet_verb all? in/through/down/on? his/her/their/the $clothes,
   $wet_verb himself/herself/themselves, (wee/poo/2/1/it) in his/her/their $clothes,
   can/could not hold, $wet_verb on floor/carpet/mat/bed,
-  (urine/stool/motion) in his/her/the? $clothes, not making it
+  (urine/stool/motion) in his/her/the? $clothes, not making it,
+  not get to the toilet/potty/loo/bathroom/dunny, not reach the? toilet/potty/loo/bathroom
 
 # Sleep and rest
 sleep_start: >
@@ -229,7 +229,9 @@ portion_some: >
   barely, halfway, half way, a nibble, a lick, sparrow, like a bird, a fraction, bits and pieces,
   barely a, hardly a, a handful, a few pieces, left most, left nearly/almost all/everything,
   left the majority, left most of
-implied_some: some, did not eat/have all, not eat all, did not finish
+implied_some: >
+  some, did not eat/have all, not eat all,
+  did not finish (his/her/their/it/lunch/breakfast/morning/afternoon/$punctuation)
 portion_none: >
   none, nothing, nil, refused, refuse, refuses, refusing, refusal, rejected, declined,
   did/would/does/do/will not even? eat/touch/drink/take/want/try, no/not eat/drink/want/touch,
@@ -335,7 +337,8 @@ depart: >
   $go back (already/$punctuation), $go/return/returned/back home, exit, dispersed, dismissed,
   $go out (already/with), $go away with, (is) leave (already/with/at/now), checkout,
   no longer in our care, left our care, out of our care,
-  had to leave/go ($punctuation/early/at/home)
+  had to leave/go ($punctuation/early/at/home), $take * to the/his/her/their house,
+  $go to the/his/her/their? house
 gone: left, leave, leaves, leaving, gone, home, bounced, dipped, went with
 collect: >
   picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
@@ -375,7 +378,7 @@ move: >
   graduated, migrated, defected, gatecrashing, next door, camped, parked, hanging with/in,
   having a play/visit/go in/with, gone up/down to, stationed, based in,
   yoinked/yanked/nabbed/poached/stolen/nicked/hauled/lured/summoned/shoved/yeeted/swept/rostered * in/into/to/over,
-  bring/bringing * back? into/to/over/across
+  bring/bringing * back? into/to/over/across, update/change (his/her/their/{child}) ('s?) room
 absent: >
   absent, absence, absences, not coming in?, will not be in/here/coming/attending,
   not in/attending/here {date}, off/home sick, sick {date}, no show,
@@ -421,7 +424,7 @@ entry: >
 edit: >
   update, edit, amend, correct, adjust, fix, alter, modify, should $have? be/been/say/read,
   change the time/amount/portion, change that/it to, make that/it, update ({child}/the/all/his/her),
-  bump/knock/put/bring/drop that/it up/down to
+  bump/knock/put/bring/drop that/it up/down to, change the name/child
 log: >
   log, record, note, enter, add, put/mark/jot/write/note * down as/for,
   put/jot/write/note down a/that, mark, tick, tick * off,
@@ -494,7 +497,8 @@ step_away: >
   if i go/leave/left/went/take/step/pop/duck, me to go/leave,
   right/okay/good/clear/free/safe to go/leave, duck/pop/nip/run to,
   i go/leave (on/for/now/$punctuation), leave {staff},
-  (i) disappear/vanish/escape/bail/scarper/scoot/slip/bolt/split/dip
+  (i) disappear/vanish/escape/bail/scarper/scoot/slip/bolt/split/dip,
+  (i) popped/stepped/ducked/nipped/nicked/slipped/snuck/headed/ran/dashed/went out/off/away
 
 # Drafts
 message: >
@@ -507,13 +511,13 @@ message: >
 tell: >
   tell, let * know, know, notify, inform, remind, advise, ask, send, write, flick, shoot,
   alert {child}/the/all, warn, thank {child}, say to, pass on,
-  let (the/all/his/her/their/my/our/{child}/{room}/$relative/them/everyone),
-  update ({child}/the/all/his/her), reassure, assure, congratulate, invite, apologise/apologize to,
-  mention to, explain to, request ({child}/the/that/$relative), suggest to, nudge,
-  chase up? ({child}/the), prompt, fill * $relative in, keep * $relative posted/updated, check with,
-  confirm with, reply/respond to, get back to, follow up with, touch base with, report to ({child}),
-  share with, relay, convey, brief ({child}), clue * $relative in, loop in, holler at, hit up,
-  message back
+  let (the/all/his/her/their/my/our/{child}/{room}/$relative/them/everyone), reassure, assure,
+  congratulate, invite, apologise/apologize to, mention to, explain to,
+  request ({child}/the/that/$relative), suggest to, nudge, chase up? ({child}/the), prompt,
+  fill * $relative in, keep * $relative posted/updated, check with, confirm with, reply/respond to,
+  get back to, follow up with, touch base with, report to ({child}), share with, relay, convey,
+  brief ({child}), clue * $relative in, loop in, holler at, hit up, message back,
+  update ({child}/the/all/his/her) ('s/the/{room}?) ($relative)
 all_families: >
   families, parents, mums and dads, all/every/each the/our/my? families/parents/family/parent
 append: >
@@ -640,7 +644,7 @@ vacancy: >
   vacant, vacancy, vacancies, unfilled, uncovered, open/empty/spare/unassigned shift/shifts, gap,
   gaps, holes, need/needs/needing filling/covering/cover, to fill, be filled, not filled/covered,
   need any/a? casual/casuals/relief/agency, $staff_noun for all the? shifts,
-  shifts/shift $be? all? covered/filled
+  shifts/shift $be? all? covered/filled, staffing/roster gaps/holes/shortfalls
 certificate: >
   certificate, certificates, cert, certs, certification, certifications, qualification,
   qualifications, quals, wwcc, wwc, wwccs, blue/ochre card/cards, cpr,
@@ -654,7 +658,8 @@ summary: >
   daily/day/room report/sheet/log, overview, round up, roundup, some up, day 's report, debrief,
   day sheet, everything logged/recorded, report of/for (my/the/this/{room}/{date}),
   how $be/$have/did the/our/my/{date}/{room} 's? day/morning/afternoon? gone/go/been/going,
-  how was the/our day/morning, overall, pan/panned out, shape/shaped up
+  how was the/our day/morning, overall, pan/panned out, shape/shaped up, (the/a) wash up,
+  post mortem, sum up, highlights, run through of
 attendance: >
   attendance, roll, still to come/arrive, yet to come/arrive, waiting on/for, still here,
   have we got, do we have, we got, do i have, have i got, missing, have/do we/i still got/have,
@@ -737,7 +742,8 @@ capability: >
   do/can you understand/support/handle/cover/offer, what are you (for/here/meant),
   are you able to ($punctuation/do/help), show me around, give me a/the tour, what have you got,
   what is your job/purpose/deal, whatcha got, what do you actually/even/exactly do,
-  what can you actually/even/exactly do, what can/does it do
+  what can you actually/even/exactly do, what can/does it do,
+  can this/the assistant/app/thing/bot do/help/handle
 show: >
   show, display, list, view, pull/bring up, look up, give me, get me, open, see,
   i need/want (the/my/{room}/{date}/{centre}/attendance/ratios/ratio/allergies/contacts/balances/bookings/summary/briefing),
@@ -814,15 +820,20 @@ except: >
   with the exception, untick, take off/out, just not, only not, omit, less, leave/leaving * off/out,
   take * off/out (that/it/this/$punctuation/though/please), take * off the list/card,
   drop ({child}) (from/$punctuation), remove ({child}) (from/$punctuation), do not include/count,
-  not for/on ({child})
+  not for/on ({child}), scratch ({child}) ($comma), forget/ignore ({child}) ($comma)
 leave_out: missed out, was/were not here/there, sat out, excepted, excluded, aside ($punctuation)
 
 # Grammar
 negator: >
   not, never, no, nobody, without, no need, no 1, instead of, rather than, unable, yet to, skipped,
   missed, failed to, nearly/almost (fell/tripped/slipped/bit/choked/had/got/hit/wet/woke/went),
-  no longer, thought ({child}/he/she/it), smelt/smelled/looked (dirty/soiled/wet/like)
-not_yet: yet, not yet
+  no longer, thought ({child}/he/she/it), smelt/smelled/looked (dirty/soiled/wet/like),
+  forgot to (put/apply/do/give/change/feed/wake/check) (the/his/her/{child}?) ('s/a/his/her?) (sunscreen/nappy/bottle/headcount/$punctuation),
+  no luck (getting/with/putting), nowhere near, far from, hold/holding/held off, decided against,
+  no chance of, no sign of, out of time to, no time to/for
+not_yet: >
+  yet, not yet, got/was/is/been cancelled/postponed/delayed, been pushed/put back,
+  (move/break/visit/pickup/{room}) is off, fell through
 future: >
   will, about to, might, may, should, planning to/on, plan to, hoping, hope, hopefully, needs, due,
   nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake, wants, getting ready,
@@ -841,11 +852,18 @@ future: >
   (break/lunch/smoko) back at ({time}), hates, loves, likes, enjoys, prefers, dislikes, learning to,
   practising, scared of, afraid of, tends to, used to, waiting for/on ({child}), asking for,
   asked for (a/his/her/more) (bottle/nap/sleep/rest), crying for, expecting ({child}), meaning to,
-  intend to, yet to
+  intend to, yet to, ought to, due to (wake/have/go/be/arrive/leave/sleep/get/eat/finish/start),
+  could do with, could/would have (been),
+  leave/let ({child}/him/her/them) (asleep/sleep/sleeping/rest/be),
+  getting ({child}/the/his/her) ('s?) (bottle/lunch/bed/bottles) (ready),
+  next (bottle/nappy/sleep/feed/change/nap/check)
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
   in about? {duration}, after this, next week/month/year/term, in {number}/5/10 ($punctuation),
-  any minute/second/moment, in the next
+  any minute/second/moment, in the next,
+  (goes/leaves/starts/finishes/comes/arrives/wakes/moves) (home/down/up/in?) at ({time}),
+  (i) (finish/start/leave) at ({time}) ($punctuation/{date}),
+  (break/pickup/bottle/nap/lunch) is at ({time}), ({date}) ({child}) starts/moves/goes
 polite: >
   can/could/would/will you,
   can/could we/i (please?) (get/log/record/have/sign/put/add/mark/do/send/raise/undo/start/delete/remove) (a/an/the/that/{child}),
@@ -856,7 +874,8 @@ polite: >
   is it okay/alright to ($record_verb), is it okay/alright if i ($record_verb),
   are you able to ($command), mind ($record_verb), any chance you could/can, reckon you could/can,
   wondering if you could/can, do me a favour, be so kind, may i ($record_verb),
-  could/can i get you to, you could/can please? ($record_verb), can/could (someone/support)
+  could/can i get you to, you could/can please? ($record_verb), can/could (someone/support),
+  can/could ({child}/the/all) ('s/the/{room}?) ($relative) (get/have/be/receive) (sent?) (a/told/reminded/notified)
 exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
   ({child}) ($comma?) who, did/do all (the/their/my/of),
@@ -881,7 +900,9 @@ correction: >
   wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on,
   scratch that, not, i tell a lie, silly me, my apologies, apologies, pardon, beg your pardon,
   misspoke, got that wrong, i lie, i mean ($punctuation),
-  scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left)
+  scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left), misread, misheard,
+  miscounted, read it/that wrong, got it wrong, mixed * up, scratch ({child}) ($comma),
+  forget/ignore ({child}) ($comma), more like
 meant: meant, i mean, instead, should $have? be/been
 same: >
   same, too, also, as well, aswell, ditto, likewise, add, plus, include, do not forget,
@@ -926,7 +947,7 @@ background: >
   at/in nap/rest/sleep/quiet time, ended/end/ends/wound up, (not/it/toilet/potty/loo/there) in time,
   (tablet/medicine/water/milk) with lunch,
   bit (late/early/upset/teary/grumpy/red/sad/runny/tired/grizzly/cranky/unsettled/more/earlier/later/ago/before/after),
-  as soon as, call it (some/most/all/none/half/{number}/{time}/{amount}), due to, not coming back,
+  as soon as, call it (some/most/all/none/half/{number}/{time}/{amount}), not coming back,
   not be back, in a bit of,
   picked/pick/dropped/drop/collected/brought up/off/in? ($own/some/more) ($thing),
   dropped/brought off/in? (more/some/extra),
@@ -943,7 +964,9 @@ background: >
   permission slip, scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left),
   (walked/ran/stepped/got/came) in front, walked/ran/stepped/got/came in front,
   after/before $own? sunscreen, (threw/spilled/dropped/spilt/wore/tipped) most/half/all of?,
-  accidentally ($aggression_verb) ({child}/over/by/him/her/his)
+  accidentally ($aggression_verb) ({child}/over/by/him/her/his),
+  due to (a/the/his/her/being/illness), finished/drank/ate/had off? the rest, blood sugar,
+  (ate/stole/forgot/dropped) my lunch
 
 # Conversation. The classifier ignores an aside.
 pleasantry: >
@@ -973,9 +996,11 @@ aside: >
   maam, po, ah well, oh well, oh dear, no cap, fr, ngl, lowkey, highkey, slay, bestie,
   {staff} told/tells me, {staff} said/says/reckons,
   looks/seems like ({child}/he/she/we/everyone/it/they), turns out, pretty sure, apparently,
-  i believe/guess/suppose, that would be great/good/lovely/awesome, for the record, hope this works
+  i believe/guess/suppose, that would be great/good/lovely/awesome, for the record, hope this works,
+  not the other 1
 emergency_service: ambulance, triple 0/zero/o/oh, (call/ring/dial/phone) 0, the police, fire brigade
 mishap: >
   fall, falls, trip, slip, stack, bump, bang, knock, knocked, hit, cut, wound, bee, spider, mozzie,
   burn, sting, copped, bumps, cuts, wiped out, nipped, poked, squished, squashed, pinched, jammed,
   twisted, chipped, swallowed, whacked, chomped, escaped
+dose: dose

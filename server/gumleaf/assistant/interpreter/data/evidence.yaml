@@ -53,7 +53,8 @@ record_bottle: >
   bottle, {amount}, drink, {number} child_pronoun, never medication -bottle,
   never medication {amount} -drink, never temperature -bottle, never other_drink -bottle,
   never supplies -wet -soiled -{amount} -change, weak {number} {child}, {number} target implied_all,
-  {number} target offer, {number} target portion_all, eat {number}
+  {number} target offer, {number} target portion_all, eat {number},
+  never medication -drink -{amount}, never dose -bottle -drink
 record_sunscreen: sunscreen, never supplies -wet -soiled -{amount} -change, never portion_none
 record_headcount: headcount
 void_record: >
@@ -162,7 +163,7 @@ switch_centre: >
 
 cancel: cancel, weak correction, never entry mistake
 confirm: confirm
-medication: medication
+medication: medication, dose
 temperature: temperature
 intention: is_future, due
 negation: is_negated, unchanged

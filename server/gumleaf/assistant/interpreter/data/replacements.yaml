@@ -196,7 +196,7 @@ went down: wet down
 went to sleep: wet to sleep
 went to the: wet to the
 koed: ko'd
-end my break: end my brake
+end my break: end my brake, and my break (i)
 undo that: undue that, and do that, un do that
 potty: (on/in/used) (the) party/patty/potti
 briefing: (morning/daily) breathing/briefly/breeding/beefing
@@ -271,3 +271,4 @@ to: >
   (one/nine/eleven/twelve/thirty/fifteen/quarter) two (one/two/three/ten/eleven/twelve)
 past: (quarter/five/ten/twenty/5/10/20/25) passed
 too: ({child}/me/it) two ($punctuation)
+and me too: (and/$comma) so have/am/did i

@@ -12,6 +12,7 @@ from gumleaf.assistant.interpreter.tokens import (
 from gumleaf.assistant.interpreter.vocabulary import is_word
 
 BODY_TEMPERATURES = range(35, 43)
+MIN_FEED_ML = 10
 ML_PER_OUNCE = 30
 MINUTES_PER_HOUR = 60
 
@@ -24,7 +25,8 @@ def match_amount(tokens: Tokens, index: int) -> SpanMatch | None:
     if value % 1 and int(value) in BODY_TEMPERATURES and not is_word(unit, "millilitre"):
         return index + 1, tokens[index]._replace(concepts=frozenset({"temperature"}))
     if is_word(unit, "millilitre"):
-        return index + 2, amount._replace(number=value)
+        concepts = frozenset({"dose"} if 0 < value < MIN_FEED_ML else ())
+        return index + 2, amount._replace(number=value, concepts=concepts)
     if is_word(unit, "ounce"):
         return index + 2, amount._replace(number=value * ML_PER_OUNCE, ounces=value)
     return None

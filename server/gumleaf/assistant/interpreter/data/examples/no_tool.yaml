@@ -412,6 +412,12 @@ small_talk: |
   call an ambulance
   {child} dreams about trucks
   {child}'s mum dropped in some cupcakes
+  {child} skipped his nap
+  keep an eye on {child}
+  {child}'s blood sugar is {number}
+  {child} weighs {number} kilos
+  I had three coffees
+  the dog ate my lunch
 
 intention: |
   I'll change {child} soon
@@ -559,6 +565,21 @@ intention: |
   {child} is learning to use the toilet
   waiting for {child} to be picked up
   need to remember to count them later
+  leave {child} asleep
+  let {child} sleep
+  {child} ought to be changed
+  {child} could do with a bottle
+  {child}'s next bottle is at {time}
+  {child}'s due to wake
+  planning on sunscreen at {time}
+  nappies are next
+  just getting {child}'s bottle ready
+  on my way to change {child}
+  {date} {child} starts in {room}
+  {child} goes home at {time} {date}
+  I finish at {time}
+  my break is at {time}
+  that could have been a nasty fall
 
 negation: |
   {child} isn't asleep
@@ -683,6 +704,24 @@ negation: |
   the toilet in {room} is blocked
   {child} is refusing to sleep
   {child} has lunch at home on {date}
+  never managed to get {child} to sleep
+  {child} missed his bottle
+  I forgot to put sunscreen on {child}
+  couldn't get {child} down
+  no luck getting {child} to sleep
+  ran out of time to do {child}'s nappy
+  {child} is nowhere near asleep
+  {child} isn't being picked up until {time}
+  {child}'s pickup has been pushed back to 4
+  {child}'s move to {room} is off
+  my break got cancelled
+  I decided against messaging {child}'s mum
+  hold off on signing {child} out
+  my daughter slept all night
+  {staff} fell over in the car park lol
+  {child} almost bit {child}
+  {child} didn't wee
+  {child} wouldn't let me change him
 
 medication: |
   gave {child} panadol
@@ -725,6 +764,11 @@ medication: |
   {child} had her antibiotics with her bottle
   {child} took her Ritalin at {time}
   gave {child} his {time} dose
+  {child}, Nurofen, {amount}, {time}
+  {amount} Panadol for {child} at {time}
+  {child}'s had his eye drops and {number} of Zyrtec
+  gave {child} {amount} of her iron
+  {child} had {amount} of {room}' Friend
 
 temperature: |
   {child}'s temp is {number}
@@ -748,6 +792,8 @@ temperature: |
   {child} feels hot
   she felt a bit warm
   {child} is {number}
+  temps done, {child} {number}, {child} {number}
+  it's {number} degrees outside
 
 cancel: |
   cancel
