@@ -77,7 +77,14 @@ class Attendance(CentreOwnedModel):
     on_behalf_of_parent = models.BooleanField()
 
     class Meta:
-        indexes = [models.Index(fields=["centre", "date"])]
+        indexes = [
+            models.Index(fields=["centre", "date"]),
+            models.Index(
+                fields=["centre", "date"],
+                condition=models.Q(sign_out_at=None),
+                name="attendance_open",
+            ),
+        ]
         constraints = [
             models.UniqueConstraint(fields=["child", "date"], name="attendance_unique_date"),
             models.CheckConstraint(

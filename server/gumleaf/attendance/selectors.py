@@ -54,10 +54,10 @@ def find_booking(child: Child, date: dt.date) -> Booking | None:
 
 
 def list_open_intervals(centres: Sequence[Centre]) -> list[AttendanceInterval]:
-    """Return one interval, with its child, for each child who is present now."""
+    """Return one interval for each child who is present now, in order of name."""
     return list(
         AttendanceInterval.objects.filter(build_day_filter(centres), ended_at=None)
-        .select_related("child")
+        .only("centre_id", "child_id", "room_id")
         .order_by("child__first_name", "child__last_name")
     )
 

@@ -1,8 +1,9 @@
 import datetime as dt
 from collections.abc import Collection
 from dataclasses import dataclass
-from functools import cached_property
 from uuid import UUID
+
+from django.utils.functional import cached_property
 
 from gumleaf.attendance.models import AttendanceInterval
 from gumleaf.care.models import CareEvent

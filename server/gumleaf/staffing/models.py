@@ -128,7 +128,14 @@ class StaffAttendance(CentreOwnedModel):
 
     class Meta:
         ordering = ["sign_in_at"]
-        indexes = [models.Index(fields=["centre", "date"])]
+        indexes = [
+            models.Index(fields=["centre", "date"]),
+            models.Index(
+                fields=["centre", "date"],
+                condition=models.Q(sign_out_at=None),
+                name="staff_attendance_open",
+            ),
+        ]
         constraints = [
             models.CheckConstraint(
                 condition=models.Q(sign_out_at__gt=models.F("sign_in_at")),

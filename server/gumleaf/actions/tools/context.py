@@ -1,8 +1,9 @@
 import datetime as dt
 from collections.abc import Collection, Sequence
-from functools import cached_property
 from typing import TypeVar
 from uuid import UUID
+
+from django.utils.functional import cached_property
 
 from gumleaf.accounts.models import CentreMembership
 from gumleaf.actions.schemas.arguments import (

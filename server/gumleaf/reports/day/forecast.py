@@ -18,6 +18,7 @@ from gumleaf.staffing.schemas import RosterDay
 
 # The last hour covers 18:00 to 19:00.
 FORECAST_HOURS = range(6, 19)
+EXPECTED_TIME_FIELDS = ("usual_arrive", "usual_leave", "enrolled_arrive", "enrolled_leave")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -74,6 +75,7 @@ def _get_booked_children(
     bookings = (
         Booking.objects.filter(build_day_filter(centres, date), child__is_active=True)
         .select_related("child")
+        .only("centre_id", "room_id", *(f"child__{name}" for name in EXPECTED_TIME_FIELDS))
         .annotate(age_band=build_age_band_expression())
     )
     children_by_room: defaultdict[UUID, list[BookedChild]] = defaultdict(list)

@@ -3,8 +3,9 @@
 import datetime as dt
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cached_property
 from uuid import UUID
+
+from django.utils.functional import cached_property
 
 from gumleaf.care.models import CareEvent, CareEventType, MealType
 from gumleaf.care.selectors import CareDay
