@@ -1,21 +1,15 @@
 """Replies to the parts of a request that call no tool."""
 
-from gumleaf.assistant.cards import LinkCard
+from gumleaf.assistant.emergencies import answer_emergency
 from gumleaf.assistant.interpreter import DialogueAct, Interpretation, SkippedPart, UnmatchedPart
-from gumleaf.assistant.reads.topics import Topic, find_topics
 from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.scope import ChatScope
 from gumleaf.assistant.suggestions import suggest_nearest_tools
+from gumleaf.assistant.topics import Topic, find_topics
 from gumleaf.assistant.wording import format_quote
 from gumleaf.assistant.writes.open_cards import explain_confirmation
 from gumleaf.common.schemas import Note, NoteTone
 
-EMERGENCY_NOTE = Note(
-    code="emergency",
-    tone=NoteTone.DANGER,
-    title="In an emergency, call 000.",
-    text="Gumleaf alerts nobody.",
-)
 _CONVERSATIONAL_ACTS = {DialogueAct.CONFIRM, DialogueAct.SMALL_TALK}
 _UNSUPPORTED_RECORD_NOTES = {
     DialogueAct.MEDICATION: Note(
@@ -35,21 +29,21 @@ _UNSUPPORTED_RECORD_NOTES = {
 
 def answer_remaining_parts(text: str, interpretation: Interpretation, scope: ChatScope) -> Reply:
     """Account for each part that has no call, so that nothing is dropped silently."""
-    topics = find_topics(text)
-    reply = Reply(notes=[EMERGENCY_NOTE] if Topic.MEDICAL_EMERGENCY in topics else [])
+    emergency_reply = answer_emergency(text, interpretation)
+    reply = emergency_reply or Reply()
     has_other_answer = bool(interpretation.calls or interpretation.unmatched_parts)
     for part in interpretation.skipped_parts:
         if part.act in _UNSUPPORTED_RECORD_NOTES:
             reply.extend(Reply(notes=[_UNSUPPORTED_RECORD_NOTES[part.act]]))
-        elif part.act in (DialogueAct.INTENTION, DialogueAct.NEGATION):
+        elif part.act in (DialogueAct.INTENTION, DialogueAct.NEGATION) and not emergency_reply:
             reply.extend(Reply(lines=[_describe_non_event(part, has_other_answer)]))
 
-    if Topic.EVACUATION in topics and not interpretation.calls:
-        reply.extend(Reply(notes=[EMERGENCY_NOTE], cards=[LinkCard(screen="emergencyRoll")]))
-    elif interpretation.unmatched_parts:
+    if emergency_reply and not interpretation.calls:
+        return reply
+    if interpretation.unmatched_parts:
         reply.extend(_answer_unmatched_parts(interpretation, scope))
     elif not interpretation.calls and interpretation.acts <= _CONVERSATIONAL_ACTS:
-        reply.extend(_answer_small_talk(interpretation, topics, scope))
+        reply.extend(_answer_small_talk(interpretation, find_topics(text), scope))
     return reply
 
 

@@ -15,6 +15,7 @@ from gumleaf.assistant.conversation import (
     load_calls,
 )
 from gumleaf.assistant.dialogue import answer_remaining_parts
+from gumleaf.assistant.emergencies import answer_emergency
 from gumleaf.assistant.history import serialize_messages
 from gumleaf.assistant.interpreter import (
     MAX_REQUEST_LENGTH,
@@ -32,6 +33,7 @@ from gumleaf.assistant.schemas import ChatRequest, ReplyEffects
 from gumleaf.assistant.scope import ChatScope, build_request_context, load_scope
 from gumleaf.assistant.writes.corrections import merge_calls
 from gumleaf.assistant.writes.dispatch import answer_writes
+from gumleaf.assistant.writes.implied_calls import apply_implied_calls
 from gumleaf.assistant.writes.open_cards import cancel_latest_card
 from gumleaf.common.errors import RuleViolationError
 from gumleaf.common.serializers import serialize_schema
@@ -82,11 +84,12 @@ def _validate_length(text: str) -> None:
 def _interpret_text(text: str, scope: ChatScope, history: Sequence[HistoryEntry]) -> Interpretation:
     context = build_request_context(scope)
     interpretation = interpret_request(text, context, history)
-    if interpretation.unmatched_parts and is_model_configured():
+    needs_model = interpretation.unmatched_parts and not answer_emergency(text, interpretation)
+    if needs_model and is_model_configured():
         from_model = interpret_with_model(text, context, history, list_permitted_tools(scope))
         if from_model.calls:
-            return replace(from_model, skipped_parts=interpretation.skipped_parts)
-    return interpretation
+            interpretation = replace(from_model, skipped_parts=interpretation.skipped_parts)
+    return apply_implied_calls(text, interpretation, scope)
 
 
 def _create_reply(

@@ -24,6 +24,8 @@ _RELATION_BY_WORD = {
 
 
 def strip_accents(text: str) -> str:
+    if text.isascii():
+        return text
     characters = unicodedata.normalize("NFKD", text.replace("’", "'"))
     return "".join(character for character in characters if not unicodedata.combining(character))
 

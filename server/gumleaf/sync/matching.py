@@ -23,7 +23,8 @@ class RowMatcher(Generic[SyncedT]):
     def apply_row(self, row: Row) -> RowChange[SyncedT]:
         """Raises RuleViolationError, in which case nothing has changed."""
         values = self._resource.resolve_values(row) | pick_filled_values(row, "external_id")
-        incoming = self._resource.model(centre=self._resource.centre, **values)
+        initial_values = self._resource.get_default_values(row) | values
+        incoming = self._resource.model(centre=self._resource.centre, **initial_values)
         instance = self._find_by_external_id(incoming) or self._find_by_match_key(incoming)
         if instance is None:
             instance, status = incoming, RowStatus.CREATED

@@ -17,6 +17,14 @@ from gumleaf.sync.fields import (
 from gumleaf.sync.schemas import Row
 
 ROLE_SYNONYMS = {
+    "Assistant": Role.EDUCATOR,
+    "Assistant educator": Role.EDUCATOR,
+    "Casual": Role.EDUCATOR,
+    "Early childhood teacher": Role.EDUCATOR,
+    "ECT": Role.EDUCATOR,
+    "Teacher": Role.EDUCATOR,
+    "Trainee": Role.EDUCATOR,
+    "Centre director": Role.MANAGER,
     "Centre manager": Role.MANAGER,
     "Director": Role.MANAGER,
     "Lead educator": Role.ROOM_LEADER,
@@ -67,7 +75,7 @@ class SyncContactSerializer(RowSerializer, ChildReferenceMixin):
     email = OptionalTextField(254, validators=[validate_email])
     is_parent = YesNoField(help_text="Defaults to whether relation is a parent or guardian.")
     is_emergency = YesNoField()
-    can_collect = YesNoField()
+    can_collect = YesNoField(help_text="Left out of a new contact, it follows isParent.")
     collection_restriction = OptionalTextField(300)
 
 

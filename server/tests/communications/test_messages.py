@@ -21,9 +21,9 @@ def restrict_contact(contact):
     contact.save()
 
 
-def test_template_adds_only_a_greeting_and_a_sign_off(propose_send, message):
+def test_template_adds_a_greeting_the_childs_name_and_a_sign_off(propose_send, message):
     assert propose_send(message)["content"]["preview"] == (
-        "Hi Kate,\n\nWe need more nappies.\n\nKind regards,\nSarah Doyle, Banksia Street"
+        "Hi Kate,\n\nAbout Ava: We need more nappies.\n\nKind regards,\nSarah Doyle, Banksia Street"
     )
 
 
@@ -37,6 +37,16 @@ def test_template_adds_only_a_greeting_and_a_sign_off(propose_send, message):
 )
 def test_fragment_becomes_a_sentence(text, expected):
     assert build_message_input(text=text).body == expected
+
+
+def test_body_that_names_the_child_gets_no_prefix(child):
+    message = build_message_input(text="Ava's hat is here", children=[[child.id]])
+
+    assert message.body == "Ava's hat is here."
+
+
+def test_message_to_a_room_names_no_child(child, room):
+    assert build_message_input(text="to pack a hat", room_id=room.id).body == "Please pack a hat."
 
 
 def test_nothing_is_stored_or_sent_before_confirm(propose_send, message, mailoutbox):

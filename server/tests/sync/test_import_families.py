@@ -70,6 +70,27 @@ def test_restricted_contact_may_not_collect(centre, child):
     assert not Contact.objects.get().is_authorised_collector
 
 
+@pytest.mark.parametrize(("relation", "expected"), [("Mother", True), ("Neighbour", False)])
+def test_without_the_column_only_a_new_parent_may_collect(centre, child, relation, expected):
+    import_lines(centre, "contacts", "Child,Name,Relation", f"Ava Thompson,Kim Webb,{relation}")
+
+    assert Contact.objects.get().can_collect == expected
+
+
+def test_absent_column_does_not_authorise_a_stored_parent(centre, child):
+    ContactFactory(child=child, name="Ben Thompson", can_collect=False)
+
+    import_lines(centre, "contacts", "Child,Name,Relation", "Ava Thompson,Ben Thompson,Father")
+
+    assert not Contact.objects.get().can_collect
+
+
+def test_invalid_value_and_unknown_room_are_reported_together(centre):
+    report = import_lines(centre, "children", CHILD_HEADER, "Ava,Thompson,31/02/2025,Tods")
+
+    assert [problem.column for problem in report.problems] == ["Date of birth", "Room"]
+
+
 def test_absent_column_keeps_a_collection_restriction(centre, child):
     ContactFactory(child=child, name="Ben Thompson", collection_restriction="Court order")
 

@@ -1,6 +1,6 @@
 import pytest
 
-from gumleaf.accounts.models import User
+from gumleaf.accounts.models import CentreMembership, Role, User
 from gumleaf.staffing.models import ShiftStatus, StaffShift
 from gumleaf.sync.imports.services import import_file
 from tests.clock import YESTERDAY, to_instant
@@ -107,3 +107,9 @@ def test_import_cannot_change_the_mobile_of_another_centres_staff(centre, other_
     import_lines(centre, "staff", "Name,Email,Mobile", "Jess Carter,jess@example.com,491570156")
 
     assert User.objects.get(memberships__centre=centre).mobile == ""
+
+
+def test_position_column_sets_the_role(centre):
+    import_lines(centre, "staff", "Name,Email,Position", "Tina Ross,tina@example.com,Director")
+
+    assert CentreMembership.objects.get().role == Role.MANAGER

@@ -1,8 +1,8 @@
 from gumleaf.accounts.permissions import Permission, has_permission
 from gumleaf.assistant.cards import BriefingCard, SummaryCard
 from gumleaf.assistant.reads.definition import ReadRequest, answer_for_each_centre
-from gumleaf.assistant.reads.topics import Topic
 from gumleaf.assistant.reply import Reply, format_grant
+from gumleaf.assistant.topics import Topic
 from gumleaf.assistant.wording import format_day, format_names, format_subject
 from gumleaf.centres.models import Centre
 from gumleaf.common.text import format_count, join_names

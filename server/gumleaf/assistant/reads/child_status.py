@@ -3,8 +3,8 @@ from dataclasses import dataclass
 
 from gumleaf.assistant.cards import ChildStatusCard, LinkCard
 from gumleaf.assistant.reads.definition import ReadRequest
-from gumleaf.assistant.reads.topics import Topic
 from gumleaf.assistant.reply import Reply
+from gumleaf.assistant.topics import Topic
 from gumleaf.assistant.wording import (
     NO_HEALTH_DATA_TEXT,
     format_day,
@@ -15,6 +15,7 @@ from gumleaf.care.models import CareEventType
 from gumleaf.centres.clock import format_local_time
 from gumleaf.centres.models import Centre
 from gumleaf.common.text import format_count, join_names
+from gumleaf.families.models import Child
 from gumleaf.reports.floor.schemas import ChildStatusReport, Presence, TimelineEntry
 from gumleaf.reports.floor.selectors import build_child_status_report
 
@@ -31,7 +32,7 @@ class ChildDescriber:
     """Writes one sentence about one aspect of a child's day."""
 
     name: str
-    centre: Centre
+    child: Child
     report: ChildStatusReport
 
     def describe_day(self) -> str:
@@ -60,15 +61,14 @@ class ChildDescriber:
 
     def describe_sleep(self) -> str:
         if asleep_since := self.report.child.asleep_since:
-            return (
-                f"{self.name} has been asleep since {format_local_time(self.centre, asleep_since)}."
-            )
+            time = format_local_time(self._centre, asleep_since)
+            return f"{self.name} has been asleep since {time}."
         starts = self._list_entries(CareEventType.SLEEP_START)
         ends = self._list_entries(CareEventType.SLEEP_END)
         if not starts or len(starts) != len(ends):
             return self._describe_latest(CareEventType.SLEEP_START, "sleep")
         sleeps = [(a.occurred_at, b.occurred_at) for a, b in zip(starts, ends, strict=True)]
-        ranges = join_names(format_time_range(self.centre, start, end) for start, end in sleeps)
+        ranges = join_names(format_time_range(self._centre, start, end) for start, end in sleeps)
         minutes = sum(int((end - start).total_seconds()) // 60 for start, end in sleeps)
         return f"{self.name} slept {ranges} {self._day}, {format_count(minutes, 'minute')} in all."
 
@@ -80,6 +80,18 @@ class ChildDescriber:
         months_clause = f" and {format_count(months, 'month')}" if months else ""
         return f"{self.name} is {years} years{months_clause} old."
 
+    def describe_usual_times(self) -> str:
+        arrival = self.child.usual_arrive or self.child.enrolled_arrive
+        departure = self.child.usual_leave or self.child.enrolled_leave
+        clauses = [
+            f"{verb} at about {time:%H:%M}"
+            for verb, time in (("arrives", arrival), ("is picked up", departure))
+            if time
+        ]
+        if not clauses:
+            return f"{self.name} has no usual arrival or pick-up time on record yet."
+        return f"{self.name} usually {' and '.join(clauses)}."
+
     def describe_health(self) -> str:
         if titles := [alert.title for alert in self.report.child.health_alerts]:
             alerts = "a health alert" if len(titles) == 1 else f"{len(titles)} health alerts"
@@ -89,8 +101,12 @@ class ChildDescriber:
         return f"{self.name} has no allergies, dietary needs or medical plans on record."
 
     @property
+    def _centre(self) -> Centre:
+        return self.child.centre
+
+    @property
     def _day(self) -> str:
-        return format_day(self.centre, self.report.date)
+        return format_day(self._centre, self.report.date)
 
     def _list_entries(self, event_type: CareEventType) -> list[TimelineEntry]:
         return [entry for entry in self.report.timeline if entry.type == event_type]
@@ -99,16 +115,16 @@ class ChildDescriber:
         entries = self._list_entries(event_type)
         if not entries:
             return f"No {noun} is recorded for {self.name} {self._day}."
-        time = format_local_time(self.centre, entries[-1].occurred_at)
+        time = format_local_time(self._centre, entries[-1].occurred_at)
         return f"{self.name}'s last {noun} {self._day} was at {time}{_format_values(entries[-1])}."
 
     def _describe_presence(self) -> str:
         child = self.report.child
         if child.signed_in_at and child.signed_out_at:
-            hours = format_time_range(self.centre, child.signed_in_at, child.signed_out_at)
+            hours = format_time_range(self._centre, child.signed_in_at, child.signed_out_at)
             return f"{self.name} was here {hours} {self._day}"
         if child.signed_in_at:
-            time = format_local_time(self.centre, child.signed_in_at)
+            time = format_local_time(self._centre, child.signed_in_at)
             location = (
                 f" and is in {self.report.room.name}" if self._day == "today" else f" {self._day}"
             )
@@ -142,13 +158,15 @@ def answer_child_status(request: ReadRequest) -> Reply:
     descriptions = [
         describe for topic, describe in _DESCRIPTIONS_BY_TOPIC.items() if topic in request.topics
     ]
+    if not descriptions and Topic.USUAL_TIMES in request.topics:
+        descriptions = [ChildDescriber.describe_usual_times]
     if not descriptions or Topic.COUNT in request.topics:
         descriptions.insert(0, ChildDescriber.describe_day)
 
     reply = Reply()
     for child in request.children:
         report = build_child_status_report(memberships[child.centre_id], child, request.call.date)
-        describer = ChildDescriber(names[child.full_name], child.centre, report)
+        describer = ChildDescriber(names[child.full_name], child, report)
         reply.lines.append(" ".join(describe(describer) for describe in descriptions))
         reply.cards.append(ChildStatusCard(report=report))
     return reply

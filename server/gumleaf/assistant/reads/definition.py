@@ -6,9 +6,9 @@ from gumleaf.accounts.models import CentreMembership
 from gumleaf.actions.tools.definition import ToolDefinition
 from gumleaf.assistant.cards import Card
 from gumleaf.assistant.interpreter import ToolCall
-from gumleaf.assistant.reads.topics import Topic
 from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.scope import ChatScope
+from gumleaf.assistant.topics import Topic
 from gumleaf.centres.models import Centre, Room
 from gumleaf.families.models import Child
 

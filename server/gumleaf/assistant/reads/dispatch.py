@@ -8,9 +8,9 @@ from gumleaf.assistant.centre_choice import ask_for_centre
 from gumleaf.assistant.interpreter import Tool, ToolCall
 from gumleaf.assistant.reads.definition import ReadRequest, ReadTool
 from gumleaf.assistant.reads.tools import READ_TOOLS
-from gumleaf.assistant.reads.topics import find_topics
 from gumleaf.assistant.reply import Reply, format_grant
 from gumleaf.assistant.scope import ChatScope
+from gumleaf.assistant.topics import find_topics
 from gumleaf.assistant.wording import format_not_found
 from gumleaf.common.errors import AccessDeniedError
 from gumleaf.families.models import Child

@@ -1,7 +1,7 @@
 from gumleaf.assistant.cards import BalanceCard, ContactsCard, LinkCard
 from gumleaf.assistant.reads.definition import ReadRequest
-from gumleaf.assistant.reads.topics import Topic
 from gumleaf.assistant.reply import Reply
+from gumleaf.assistant.topics import Topic
 from gumleaf.assistant.wording import format_names, format_subject
 from gumleaf.centres.schemas import CentreReference
 from gumleaf.families.schemas import ContactSheet

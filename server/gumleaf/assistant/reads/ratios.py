@@ -3,8 +3,8 @@ from dataclasses import replace
 from gumleaf.assistant.cards import BreakCoverageCard, RatioCard
 from gumleaf.assistant.reads.briefing import answer_briefing
 from gumleaf.assistant.reads.definition import ReadRequest, answer_for_each_centre
-from gumleaf.assistant.reads.topics import Topic
 from gumleaf.assistant.reply import Reply
+from gumleaf.assistant.topics import Topic
 from gumleaf.assistant.wording import format_names
 from gumleaf.centres.clock import format_local_time
 from gumleaf.centres.models import Centre

@@ -4,11 +4,18 @@ from dataclasses import replace
 
 from gumleaf.accounts.permissions import Permission, has_permission
 from gumleaf.assistant.cards import RoomStatusCard
+from gumleaf.assistant.opening_hours import is_near_closing
 from gumleaf.assistant.reads.briefing import answer_briefing, answer_room_summary
 from gumleaf.assistant.reads.definition import ReadRequest, answer_for_each_centre
-from gumleaf.assistant.reads.topics import Topic
 from gumleaf.assistant.reply import Reply, format_grant
-from gumleaf.assistant.wording import NO_HEALTH_DATA_TEXT, format_subject, get_short_names
+from gumleaf.assistant.topics import Topic
+from gumleaf.assistant.wording import (
+    MAX_NAME_COUNT,
+    NO_HEALTH_DATA_TEXT,
+    format_names,
+    format_subject,
+    get_short_names,
+)
 from gumleaf.centres.clock import format_local_time, get_local_date
 from gumleaf.centres.models import AgeBand, Centre
 from gumleaf.common.text import format_count
@@ -84,21 +91,25 @@ def _describe_attendance(request: ReadRequest, centre: Centre, report: RoomStatu
     def list_names(presence: Presence) -> list[str]:
         return _list_names(report, lambda child: child.presence == presence)
 
-    expected_names = list_names(Presence.EXPECTED)
+    here_names, expected_names = list_names(Presence.HERE), list_names(Presence.EXPECTED)
+    location = request.room_phrase or " here"
+    expects_arrivals = not is_near_closing(centre)
     if Topic.ABSENCE in request.topics:
         return f"{format_subject(list_names(Presence.ABSENT))} absent{request.room_phrase} today."
+    if Topic.ARRIVAL in request.topics and expected_names and not expects_arrivals:
+        return f"{format_subject(expected_names, 'was', 'were')} booked, but didn't arrive."
     if Topic.ARRIVAL in request.topics:
         return f"{format_subject(expected_names)} still to arrive{request.room_phrase}."
+    if Topic.REMAINING in request.topics and len(here_names) <= MAX_NAME_COUNT:
+        return f"{format_subject(here_names)} still{location}."
 
-    here_count = len(list_names(Presence.HERE))
-    children = (
-        format_count(here_count, "child is", "children are") if here_count else "No children are"
-    )
-    here_clause = f"{children}{request.room_phrase or ' here'} now"
-    if Topic.DEPARTURE in request.topics:
-        return (
-            f"{format_subject(list_names(Presence.GONE), 'has', 'have')} gone home. {here_clause}."
-        )
+    children = format_count(len(here_names), "child is", "children are")
+    here_clause = f"{children if here_names else 'No children are'}{location} now"
+    if Topic.DEPARTURE in request.topics and Topic.REMAINING not in request.topics:
+        gone_subject = format_subject(list_names(Presence.GONE), "has", "have")
+        return f"{gone_subject} gone home. {here_clause}."
+    if not expects_arrivals:
+        return f"{here_clause}: {format_names(here_names)}." if here_names else f"{here_clause}."
     expected_clause = f", with {len(expected_names)} still to arrive" if expected_names else ""
     return f"{here_clause}{expected_clause}."
 

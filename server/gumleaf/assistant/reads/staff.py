@@ -1,12 +1,12 @@
 import datetime as dt
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from gumleaf.accounts.models import User
 from gumleaf.assistant.cards import RosterCard, TeamCard
 from gumleaf.assistant.reads.definition import ReadRequest, answer_for_each_centre
-from gumleaf.assistant.reads.topics import Topic
 from gumleaf.assistant.reply import Reply
-from gumleaf.assistant.wording import format_day, format_subject, format_time_range
+from gumleaf.assistant.topics import Topic
+from gumleaf.assistant.wording import format_day, format_names, format_subject, format_time_range
 from gumleaf.centres.clock import format_local_time, get_local_date
 from gumleaf.centres.models import Centre
 from gumleaf.common.text import format_count, join_names
@@ -70,7 +70,9 @@ def _describe_team(request: ReadRequest, centre: Centre, report: TeamReport) -> 
         names = list(dict.fromkeys(leave.staff_name for each in days for leave in each.leave))
         period = _format_week(request) if _is_about_week(request) else format_day(centre, day.date)
         return f"{format_subject(names)} on leave {period}."
-    if _is_about_week(request):
+    if request.topics & {Topic.OPENING, Topic.CLOSING}:
+        return _describe_opening_or_closing(request, centre, day)
+    if _is_about_week(request) or Topic.VACANCY in request.topics:
         shifts = _list_filled_shifts(report.week)
         vacant_count = sum(len(each.shifts) for each in report.week.days) - len(shifts)
         vacancies = f", and {vacant_count} more to fill" if vacant_count else ""
@@ -81,10 +83,23 @@ def _describe_team(request: ReadRequest, centre: Centre, report: TeamReport) -> 
     return _describe_team_now(request, report)
 
 
+def _describe_opening_or_closing(request: ReadRequest, centre: Centre, day: RosterDay) -> str:
+    shifts = day.filled_shifts
+    if not shifts:
+        return f"Nobody is rostered {format_day(centre, day.date)}."
+    if Topic.OPENING in request.topics:
+        duty, instant = "opening from", min(shift.starts_at for shift in shifts)
+    else:
+        duty, instant = "closing at", max(shift.ends_at for shift in shifts)
+    names = _list_staff_names(row for row in shifts if instant in (row.starts_at, row.ends_at))
+    time = format_local_time(centre, instant)
+    return f"{format_subject(names)} {duty} {time} {format_day(centre, day.date)}."
+
+
 def _describe_team_now(request: ReadRequest, report: TeamReport) -> str:
-    late_names = [shift.staff_name for shift in report.late_shifts if shift.staff_name]
+    lateness_clauses = _list_lateness_clauses(report)
     if Topic.LATE in request.topics:
-        return f"{format_subject(late_names)} late."
+        return f"{', and '.join(lateness_clauses) or 'Nobody is late'}."
     if Topic.BREAK in request.topics:
         on_break = [row for row in report.signed_in if row.activity == StaffActivity.ON_BREAK]
         return f"{format_subject([row.staff_name for row in on_break])} on a break."
@@ -95,8 +110,22 @@ def _describe_team_now(request: ReadRequest, report: TeamReport) -> str:
             if row.activity == StaffActivity.IN_ROOM and row.room_name == request.room.name
         ]
         return f"{format_subject(names)} working{request.room_phrase}."
-    late_clause = f", and {format_subject(late_names)} late" if late_names else ""
-    return f"{_format_staff_count(len(report.signed_in))} signed in{late_clause}."
+    signed_in_clause = f"{_format_staff_count(len(report.signed_in))} signed in"
+    return f"{', and '.join([signed_in_clause, *lateness_clauses])}."
+
+
+def _list_lateness_clauses(report: TeamReport) -> list[str]:
+    now = report.generated_at
+    clauses = []
+    if names := _list_staff_names(shift for shift in report.late_shifts if shift.ends_at >= now):
+        clauses.append(f"{format_subject(names)} late")
+    if names := _list_staff_names(shift for shift in report.late_shifts if shift.ends_at < now):
+        clauses.append(f"{format_names(names)} missed a shift")
+    return clauses
+
+
+def _list_staff_names(shifts: Iterable[RosterShift]) -> list[str]:
+    return list(dict.fromkeys(shift.staff_name for shift in shifts if shift.staff_name))
 
 
 def _describe_colleague(

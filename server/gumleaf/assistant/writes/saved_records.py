@@ -59,9 +59,7 @@ def build_saved_record_draft(
 
     With no child named, it applies to the latest matching record that the user entered.
     """
-    day_records = _list_candidate_records(call, membership)
-    records = [record for record in day_records if _matches_call(record, call)]
-    records.sort(key=lambda record: record.created_at)
+    records = list_matching_records(call, membership)
     record_tool = RECORD_TOOLS.get(call.record_tool or "")
     kind = f"{record_tool.title.lower()} " if record_tool else ""
     day = format_day(membership.centre, call.date)
@@ -86,12 +84,16 @@ def build_saved_record_draft(
     return draft
 
 
-def _list_candidate_records(call: ToolCall, membership: CentreMembership) -> list[TimelineRecord]:
+def list_matching_records(call: ToolCall, membership: CentreMembership) -> list[TimelineRecord]:
+    """Return the records that a void_record or update_record call can mean, in entry order."""
     day_filter = build_day_filter([membership.centre], call.date)
-    if not call.children:
-        return list_records(day_filter & Q(recorded_by=membership.user_id))
-    child_ids = [child_id for child in call.children for child_id in child.candidate_ids]
-    return list_records(day_filter & Q(child__in=child_ids), include_staff=False)
+    if call.children:
+        child_ids = [child_id for child in call.children for child_id in child.candidate_ids]
+        records = list_records(day_filter & Q(child__in=child_ids), include_staff=False)
+    else:
+        records = list_records(day_filter & Q(recorded_by=membership.user_id))
+    matches = [record for record in records if _matches_call(record, call)]
+    return sorted(matches, key=lambda record: record.created_at)
 
 
 def _ask_for_child(call: ToolCall, request_text: str, child: Reference, scope: ChatScope) -> Reply:

@@ -25,7 +25,7 @@ _PATTERNS_BY_SIGN = {
     "anaphylaxis": r"anaphyla\w*|epi[ -]?pen|anapen|adrenaline|auto[ -]?injector",
     "breathing difficulty": (
         r"(stopped|not|trouble|difficulty) breathing|(couldn'?t|can'?t|struggling to) breathe|"
-        r"(turned|went|going) blue|asthma attack"
+        r"isn'?t breathing|(turned|turning|went|going) blue|asthma attack|chok(ed|ing)"
     ),
     "a missing child": (
         r"(went|gone|was|is|been|found) missing|missing (child|from|for)|unaccounted|abscond\w*|"

@@ -31,18 +31,18 @@ def find_other_family_names(
         for name in (child.full_name, child.first_name, child.preferred_name)
         if name
     ]
-    plain_text = strip_accents(text)
     names = [
         name
         for name, pairs in group_by(named_children, lambda pair: pair[0]).items()
         if set(recipient_family_ids) - {get_family_id(child) for _, child in pairs}
-        and _mentions_name(plain_text, strip_accents(name).casefold())
+        and mentions_name(text, name)
     ]
     # "Leo Papadopoulos" in the text also matches "Leo".
     return [name for name in names if not any(other.startswith(f"{name} ") for other in names)]
 
 
-def _mentions_name(text: str, name: str) -> bool:
+def mentions_name(text: str, name: str) -> bool:
+    text, name = strip_accents(text), strip_accents(name).casefold()
     if name not in text.casefold():
         return False
     matches = list(re.finditer(rf"\b{re.escape(name)}\b", text, re.IGNORECASE))

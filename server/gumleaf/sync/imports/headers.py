@@ -139,7 +139,7 @@ HEADERS: dict[str, Headers] = {
         "name_last": _LAST_NAME,
         "email": (*_EMAIL, "Staff email", "Work email"),
         "mobile": ("Mobile", *_PHONE),
-        "role": ("Role",),
+        "role": ("Role", "Position", "Job title"),
         "financial_access": ("Financial access",),
         "room": (*_ROOM, "Default room"),
         "login_kind": ("Login kind", "Login type"),

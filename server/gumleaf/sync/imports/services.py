@@ -1,18 +1,21 @@
 from collections import Counter
 from dataclasses import dataclass, field
+from typing import Any
 
 from django.db import transaction
 from django.utils import timezone
 from inflection import underscore
 
 from gumleaf.centres.models import Centre
+from gumleaf.common.schemas import FieldError
 from gumleaf.sync.imports.columns import ColumnMap
 from gumleaf.sync.imports.errors import ImportProblem, UnusableFileError
 from gumleaf.sync.imports.tables import MAX_ROW_COUNT, TOO_MANY_ROWS_MESSAGE, Table, read_table
 from gumleaf.sync.models import FileImport
 from gumleaf.sync.names import normalize_name
+from gumleaf.sync.resources.base import Resource
 from gumleaf.sync.resources.registry import RESOURCES
-from gumleaf.sync.schemas import Row, RowStatus
+from gumleaf.sync.schemas import Row, RowStatus, SyncRowResult
 from gumleaf.sync.services import upsert_rows
 
 PREVIEW_ROW_COUNT = 20
@@ -53,21 +56,14 @@ def import_file(
     except UnusableFileError as error:
         return ImportReport(problems=[error.problem])
 
+    resource = RESOURCES[resource_name](centre)
     with transaction.atomic():
-        outcome = upsert_rows(
-            RESOURCES[resource_name](centre), list(rows.values()), replace_range=True
-        )
+        outcome = upsert_rows(resource, list(rows.values()), replace_range=True)
         results = dict(zip(rows, outcome.results, strict=True))
         problems = [
-            ImportProblem(
-                "This cell can't be empty."
-                if error.code in ("null", "required")
-                else error.message,
-                row_number,
-                columns.get_header(underscore(error.field)),
-            )
+            _describe_problem(error, row_number, columns)
             for row_number, result in results.items()
-            for error in result.field_errors
+            for error in _list_row_errors(resource, rows[row_number], result)
         ]
         transaction.set_rollback(dry_run or bool(problems))
 
@@ -97,6 +93,21 @@ def run_upload(upload: FileImport, *, dry_run: bool) -> ImportReport:
         upload.content = b""
         upload.save()
     return report
+
+
+def _list_row_errors(resource: Resource[Any], row: Row, result: SyncRowResult) -> list[FieldError]:
+    """Add the errors that a failed row's first one hid, so that one edit can fix the file."""
+    if not result.field_errors:
+        return []
+    failed_fields = {error.field for error in result.field_errors}
+    return result.field_errors + [
+        error for error in resource.find_unknown_references(row) if error.field not in failed_fields
+    ]
+
+
+def _describe_problem(error: FieldError, row_number: int, columns: ColumnMap) -> ImportProblem:
+    message = "This cell can't be empty." if error.code in ("null", "required") else error.message
+    return ImportProblem(message, row_number, columns.get_header(underscore(error.field)))
 
 
 def _read_rows(table: Table, columns: ColumnMap) -> dict[int, Row]:

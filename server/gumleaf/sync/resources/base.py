@@ -1,11 +1,14 @@
 from abc import ABC, abstractmethod
-from collections.abc import Hashable, Sequence
+from collections.abc import Hashable, Iterator, Sequence
 from dataclasses import dataclass
 from typing import Any, Generic
 
 from django.db.models import Q, QuerySet
 
+from gumleaf.accounts.models import User
 from gumleaf.centres.models import Centre
+from gumleaf.common.errors import RuleViolationError
+from gumleaf.common.schemas import FieldError
 from gumleaf.sync.directory import CentreDirectory, SyncedT
 from gumleaf.sync.schemas import Row, RowStatus
 from gumleaf.sync.serializers import RowSerializer
@@ -41,6 +44,24 @@ class Resource(ABC, Generic[SyncedT]):
     @abstractmethod
     def get_match_key(self, instance: SyncedT) -> Hashable:
         """Return what identifies the row when no external id does."""
+
+    def get_default_values(self, row: Row) -> dict[str, Any]:
+        """Return the attributes that a new instance takes where resolve_values sets none."""
+        return {}
+
+    def find_staff_member(self, row: Row) -> User | None:
+        return self.directory.find_staff_member(row)
+
+    def find_unknown_references(self, row: Row) -> Iterator[FieldError]:
+        """Yield an error for each room, child or staff member of row that the centre lacks."""
+        lookups = (self.directory.find_room, self.directory.find_child, self.find_staff_member)
+        for find_reference in lookups:
+            try:
+                # The date of birth is left out because row may not have been parsed.
+                find_reference({**row, "child_date_of_birth": None})
+            except RuleViolationError as error:
+                if error.code == "not_found":
+                    yield error.to_field_error()
 
     def is_repeatable(self, instance: SyncedT) -> bool:
         """Return whether a second row with this match key is another row, not a duplicate."""

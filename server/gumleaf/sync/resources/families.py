@@ -35,6 +35,10 @@ class ContactResource(Resource[Contact]):
             values["collection_restriction"] = strip_empty_word(row["collection_restriction"])
         return values
 
+    def get_default_values(self, row: Row) -> dict[str, Any]:
+        # Under regulation 99 a parent may collect, unless a collection restriction overrides it.
+        return {"can_collect": self.resolve_values(row).get("is_parent", False)}
+
     def get_match_key(self, instance: Contact) -> Hashable:
         return instance.child_id, normalize_name(instance.name)
 

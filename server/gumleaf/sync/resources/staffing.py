@@ -4,15 +4,13 @@ from typing import Any
 
 from django.db.models import Q
 
+from gumleaf.accounts.models import User
 from gumleaf.centres.clock import combine_local_time, get_day_end, get_day_start
 from gumleaf.common.errors import RuleViolationError
 from gumleaf.staffing.models import Certificate, Leave, StaffShift
 from gumleaf.sync.names import normalize_name
 from gumleaf.sync.resources.base import Resource
-from gumleaf.sync.resources.values import (
-    pick_filled_values,
-    pick_values,
-)
+from gumleaf.sync.resources.values import pick_filled_values, pick_values
 from gumleaf.sync.schemas import Row
 from gumleaf.sync.serializers import (
     SyncCertificateSerializer,
@@ -36,8 +34,7 @@ class ShiftResource(Resource[StaffShift]):
             raise RuleViolationError(
                 "end_time", "not_after_start", "A shift must end after it starts. Check am and pm."
             )
-        is_vacant = normalize_name(row.get("staff_name", "")) in VACANCY_WORDS
-        user = None if is_vacant else self.directory.find_staff_member(row)
+        user = self.find_staff_member(row)
         room = self.directory.find_room(row)
         return {
             "user_id": user.id if user else None,
@@ -45,6 +42,10 @@ class ShiftResource(Resource[StaffShift]):
             "starts_at": starts_at,
             "ends_at": ends_at,
         }
+
+    def find_staff_member(self, row: Row) -> User | None:
+        is_vacant = normalize_name(row.get("staff_name") or "") in VACANCY_WORDS
+        return None if is_vacant else super().find_staff_member(row)
 
     def get_match_key(self, instance: StaffShift) -> Hashable:
         return instance.user_id or instance.room_id, instance.starts_at

@@ -4,6 +4,7 @@ from gumleaf.assistant.interpreter import Tool, interpret_request
 from gumleaf.assistant.registry import TOOLS
 from gumleaf.assistant.scope import build_request_context, load_scope
 from gumleaf.assistant.suggestions import CHIP_REQUESTS, NAMED_CHIP_REQUESTS
+from gumleaf.centres.models import AgeBand
 from gumleaf.staffing.models import StaffEventType
 from tests.clock import to_instant
 from tests.factories import BookingFactory
@@ -124,3 +125,32 @@ def test_only_a_manager_has_the_team_chip(educator_client, manager_client):
 
 def test_speech_hints_are_the_centres_names(educator_client, child):
     assert get_capabilities(educator_client)["speechHints"] == ["Possums", "Ava", "Jess"]
+
+
+def list_starter_tools(client):
+    return [starter["tool"] for starter in get_capabilities(client)["starters"]]
+
+
+def test_starters_near_closing_suggest_no_arrival_or_round(educator_client, child, noah, clock):
+    BookingFactory(child=child)
+    clock.move_to(to_instant("18:05"))
+
+    assert list_starter_tools(educator_client) == [
+        "get_attendance",
+        "get_roster",
+        "get_responsible_person",
+    ]
+
+
+def test_starters_omit_clocking_in_after_the_shift(educator, educator_client, room):
+    sign_in_staff(educator, room)
+    add_staff_event(educator, StaffEventType.SIGN_OUT, "09:00")
+
+    assert "sign_in_staff" not in list_starter_tools(educator_client)
+
+
+def test_starters_omit_nappies_in_a_preschool_room(educator_client, room, noah):
+    room.age_band = AgeBand.PRESCHOOL
+    room.save()
+
+    assert "record_nappy" not in list_starter_tools(educator_client)

@@ -5,7 +5,7 @@ import pytest
 from gumleaf.care.models import CareEventType
 from gumleaf.staffing.models import StaffEventType
 from tests.assistant.chat.requests import REFUSAL
-from tests.clock import TODAY
+from tests.clock import TODAY, to_instant
 from tests.factories import (
     BookingFactory,
     CertificateFactory,
@@ -68,6 +68,11 @@ def test_card_holds_the_report_of_the_direct_endpoint(
         ("Who's on leave today?", "Jess Carter is on leave today."),
         ("How many children are here?", "2 children are here now, with 1 still to arrive."),
         ("Who's still to arrive?", "Ava is still to arrive."),
+        ("Is anyone still here?", "Leo and Noah are still here."),
+        ("Who hasn't been signed out?", "Leo and Noah are still here."),
+        ("Any shifts I need to fill?", "No shift is vacant today."),
+        ("Who's opening today?", "Priya Nair is opening from 07:00 today."),
+        ("Who's closing today?", "Priya Nair is closing at 15:30 today."),
         ("Who's asleep?", "Leo is asleep."),
         ("Who's due a sleep check?", "Leo is due a sleep check."),
         ("Who's due a nappy?", "Nobody is due a nappy change."),
@@ -81,6 +86,40 @@ def test_card_holds_the_report_of_the_direct_endpoint(
 )
 def test_reply_leads_with_the_answer(ask_as_manager, morning, text, expected_answer):
     assert ask_as_manager(text)["text"] == expected_answer
+
+
+def test_question_about_usual_times_is_answered_with_them(ask, create_present_child):
+    create_present_child("Noah Williams", enrolled_arrive=dt.time(8), usual_leave=dt.time(16, 40))
+
+    assert ask("What time does Noah usually get picked up?")["text"] == (
+        "Noah usually arrives at about 08:00 and is picked up at about 16:40."
+    )
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_answer"),
+    [
+        ("How many children are here?", "2 children are here now: Leo and Noah."),
+        ("Who's still to arrive?", "Ava was booked, but didn't arrive."),
+    ],
+)
+def test_no_arrival_is_expected_near_closing(ask, morning, clock, text, expected_answer):
+    clock.move_to(to_instant("18:05"))
+
+    assert ask(text)["text"] == expected_answer
+
+
+@pytest.mark.parametrize(
+    ("time", "expected_answer"),
+    [("10:00", "Jess Carter is late."), ("18:05", "Jess Carter missed a shift.")],
+)
+def test_unattended_shift_is_late_until_it_ends(
+    ask_as_manager, educator, room, clock, time, expected_answer
+):
+    ShiftFactory(room=room, user=educator.user)
+    clock.move_to(to_instant(time))
+
+    assert ask_as_manager("Which staff are late?")["text"] == expected_answer
 
 
 def test_breach_states_the_shortfall(ask, room):

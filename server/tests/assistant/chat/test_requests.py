@@ -104,13 +104,3 @@ def test_intention_records_nothing(ask, noah):
     reply = ask("I'll change Noah soon")
 
     assert (reply["text"], reply["cards"]) == ("Nothing recorded yet. Tell me once it's done.", [])
-
-
-def test_evacuation_links_to_the_emergency_roll(ask):
-    assert ask("fire drill")["cards"] == [{"type": "link", "screen": "emergencyRoll"}]
-
-
-def test_medical_emergency_says_to_call_000(ask, noah):
-    assert [note["title"] for note in ask("Noah is choking")["notes"]] == [
-        "In an emergency, call 000."
-    ]

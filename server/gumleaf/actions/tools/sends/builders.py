@@ -16,7 +16,7 @@ from gumleaf.actions.schemas.sends import (
 )
 from gumleaf.centres.models import Centre, Room
 from gumleaf.communications.incidents.extraction import CentreNames, extract_incident_fields
-from gumleaf.communications.messages.template import format_message_body
+from gumleaf.communications.messages.template import format_message_body, prefix_child_name
 from gumleaf.communications.text import format_sentence
 from gumleaf.communications.tickets.prefill import suggest_category, suggest_subject
 from gumleaf.families.models import Child
@@ -34,6 +34,9 @@ def build_message_input(
 ) -> MessageInput:
     """children holds the candidate ids of each spoken name. room_id adds its enrolled children."""
     child_ids = [candidate_ids[0] for candidate_ids in children if len(candidate_ids) == 1]
+    body = format_message_body(text)
+    if len(children) == 1 and not room_id:
+        body = prefix_child_name(body, Child.objects.filter(id__in=children[0]))
     if room_id:
         room_children = Child.objects.filter(room_id=room_id, is_active=True)
         child_ids += room_children.exclude(id__in=excluded_child_ids).values_list("id", flat=True)
@@ -45,7 +48,7 @@ def build_message_input(
             if len(candidate_ids) > 1
         ],
         relation=relation,
-        body=format_message_body(text),
+        body=body,
     )
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from gumleaf.accounts.models import CentreMembership
 from gumleaf.actions.schemas.sends import IncidentContent, IncidentInput
+from gumleaf.actions.tools.child_notes import build_health_notes
 from gumleaf.actions.tools.sends.children import describe_children, get_children
 from gumleaf.centres.clock import combine_local_time, get_local_date, validate_not_future
 from gumleaf.centres.models import Centre
@@ -14,6 +15,7 @@ from gumleaf.common.text import join_names
 from gumleaf.communications.incidents.services import submit_incident_draft
 from gumleaf.communications.incidents.severity import find_serious_signs
 from gumleaf.communications.models import IncidentDraft
+from gumleaf.families.models import HealthAlert
 from gumleaf.families.schemas import ChildProfile
 from gumleaf.staffing.selectors import list_current_responsible_persons
 
@@ -31,7 +33,7 @@ def evaluate_incident(membership: CentreMembership, incident: IncidentInput) -> 
         child=child,
         candidates=[] if child else profiles,
         field_errors=list(_find_field_errors(centre, incident)),
-        notes=list(_build_notes(centre, incident, child)),
+        notes=list(_build_notes(membership, incident, child)),
     )
 
 
@@ -86,19 +88,19 @@ def _find_field_errors(centre: Centre, incident: IncidentInput) -> Iterator[Fiel
 
 
 def _build_notes(
-    centre: Centre, incident: IncidentInput, child: ChildProfile | None
+    membership: CentreMembership, incident: IncidentInput, child: ChildProfile | None
 ) -> Iterator[Note]:
     text = f"{incident.description}\n{incident.injury}\n{incident.first_aid}"
     if signs := find_serious_signs(text):
-        periods = list_current_responsible_persons([centre])
-        name_suffix = f", {periods[0].user.display_name}," if periods else ""
         yield Note(
             code="serious_incident",
             tone=NoteTone.DANGER,
-            title=f"Tell the Responsible Person{name_suffix} now.",
+            title=_format_escalation(membership),
             text=f"This mentions {join_names(signs)}, so it may be a serious incident. "
             "The regulator may have to be notified within 24 hours.",
         )
+    if child:
+        yield from build_health_notes(list(HealthAlert.objects.filter(child_id=child.id)))
     family = f"{child.first_name}'s family" if child else "the family"
     yield Note(
         code="incident_draft",
@@ -107,3 +109,12 @@ def _build_notes(
         text=f"Finish it in your centre system, and tell {family} as soon as you can, "
         "within 24 hours.",
     )
+
+
+def _format_escalation(membership: CentreMembership) -> str:
+    periods = list_current_responsible_persons([membership.centre])
+    if not periods:
+        return "Tell the Responsible Person now."
+    if periods[0].user_id == membership.user_id:
+        return "You're the Responsible Person, so act on this now."
+    return f"Tell the Responsible Person, {periods[0].user.display_name}, now."

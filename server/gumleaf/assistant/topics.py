@@ -1,7 +1,4 @@
-"""Finds what a question is about, which selects the sentence that leads its reply.
-
-A missed topic costs little: the reply leads with a general sentence, and the card has it all.
-"""
+"""Finds what a request is about, which selects the sentence or note that leads its reply."""
 
 from enum import StrEnum, auto
 from pathlib import Path
@@ -21,8 +18,10 @@ class Topic(StrEnum):
     SUNSCREEN = auto()
     AGE = auto()
     HEALTH = auto()
+    USUAL_TIMES = auto()
     ARRIVAL = auto()
     DEPARTURE = auto()
+    REMAINING = auto()
     ABSENCE = auto()
     CERTIFICATE = auto()
     VACANCY = auto()
@@ -31,9 +30,12 @@ class Topic(StrEnum):
     LEAVE = auto()
     BREAK = auto()
     LATE = auto()
+    OPENING = auto()
+    CLOSING = auto()
     ROSTER = auto()
     COLLECTION = auto()
     COUNT = auto()
+    CORRECTION = auto()
     EVACUATION = auto()
     MEDICAL_EMERGENCY = auto()
     GREETING = auto()
@@ -41,12 +43,16 @@ class Topic(StrEnum):
     FAREWELL = auto()
 
 
-_WORDS_BY_TOPIC = {
-    Topic(topic): frozenset(words.split())
-    for topic, words in yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text()).items()
+_PHRASES_BY_TOPIC = {
+    Topic(topic): phrases.split(", ")
+    for topic, phrases in yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text()).items()
 }
 
 
 def find_topics(text: str) -> frozenset[Topic]:
-    words = split_words(text)
-    return frozenset(topic for topic in Topic if not _WORDS_BY_TOPIC[topic].isdisjoint(words))
+    padded_text = f" {' '.join(split_words(text))} "
+    return frozenset(
+        topic
+        for topic in Topic
+        if any(f" {phrase} " in padded_text for phrase in _PHRASES_BY_TOPIC[topic])
+    )
