@@ -1,11 +1,19 @@
 import pytest
+from django.core.cache import cache
 
 from gumleaf.accounts.models import Role
 from gumleaf.centres.models import AgeBand, State
 from gumleaf.ratios.services import restore_published_rules
+from tests.centre_system.replies import ACCEPTED
 from tests.clients import create_client
 from tests.clock import NOW
 from tests.factories import CentreFactory, ChildFactory, MembershipFactory, RoomFactory
+from tests.stub_server import StubReply, StubServer
+
+
+@pytest.fixture(autouse=True)
+def clear_throttle_history():
+    cache.clear()
 
 
 @pytest.fixture
@@ -78,3 +86,19 @@ def room_leader_client(room_leader):
 @pytest.fixture
 def manager_client(manager):
     return create_client(manager.user)
+
+
+@pytest.fixture
+def centre_system(settings):
+    with StubServer(ACCEPTED) as server:
+        settings.CENTRE_SYSTEM_GATEWAY = "gumleaf.centre_system.http_gateway.HttpGateway"
+        settings.CENTRE_SYSTEM_URL = server.url
+        settings.CENTRE_SYSTEM_KEY = "test-key"
+        yield server
+
+
+@pytest.fixture
+def transcriber(settings):
+    with StubServer(StubReply({"text": " Sign Ava in "})) as server:
+        settings.TRANSCRIPTION_URL = f"{server.url}/v1"
+        yield server

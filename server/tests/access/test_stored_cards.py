@@ -12,7 +12,7 @@ from tests.access.matrix import (
     get_expected_outcomes,
 )
 from tests.action_requests import build_item, patch_records, post_confirm
-from tests.assistant.chat.requests import REFUSAL, get_action, send_request
+from tests.chat_requests import REFUSAL, get_action, send_request
 
 
 @pytest.fixture

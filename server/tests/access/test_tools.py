@@ -15,7 +15,7 @@ from tests.access.matrix import (
     get_expected_outcomes,
 )
 from tests.action_requests import build_item
-from tests.assistant.chat.requests import REFUSAL, post_chat
+from tests.chat_requests import REFUSAL, post_chat
 
 WRITE_TOOL_NAMES = [tool.name for tool in WRITE_TOOLS]
 

@@ -19,12 +19,13 @@ from gumleaf.care.models import CareEventType
 from gumleaf.centre_system.models import CentreConnection
 from gumleaf.sync.authentication import issue_sync_key
 from tests.action_requests import build_item, get_items, post_confirm, propose_records, save_records
-from tests.assistant.chat.scripted_server import ScriptedServer
 from tests.bad_input.fuzzing import configure_fuzzing
 from tests.clock import NOW, TODAY
 from tests.factories import PASSWORD, BookingFactory, ContactFactory
 from tests.records import add_care_event, sign_in_child, sign_in_staff
 from tests.transactions import roll_back_changes
+
+pytestmark = pytest.mark.usefixtures("transcriber")
 
 SCHEMA = schemathesis.openapi.from_dict(SchemaGenerator().get_schema(public=True))
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
@@ -39,14 +40,6 @@ def application(db, monkeypatch):
     # The handler would close the connection, and with it the test's transaction.
     monkeypatch.setattr(connection, "close_if_unusable_or_obsolete", lambda: None)
     return WSGIHandler()
-
-
-@pytest.fixture(autouse=True)
-def transcription_endpoint(settings):
-    with ScriptedServer() as server:
-        server.set_response({"text": "Sign Ava in"})
-        settings.TRANSCRIPTION_URL = server.url
-        yield
 
 
 @pytest.fixture

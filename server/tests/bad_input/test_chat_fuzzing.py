@@ -10,8 +10,8 @@ from gumleaf.attendance.models import AttendanceEvent
 from gumleaf.care.models import CareEvent
 from gumleaf.staffing.models import StaffEvent
 from tests.action_requests import post_confirm
-from tests.assistant.chat.requests import list_history, send_request
 from tests.bad_input.fuzzing import configure_fuzzing
+from tests.chat_requests import list_history, send_request
 from tests.factories import BookingFactory, ChildFactory, ContactFactory, MembershipFactory
 from tests.records import sign_in_child, sign_in_staff
 from tests.transactions import roll_back_changes

@@ -18,13 +18,13 @@ from tests.clock import TODAY
 from tests.sync.imports import SAMPLE_DIRECTORY, import_sample
 from tests.transactions import roll_back_changes
 
-AWKWARD_CELLS = [
+EDGE_CASE_CELLS = [
     *("", "\x00", "-", "yes", "no", "x" * 61, "x" * 3000, "ß" * 60, "=1+1", "\N{TEDDY BEAR}"),
     *("0", "-1", "1e400", "NaN", "9" * 30, "\N{SUPERSCRIPT TWO}", "($999,999.99)"),
     *("31/02/2027", "01/01/1990", "31/12/2099", "03/10/2027", "00:00", "02:30", "23:59", "24:00"),
     *("Possums", "C1", "S1", "Ava Thompson", "Vacant", f"{'a' * 60}@{'b.' * 90}com"),
 ]
-cells = st.sampled_from(AWKWARD_CELLS) | st.text(max_size=20)
+cells = st.sampled_from(EDGE_CASE_CELLS) | st.text(max_size=20)
 numeric_texts = st.text("0123456789/:.,-+$()apmtz \N{ARABIC-INDIC DIGIT THREE}", max_size=20)
 
 

@@ -15,8 +15,9 @@ from gumleaf.centre_system.outbox import (
 from gumleaf.centre_system.selectors import DeliveryProblems, get_delivery_problems
 from gumleaf.centre_system.tasks import deliver_outbox, purge_delivered_entries
 from tests.action_requests import build_item, save_records
-from tests.centre_system.stub import HTML_PAGE, REJECTED, SERVER_ERROR, Reply
+from tests.centre_system.replies import HTML_PAGE, REJECTED, SERVER_ERROR
 from tests.clock import NOW
+from tests.stub_server import StubReply
 
 AVA_ID, LEO_ID = uuid4(), uuid4()
 
@@ -37,10 +38,10 @@ def test_confirmed_sign_in_reaches_the_centre_system(educator_client, centre, ch
 
     deliver_outbox()
 
-    [request] = centre_system.requests
-    assert request.path == "/records"
-    assert request.body["data"]["child"]["name"] == "Ava Thompson"
-    assert request.body["data"]["occurredAt"] == "2027-02-08T21:15:00+00:00"
+    [body] = centre_system.bodies
+    assert centre_system.requests[0].path == "/records"
+    assert body["data"]["child"]["name"] == "Ava Thompson"
+    assert body["data"]["occurredAt"] == "2027-02-08T21:15:00+00:00"
 
 
 def test_entries_are_delivered_once_and_in_order(entries, centre_system):
@@ -65,7 +66,9 @@ def test_failure_blocks_only_its_own_subject(entries, centre_system, reply):
     assert get_sent_kinds(centre_system) == ["ava-in", "leo-in"]
 
 
-@pytest.mark.parametrize("reply", [SERVER_ERROR, HTML_PAGE, Reply(401), Reply(429)])
+@pytest.mark.parametrize(
+    "reply", [SERVER_ERROR, HTML_PAGE, StubReply(status=401), StubReply(status=429)]
+)
 def test_sweep_retries_a_temporary_failure(entries, centre_system, clock, reply):
     centre_system.replies = [reply]
     deliver_outbox()

@@ -5,12 +5,12 @@ BASE_PATH = "/dev/centre-system/"
 
 @pytest.fixture
 def post_ticket(db, client, settings):
-    def post(subject="Kiosk", key=settings.CENTRE_SYSTEM_KEY):
+    def post_payload(subject="Kiosk", key=settings.CENTRE_SYSTEM_KEY):
         body = {"centre": {"timezone": "Australia/Sydney"}, "subject": subject}
         headers = {"Authorization": f"Bearer {key}", "Idempotency-Key": "first"}
         return client.post(f"{BASE_PATH}tickets", body, "application/json", headers=headers)
 
-    return post
+    return post_payload
 
 
 def test_repeated_key_gets_the_same_ticket_number(post_ticket):

@@ -8,14 +8,7 @@ from gumleaf.actions.tools.sends.builders import (
 )
 from gumleaf.common.serializers import serialize_schema
 from tests.action_requests import post_confirm
-from tests.centre_system.stub import run_centre_system
 from tests.factories import ContactFactory
-
-
-@pytest.fixture
-def centre_system():
-    with run_centre_system() as server:
-        yield server
 
 
 @pytest.fixture
@@ -46,11 +39,11 @@ def ticket():
 
 @pytest.fixture
 def post_send(centre):
-    def post(client, send):
+    def post_proposal(client, send):
         proposal = ActionProposal(centre_id=centre.id, content=send)
         return client.post("/actions", serialize_schema(proposal))
 
-    return post
+    return post_proposal
 
 
 @pytest.fixture
@@ -66,8 +59,3 @@ def confirm_card(room_leader_client):
 @pytest.fixture
 def confirm_send(propose_send, confirm_card):
     return lambda send: confirm_card(propose_send(send))
-
-
-@pytest.fixture(autouse=True)
-def support_email(settings):
-    settings.SUPPORT_EMAIL = "support@example.com"

@@ -3,14 +3,14 @@ from unittest.mock import patch
 import pytest
 from django.test import override_settings
 
-from tests.centre_system.stub import (
+from tests.centre_system.replies import (
     ACCEPTED,
     ACCEPTED_TOO_LATE,
     HTML_PAGE,
     REJECTED,
     SERVER_ERROR,
-    Reply,
 )
+from tests.stub_server import StubReply
 
 
 @pytest.fixture(params=["message", "incident", "ticket"])
@@ -38,7 +38,7 @@ def test_confirming_twice_sends_once(propose_send, confirm_card, send, centre_sy
 
 
 def test_gateway_that_is_down_fails_the_card(confirm_send, send, centre_system):
-    centre_system.stop()
+    centre_system.stop_serving()
 
     card = confirm_send(send)
 
@@ -60,8 +60,8 @@ def test_slow_gateway_fails_the_card(confirm_send, send, centre_system):
     [
         (SERVER_ERROR, "The centre system reported an error."),
         (HTML_PAGE, "The centre system's reply wasn't a confirmation."),
-        (Reply(200, "[]"), "The centre system's reply wasn't a confirmation."),
-        (Reply(302), "The centre system's reply wasn't a confirmation."),
+        (StubReply([]), "The centre system's reply wasn't a confirmation."),
+        (StubReply(status=302), "The centre system's reply wasn't a confirmation."),
         (REJECTED, "The centre system refused it. The enrolment has ended."),
     ],
 )

@@ -78,9 +78,12 @@ def test_missing_relation_is_not_replaced_by_another_contact(propose_send, messa
 
 
 def test_contact_of_another_child_cannot_be_selected(propose_send, message, room):
-    stranger = ContactFactory(child__room=room)
+    unrelated_contact = ContactFactory(child__room=room)
 
-    assert get_recipient_names(propose_send(replace(message, contact_ids=[stranger.id]))) == []
+    assert (
+        get_recipient_names(propose_send(replace(message, contact_ids=[unrelated_contact.id])))
+        == []
+    )
 
 
 def test_ambiguous_child_blocks_confirm(confirm_send, child, sibling, mother):

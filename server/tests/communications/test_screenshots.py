@@ -27,11 +27,11 @@ def post_screenshot(client, centre, content):
 
 @pytest.fixture
 def upload_screenshot(room_leader_client, centre):
-    def upload(content):
+    def upload_content(content):
         response = post_screenshot(room_leader_client, centre, content)
         return Screenshot.objects.get(id=response.json()["id"])
 
-    return upload
+    return upload_content
 
 
 @pytest.fixture

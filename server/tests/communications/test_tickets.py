@@ -5,8 +5,8 @@ import pytest
 
 from gumleaf.actions.tools.sends.builders import build_ticket_input
 from gumleaf.communications.models import Ticket
-from tests.centre_system.stub import Reply
 from tests.communications.cards import get_errors
+from tests.stub_server import StubReply
 
 
 @pytest.mark.parametrize(
@@ -46,7 +46,7 @@ def test_done_card_shows_the_centre_systems_number(confirm_send, ticket, centre_
 
 
 def test_reply_without_a_number_is_a_failure(confirm_send, ticket, centre_system):
-    centre_system.replies = [Reply(200, '{"status": "accepted"}')]
+    centre_system.replies = [StubReply({"status": "accepted"})]
 
     assert confirm_send(ticket)["state"] == "failed"
 

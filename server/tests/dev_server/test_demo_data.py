@@ -14,7 +14,7 @@ from tests.factories import CentreFactory
 
 
 @pytest.fixture(autouse=True)
-def real_clock_afterwards(db):
+def restore_clock_on_teardown(db):
     yield
     restore_real_clock()
 

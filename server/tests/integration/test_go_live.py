@@ -7,9 +7,10 @@ import pytest
 
 from dev.production.processes import wait_until
 from gumleaf.sync.models import ResourceName
+from tests.chat_requests import confirm_reply, send_request
 from tests.factories import PASSWORD
 from tests.integration.admin_browser import AdminBrowser
-from tests.integration.centre_system_endpoint import serve_centre_system
+from tests.integration.clients import JsonClient
 from tests.sync.imports import SAMPLE_DIRECTORY
 
 pytestmark = pytest.mark.integration
@@ -76,31 +77,18 @@ def sign_in_with_authenticator(client):
     ).json()
 
 
-def confirm_chat_request(client, centre_id, text):
-    request = {"centreId": centre_id, "text": text}
-    reply = client.post("/chat", json=request).raise_for_status().json()
-    action = reply["cards"][0]["action"]
-    item_ids = [item["id"] for item in action["content"]["items"]]
-    confirmation = {"version": action["version"], "selectedItemIds": item_ids}
-    client.post(f"/actions/{action['id']}/confirm", json=confirmation).raise_for_status()
-
-
-def test_first_record_of_a_new_centre_reaches_the_centre_system(empty_deployment):
+def test_first_record_of_a_new_centre_reaches_the_centre_system(empty_deployment, centre_system):
     deployment = empty_deployment
-    centre_system_url, received_bodies = deployment.enter_context(serve_centre_system())
-    base_url = start_services(deployment, centre_system_url)
+    base_url = start_services(deployment, centre_system.url)
     browser = AdminBrowser(deployment.create_client(base_url), deployment.environment["PUBLIC_URL"])
     browser.enrol_and_sign_in("operator", PASSWORD)
     create_centre(browser)
     accept_invitation(browser, deployment.directory / "mail")
     session = sign_in_with_authenticator(deployment.create_client(base_url))
+    client = JsonClient(deployment, base_url, session["token"])
 
-    confirm_chat_request(
-        deployment.create_client(base_url, session["token"]),
-        session["user"]["memberships"][0]["centre"]["id"],
-        "Sign Ava in",
-    )
+    confirm_reply(client, send_request(client, "Sign Ava in"))
 
-    [record] = wait_until(lambda: received_bodies)
+    [record] = wait_until(lambda: centre_system.bodies)
     assert (record["data"]["type"], record["data"]["child"]["externalId"]) == ("signIn", "C1")
     assert "Ava" not in deployment.read_log("gunicorn") + deployment.read_log("celery")

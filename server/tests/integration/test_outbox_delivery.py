@@ -7,30 +7,23 @@ from dev.production.environment import SERVER_DIRECTORY
 from dev.production.processes import run_process, wait_until
 from gumleaf.accounts.sessions import create_session
 from gumleaf.centre_system.models import OutboxEntry, OutboxStatus
-from tests.action_requests import build_item
-from tests.centre_system.stub import ACCEPTED_TOO_LATE, run_centre_system
+from tests.action_requests import build_item, post_confirm, propose_records
+from tests.centre_system.replies import ACCEPTED_TOO_LATE
 from tests.factories import ChildFactory, MembershipFactory
+from tests.integration.clients import JsonClient
 
 pytestmark = pytest.mark.integration
 
 
 @pytest.fixture
-def centre_system(deployment):
-    with run_centre_system() as server:
-        deployment.environment |= {"CENTRE_SYSTEM_URL": server.url, "CENTRE_SYSTEM_KEY": "test-key"}
-        yield server
-
-
-@pytest.fixture
 def confirm_sign_in(deployment, centre_system):
+    deployment.environment.update(CENTRE_SYSTEM_URL=centre_system.url, CENTRE_SYSTEM_KEY="test-key")
     child = ChildFactory()
     [base_url] = deployment.start_web_servers()
     token = create_session(MembershipFactory(centre=child.centre).user)
-    client = deployment.create_client(base_url, token)
-    content = {"kind": "records", "items": [build_item("sign_in_child", child)]}
-    proposal = {"centreId": str(child.centre_id), "content": content}
-    action = client.post("/actions", json=proposal).json()
-    return lambda: client.post(f"/actions/{action['id']}/confirm", json={"version": 1}).json()
+    client = JsonClient(deployment, base_url, token)
+    card = propose_records(client, child.centre, build_item("sign_in_child", child))
+    return lambda: post_confirm(client, card).json()
 
 
 def start_celery(deployment, *arguments):

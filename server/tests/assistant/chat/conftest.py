@@ -1,18 +1,11 @@
 from functools import partial
 
 import pytest
-from django.core.cache import cache
 
 from gumleaf.accounts.models import Role
-from tests.assistant.chat.requests import send_request
-from tests.assistant.chat.scripted_server import ScriptedServer
+from tests.chat_requests import send_request
 from tests.factories import ChildFactory, MembershipFactory, RoomFactory
 from tests.records import sign_in_child
-
-
-@pytest.fixture(autouse=True)
-def clear_throttle_history():
-    cache.clear()
 
 
 @pytest.fixture
@@ -27,13 +20,13 @@ def ask_as_manager(manager_client, centre):
 
 @pytest.fixture
 def create_present_child(room):
-    def create(name, **values):
+    def create_child(name, **values):
         first_name, last_name = name.split()
         child = ChildFactory(**{"room": room, **values}, first_name=first_name, last_name=last_name)
         sign_in_child(child, "08:30")
         return child
 
-    return create
+    return create_child
 
 
 @pytest.fixture
@@ -57,9 +50,3 @@ def riverside_membership(manager, other_centre):
     return MembershipFactory(
         centre=other_centre, user=manager.user, role=Role.MANAGER, default_room=room
     )
-
-
-@pytest.fixture
-def scripted_server():
-    with ScriptedServer() as server:
-        yield server

@@ -2,7 +2,7 @@ import pytest
 
 from gumleaf.accounts.models import Role
 from gumleaf.actions.models import PendingAction
-from tests.assistant.chat.requests import REFUSAL, get_action
+from tests.chat_requests import REFUSAL, get_action
 
 pytestmark = pytest.mark.usefixtures("riverside_membership")
 

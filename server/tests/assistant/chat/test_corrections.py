@@ -3,7 +3,7 @@ import pytest
 from gumleaf.actions.models import ActionState, PendingAction
 from gumleaf.care.models import CareEvent, CareEventType
 from tests.action_requests import build_item, get_items, patch_records, post_confirm, save_records
-from tests.assistant.chat.requests import (
+from tests.chat_requests import (
     REFUSAL,
     confirm_reply,
     get_action,

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.assistant.chat.requests import get_action
+from tests.chat_requests import get_action
 from tests.factories import HealthAlertFactory
 
 
@@ -27,14 +27,6 @@ def test_emergency_is_not_answered_with_unrelated_suggestions(ask):
     reply = ask("call 000")
 
     assert (reply["text"], reply["suggestions"]) == ("", [])
-
-
-def test_emergency_does_not_wait_for_the_model(ask, scripted_server, settings):
-    settings.ASSISTANT_MODEL_URL = scripted_server.url
-
-    ask("call 000")
-
-    assert scripted_server.requests == []
 
 
 def test_question_about_health_alerts_is_not_an_emergency(ask, noah):

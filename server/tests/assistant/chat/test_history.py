@@ -1,18 +1,11 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from gumleaf.accounts.models import Role
 from gumleaf.assistant.history import PAGE_SIZE
 from gumleaf.assistant.models import Message
-from tests.assistant.chat.requests import REFUSAL, confirm_reply, get_action, list_history
+from tests.chat_requests import REFUSAL, confirm_reply, get_action, list_history
+from tests.clients import count_queries
 from tests.factories import ChildFactory, ContactFactory, FamilyAccountFactory
-
-
-def count_history_queries(client):
-    with CaptureQueriesContext(connection) as queries:
-        list_history(client)
-    return len(queries)
 
 
 def test_history_lists_the_newest_message_first(ask, educator_client):
@@ -49,12 +42,12 @@ def test_invalid_cursor_is_a_field_error(educator_client, cursor):
 
 def test_query_count_does_not_depend_on_the_number_of_cards(ask, educator_client, noah):
     ask("Noah had 120 ml")
-    expected_count = count_history_queries(educator_client)
+    expected_count = count_queries(educator_client, "/chat/messages")
     for _ in range(4):
         ask("Wet nappy for Noah")
         ask("Show the ratios")
 
-    assert count_history_queries(educator_client) == expected_count
+    assert count_queries(educator_client, "/chat/messages") == expected_count
 
 
 def test_action_card_has_its_current_state(ask, educator_client, child):

@@ -3,7 +3,7 @@ import pytest
 from gumleaf.attendance.models import Attendance
 from gumleaf.care.models import CareEventType
 from gumleaf.staffing.models import ResponsiblePersonLog, StaffAttendance, StaffInterval
-from tests.assistant.chat.requests import confirm_reply, get_item
+from tests.chat_requests import confirm_reply, get_item
 from tests.clock import to_instant
 from tests.records import add_care_event, sign_in_child, sign_in_staff
 

@@ -5,7 +5,8 @@ import pytest
 from gumleaf.assistant.language_model import client
 from gumleaf.assistant.models import Message
 from gumleaf.care.models import CareEvent
-from tests.assistant.chat.requests import get_action, get_item, list_item_values, post_chat
+from tests.chat_requests import get_action, get_item, list_item_values, post_chat
+from tests.stub_server import StubReply, StubServer
 
 UNKNOWN_PHRASING = "purple monkey dishwasher"
 
@@ -39,10 +40,16 @@ def build_bottle_call(amount_ml):
 
 
 @pytest.fixture
-def model(scripted_server, settings):
-    settings.ASSISTANT_MODEL_URL = scripted_server.url
-    scripted_server.set_response(build_completion())
-    return scripted_server
+def model(settings):
+    with StubServer(StubReply(build_completion())) as server:
+        settings.ASSISTANT_MODEL_URL = f"{server.url}/v1"
+        yield server
+
+
+def test_emergency_does_not_wait_for_the_model(ask, model):
+    ask("call 000")
+
+    assert model.requests == []
 
 
 def test_understood_request_does_not_reach_the_model(ask, model, noah):
@@ -52,7 +59,7 @@ def test_understood_request_does_not_reach_the_model(ask, model, noah):
 
 
 def test_models_call_is_only_proposed(ask, model, noah):
-    model.set_response(build_completion(build_bottle_call(120)))
+    model.default_reply = StubReply(build_completion(build_bottle_call(120)))
 
     reply = ask(UNKNOWN_PHRASING)
 
@@ -61,7 +68,7 @@ def test_models_call_is_only_proposed(ask, model, noah):
 
 
 def test_models_call_is_validated_like_any_other(ask, model, noah):
-    model.set_response(build_completion(build_bottle_call(800)))
+    model.default_reply = StubReply(build_completion(build_bottle_call(800)))
 
     [error] = get_item(ask(UNKNOWN_PHRASING))["fieldErrors"]
 
@@ -70,7 +77,9 @@ def test_models_call_is_validated_like_any_other(ask, model, noah):
 
 def test_models_correction_replaces_the_open_card(ask, model, noah):
     first_card = get_action(ask("Noah had 120 ml"))
-    model.set_response(build_completion(("replace_previous_request", {}), build_bottle_call(150)))
+    model.default_reply = StubReply(
+        build_completion(("replace_previous_request", {}), build_bottle_call(150))
+    )
 
     assert ask(UNKNOWN_PHRASING)["cancelledActionIds"] == [first_card["id"]]
 
@@ -79,7 +88,7 @@ def test_model_is_offered_only_the_users_tools(ask, model):
     ask(UNKNOWN_PHRASING)
 
     [request] = model.requests
-    names = {tool["function"]["name"] for tool in json.loads(request.body)["tools"]}
+    names = {tool["function"]["name"] for tool in model.bodies[0]["tools"]}
     assert request.path == "/v1/chat/completions"
     assert "record_bottle" in names
     assert names.isdisjoint({"get_team", "get_balance", "create_message_draft"})
@@ -92,7 +101,7 @@ def test_model_is_not_sent_the_list_of_children(ask_as_manager, model, noah):
 
 
 def test_models_text_is_never_shown(ask, model):
-    model.set_response(build_completion(content="Every room is within ratio."))
+    model.default_reply = StubReply(build_completion(content="Every room is within ratio."))
 
     assert ask(UNKNOWN_PHRASING)["text"].startswith("I didn't understand")
 
@@ -113,7 +122,7 @@ def test_models_text_is_never_shown(ask, model):
     ],
 )
 def test_failure_makes_the_assistant_unavailable(educator_client, model, noah, body, status):
-    model.set_response(body, status)
+    model.default_reply = StubReply(body, status)
 
     response = post_chat(educator_client, UNKNOWN_PHRASING)
 
@@ -124,6 +133,6 @@ def test_failure_makes_the_assistant_unavailable(educator_client, model, noah, b
 
 def test_timeout_covers_a_response_that_arrives_slowly(educator_client, model, monkeypatch):
     monkeypatch.setattr(client, "TOTAL_TIMEOUT_SECONDS", 0.3)
-    model.set_response(build_completion(), seconds_per_byte=0.05)
+    model.default_reply = StubReply(build_completion(), seconds_per_byte=0.05)
 
     assert post_chat(educator_client, UNKNOWN_PHRASING).status_code == 503

@@ -4,7 +4,7 @@ import pytest
 
 from gumleaf.care.models import CareEventType
 from gumleaf.staffing.models import StaffEventType
-from tests.assistant.chat.requests import REFUSAL
+from tests.chat_requests import REFUSAL
 from tests.clock import TODAY, to_instant
 from tests.factories import (
     BookingFactory,

@@ -6,7 +6,7 @@ from gumleaf.actions.models import PendingAction
 from gumleaf.assistant.models import Message
 from gumleaf.assistant.views import ChatThrottle
 from tests.action_requests import get_items
-from tests.assistant.chat.requests import REFUSAL, get_action, post_chat
+from tests.chat_requests import REFUSAL, get_action, post_chat
 
 
 def test_request_over_2000_characters_is_refused(educator_client):

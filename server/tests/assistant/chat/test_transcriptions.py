@@ -1,17 +1,12 @@
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
+from tests.stub_server import StubReply
+
 
 def post_recording(client, audio=b"recorded audio", language="en-AU"):
     body = {"audio": SimpleUploadedFile("recording.m4a", audio), "language": language}
     return client.post("/transcriptions", body, format="multipart")
-
-
-@pytest.fixture
-def transcriber(scripted_server, settings):
-    settings.TRANSCRIPTION_URL = scripted_server.url
-    scripted_server.set_response({"text": " Sign Ava in "})
-    return scripted_server
 
 
 def test_recording_is_transcribed(educator_client, transcriber):
@@ -37,7 +32,7 @@ def test_voice_is_unavailable_without_an_endpoint(educator_client):
 
 @pytest.mark.parametrize(("body", "status"), [({}, 500), ({}, 200), ("<html></html>", 200)])
 def test_endpoint_failure_makes_voice_unavailable(educator_client, transcriber, body, status):
-    transcriber.set_response(body, status)
+    transcriber.default_reply = StubReply(body, status)
 
     assert post_recording(educator_client).status_code == 503
 

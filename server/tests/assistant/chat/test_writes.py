@@ -6,7 +6,7 @@ from gumleaf.actions.models import PendingAction
 from gumleaf.attendance.models import Attendance
 from gumleaf.care.models import CareEventType
 from tests.action_requests import get_field_errors, get_items, get_note_codes
-from tests.assistant.chat.requests import (
+from tests.chat_requests import (
     REFUSAL,
     confirm_reply,
     get_action,

@@ -1,6 +1,7 @@
 """Two web servers that all fault tests share, since a server takes seconds to start."""
 
 from concurrent.futures import ThreadPoolExecutor
+from urllib.parse import urlsplit
 
 import pytest
 from django.db import connection
@@ -12,26 +13,12 @@ from dev.production.processes import find_free_port
 from gumleaf.accounts.models import Role
 from gumleaf.accounts.sessions import create_session
 from gumleaf.ratios.services import restore_published_rules
+from tests.centre_system.replies import ACCEPTED
 from tests.factories import CentreFactory, ChildFactory, MembershipFactory
+from tests.integration.clients import JsonClient
 from tests.integration.faults.cards import propose_nappies
-from tests.integration.faults.endpoints import serve_endpoint
 from tests.records import sign_in_child
-
-
-class JsonClient:
-    """Gives an httpx client the interface that tests.action_requests expects."""
-
-    def __init__(self, http_client):
-        self.http_client = http_client
-
-    def get(self, path):
-        return self.http_client.get(path)
-
-    def post(self, path, body=None):
-        return self.http_client.post(path, json=body)
-
-    def patch(self, path, body):
-        return self.http_client.patch(path, json=body)
+from tests.stub_server import StubServer
 
 
 @pytest.fixture(scope="session")
@@ -62,8 +49,17 @@ def base_urls(deployment):
 
 
 @pytest.fixture
-def centre_system(deployment):
-    with serve_endpoint(deployment.environment["CENTRE_SYSTEM_URL"]) as server:
+def create_stub(deployment):
+    def create_server(variable_name):
+        """Return a stub at the address that the running servers read from variable_name."""
+        return StubServer(ACCEPTED, urlsplit(deployment.environment[variable_name]).port)
+
+    return create_server
+
+
+@pytest.fixture
+def centre_system(create_stub):
+    with create_stub("CENTRE_SYSTEM_URL") as server:
         yield server
 
 
@@ -96,7 +92,7 @@ def create_clients(deployment, base_urls, centre, room):
         """Return a new room leader's client for each server."""
         membership = MembershipFactory(centre=centre, default_room=room, role=Role.ROOM_LEADER)
         token = create_session(membership.user)
-        return [JsonClient(deployment.create_client(url, token)) for url in base_urls]
+        return [JsonClient(deployment, url, token) for url in base_urls]
 
     return create_user_clients
 

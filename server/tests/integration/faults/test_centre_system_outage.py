@@ -8,7 +8,6 @@ from gumleaf.centre_system.tasks import deliver_outbox
 from gumleaf.common.collections import group_by
 from tests.action_requests import build_item, save_records
 from tests.integration.faults.cards import assert_saved_exactly
-from tests.integration.faults.endpoints import serve_endpoint
 
 pytestmark = pytest.mark.integration
 
@@ -46,7 +45,7 @@ def group_by_subject(deliveries):
 
 
 def test_1000_records_saved_during_an_outage_arrive_once_and_in_order(
-    deployment, worker, celery_client, clients, centre, create_present_children
+    create_stub, worker, celery_client, clients, centre, create_present_children
 ):
     items = [
         build_item("record_headcount", child, item={"isSelected": True})
@@ -55,7 +54,7 @@ def test_1000_records_saved_during_an_outage_arrive_once_and_in_order(
     cards = [save_records(clients[0], centre, *items) for _ in range(10)]
     wait_until(OutboxEntry.objects.exclude(last_error="").exists)
 
-    with serve_endpoint(deployment.environment["CENTRE_SYSTEM_URL"]) as centre_system:
+    with create_stub("CENTRE_SYSTEM_URL") as centre_system:
         sweep_until_delivered(celery_client)
 
     received = [(body["subjectId"], body["recordId"]) for body in centre_system.bodies]

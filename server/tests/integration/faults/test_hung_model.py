@@ -1,9 +1,8 @@
 import pytest
 
 from dev.production.processes import wait_until
-from tests.assistant.chat.requests import post_chat
-from tests.centre_system.stub import Reply
-from tests.integration.faults.endpoints import serve_endpoint
+from tests.chat_requests import post_chat
+from tests.stub_server import StubReply
 
 pytestmark = pytest.mark.integration
 
@@ -12,11 +11,11 @@ UNKNOWN_PHRASING = "purple monkey dishwasher"
 
 
 def test_ratios_answers_while_30_chat_requests_wait_on_the_model(
-    deployment, executor, clients, centre, children
+    create_stub, executor, clients, centre, children
 ):
     client = clients[0]
-    with serve_endpoint(deployment.environment["ASSISTANT_MODEL_URL"]) as model:
-        model.replies = [Reply(200, is_delayed=True)] * REQUEST_COUNT
+    with create_stub("ASSISTANT_MODEL_URL") as model:
+        model.replies = [StubReply(is_delayed=True)] * REQUEST_COUNT
         chats = []
         for _ in range(REQUEST_COUNT):
             chats.append(executor.submit(post_chat, client, UNKNOWN_PHRASING, centre))

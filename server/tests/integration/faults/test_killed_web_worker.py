@@ -6,7 +6,7 @@ from dev.production.processes import wait_until
 from gumleaf.actions.models import SEND_TIMEOUT, PendingAction
 from gumleaf.communications.models import MessageDraft, MessageStatus
 from tests.action_requests import post_confirm
-from tests.centre_system.stub import ACCEPTED, ACCEPTED_TOO_LATE
+from tests.centre_system.replies import ACCEPTED, ACCEPTED_TOO_LATE
 from tests.factories import ContactFactory
 from tests.integration.faults.cards import assert_saved_exactly
 from tests.integration.faults.database import lock_outbox, wait_until_blocked

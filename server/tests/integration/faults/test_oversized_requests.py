@@ -7,10 +7,10 @@ import pytest
 from django.conf import settings
 from websockets.exceptions import ConnectionClosedError
 from websockets.frames import CloseCode
-from websockets.sync.client import connect
 
 from dev.production.processes import START_TIMEOUT_SECONDS
 from gumleaf.config.body_limit import MAX_UPLOAD_BYTES
+from tests.integration.clients import open_socket
 
 pytestmark = pytest.mark.integration
 
@@ -40,7 +40,7 @@ def test_oversized_chunked_body_is_refused(clients):
 
 
 def test_oversized_socket_frame_closes_the_socket(base_urls):
-    with connect(f"{base_urls[0].replace('http', 'ws')}/events", proxy=None) as socket:
+    with open_socket(base_urls[0]) as socket:
         socket.send("a" * 5000)
 
         with pytest.raises(ConnectionClosedError) as closure:

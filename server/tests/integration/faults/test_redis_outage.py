@@ -2,12 +2,12 @@ import json
 import signal
 
 import pytest
-from websockets.sync.client import connect
 
-from dev.production.processes import START_TIMEOUT_SECONDS, wait_until
+from dev.production.processes import wait_until
 from gumleaf.accounts.sessions import create_session
 from tests.action_requests import build_item, post_confirm, save_records
-from tests.assistant.chat.requests import get_action, send_request
+from tests.chat_requests import get_action, send_request
+from tests.integration.clients import subscribe_to_events
 from tests.integration.faults.cards import assert_saved_exactly
 
 pytestmark = pytest.mark.integration
@@ -49,9 +49,7 @@ def test_open_socket_gets_events_again_after_a_restart(
         except TimeoutError:
             return None
 
-    with connect(f"{base_urls[1].replace('http', 'ws')}/events", proxy=None) as socket:
-        socket.send(create_session(educator.user))
-        socket.recv(START_TIMEOUT_SECONDS)
+    with subscribe_to_events(base_urls[1], create_session(educator.user)) as socket:
         deployment.stop_redis()
         deployment.start_redis()
         event = json.loads(wait_until(save_and_receive_event))

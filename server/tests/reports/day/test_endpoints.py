@@ -3,13 +3,11 @@
 import datetime as dt
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from gumleaf.accounts.models import Role
 from gumleaf.care.models import CareEventType
 from gumleaf.staffing.models import StaffEventType
-from tests.clients import create_client
+from tests.clients import count_queries, create_client
 from tests.clock import TODAY, YESTERDAY, to_instant
 from tests.factories import (
     BookingFactory,
@@ -49,12 +47,6 @@ def add_busy_room(centre):
         BookingFactory(child=child)
         sign_in_child(child, date=YESTERDAY)
         add_care_event(child, CareEventType.SLEEP_START, "09:00", first.user)
-
-
-def count_queries(client, path):
-    with CaptureQueriesContext(connection) as queries:
-        assert client.get(path).status_code == 200
-    return len(queries)
 
 
 @pytest.mark.parametrize("path", PATHS)

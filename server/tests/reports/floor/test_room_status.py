@@ -1,11 +1,10 @@
 import datetime as dt
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from gumleaf.attendance.models import AttendanceEventType
 from gumleaf.care.models import CareEventType
+from tests.clients import count_queries
 from tests.clock import TODAY, YESTERDAY, to_instant
 from tests.factories import BookingFactory, ChildFactory, HealthAlertFactory, RoomFactory
 from tests.records import (
@@ -138,19 +137,14 @@ def test_room_of_another_centre_is_refused(educator_client, other_centre):
     assert educator_client.get("/room-status", {"roomId": room.id}).status_code == 403
 
 
-def test_query_count_does_not_grow_with_children(
-    educator_client, child, other_room, educator, django_assert_num_queries
-):
+def test_query_count_does_not_grow_with_children(educator_client, child, other_room, educator):
     sign_in_child(child)
-    with CaptureQueriesContext(connection) as queries:
-        educator_client.get("/room-status")
-    query_count = len(queries)
+    expected_count = count_queries(educator_client, "/room-status")
     for added_child in create_present_children(other_room, 5):
         add_care_event(added_child, CareEventType.SLEEP_START, "09:00", educator.user)
         HealthAlertFactory(child=added_child)
 
-    with django_assert_num_queries(query_count):
-        educator_client.get("/room-status")
+    assert count_queries(educator_client, "/room-status") == expected_count
 
 
 def test_timeline_lists_records_in_time_order_with_authors(educator_client, child, educator):

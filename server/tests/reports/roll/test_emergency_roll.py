@@ -1,9 +1,6 @@
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
-
 from gumleaf.centre_system.models import CentreConnection
-from gumleaf.reports.roll.selectors import build_emergency_rolls
 from gumleaf.staffing.models import StaffEventType
+from tests.clients import count_queries
 from tests.clock import YESTERDAY, to_instant
 from tests.factories import ChildFactory, ContactFactory, HealthAlertFactory
 from tests.records import (
@@ -91,14 +88,10 @@ def test_another_centres_roll_is_refused(educator_client, other_centre):
     assert response.status_code == 403
 
 
-def test_query_count_does_not_grow_with_people(
-    centre, child, other_room, django_assert_num_queries
-):
+def test_query_count_does_not_grow_with_people(educator_client, child, other_room):
     sign_in_child(child)
-    with CaptureQueriesContext(connection) as baseline_queries:
-        build_emergency_rolls([centre])
+    expected_count = count_queries(educator_client, "/emergency-roll")
     create_present_children(other_room, 4)
     create_present_educators(other_room, 2)
 
-    with django_assert_num_queries(len(baseline_queries)):
-        build_emergency_rolls([centre])
+    assert count_queries(educator_client, "/emergency-roll") == expected_count
