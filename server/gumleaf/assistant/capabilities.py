@@ -1,11 +1,12 @@
 """Builds "What I can do" and the other hints that Chat shows before a request."""
 
 from gumleaf.actions.tools.definition import ToolGroup
-from gumleaf.assistant.examples import ExampleContext, list_starters, load_example_context
+from gumleaf.assistant.examples import ExampleContext, load_example_context
 from gumleaf.assistant.interpreter import Tool
 from gumleaf.assistant.registry import list_permitted_tools
 from gumleaf.assistant.schemas import Capabilities, Capability, CapabilityGroup
 from gumleaf.assistant.scope import ChatScope
+from gumleaf.assistant.starters import list_starters
 from gumleaf.assistant.suggestions import list_quick_chips
 from gumleaf.assistant.transcription import can_transcribe
 

@@ -29,7 +29,7 @@ _UNSUPPORTED_RECORD_NOTES = {
 
 def answer_remaining_parts(text: str, interpretation: Interpretation, scope: ChatScope) -> Reply:
     """Account for each part that has no call, so that nothing is dropped silently."""
-    emergency_reply = answer_emergency(text, interpretation)
+    emergency_reply = answer_emergency(text, interpretation, scope)
     reply = emergency_reply or Reply()
     has_other_answer = bool(interpretation.calls or interpretation.unmatched_parts)
     for part in interpretation.skipped_parts:

@@ -84,8 +84,8 @@ def _validate_length(text: str) -> None:
 def _interpret_text(text: str, scope: ChatScope, history: Sequence[HistoryEntry]) -> Interpretation:
     context = build_request_context(scope)
     interpretation = interpret_request(text, context, history)
-    needs_model = interpretation.unmatched_parts and not answer_emergency(text, interpretation)
-    if needs_model and is_model_configured():
+    needs_model = interpretation.unmatched_parts and is_model_configured()
+    if needs_model and not answer_emergency(text, interpretation, scope):
         from_model = interpret_with_model(text, context, history, list_permitted_tools(scope))
         if from_model.calls:
             interpretation = replace(from_model, skipped_parts=interpretation.skipped_parts)

@@ -37,6 +37,7 @@ class Topic(StrEnum):
     COUNT = auto()
     CORRECTION = auto()
     EVACUATION = auto()
+    HAZARD = auto()
     MEDICAL_EMERGENCY = auto()
     GREETING = auto()
     THANKS = auto()

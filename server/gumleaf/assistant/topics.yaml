@@ -42,7 +42,10 @@ count: many
 correction: >-
   actually, really, change, correct, correction, fix, amend, update, edit, wrong, meant, should be,
   should have been, shouldve been, sorry
-evacuation: evacuate, evacuating, evacuation, lockdown, drill, fire, emergency
+evacuation: evacuate, evacuating, evacuation, lockdown, lock down, drill, fire, emergency
+hazard: >-
+  smoke, on fire, theres a fire, there is a fire, fire in the, flames, bushfire, gas leak,
+  smell gas, smell of gas, intruder, weapon, gun, bomb, flooding
 medical_emergency: >-
   000, triple zero, triple 0, triple o, ambulance, ambo, ambos, paramedic, paramedics,
   medical emergency, anaphylaxis, anaphylactic, allergic reaction, having a reaction,
@@ -54,7 +57,8 @@ medical_emergency: >-
   having a fit, unconscious, unresponsive, collapsed, passed out, no pulse,
   doing cpr, needs cpr, start cpr, starting cpr, started cpr, drowning, button battery,
   swallowed a battery, poisoned, wont stop bleeding, bleeding badly, bleeding heavily, snake bite,
-  bitten by a snake
+  bitten by a snake, wont wake, not waking, isnt waking, cant wake, cannot wake, is floppy,
+  gone floppy, went floppy, is limp, gone limp, went limp
 greeting: hi, hello, hey, hiya, gday, morning, afternoon, evening
 thanks: thanks, thank, ta, cheers, thx, legend
 farewell: bye, goodbye, goodnight, night

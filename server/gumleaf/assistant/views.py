@@ -49,9 +49,7 @@ class ChatView(APIView):
 class MessageListView(APIView):
     @extend_schema(parameters=[HistoryQuerySerializer], responses=get_serializer(ChatHistoryPage))
     def get(self, request: Request) -> Response:
-        query = HistoryQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        cursor = query.validated_data.get("cursor")
+        cursor = HistoryQuerySerializer().run_validation(request.query_params).get("cursor")
         return Response(serialize_history_page(get_request_user(request), cursor))
 
 
@@ -70,10 +68,9 @@ class TranscriptionView(APIView):
 
     @extend_schema(request=TranscriptionRequestSerializer, responses=get_serializer(Transcription))
     def post(self, request: Request) -> Response:
-        upload = TranscriptionRequestSerializer(data=request.data)
-        upload.is_valid(raise_exception=True)
-        audio = upload.validated_data["audio"]
+        upload = TranscriptionRequestSerializer().run_validation(request.data)
+        audio = upload["audio"]
         transcription = transcribe_audio(
-            filename=audio.name, audio=audio.read(), language=upload.validated_data["language"]
+            filename=audio.name, audio=audio.read(), language=upload["language"]
         )
         return Response(serialize_schema(transcription))

@@ -45,24 +45,24 @@ def _describe_briefing(request: ReadRequest, centre: Centre, report: BriefingRep
     room_names = join_names(forecast.room.name for forecast in report.rooms)
     if not (report.is_whole_centre or room_names):
         return f"You aren't rostered in a room {day}, so your briefing has no bookings."
-    setting = day if report.is_whole_centre else f"in {room_names} {day}"
+    scope_phrase = day if report.is_whole_centre else f"in {room_names} {day}"
 
     if Topic.VACANCY in request.topics:
         vacant_count = _count_flags(report, FlagKind.VACANT_SHIFT)
         shifts = format_count(vacant_count, "shift is", "shifts are")
-        return f"{shifts if vacant_count else 'No shift is'} vacant {setting}."
+        return f"{shifts if vacant_count else 'No shift is'} vacant {scope_phrase}."
     if Topic.FORECAST in request.topics:
-        return _describe_forecast(report, day, setting)
+        return _describe_forecast(report, day, scope_phrase)
     singular, plural = ("was", "were") if report.date < report.today else ("is", "are")
     verb = singular if report.booked_count == 1 else plural
-    bookings = f"{_format_child_count(report.booked_count)} {verb} booked {setting}"
+    bookings = f"{_format_child_count(report.booked_count)} {verb} booked {scope_phrase}"
     if Topic.BOOKING in request.topics:
         return f"{bookings}."
     flags = format_count(len(report.flags), "thing needs", "things need")
     return f"{bookings}, and {flags if report.flags else 'nothing needs'} action."
 
 
-def _describe_forecast(report: BriefingReport, day: str, setting: str) -> str:
+def _describe_forecast(report: BriefingReport, day: str, scope_phrase: str) -> str:
     shortfalls = [
         f"{forecast.room.name} from {short_hours[0]:02}:00"
         for forecast in report.rooms
@@ -72,7 +72,7 @@ def _describe_forecast(report: BriefingReport, day: str, setting: str) -> str:
         return f"The forecast {day} is short of educators in {format_names(shortfalls)}."
     if _count_flags(report, FlagKind.MISSING_RULE):
         return "The forecast can't be checked, because a ratio rule is missing."
-    return f"The forecast is within ratio for every hour {setting}."
+    return f"The forecast is within ratio for every hour {scope_phrase}."
 
 
 def _describe_certificates(report: BriefingReport) -> str:

@@ -67,7 +67,9 @@ class ChildDescriber:
         ends = self._list_entries(CareEventType.SLEEP_END)
         if not starts or len(starts) != len(ends):
             return self._describe_latest(CareEventType.SLEEP_START, "sleep")
-        sleeps = [(a.occurred_at, b.occurred_at) for a, b in zip(starts, ends, strict=True)]
+        sleeps = [
+            (start.occurred_at, end.occurred_at) for start, end in zip(starts, ends, strict=True)
+        ]
         ranges = join_names(format_time_range(self._centre, start, end) for start, end in sleeps)
         minutes = sum(int((end - start).total_seconds()) // 60 for start, end in sleeps)
         return f"{self.name} slept {ranges} {self._day}, {format_count(minutes, 'minute')} in all."

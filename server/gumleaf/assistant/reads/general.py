@@ -1,9 +1,10 @@
 from gumleaf.assistant.cards import CapabilitiesCard, HelpCard, Suggestion
-from gumleaf.assistant.examples import list_starters, load_example_context
+from gumleaf.assistant.examples import load_example_context
 from gumleaf.assistant.interpreter import Tool
 from gumleaf.assistant.reads.definition import ReadRequest
 from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.schemas import CentreSelection
+from gumleaf.assistant.starters import list_starters
 from gumleaf.help_guide.selectors import answer_question
 
 CAPABILITIES_TEXT = (

@@ -67,14 +67,14 @@ def _describe_team(request: ReadRequest, centre: Centre, report: TeamReport) -> 
     day = _get_day(report.week, report.date)
     if Topic.LEAVE in request.topics:
         days = report.week.days if _is_about_week(request) else [day]
-        names = list(dict.fromkeys(leave.staff_name for each in days for leave in each.leave))
+        names = list(dict.fromkeys(leave.staff_name for row in days for leave in row.leave))
         period = _format_week(request) if _is_about_week(request) else format_day(centre, day.date)
         return f"{format_subject(names)} on leave {period}."
     if request.topics & {Topic.OPENING, Topic.CLOSING}:
         return _describe_opening_or_closing(request, centre, day)
     if _is_about_week(request) or Topic.VACANCY in request.topics:
         shifts = _list_filled_shifts(report.week)
-        vacant_count = sum(len(each.shifts) for each in report.week.days) - len(shifts)
+        vacant_count = sum(len(row.shifts) for row in report.week.days) - len(shifts)
         vacancies = f", and {vacant_count} more to fill" if vacant_count else ""
         return f"The roster has {_format_week_shifts(request, shifts)}{vacancies}."
     if report.date != report.today:

@@ -8,8 +8,8 @@ from gumleaf.actions.schemas.action import ActionInput
 from gumleaf.actions.schemas.records import MAX_ITEM_COUNT, RecordInput, RecordsInput
 from gumleaf.actions.schemas.sends import SendInput
 from gumleaf.actions.services import propose_action
-from gumleaf.assistant.interpreter import Tool, ToolCall
-from gumleaf.assistant.interpreter.tools import DRAFT_TOOLS, WRITE_TOOLS
+from gumleaf.assistant.interpreter import ToolCall
+from gumleaf.assistant.interpreter.tools import DRAFT_TOOLS, RECORD_EDIT_TOOLS, WRITE_TOOLS
 from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.scope import ChatScope
 from gumleaf.assistant.writes.items import RecordDraft, build_record_draft
@@ -18,8 +18,7 @@ from gumleaf.assistant.writes.saved_records import build_saved_record_draft
 from gumleaf.assistant.writes.sends import build_send_inputs
 from gumleaf.common.errors import AccessDeniedError
 
-SAVED_RECORD_TOOLS = frozenset({Tool.VOID_RECORD, Tool.UPDATE_RECORD})
-NEW_RECORD_TOOLS = WRITE_TOOLS - DRAFT_TOOLS - SAVED_RECORD_TOOLS
+NEW_RECORD_TOOLS = WRITE_TOOLS - DRAFT_TOOLS - RECORD_EDIT_TOOLS
 
 
 @dataclass(frozen=True)
@@ -45,7 +44,7 @@ def build_draft(calls: Sequence[ToolCall], context: WriteContext) -> RecordDraft
     parts = [
         build_saved_record_draft(call, context.request_text, context.scope, context.membership)
         for call in calls
-        if call.tool in SAVED_RECORD_TOOLS
+        if call.tool in RECORD_EDIT_TOOLS
     ]
     new_record_calls = [call for call in calls if call.tool in NEW_RECORD_TOOLS]
     parts.append(build_record_draft(new_record_calls, context.rooms))

@@ -55,7 +55,6 @@ def _is_used_as_name(match: re.Match[str]) -> bool:
     before, after = match.string[: match.start()], match.string[match.end() :]
     if after.startswith("'s"):
         return True
-    is_common_use = COMMON_USE_PREFIX_PATTERN.search(before) or COMMON_USE_SUFFIX_PATTERN.match(
-        after
-    )
-    return match[0][0].isupper() and not is_common_use
+    if COMMON_USE_PREFIX_PATTERN.search(before) or COMMON_USE_SUFFIX_PATTERN.match(after):
+        return False
+    return match[0][0].isupper()

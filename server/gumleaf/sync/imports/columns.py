@@ -18,7 +18,8 @@ REFERENCE_GROUPS = (
     ("staff_external_id", "staff_email", "staff_name"),
 )
 SAFETY_HEADER_PATTERN = re.compile(
-    "allerg|anaphyl|asthma|courtorder|custody|diabet|diet|epilep|epipen|health|intoleran|medica[lt]|restrict"
+    "allerg|anaphyl|asthma|courtorder|custody|diabet|diet|epilep|epipen|health|intoleran|"
+    "medica[lt]|restrict"
 )
 
 

@@ -9,11 +9,7 @@ from gumleaf.common.errors import RuleViolationError
 from gumleaf.families.models import Child, HealthAlert, HealthAlertKind
 from gumleaf.sync.names import normalize_name
 from gumleaf.sync.resources.base import Resource, RowChange
-from gumleaf.sync.resources.values import (
-    pick_filled_values,
-    pick_values,
-    strip_empty_word,
-)
+from gumleaf.sync.resources.values import pick_filled_values, pick_values, strip_empty_word
 from gumleaf.sync.schemas import Row
 from gumleaf.sync.serializers import SyncChildSerializer, SyncHealthAlertSerializer
 

@@ -4,8 +4,19 @@ from tests.chat_requests import get_action
 from tests.factories import HealthAlertFactory
 
 
-def test_evacuation_links_to_the_emergency_roll(ask):
-    assert ask("fire drill")["cards"] == [{"type": "link", "screen": "emergencyRoll"}]
+@pytest.mark.parametrize(
+    "text",
+    [
+        "fire drill",
+        "there's smoke in the kitchen",
+        "we can't find Noah",
+        "Noah Williams is missing",
+        "Noah's gone missing",
+        "we've lost a child",
+    ],
+)
+def test_evacuation_hazard_or_missing_child_links_to_the_emergency_roll(ask, noah, text):
+    assert {"type": "link", "screen": "emergencyRoll"} in ask(text)["cards"]
 
 
 @pytest.mark.parametrize(
@@ -15,6 +26,7 @@ def test_evacuation_links_to_the_emergency_roll(ask):
         "Noah is having an anaphylactic reaction",
         "Noah isn't breathing",
         "Noah is having a seizure",
+        "Noah won't wake up",
         "call an ambulance",
         "ring 000",
     ],
@@ -29,8 +41,17 @@ def test_emergency_is_not_answered_with_unrelated_suggestions(ask):
     assert (reply["text"], reply["suggestions"]) == ("", [])
 
 
-def test_question_about_health_alerts_is_not_an_emergency(ask, noah):
-    assert ask("Who has anaphylaxis?")["notes"] == []
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Who has anaphylaxis?",
+        "Who is Noah's emergency contact?",
+        "I can't find Noah's hat",
+        "Noah is missing a sock",
+    ],
+)
+def test_routine_request_is_not_an_emergency(ask, noah, text):
+    assert "emergency" not in [note["code"] for note in ask(text)["notes"]]
 
 
 def test_incident_card_shows_the_childs_health_alerts(ask, noah):
