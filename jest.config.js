@@ -33,7 +33,6 @@ const sharedConfig = {
   },
   // renderRouter turns fake timers on. Node's streams, and so msw, need the excluded functions.
   fakeTimers: {
-    advanceTimers: true,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
   },
 };

@@ -75,6 +75,14 @@ test.describe('signed out', () => {
   });
 });
 
+async function enableSharedDevice(page, app, pin) {
+  await app.navigate('/settings');
+  await page.getByRole('button', { name: /Shared device/ }).click();
+  await page.getByRole('button', { name: 'Turn on and choose a PIN' }).click();
+  await choosePin(page, pin);
+  await expect(page.getByTestId('chat-screen')).toBeVisible();
+}
+
 test('a session ended on the server returns to sign-in with an explanation', async ({
   page,
   app,
@@ -93,10 +101,7 @@ test("a shared device keeps each user's chat and permissions apart", async ({ pa
   const managerRequest = 'Who is on leave today?';
   await app.signIn('priya.nair');
   await sendRequest(page, managerRequest);
-  await app.navigate('/settings');
-  await page.getByRole('button', { name: /Shared device/ }).click();
-  await page.getByRole('button', { name: 'Turn on and choose a PIN' }).click();
-  await choosePin(page, '2580');
+  await enableSharedDevice(page, app, '2580');
 
   await page.getByRole('button', { name: 'Lock', exact: true }).click();
   await page.getByRole('button', { name: "I'm not on the list" }).click();
@@ -115,4 +120,18 @@ test("a shared device keeps each user's chat and permissions apart", async ({ pa
   await enterPin(page, '2580');
   await expect(page.getByTestId('current-user-bar')).toContainText('Priya Nair');
   await expect(page.getByText(managerRequest)).toBeVisible();
+});
+
+test('a half-written incident is back after the device is unlocked', async ({ page, app }) => {
+  const description = 'Tripped on the edge of the sandpit';
+  await app.signIn('priya.nair');
+  await enableSharedDevice(page, app, '2580');
+  await app.navigate('/incident');
+  await page.getByLabel('What happened').fill(description);
+
+  await page.getByRole('button', { name: 'Lock', exact: true }).click();
+  await page.getByRole('button', { name: 'Priya Nair' }).click();
+  await enterPin(page, '2580');
+
+  await expect(page.getByLabel('What happened')).toHaveValue(description);
 });

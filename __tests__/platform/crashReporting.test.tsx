@@ -1,7 +1,10 @@
 import { getCrashlytics } from '@react-native-firebase/crashlytics';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { minutesToMilliseconds } from 'date-fns';
+import { router } from 'expo-router';
 
-import { mockApiError, renderApp, renderWithProviders } from '@/__tests__/support';
+import { advanceIdleTime, renderSharedDevice } from '@/__tests__/auth/sharedDevice';
+import { mockApiError, pressButton, renderApp, renderWithProviders } from '@/__tests__/support';
 import { MoreMenu } from '@/components/card/settings/MoreMenu';
 import { crashReporter } from '@/services/native/crashReporter';
 import { apiPatch } from '@/utils/api/requests';
@@ -58,11 +61,21 @@ describe('a screen that throws', () => {
     expect(services.crashReporter.errors).toContain(renderError);
   });
 
+  test('does not stop a shared device from locking', async () => {
+    await renderSharedDevice();
+    act(() => router.navigate('/more'));
+    await advanceIdleTime(minutesToMilliseconds(15));
+
+    await pressButton('Restart');
+
+    expect(await screen.findByText("Who's this?")).toBeOnTheScreen();
+  });
+
   test('offers a restart that keeps the session', async () => {
     await renderApp({ url: '/more' });
     MoreMenu.mockReturnValue(null);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Restart' }));
+    await pressButton('Restart');
 
     expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
   });

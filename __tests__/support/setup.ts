@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 
 import { setApiBaseUrl, setSessionToken } from '@/utils/api/client';
 import { closeQueryCache } from '@/utils/api/queryCache';
@@ -36,7 +36,6 @@ beforeEach(async () => {
 
 // A late response would otherwise start a cache write that outlives the test file's fake clock.
 afterEach(() => {
-  cleanup();
   setSessionToken(null);
   closeQueryCache();
   jest.clearAllTimers();
