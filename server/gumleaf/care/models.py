@@ -1,5 +1,6 @@
 from django.db import models
 
+from gumleaf.centres.models import Centre
 from gumleaf.common.models import Record
 from gumleaf.families.models import Child
 
@@ -43,6 +44,8 @@ class MealType(models.TextChoices):
 
 
 class CareEvent(Record):
+    # With its own index, the planner would read a centre's whole history to find one room's day.
+    centre = models.ForeignKey(Centre, models.PROTECT, related_name="+", db_index=False)
     child = models.ForeignKey(Child, models.PROTECT, related_name="+", db_index=False)
     type = models.CharField(max_length=20, choices=CareEventType)
     detail = models.CharField(max_length=20, choices=CareDetail, blank=True)

@@ -108,7 +108,6 @@ REST_FRAMEWORK: dict[str, Any] = {
     "EXCEPTION_HANDLER": "gumleaf.common.exception_handler.handle_exception",
     "NUM_PROXIES": 0,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
-    "TIME_FORMAT": "%H:%M",
     # An error may quote input, and a lone surrogate can be escaped but not encoded as UTF-8.
     "UNICODE_JSON": False,
 }

@@ -62,6 +62,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
 }
+# The default cost assumes spinning disks, and makes one centre's joins scan every centre's rows.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c random_page_cost=1.1")
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 
 REDIS_URL = get_required_variable("REDIS_URL")

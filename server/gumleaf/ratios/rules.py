@@ -3,6 +3,7 @@
 import datetime as dt
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 
 from django.db.models import Case, DateField, F, Func, Value, When
 
@@ -29,6 +30,7 @@ def load_rule_table(centres: Sequence[Centre]) -> RuleTable:
     return RuleTable(list(rules.order_by("effective_from")))
 
 
+@cache
 def build_age_band_expression() -> Case:
     """Return the age band of a row's `child` on the row's `date`, for use in annotate().
 

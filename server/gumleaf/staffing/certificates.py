@@ -24,7 +24,7 @@ def list_unrenewed_certificates(
         expires_on__gt=OuterRef("expires_on"),
     )
     certificates = Certificate.objects.filter(
-        build_active_member_condition(),
+        build_active_member_condition(centres),
         ~Exists(renewals),
         centre__in=centres,
         expires_on__lte=expires_by,

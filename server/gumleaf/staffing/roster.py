@@ -104,7 +104,7 @@ def _load_leave(dates_by_centre: Mapping[Centre, list[dt.date]], user_filter: Q)
     all_dates = {date for dates in dates_by_centre.values() for date in dates}
     rows = Leave.objects.filter(
         user_filter,
-        build_active_member_condition(),
+        build_active_member_condition(list(dates_by_centre)),
         centre__in=list(dates_by_centre),
         starts_on__lte=max(all_dates),
         ends_on__gte=min(all_dates),
@@ -133,7 +133,7 @@ def _load_shifts(
         .annotate(
             room_name=F("room__name"),
             staff_name=F("user__display_name"),
-            is_member=build_active_member_condition(),
+            is_member=build_active_member_condition(list(dates_by_centre)),
         )
         .order_by("starts_at", "ends_at", "staff_name")
     )

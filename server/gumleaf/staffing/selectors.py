@@ -1,6 +1,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from gumleaf.accounts.models import CentreMembership
 from gumleaf.centres.models import Centre
 from gumleaf.centres.selectors import build_day_filter
@@ -9,13 +11,19 @@ from gumleaf.staffing.roster import get_roster_days, get_user_room_ids, select_c
 from gumleaf.staffing.schemas import RosterShift
 
 
-def list_open_staff_intervals(centres: Sequence[Centre]) -> list[StaffInterval]:
-    """Return one interval, with its user and attendance, for each staff member on site now."""
-    return list(
-        StaffInterval.objects.filter(build_day_filter(centres), ended_at=None).select_related(
-            "user", "attendance"
-        )
+def select_staff_intervals(centres: Sequence[Centre]) -> QuerySet[StaffInterval]:
+    """Return today's intervals in time order, with the user's name, room name and sign-in time."""
+    own_fields = ("centre_id", "activity", "started_at", "ended_at")
+    return (
+        StaffInterval.objects.filter(build_day_filter(centres))
+        .select_related("user", "room", "attendance")
+        .only(*own_fields, "user__display_name", "room__name", "attendance__sign_in_at")
     )
+
+
+def list_open_staff_intervals(centres: Sequence[Centre]) -> list[StaffInterval]:
+    """Return one interval for each staff member on site now."""
+    return list(select_staff_intervals(centres).filter(ended_at=None))
 
 
 def list_current_responsible_persons(centres: Sequence[Centre]) -> list[ResponsiblePersonLog]:

@@ -62,6 +62,8 @@ class CorrectionTool(ToolDefinition):
                 attendance_day = context.pop_attendance_day(original.child, original.date)
                 void_attendance_event(original, context.user, replacement, attendance_day)
                 validate_no_orphaned_care(original.child, day, attendance_day)
+        # The outbox would otherwise load this user again for each record.
+        original.voided_by = context.user
         return [original, replacement] if replacement else [original]
 
 

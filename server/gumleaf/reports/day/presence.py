@@ -10,22 +10,19 @@ from django.db.models import Q
 from gumleaf.attendance.models import Attendance, AttendanceInterval
 from gumleaf.centres.clock import get_local_date
 from gumleaf.centres.models import Centre
-from gumleaf.centres.selectors import build_day_filter
 from gumleaf.common.collections import group_by
 from gumleaf.reports.day.schemas import StaffPresence
 from gumleaf.staffing.models import StaffActivity, StaffAttendance, StaffInterval
 from gumleaf.staffing.schemas import ForgottenSignOut
+from gumleaf.staffing.selectors import select_staff_intervals
 
 # Long enough to span a centre's summer closure.
 SIGN_OUT_LOOKBACK = dt.timedelta(days=30)
 
 
 def get_staff_intervals(centres: Sequence[Centre]) -> defaultdict[UUID, list[StaffInterval]]:
-    """Map centre id to today's intervals in time order, with user, room and attendance."""
-    intervals = StaffInterval.objects.filter(build_day_filter(centres))
-    return group_by(
-        intervals.select_related("user", "room", "attendance"), lambda interval: interval.centre_id
-    )
+    """Map centre id to today's intervals in time order."""
+    return group_by(select_staff_intervals(centres), lambda interval: interval.centre_id)
 
 
 def describe_presence(open_interval: StaffInterval) -> StaffPresence:

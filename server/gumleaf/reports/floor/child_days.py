@@ -30,8 +30,10 @@ def load_child_days(
     recent_nappies = CareEvent.objects.filter(
         child=OuterRef("id"), type=CareEventType.NAPPY, date__gte=(now - NAPPY_HISTORY).date()
     )
-    children = Child.objects.filter(child_filter or Q(), centre__in=centres).annotate(
-        has_recent_nappy=Exists(recent_nappies)
+    children = (
+        Child.objects.filter(child_filter or Q(), centre__in=centres)
+        .only("centre_id", "room_id", "first_name", "last_name", "date_of_birth", "is_active")
+        .annotate(has_recent_nappy=Exists(recent_nappies))
     )
     day_filter = build_day_filter(centres, date)
     if child_filter:

@@ -29,6 +29,7 @@ def get_task_interval(centre: Centre, task: CareTask) -> dt.timedelta:
 @dataclass(frozen=True, kw_only=True)
 class ChildDay:
     centre: Centre
+    # Has only the fields that load_child_days selects. Reading another costs a query.
     child: Child
     date: dt.date
     now: dt.datetime
