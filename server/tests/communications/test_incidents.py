@@ -77,9 +77,21 @@ def test_serious_incident_names_the_responsible_person(propose_send, incident, m
     assert note["title"] == "Tell the Responsible Person, Priya Nair, now."
 
 
+def test_responsible_person_is_not_told_to_tell_themselves(
+    propose_send, incident, room_leader, room
+):
+    sign_in_staff(room_leader, room)
+    add_staff_event(room_leader, StaffEventType.RESPONSIBLE_PERSON, "07:05")
+
+    card = propose_send(replace(incident, first_aid="Called an ambulance"))
+
+    assert find_note(card, "serious_incident")["title"].startswith("You're the Responsible Person")
+
+
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        ("he choked on a grape", "breathing difficulty"),
         ("we rang triple zero", "an ambulance"),
         ("Mum took her to hospital", "hospital"),
         ("hit the back of his head", "a head injury"),

@@ -4,6 +4,7 @@ from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.topics import Topic
 from gumleaf.assistant.wording import format_names, format_subject
 from gumleaf.centres.schemas import CentreReference
+from gumleaf.families.models import FamilyAccount
 from gumleaf.families.schemas import ContactSheet
 from gumleaf.families.selectors import build_contacts_reports
 
@@ -28,18 +29,20 @@ def answer_contacts(request: ReadRequest) -> Reply:
 def answer_balance(request: ReadRequest) -> Reply:
     """The reply is stored, so it states no amount, nor whether a family owes."""
     if not request.children:
+        # With no account, the card says so itself.
+        has_accounts = FamilyAccount.objects.filter(centre__in=request.centres).exists()
         return Reply(
-            lines=["Here are the family balances, highest amount first."],
+            lines=["Here are the family balances, highest amount first."] if has_accounts else [],
             cards=[
                 BalanceCard(centre=CentreReference.from_centre(centre), child_id=None)
                 for centre in request.centres
             ],
         )
-    names = format_names([child.full_name for child in request.children])
+    names = format_names([child.full_name for child in request.children if child.family_account_id])
     # Siblings share an account.
     children = {child.family_account_id or child.id: child for child in request.children}.values()
     return Reply(
-        lines=[f"Here's the family balance for {names}."],
+        lines=[f"Here's the family balance for {names}."] if names else [],
         cards=[
             BalanceCard(centre=CentreReference.from_centre(child.centre), child_id=child.id)
             for child in children

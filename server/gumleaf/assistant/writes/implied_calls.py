@@ -31,8 +31,11 @@ def apply_implied_calls(
     membership = scope.selected_membership
     if membership is None or interpretation.is_correction:
         return interpretation
-    calls = interpretation.calls
-    if Topic.CORRECTION in find_topics(text):
+    calls, topics = interpretation.calls, find_topics(text)
+    if Topic.HAZARD in topics:
+        # In "there's smoke in the kitchen", the location is the hazard's and not the user's.
+        calls = tuple(call for call in calls if call.tool != Tool.MOVE_STAFF)
+    if Topic.CORRECTION in topics:
         calls = tuple(_convert_restated_time(call, membership) for call in calls)
     return replace(interpretation, calls=_add_staff_sign_in(calls, membership))
 

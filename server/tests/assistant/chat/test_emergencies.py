@@ -35,6 +35,10 @@ def test_medical_emergency_leads_with_call_000(ask, noah, text):
     assert ask(text)["notes"][0]["title"] == "In an emergency, call 000."
 
 
+def test_hazards_location_is_not_a_room_move(ask):
+    assert [card["type"] for card in ask("there's smoke in the kitchen")["cards"]] == ["link"]
+
+
 def test_emergency_is_not_answered_with_unrelated_suggestions(ask):
     reply = ask("call 000")
 

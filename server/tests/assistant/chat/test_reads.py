@@ -122,6 +122,11 @@ def test_unattended_shift_is_late_until_it_ends(
     assert ask_as_manager("Which staff are late?")["text"] == expected_answer
 
 
+@pytest.mark.parametrize("text", ["Who owes money?", "What's the balance for Ava's family?"])
+def test_balance_is_not_announced_without_a_family_account(ask_as_manager, child, text):
+    assert ask_as_manager(text)["text"] == ""
+
+
 def test_breach_states_the_shortfall(ask, room):
     create_present_children(room, 5)
 
