@@ -72,7 +72,7 @@ class RecordItem:
     occurred_at: dt.datetime | None
     destination_room_name: str | None
     skip_reason: SkipReason | None
-    # The contacts authorised to collect, on a sign-out.
+    # On a sign-out: the contacts authorised to collect, and the chosen contact.
     collectors: list[Collector]
     # The record that a correction changes.
     original: TimelineEntry | None

@@ -71,7 +71,7 @@ def _resolve_collector(
     item.collectors = [
         Collector(contact_id=contact.id, name=contact.name, relation=contact.relation)
         for contact in contacts
-        if contact.is_authorised_collector
+        if contact.is_authorised_collector or contact.id == arguments.collected_by_contact_id
     ]
     item.notes += child_notes.build_restriction_notes(contacts)
 
