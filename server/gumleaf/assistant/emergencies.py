@@ -23,7 +23,7 @@ _MISSING_CHILD_PATTERN = re.compile(
     r"\b((cant|cannot|couldnt) (find|locate)|lost) (a |one )?child\b"
     r"(?! (in|on) the (app|list|system))"
     r"|\bchilds? (is |has |went )?(gone )?(missing|lost)\b"
-    r"(?! (an?|his|her|their|the|some|one|mum|dad)\b)"
+    r"(?! (an?|his|her|their|the|some|one|mum|dad|without)\b)"
     r"|\bchilds? (is |has )?(unaccounted|escaped|got out the|ran off|run off|wandered off)\b"
     r"|\b(missing|lost) (a )?child\b"
 )

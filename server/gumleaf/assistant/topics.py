@@ -1,5 +1,6 @@
 """Finds what a request is about, which selects the sentence or note that leads its reply."""
 
+import re
 from enum import StrEnum, auto
 from pathlib import Path
 
@@ -51,6 +52,8 @@ _PHRASES_BY_TOPIC = {
 
 
 def find_topics(text: str) -> frozenset[Topic]:
+    # Otherwise "$1,000" would contain the emergency number.
+    text = re.sub(r"(?<=\d),(?=\d)", "", text)
     padded_text = f" {' '.join(split_words(text))} "
     return frozenset(
         topic

@@ -9,6 +9,7 @@ from tests.accounts.sign_in import (
     derive_wrong_code,
     get_last_sms_code,
     post_login,
+    post_resend,
     post_verify,
     post_wrong_sms_codes,
     start_login,
@@ -52,6 +53,14 @@ def test_locked_account_gets_no_new_challenge(sms_user, clock):
     clock.shift(dt.timedelta(minutes=14, seconds=59))
 
     assert start_login(sms_user)["code"] == "account_locked"
+
+
+def test_locked_account_is_sent_no_new_code(sms_user, clock):
+    challenge = start_login(sms_user)
+    post_wrong_sms_codes(challenge, 5)
+    clock.shift(dt.timedelta(minutes=1))
+
+    assert post_resend(challenge).json()["code"] == "account_locked"
 
 
 def test_lockout_is_not_revealed_without_the_password(sms_user):

@@ -1,5 +1,7 @@
 import datetime as dt
 
+import pytest
+
 from gumleaf.attendance.models import Attendance, AttendanceEvent, AttendanceEventType
 from gumleaf.attendance.selectors import get_absent_child_ids, list_open_intervals
 from gumleaf.care.models import CareEventType
@@ -145,6 +147,14 @@ def test_sign_out_saves_the_collector(save_card, present_child):
 
     sign_out = AttendanceEvent.objects.get(type=AttendanceEventType.SIGN_OUT)
     assert sign_out.collected_by == "Kate Thompson"
+
+
+@pytest.mark.parametrize("values", [{"can_collect": False}, {"collection_restriction": "Order."}])
+def test_choosing_a_contact_who_may_not_collect_has_a_note(propose_card, present_child, values):
+    contact = ContactFactory(child=present_child, **values)
+    item = build_item("sign_out_child", present_child, collectedByContactId=str(contact.id))
+
+    assert "unauthorised_collector" in get_note_codes(propose_card(item))
 
 
 def test_unlisted_collector_has_a_note(propose_card, present_child):

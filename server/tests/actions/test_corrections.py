@@ -127,6 +127,15 @@ def test_update_applies_the_bottle_limit(propose_card, bottle):
     assert get_field_errors(card) == [("amountMl", "amount_out_of_range")]
 
 
+def test_no_kind_of_record_can_be_updated_to_a_future_time(propose_card, bottle, educator, room):
+    child_sign_in = sign_in_child(ChildFactory(room=room), recorded_by=educator.user)
+    records = [bottle, child_sign_in, sign_in_staff(educator, room)]
+
+    card = propose_card(*(build_update_item(record, time="10:01") for record in records))
+
+    assert get_field_errors(card) == [("time", "future_time")] * 3
+
+
 def test_update_without_a_change_cannot_be_confirmed(propose_card, bottle):
     assert get_field_errors(propose_card(build_update_item(bottle))) == [("recordId", "unchanged")]
 

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from gumleaf.actions.models import PendingAction
 from gumleaf.care.models import CareEvent, CareEventType
 from gumleaf.centre_system.models import OutboxEntry
 from tests.action_requests import (
@@ -86,6 +87,14 @@ def test_card_expires_at_local_midnight(educator_client, propose_card, present_c
     clock.move_to(to_instant("00:00", TODAY + dt.timedelta(days=1)))
 
     assert post_confirm(educator_client, card).json()["code"] == "action_expired"
+
+
+def test_expired_card_cannot_be_edited(educator_client, bottle_card):
+    PendingAction.objects.update(expires_at=NOW)
+
+    response = patch_records(educator_client, bottle_card, *get_items(bottle_card))
+
+    assert response.json()["code"] == "action_expired"
 
 
 def test_confirm_saves_the_edited_value(educator_client, bottle_card, present_child):

@@ -1,5 +1,7 @@
 import datetime as dt
 
+import pytest
+
 from gumleaf.attendance.models import Attendance
 from gumleaf.care.selectors import load_care_day
 from tests.action_requests import build_item, get_field_errors, propose_records, save_records
@@ -8,8 +10,9 @@ from tests.clock import YESTERDAY, to_instant
 from tests.factories import ChildFactory, MembershipFactory
 
 
-def test_future_time_is_refused(propose_card, present_child):
-    card = propose_card(build_item("sign_out_child", present_child, time="17:30"))
+@pytest.mark.parametrize("time", ["10:01", "17:30"])
+def test_future_time_is_refused(propose_card, present_child, time):
+    card = propose_card(build_item("sign_out_child", present_child, time=time))
 
     assert get_field_errors(card) == [("time", "future_time")]
 

@@ -23,8 +23,9 @@ from gumleaf.assistant.writes.items import RecordDraft, get_stated_values, selec
 from gumleaf.attendance.models import AttendanceEvent
 from gumleaf.care.models import CareEvent
 from gumleaf.centres.selectors import build_day_filter
+from gumleaf.common.errors import AccessDeniedError
 from gumleaf.common.text import join_names
-from gumleaf.reports.floor.timeline import TimelineRecord
+from gumleaf.reports.floor.timeline import TimelineRecord, can_correct_record
 from gumleaf.staffing.models import StaffEvent
 
 _TOOLS_BY_RECORD_TYPE: dict[str, ToolDefinition] = {
@@ -79,6 +80,8 @@ def build_saved_record_draft(
             draft.reply.lines.append(f"I can't find a saved {kind}record for {name} {day}.")
         elif len(latest_records) > 1:
             draft.reply.extend(_ask_for_child(call, request_text, child, scope))
+        elif not can_correct_record(membership, *latest_records.values()):
+            draft.reply.lines += [AccessDeniedError().message, "Ask a room leader to change it."]
         else:
             draft.items.append(_build_item(call, *latest_records.values()))
     return draft

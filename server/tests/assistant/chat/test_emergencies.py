@@ -52,6 +52,7 @@ def test_emergency_is_not_answered_with_unrelated_suggestions(ask):
         "Who is Noah's emergency contact?",
         "I can't find Noah's hat",
         "Noah is missing a sock",
+        "Log a ticket, an invoice is $1,000 too high",
     ],
 )
 def test_routine_request_is_not_an_emergency(ask, noah, text):
