@@ -156,7 +156,7 @@ paths:
   /actions/{id}/undo:
     post:
       operationId: actions_undo_create
-      description: Propose a new action that voids the records that this one saved.
+      description: Propose a new action that reverses this one.
       parameters:
       - in: path
         name: id
@@ -367,6 +367,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /capabilities:
+    get:
+      operationId: capabilities_retrieve
+      parameters:
+      - in: query
+        name: centreId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to get every centre where the user has the permission.
+      tags:
+      - capabilities
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Capabilities'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /centres:
     get:
       operationId: centres_list
@@ -382,6 +409,63 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /chat:
+    post:
+      operationId: chat_create
+      description: 'Answer a request. A write is only proposed: confirming its action
+        saves it.'
+      tags:
+      - chat
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChatRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatReply'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /chat/messages:
+    get:
+      operationId: chat_messages_retrieve
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 1
+          format: int64
+        description: nextCursor of the previous page.
+      tags:
+      - chat
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatHistoryPage'
           description: ''
         default:
           description: An error with a stable code.
@@ -761,6 +845,683 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /sync/balances:
+    post:
+      operationId: sync_balances_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncBalancesBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/balances/remove:
+    post:
+      operationId: sync_balances_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/bookings:
+    post:
+      operationId: sync_bookings_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncBookingsBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/bookings/remove:
+    post:
+      operationId: sync_bookings_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/certificates:
+    post:
+      operationId: sync_certificates_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncCertificatesBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/certificates/remove:
+    post:
+      operationId: sync_certificates_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/child-attendance:
+    post:
+      operationId: sync_child_attendance_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncChildAttendanceBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/child-attendance/remove:
+    post:
+      operationId: sync_child_attendance_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/children:
+    post:
+      operationId: sync_children_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncChildrenBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/children/remove:
+    post:
+      operationId: sync_children_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/contacts:
+    post:
+      operationId: sync_contacts_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncContactsBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/contacts/remove:
+    post:
+      operationId: sync_contacts_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/health-alerts:
+    post:
+      operationId: sync_health_alerts_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncHealthAlertsBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/health-alerts/remove:
+    post:
+      operationId: sync_health_alerts_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/heartbeat:
+    post:
+      operationId: sync_heartbeat_create
+      description: Report that the centre system has sent everything up to now.
+      tags:
+      - sync
+      security:
+      - syncKey: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/leave:
+    post:
+      operationId: sync_leave_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncLeaveBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/leave/remove:
+    post:
+      operationId: sync_leave_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/responsible-person:
+    post:
+      operationId: sync_responsible_person_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncResponsiblePersonBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/responsible-person/remove:
+    post:
+      operationId: sync_responsible_person_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/shifts:
+    post:
+      operationId: sync_shifts_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncShiftsBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/shifts/remove:
+    post:
+      operationId: sync_shifts_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/staff:
+    post:
+      operationId: sync_staff_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncStaffBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/staff-attendance:
+    post:
+      operationId: sync_staff_attendance_create
+      description: Create or update rows. Valid rows are saved even when others fail.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncStaffAttendanceBatch'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/staff-attendance/remove:
+    post:
+      operationId: sync_staff_attendance_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/staff/remove:
+    post:
+      operationId: sync_staff_remove_create
+      description: Remove rows by external id. Children and staff are deactivated,
+        and events voided.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRemoval'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncBatchResult'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /team:
     get:
       operationId: team_list
@@ -789,6 +1550,32 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/TeamReport'
+          description: ''
+        default:
+          description: An error with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /transcriptions:
+    post:
+      operationId: transcriptions_create
+      tags:
+      - transcriptions
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/TranscriptionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transcription'
           description: ''
         default:
           description: An error with a stable code.
@@ -860,6 +1647,18 @@ components:
       - state
       - userName
       - version
+    ActionCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - action
+          type: string
+        action:
+          $ref: '#/components/schemas/Action'
+      required:
+      - action
+      - type
     ActionConfirmation:
       type: object
       properties:
@@ -953,7 +1752,8 @@ components:
           nullable: true
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
           nullable: true
         tool:
           enum:
@@ -973,7 +1773,8 @@ components:
           nullable: true
         arrivalTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
           nullable: true
         collectedByContactId:
           type: string
@@ -994,6 +1795,23 @@ components:
       required:
       - secret
       - uri
+    BalanceCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - balance
+          type: string
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        childId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - centre
+      - childId
+      - type
     BalanceReport:
       type: object
       properties:
@@ -1009,6 +1827,52 @@ components:
       - accounts
       - centre
       - totalOwingCents
+    BreakCoverageCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - breakCoverage
+          type: string
+        report:
+          $ref: '#/components/schemas/BreakCoverageReport'
+      required:
+      - report
+      - type
+    BreakCoverageReport:
+      type: object
+      properties:
+        centre:
+          $ref: '#/components/schemas/CentreReference'
+        generatedAt:
+          type: string
+          format: date-time
+        isCovered:
+          type: boolean
+        answer:
+          $ref: '#/components/schemas/Note'
+        coverOptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoverOption'
+      required:
+      - answer
+      - centre
+      - coverOptions
+      - generatedAt
+      - isCovered
+    BriefingCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - briefing
+          type: string
+        report:
+          $ref: '#/components/schemas/BriefingReport'
+      required:
+      - report
+      - type
     BriefingFlag:
       type: object
       properties:
@@ -1095,6 +1959,125 @@ components:
       - isWholeCentre
       - rooms
       - today
+    Capabilities:
+      type: object
+      properties:
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/CapabilityGroup'
+        starters:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+        quickChips:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+        speechHints:
+          type: array
+          items:
+            type: string
+        canTranscribe:
+          type: boolean
+      required:
+      - canTranscribe
+      - groups
+      - quickChips
+      - speechHints
+      - starters
+    CapabilitiesCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - capabilities
+          type: string
+        examples:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+      required:
+      - examples
+      - type
+    Capability:
+      type: object
+      properties:
+        tool:
+          enum:
+          - sign_in_child
+          - sign_out_child
+          - move_child
+          - mark_child_absent
+          - record_child_return
+          - record_nappy
+          - record_toilet
+          - start_sleep
+          - end_sleep
+          - record_rest
+          - record_sleep_check
+          - record_meal
+          - record_bottle
+          - record_sunscreen
+          - record_headcount
+          - void_record
+          - update_record
+          - sign_in_staff
+          - sign_out_staff
+          - start_break
+          - end_break
+          - move_staff
+          - set_responsible_person
+          - create_message_draft
+          - create_incident_draft
+          - create_ticket
+          - get_ratios
+          - check_break_coverage
+          - get_responsible_person
+          - get_briefing
+          - get_room_summary
+          - get_attendance
+          - get_due_care_tasks
+          - get_child_status
+          - get_health_alerts
+          - get_roster
+          - get_team
+          - get_contacts
+          - get_balance
+          - search_help
+          - list_capabilities
+          - switch_centre
+          type: string
+        title:
+          type: string
+        examples:
+          type: array
+          items:
+            type: string
+      required:
+      - examples
+      - title
+      - tool
+    CapabilityGroup:
+      type: object
+      properties:
+        group:
+          enum:
+          - care
+          - attendance
+          - ratios
+          - myDay
+          - families
+          - management
+          - help
+          type: string
+        capabilities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Capability'
+      required:
+      - capabilities
+      - group
     CareArguments:
       type: object
       properties:
@@ -1136,7 +2119,8 @@ components:
           nullable: true
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
           nullable: true
         tool:
           enum:
@@ -1212,6 +2196,194 @@ components:
       - name
       - state
       - timezone
+    CentreSelection:
+      type: object
+      properties:
+        centreId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - centreId
+    ChatHistoryPage:
+      type: object
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+        nextCursor:
+          type: integer
+          nullable: true
+      required:
+      - messages
+      - nextCursor
+    ChatMessage:
+      type: object
+      properties:
+        id:
+          type: integer
+        role:
+          enum:
+          - user
+          - assistant
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        text:
+          type: string
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+        cards:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/ActionCard'
+            - $ref: '#/components/schemas/RatioCard'
+            - $ref: '#/components/schemas/BreakCoverageCard'
+            - $ref: '#/components/schemas/BriefingCard'
+            - $ref: '#/components/schemas/SummaryCard'
+            - $ref: '#/components/schemas/RosterCard'
+            - $ref: '#/components/schemas/TeamCard'
+            - $ref: '#/components/schemas/RoomStatusCard'
+            - $ref: '#/components/schemas/ChildStatusCard'
+            - $ref: '#/components/schemas/ContactsCard'
+            - $ref: '#/components/schemas/BalanceCard'
+            - $ref: '#/components/schemas/HelpCard'
+            - $ref: '#/components/schemas/CapabilitiesCard'
+            - $ref: '#/components/schemas/LinkCard'
+            discriminator:
+              propertyName: type
+              mapping:
+                action: '#/components/schemas/ActionCard'
+                ratios: '#/components/schemas/RatioCard'
+                responsiblePerson: '#/components/schemas/RatioCard'
+                breakCoverage: '#/components/schemas/BreakCoverageCard'
+                briefing: '#/components/schemas/BriefingCard'
+                summary: '#/components/schemas/SummaryCard'
+                roster: '#/components/schemas/RosterCard'
+                team: '#/components/schemas/TeamCard'
+                attendance: '#/components/schemas/RoomStatusCard'
+                dueCare: '#/components/schemas/RoomStatusCard'
+                healthAlerts: '#/components/schemas/RoomStatusCard'
+                childStatus: '#/components/schemas/ChildStatusCard'
+                contacts: '#/components/schemas/ContactsCard'
+                balance: '#/components/schemas/BalanceCard'
+                help: '#/components/schemas/HelpCard'
+                capabilities: '#/components/schemas/CapabilitiesCard'
+                link: '#/components/schemas/LinkCard'
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+      required:
+      - cards
+      - createdAt
+      - id
+      - notes
+      - role
+      - suggestions
+      - text
+    ChatReply:
+      type: object
+      properties:
+        id:
+          type: integer
+        role:
+          enum:
+          - user
+          - assistant
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        text:
+          type: string
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+        cards:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/ActionCard'
+            - $ref: '#/components/schemas/RatioCard'
+            - $ref: '#/components/schemas/BreakCoverageCard'
+            - $ref: '#/components/schemas/BriefingCard'
+            - $ref: '#/components/schemas/SummaryCard'
+            - $ref: '#/components/schemas/RosterCard'
+            - $ref: '#/components/schemas/TeamCard'
+            - $ref: '#/components/schemas/RoomStatusCard'
+            - $ref: '#/components/schemas/ChildStatusCard'
+            - $ref: '#/components/schemas/ContactsCard'
+            - $ref: '#/components/schemas/BalanceCard'
+            - $ref: '#/components/schemas/HelpCard'
+            - $ref: '#/components/schemas/CapabilitiesCard'
+            - $ref: '#/components/schemas/LinkCard'
+            discriminator:
+              propertyName: type
+              mapping:
+                action: '#/components/schemas/ActionCard'
+                ratios: '#/components/schemas/RatioCard'
+                responsiblePerson: '#/components/schemas/RatioCard'
+                breakCoverage: '#/components/schemas/BreakCoverageCard'
+                briefing: '#/components/schemas/BriefingCard'
+                summary: '#/components/schemas/SummaryCard'
+                roster: '#/components/schemas/RosterCard'
+                team: '#/components/schemas/TeamCard'
+                attendance: '#/components/schemas/RoomStatusCard'
+                dueCare: '#/components/schemas/RoomStatusCard'
+                healthAlerts: '#/components/schemas/RoomStatusCard'
+                childStatus: '#/components/schemas/ChildStatusCard'
+                contacts: '#/components/schemas/ContactsCard'
+                balance: '#/components/schemas/BalanceCard'
+                help: '#/components/schemas/HelpCard'
+                capabilities: '#/components/schemas/CapabilitiesCard'
+                link: '#/components/schemas/LinkCard'
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+        cancelledActionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        centreSelection:
+          allOf:
+          - $ref: '#/components/schemas/CentreSelection'
+          nullable: true
+        request:
+          $ref: '#/components/schemas/ChatMessage'
+      required:
+      - cancelledActionIds
+      - cards
+      - centreSelection
+      - createdAt
+      - id
+      - notes
+      - request
+      - role
+      - suggestions
+      - text
+    ChatRequest:
+      type: object
+      properties:
+        text:
+          type: string
+        centreId:
+          type: string
+          format: uuid
+          nullable: true
+        requestId:
+          type: string
+          format: uuid
+      required:
+      - text
     ChildDaySummary:
       type: object
       properties:
@@ -1229,7 +2401,8 @@ components:
           nullable: true
         usualLeave:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
         isSignOutMissing:
           type: boolean
         care:
@@ -1318,11 +2491,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/HealthAlertSummary'
+        hasCollectionRestriction:
+          type: boolean
       required:
       - ageMonths
       - asleepSince
       - dueTasks
       - firstName
+      - hasCollectionRestriction
       - healthAlerts
       - id
       - lastFeed
@@ -1332,6 +2508,18 @@ components:
       - presence
       - signedInAt
       - signedOutAt
+    ChildStatusCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - childStatus
+          type: string
+        report:
+          $ref: '#/components/schemas/ChildStatusReport'
+      required:
+      - report
+      - type
     ChildStatusReport:
       type: object
       properties:
@@ -1424,6 +2612,18 @@ components:
       - name
       - phone
       - relation
+    ContactsCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - contacts
+          type: string
+        report:
+          $ref: '#/components/schemas/ContactsReport'
+      required:
+      - report
+      - type
     ContactsReport:
       type: object
       properties:
@@ -1480,7 +2680,8 @@ components:
           nullable: true
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
           nullable: true
         tool:
           enum:
@@ -1493,6 +2694,32 @@ components:
       required:
       - recordId
       - tool
+    CoverOption:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        activity:
+          enum:
+          - inRoom
+          - onBreak
+          - nonContact
+          type: string
+        roomName:
+          type: string
+          nullable: true
+        since:
+          type: string
+          format: date-time
+      required:
+      - activity
+      - id
+      - name
+      - roomName
+      - since
     CurrentUser:
       type: object
       properties:
@@ -1740,6 +2967,18 @@ components:
       - sources
       - steps
       - summary
+    HelpCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - help
+          type: string
+        answer:
+          $ref: '#/components/schemas/HelpAnswer'
+      required:
+      - answer
+      - type
     HelpSource:
       type: object
       properties:
@@ -1823,7 +3062,8 @@ components:
           nullable: true
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
           nullable: true
         location:
           type: string
@@ -1840,6 +3080,22 @@ components:
       required:
       - description
       - kind
+    LinkCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - link
+          type: string
+        screen:
+          enum:
+          - emergencyRoll
+          - families
+          - room
+          type: string
+      required:
+      - screen
+      - type
     LoginChallenge:
       type: object
       properties:
@@ -2090,6 +3346,19 @@ components:
       - requiredCount
       - spareCount
       - status
+    RatioCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - ratios
+          - responsiblePerson
+          type: string
+        report:
+          $ref: '#/components/schemas/RatioReport'
+      required:
+      - report
+      - type
     RatioReport:
       type: object
       properties:
@@ -2341,7 +3610,8 @@ components:
           nullable: true
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
           nullable: true
         tool:
           enum:
@@ -2481,6 +3751,20 @@ components:
       - dueTasks
       - nextSleepCheckAt
       - room
+    RoomStatusCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - attendance
+          - dueCare
+          - healthAlerts
+          type: string
+        report:
+          $ref: '#/components/schemas/RoomStatusReport'
+      required:
+      - report
+      - type
     RoomStatusReport:
       type: object
       properties:
@@ -2518,6 +3802,18 @@ components:
       - children
       - missingSignOutCount
       - room
+    RosterCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - roster
+          type: string
+        report:
+          $ref: '#/components/schemas/RosterReport'
+      required:
+      - report
+      - type
     RosterDay:
       type: object
       properties:
@@ -2720,7 +4016,8 @@ components:
           nullable: true
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
           nullable: true
         tool:
           enum:
@@ -2829,6 +4126,78 @@ components:
       - id
       - name
       - roomName
+    Suggestion:
+      type: object
+      properties:
+        label:
+          type: string
+        text:
+          type: string
+        tool:
+          enum:
+          - sign_in_child
+          - sign_out_child
+          - move_child
+          - mark_child_absent
+          - record_child_return
+          - record_nappy
+          - record_toilet
+          - start_sleep
+          - end_sleep
+          - record_rest
+          - record_sleep_check
+          - record_meal
+          - record_bottle
+          - record_sunscreen
+          - record_headcount
+          - void_record
+          - update_record
+          - sign_in_staff
+          - sign_out_staff
+          - start_break
+          - end_break
+          - move_staff
+          - set_responsible_person
+          - create_message_draft
+          - create_incident_draft
+          - create_ticket
+          - get_ratios
+          - check_break_coverage
+          - get_responsible_person
+          - get_briefing
+          - get_room_summary
+          - get_attendance
+          - get_due_care_tasks
+          - get_child_status
+          - get_health_alerts
+          - get_roster
+          - get_team
+          - get_contacts
+          - get_balance
+          - search_help
+          - list_capabilities
+          - switch_centre
+          type: string
+        centreId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - label
+      - text
+      - tool
+    SummaryCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - summary
+          type: string
+        report:
+          $ref: '#/components/schemas/SummaryReport'
+      required:
+      - report
+      - type
     SummaryReport:
       type: object
       properties:
@@ -2849,6 +4218,648 @@ components:
       - date
       - generatedAt
       - rooms
+    SyncBalance:
+      type: object
+      properties:
+        externalId:
+          type: string
+          nullable: true
+          description: The row's id in the centre system.
+          maxLength: 100
+        childExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        childName:
+          type: string
+          nullable: true
+          description: The full name, used without childExternalId.
+          maxLength: 121
+        childDateOfBirth:
+          type: string
+          format: date
+          nullable: true
+        name:
+          type: string
+          maxLength: 100
+        balance:
+          type: string
+          example: '184.50'
+          description: Dollars owing. A credit is negative.
+      required:
+      - balance
+      - name
+    SyncBalancesBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncBalance'
+          maxItems: 1000
+      required:
+      - rows
+    SyncBatchResult:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncRowResult'
+      required:
+      - results
+    SyncBooking:
+      type: object
+      properties:
+        externalId:
+          type: string
+          nullable: true
+          description: The row's id in the centre system.
+          maxLength: 100
+        childExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        childName:
+          type: string
+          nullable: true
+          description: The full name, used without childExternalId.
+          maxLength: 121
+        childDateOfBirth:
+          type: string
+          format: date
+          nullable: true
+        date:
+          type: string
+          format: date
+        room:
+          type: string
+          nullable: true
+          description: Defaults to the child's room.
+          maxLength: 100
+      required:
+      - date
+    SyncBookingsBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncBooking'
+          maxItems: 1000
+      required:
+      - rows
+    SyncCertificate:
+      type: object
+      properties:
+        externalId:
+          type: string
+          nullable: true
+          description: The row's id in the centre system.
+          maxLength: 100
+        staffExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        staffEmail:
+          type: string
+          nullable: true
+          maxLength: 254
+        staffName:
+          type: string
+          nullable: true
+          maxLength: 100
+        kind:
+          type: string
+          maxLength: 100
+        expiresOn:
+          type: string
+          format: date
+      required:
+      - expiresOn
+      - kind
+    SyncCertificatesBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncCertificate'
+          maxItems: 1000
+      required:
+      - rows
+    SyncChild:
+      type: object
+      properties:
+        externalId:
+          type: string
+          nullable: true
+          description: The row's id in the centre system.
+          maxLength: 100
+        firstName:
+          type: string
+          maxLength: 60
+        lastName:
+          type: string
+          maxLength: 60
+        dateOfBirth:
+          type: string
+          format: date
+        room:
+          type: string
+          description: The room's external id or name.
+          maxLength: 100
+        preferredName:
+          type: string
+          nullable: true
+          maxLength: 60
+        schoolStartDate:
+          type: string
+          format: date
+          nullable: true
+        usualArrival:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
+          nullable: true
+        usualDeparture:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
+          nullable: true
+        allergies:
+          type: string
+          nullable: true
+          maxLength: 200
+        medicalConditions:
+          type: string
+          nullable: true
+          maxLength: 200
+        dietaryNeeds:
+          type: string
+          nullable: true
+          maxLength: 200
+        isActive:
+          type: boolean
+          nullable: true
+      required:
+      - dateOfBirth
+      - firstName
+      - lastName
+      - room
+    SyncChildAttendanceBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncChildEvent'
+          maxItems: 1000
+      required:
+      - rows
+    SyncChildEvent:
+      type: object
+      properties:
+        externalId:
+          type: string
+          maxLength: 100
+        occurredAt:
+          type: string
+          format: date-time
+        childExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        childName:
+          type: string
+          nullable: true
+          description: The full name, used without childExternalId.
+          maxLength: 121
+        childDateOfBirth:
+          type: string
+          format: date
+          nullable: true
+        type:
+          enum:
+          - signIn
+          - signOut
+          - move
+          - return
+          - absence
+          type: string
+        room:
+          type: string
+          nullable: true
+          description: The room entered. An arrival defaults to the booked room.
+          maxLength: 100
+        collectedBy:
+          type: string
+          nullable: true
+          maxLength: 100
+      required:
+      - externalId
+      - occurredAt
+      - type
+    SyncChildrenBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncChild'
+          maxItems: 1000
+      required:
+      - rows
+    SyncContact:
+      type: object
+      properties:
+        externalId:
+          type: string
+          nullable: true
+          description: The row's id in the centre system.
+          maxLength: 100
+        childExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        childName:
+          type: string
+          nullable: true
+          description: The full name, used without childExternalId.
+          maxLength: 121
+        childDateOfBirth:
+          type: string
+          format: date
+          nullable: true
+        name:
+          type: string
+          maxLength: 100
+        relation:
+          type: string
+          maxLength: 40
+        phone:
+          type: string
+          nullable: true
+          maxLength: 100
+        email:
+          nullable: true
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        isParent:
+          type: boolean
+          nullable: true
+          description: Defaults to whether relation is a parent or guardian.
+        isEmergency:
+          type: boolean
+          nullable: true
+        canCollect:
+          type: boolean
+          nullable: true
+          description: Left out of a new contact, it follows isParent.
+        collectionRestriction:
+          type: string
+          nullable: true
+          maxLength: 300
+      required:
+      - name
+      - relation
+    SyncContactsBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncContact'
+          maxItems: 1000
+      required:
+      - rows
+    SyncHealthAlert:
+      type: object
+      properties:
+        externalId:
+          type: string
+          nullable: true
+          description: The row's id in the centre system.
+          maxLength: 100
+        childExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        childName:
+          type: string
+          nullable: true
+          description: The full name, used without childExternalId.
+          maxLength: 121
+        childDateOfBirth:
+          type: string
+          format: date
+          nullable: true
+        kind:
+          enum:
+          - allergy
+          - dietary
+          - medical
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        instructions:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - kind
+      - title
+    SyncHealthAlertsBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncHealthAlert'
+          maxItems: 1000
+      required:
+      - rows
+    SyncLeave:
+      type: object
+      properties:
+        externalId:
+          type: string
+          nullable: true
+          description: The row's id in the centre system.
+          maxLength: 100
+        staffExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        staffEmail:
+          type: string
+          nullable: true
+          maxLength: 254
+        staffName:
+          type: string
+          nullable: true
+          maxLength: 100
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+        type:
+          type: string
+          nullable: true
+          maxLength: 60
+      required:
+      - endsOn
+      - startsOn
+    SyncLeaveBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncLeave'
+          maxItems: 1000
+      required:
+      - rows
+    SyncRemoval:
+      type: object
+      properties:
+        externalIds:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          maxItems: 1000
+      required:
+      - externalIds
+    SyncResponsiblePerson:
+      type: object
+      description: The staff member takes over as Responsible Person at occurredAt.
+      properties:
+        externalId:
+          type: string
+          maxLength: 100
+        occurredAt:
+          type: string
+          format: date-time
+        staffExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        staffEmail:
+          type: string
+          nullable: true
+          maxLength: 254
+        staffName:
+          type: string
+          nullable: true
+          maxLength: 100
+      required:
+      - externalId
+      - occurredAt
+    SyncResponsiblePersonBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncResponsiblePerson'
+          maxItems: 1000
+      required:
+      - rows
+    SyncRowResult:
+      type: object
+      properties:
+        status:
+          enum:
+          - created
+          - updated
+          - unchanged
+          - removed
+          - ignored
+          - failed
+          type: string
+        fieldErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldError'
+      required:
+      - fieldErrors
+      - status
+    SyncShift:
+      type: object
+      properties:
+        externalId:
+          type: string
+          nullable: true
+          description: The row's id in the centre system.
+          maxLength: 100
+        staffExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        staffEmail:
+          type: string
+          nullable: true
+          maxLength: 254
+        staffName:
+          type: string
+          nullable: true
+          maxLength: 100
+        date:
+          type: string
+          format: date
+        startTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
+        endTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          example: 08:15
+        room:
+          type: string
+          nullable: true
+          description: Null for non-contact time.
+          maxLength: 100
+      required:
+      - date
+      - endTime
+      - room
+      - startTime
+    SyncShiftsBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncShift'
+          maxItems: 1000
+      required:
+      - rows
+    SyncStaffAttendanceBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncStaffEvent'
+          maxItems: 1000
+      required:
+      - rows
+    SyncStaffBatch:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncStaffMember'
+          maxItems: 1000
+      required:
+      - rows
+    SyncStaffEvent:
+      type: object
+      properties:
+        externalId:
+          type: string
+          maxLength: 100
+        occurredAt:
+          type: string
+          format: date-time
+        staffExternalId:
+          type: string
+          nullable: true
+          maxLength: 100
+        staffEmail:
+          type: string
+          nullable: true
+          maxLength: 254
+        staffName:
+          type: string
+          nullable: true
+          maxLength: 100
+        type:
+          enum:
+          - signIn
+          - signOut
+          - breakStart
+          - breakEnd
+          - move
+          type: string
+        room:
+          type: string
+          nullable: true
+          description: The room entered. Without one, the time is non-contact.
+          maxLength: 100
+      required:
+      - externalId
+      - occurredAt
+      - type
+    SyncStaffMember:
+      type: object
+      properties:
+        externalId:
+          type: string
+          nullable: true
+          description: The row's id in the centre system.
+          maxLength: 100
+        name:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        mobile:
+          type: string
+          nullable: true
+          maxLength: 100
+        role:
+          enum:
+          - educator
+          - roomLeader
+          - manager
+          - null
+          type: string
+          nullable: true
+        financialAccess:
+          type: boolean
+          nullable: true
+        room:
+          type: string
+          nullable: true
+          maxLength: 100
+        loginKind:
+          enum:
+          - staff
+          - portal
+          - null
+          type: string
+          nullable: true
+        isActive:
+          type: boolean
+          nullable: true
+      required:
+      - email
+      - name
+    TeamCard:
+      type: object
+      properties:
+        type:
+          enum:
+          - team
+          type: string
+        report:
+          $ref: '#/components/schemas/TeamReport'
+      required:
+      - report
+      - type
     TeamReport:
       type: object
       properties:
@@ -3064,6 +5075,25 @@ components:
       - recordedByName
       - roomName
       - type
+    Transcription:
+      type: object
+      properties:
+        text:
+          type: string
+      required:
+      - text
+    TranscriptionRequest:
+      type: object
+      properties:
+        audio:
+          type: string
+          format: binary
+        language:
+          type: string
+          default: en-AU
+          pattern: ^[a-z]{2,3}(-[A-Za-z0-9]{2,8})*$
+      required:
+      - audio
     VerifyInput:
       type: object
       properties:
@@ -3077,6 +5107,10 @@ components:
       - challengeId
       - code
   securitySchemes:
+    syncKey:
+      type: http
+      scheme: bearer
+      description: One centre's sync key.
     tokenAuth:
       type: http
       scheme: bearer

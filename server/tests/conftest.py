@@ -3,11 +3,16 @@ from django.core.cache import cache
 
 from gumleaf.accounts.models import Role
 from gumleaf.centres.models import AgeBand, State
-from gumleaf.ratios.services import restore_published_rules
 from tests.centre_system.replies import ACCEPTED
 from tests.clients import create_client
 from tests.clock import NOW
-from tests.factories import CentreFactory, ChildFactory, MembershipFactory, RoomFactory
+from tests.factories import (
+    CentreFactory,
+    ChildFactory,
+    MembershipFactory,
+    RoomFactory,
+    restore_published_rules,
+)
 from tests.stub_server import StubReply, StubServer
 
 
@@ -25,7 +30,6 @@ def clock(time_machine):
 
 @pytest.fixture
 def centre(db, clock):
-    # A transactional test flushes the rules that the migration seeded.
     restore_published_rules()
     return CentreFactory(name="Banksia Street")
 

@@ -7,6 +7,8 @@ from gumleaf.accounts.models import CentreMembership, User
 from gumleaf.attendance.models import Booking
 from gumleaf.centres.models import AgeBand, Centre, Room, State
 from gumleaf.families.models import Child, Contact, FamilyAccount, HealthAlert, HealthAlertKind
+from gumleaf.ratios.models import RatioRule
+from gumleaf.ratios.published_rules import list_published_rules
 from gumleaf.staffing.models import Certificate, Leave, StaffShift
 from tests.clock import TODAY, to_instant
 
@@ -127,3 +129,9 @@ class CertificateFactory(DjangoModelFactory):
 
     kind = "First aid"
     expires_on = TODAY + dt.timedelta(days=365)
+
+
+def restore_published_rules():
+    """Insert the rules that the migration seeded, which a transactional test flushes."""
+    rules = [RatioRule(**values) for values in list_published_rules()]
+    RatioRule.objects.bulk_create(rules, ignore_conflicts=True)

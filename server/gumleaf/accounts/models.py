@@ -34,6 +34,7 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     mobile = models.CharField(max_length=20, blank=True)
     mfa_method = models.CharField("second factor", max_length=20, choices=MfaMethod, blank=True)
     tour_done = models.BooleanField(default=False)
+    is_invitation_pending = models.BooleanField("invitation waiting to be sent", default=False)
     is_active = models.BooleanField(default=True)
     is_staff = models.BooleanField("can use the admin site", default=False)
 

@@ -11,6 +11,7 @@ from gumleaf.accounts.filters import CentreScopeFilter
 from gumleaf.accounts.models import CentreMembership, User
 from gumleaf.accounts.permissions import Permission
 from gumleaf.accounts.scoping import filter_permitted, get_active_memberships
+from gumleaf.centres.models import Centre
 
 CENTRE_ID_PARAMETER = OpenApiParameter(
     "centre_id", UUID, description="Omit it to get every centre where the user has the permission."
@@ -32,3 +33,9 @@ def list_request_memberships(
     if not scope.is_valid():
         raise translate_validation(scope.errors)
     return filter_permitted(scope.qs, permission)
+
+
+def list_request_centres(
+    request: Request, permission: Permission = Permission.DAILY_TASKS
+) -> list[Centre]:
+    return [membership.centre for membership in list_request_memberships(request, permission)]

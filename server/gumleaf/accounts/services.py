@@ -1,17 +1,23 @@
+import logging
+from collections.abc import Iterable
+
 from django.db import transaction
 from kombu.exceptions import OperationalError
 
 from gumleaf.accounts.models import MfaState, User
 from gumleaf.accounts.sessions import revoke_user_sessions
-from gumleaf.accounts.tasks import send_invitation_email, send_password_reset_email
+from gumleaf.accounts.tasks import send_password_reset_email, send_pending_invitations
 from gumleaf.accounts.throttling import PASSWORD_RESETS_BY_ADDRESS, PASSWORD_RESETS_BY_EMAIL
 from gumleaf.common.errors import ServiceUnavailableError
 
+logger = logging.getLogger(__name__)
 
-def send_invitation(user: User) -> None:
-    """E-mail a link for choosing a password once the transaction commits, if user has an e-mail."""
-    if user.email:
-        transaction.on_commit(lambda: send_invitation_email.delay(str(user.id)), robust=True)
+
+def invite_users(users: Iterable[User]) -> None:
+    """E-mail a link for choosing a password to each user who has an address, after the commit."""
+    recipients = User.objects.filter(id__in=[user.id for user in users]).exclude(email="")
+    if recipients.update(is_invitation_pending=True):
+        transaction.on_commit(_queue_invitations)
 
 
 def request_password_reset(email: str, client_address: str) -> None:
@@ -28,9 +34,16 @@ def request_password_reset(email: str, client_address: str) -> None:
 
 @transaction.atomic
 def reset_second_factor(user: User) -> None:
-    """Clear the second factor, lockout and app sessions. The next sign-in enrols again."""
+    """Clear the second factor, lockout and sessions. The next sign-in enrols again."""
     MfaState.objects.filter(user=user).delete()
     user.mfa_challenges.all().delete()
     revoke_user_sessions(user)
     user.mfa_method = ""
     user.save(update_fields=["mfa_method"])
+
+
+def _queue_invitations() -> None:
+    try:
+        send_pending_invitations.apply_async(retry=False)
+    except OperationalError:
+        logger.warning("The broker is unreachable. The next sweep will send the invitations.")

@@ -2,6 +2,8 @@ import datetime as dt
 import hashlib
 import secrets
 
+from django.contrib.auth import SESSION_KEY
+from django.contrib.sessions.models import Session as AdminSiteSession
 from django.db.models import QuerySet
 from django.utils import timezone
 
@@ -46,4 +48,9 @@ def record_activity(session: Session, idle_duration: dt.timedelta) -> None:
 
 
 def revoke_user_sessions(user: User) -> None:
+    """End the user's sessions in the app and in the admin site."""
     user.sessions.all().delete()
+    # Django's sessions have no user column. Only administrators and reset pages create them.
+    for session in AdminSiteSession.objects.filter(expire_date__gt=timezone.now()):
+        if session.get_decoded().get(SESSION_KEY) == str(user.id):
+            session.delete()

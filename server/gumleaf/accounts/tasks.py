@@ -1,34 +1,35 @@
-from celery import shared_task
-from django.conf import settings
-from django.contrib.auth.forms import PasswordResetForm
-from django.contrib.auth.tokens import default_token_generator
-from django.core.mail import send_mail
-from django.core.management import call_command
-from django.template.loader import render_to_string
-from django.urls import reverse
-from django.utils import timezone
-from django.utils.encoding import force_bytes
-from django.utils.http import urlsafe_base64_encode
+import logging
+from smtplib import SMTPRecipientsRefused
 
+from celery import shared_task
+from django.contrib.auth.forms import PasswordResetForm
+from django.core.management import call_command
+from django.db import transaction
+from django.utils import timezone
+
+from gumleaf.accounts.emails import send_invitation_link, send_reset_link
 from gumleaf.accounts.models import MfaChallenge, Session, ThrottleCounter, User
 from gumleaf.accounts.sessions import IDLE_TIMEOUT
 
-SECONDS_PER_DAY = 24 * 60 * 60
+logger = logging.getLogger(__name__)
+
+
+@shared_task
+def send_pending_invitations() -> None:
+    """Queued after each invitation, and periodically for those that an outage held back."""
+    pending_users = User.objects.filter(is_invitation_pending=True)
+    for user_id in pending_users.values_list("id", flat=True):
+        with transaction.atomic():
+            locked_users = pending_users.select_for_update(skip_locked=True, no_key=True)
+            if user := locked_users.filter(id=user_id).first():
+                _send_invitation(user)
 
 
 # SMTP and socket errors derive from OSError.
 @shared_task(autoretry_for=(OSError,), retry_backoff=30)
-def send_invitation_email(user_id: str) -> None:
-    user = User.objects.get(pk=user_id)
-    _send_password_link(user, "You're invited to Gumleaf", "accounts/emails/invitation.txt")
-
-
-@shared_task(autoretry_for=(OSError,), retry_backoff=30)
 def send_password_reset_email(email: str) -> None:
     for user in PasswordResetForm().get_users(email):
-        _send_password_link(
-            user, "Reset your Gumleaf password", "accounts/emails/password_reset.txt"
-        )
+        send_reset_link(user)
 
 
 @shared_task
@@ -41,18 +42,12 @@ def purge_credentials() -> None:
     call_command("clearsessions")
 
 
-def _send_password_link(user: User, subject: str, template_name: str) -> None:
-    path = reverse(
-        "password_reset_confirm",
-        kwargs={
-            "uidb64": urlsafe_base64_encode(force_bytes(user.pk)),
-            "token": default_token_generator.make_token(user),
-        },
-    )
-    context = {
-        "user": user,
-        # PUBLIC_URL rather than the request's Host header, which the sender controls.
-        "url": settings.PUBLIC_URL + path,
-        "valid_day_count": settings.PASSWORD_RESET_TIMEOUT // SECONDS_PER_DAY,
-    }
-    send_mail(subject, render_to_string(template_name, context), None, [user.email])
+def _send_invitation(user: User) -> None:
+    """A refused address stays pending, where an administrator sees it, and blocks no other."""
+    try:
+        send_invitation_link(user)
+    except SMTPRecipientsRefused:
+        logger.error("The mail server refused the invitation for user_id=%s.", user.id)
+    else:
+        user.is_invitation_pending = False
+        user.save(update_fields=["is_invitation_pending"])

@@ -14,8 +14,8 @@ def build_payload(content: ActionContent) -> dict[str, Any]:
     return serialize_schema(ActionPayload(content=content))
 
 
-def parse_payload(payload: dict[str, Any]) -> ActionContent:
-    return _payload_adapter.validate_python(payload).content
+def get_content(action: PendingAction) -> ActionContent:
+    return _payload_adapter.validate_python(action.payload).content
 
 
 def revise_content(action: PendingAction, content: ActionContent) -> None:

@@ -3,13 +3,11 @@
 from typing import Any
 from uuid import UUID
 
-from gumleaf.accounts.models import CentreMembership
 from gumleaf.attendance.models import AttendanceEvent, EmergencyRoll
 from gumleaf.care.models import CareEvent
 from gumleaf.centre_system.outbox import OutboxRecord
-from gumleaf.centres.models import Room
 from gumleaf.common.models import Record
-from gumleaf.families.models import Child
+from gumleaf.communications.identities import identify_row, identify_staff_member
 from gumleaf.staffing.models import StaffEvent
 
 
@@ -17,7 +15,7 @@ def build_outbox_record(record: Record) -> OutboxRecord:
     kind, subject_id, values = _describe_record(record)
     payload = {
         **values,
-        "external_id": record.external_id,
+        "external_id": record.external_id or None,
         "occurred_at": record.occurred_at.isoformat(),
         "recorded_at": record.created_at.isoformat(),
         "recorded_by": record.recorded_by.display_name if record.recorded_by else None,
@@ -39,8 +37,8 @@ def _describe_record(record: Record) -> tuple[str, UUID, dict[str, Any]]:
         case AttendanceEvent():
             values = {
                 "type": record.type,
-                "child": _describe_row(record.child),
-                "room": record.room and _describe_row(record.room),
+                "child": vars(identify_row(record.child)),
+                "room": record.room and vars(identify_row(record.room)),
                 "on_behalf_of_parent": record.on_behalf_of_parent,
                 "collected_by": record.collected_by or None,
             }
@@ -48,7 +46,7 @@ def _describe_record(record: Record) -> tuple[str, UUID, dict[str, Any]]:
         case CareEvent():
             values = {
                 "type": record.type,
-                "child": _describe_row(record.child),
+                "child": vars(identify_row(record.child)),
                 "detail": record.detail or None,
                 "amount_ml": record.amount_ml,
                 "meal_portion": record.meal_portion or None,
@@ -56,15 +54,11 @@ def _describe_record(record: Record) -> tuple[str, UUID, dict[str, Any]]:
             }
             return "care", record.child_id, values
         case StaffEvent():
-            member = CentreMembership.objects.get(centre=record.centre_id, user=record.user_id)
+            member = record.user.memberships.get(centre=record.centre_id)
             values = {
                 "type": record.type,
-                "staff": {
-                    "id": str(record.user_id),
-                    "external_id": member.external_id,
-                    "name": record.user.display_name,
-                },
-                "room": record.room and _describe_row(record.room),
+                "staff": vars(identify_staff_member(member)),
+                "room": record.room and vars(identify_row(record.room)),
             }
             return "staffAttendance", record.user_id, values
         case EmergencyRoll():
@@ -75,7 +69,3 @@ def _describe_record(record: Record) -> tuple[str, UUID, dict[str, Any]]:
             }
             return "emergencyRoll", record.id, values
     raise TypeError(f"record has unsupported type {type(record).__name__}.")
-
-
-def _describe_row(row: Child | Room) -> dict[str, Any]:
-    return {"id": str(row.id), "external_id": row.external_id, "name": str(row)}

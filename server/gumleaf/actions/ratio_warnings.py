@@ -1,10 +1,12 @@
 """Warnings for a change that worsens ratios. They never block recording what happened."""
 
 from collections.abc import Iterator
+from dataclasses import replace
 
 from gumleaf.centres.models import Centre
 from gumleaf.common.schemas import Note, NoteTone
 from gumleaf.common.text import format_count
+from gumleaf.ratios.notes import NO_RESPONSIBLE_PERSON_NOTE
 from gumleaf.ratios.schemas import Ratio, RatioReport
 from gumleaf.ratios.selectors import build_ratio_reports
 
@@ -26,12 +28,7 @@ def build_ratio_warnings(before: RatioReport, after: RatioReport) -> Iterator[No
         yield _build_breach_note("The service", after.service)
 
     if _lacks_responsible_person(after) and not _lacks_responsible_person(before):
-        yield Note(
-            code="no_responsible_person",
-            tone=NoteTone.DANGER,
-            title="There would be no Responsible Person.",
-            text="Someone must hold the role while children are here.",
-        )
+        yield replace(NO_RESPONSIBLE_PERSON_NOTE, title="There would be no Responsible Person.")
 
 
 def _lacks_responsible_person(report: RatioReport) -> bool:

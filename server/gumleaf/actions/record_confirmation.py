@@ -11,10 +11,10 @@ from gumleaf.actions.models import ActionState, PendingAction
 from gumleaf.actions.outbox import build_outbox_record
 from gumleaf.actions.schemas.records import RecordInput, RecordsContent
 from gumleaf.centre_system.outbox import enqueue_records
+from gumleaf.centres.events import publish_centre_change
 from gumleaf.common.errors import RuleViolationError
 from gumleaf.common.models import Record
 from gumleaf.common.schemas import NoteTone
-from gumleaf.realtime.events import publish_centre_change
 
 
 def confirm_records(

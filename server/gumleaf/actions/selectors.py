@@ -1,16 +1,14 @@
 from uuid import UUID
 
-from django.utils import timezone
-
 from gumleaf.accounts.models import CentreMembership, User
 from gumleaf.accounts.permissions import Permission, require_permission
 from gumleaf.accounts.scoping import get_permitted_row
-from gumleaf.actions.content import parse_payload
+from gumleaf.actions.content import get_content
 from gumleaf.actions.models import ActionKind, PendingAction
-from gumleaf.actions.schemas.action import Action, ActionContent
-from gumleaf.actions.schemas.arguments import CorrectionArguments, RollArguments
+from gumleaf.actions.schemas.action import Action
 from gumleaf.actions.schemas.records import RecordsContent
 from gumleaf.actions.tools.sends.registry import SEND_TOOLS
+from gumleaf.actions.undo import can_undo_action
 from gumleaf.centres.schemas import CentreReference
 
 STALLED_SEND_MESSAGE = "Sending was interrupted."
@@ -45,10 +43,6 @@ def get_own_action(
     return action, membership
 
 
-def get_content(action: PendingAction) -> ActionContent:
-    return parse_payload(action.payload)
-
-
 def describe_action(action: PendingAction) -> Action:
     content = get_content(action)
     return Action(
@@ -64,12 +58,4 @@ def describe_action(action: PendingAction) -> Action:
         is_expired=action.is_expired,
         is_corrected=action.is_corrected,
         can_undo=can_undo_action(action, content),
-    )
-
-
-def can_undo_action(action: PendingAction, content: ActionContent) -> bool:
-    if not action.record_ids or action.is_corrected or action.expires_at <= timezone.now():
-        return False
-    return isinstance(content, RecordsContent) and not any(
-        isinstance(item.arguments, CorrectionArguments | RollArguments) for item in content.items
     )

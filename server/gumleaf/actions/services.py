@@ -6,21 +6,19 @@ from django.db import transaction
 
 from gumleaf.accounts.models import CentreMembership, User
 from gumleaf.accounts.permissions import require_permission
-from gumleaf.actions.content import build_payload, revise_content
+from gumleaf.actions.content import build_payload, get_content, revise_content
 from gumleaf.actions.evaluation import preview_records
 from gumleaf.actions.models import ActionState, PendingAction
 from gumleaf.actions.record_confirmation import confirm_records
 from gumleaf.actions.schemas.action import ActionConfirmation, ActionContent, ActionInput
-from gumleaf.actions.schemas.arguments import CorrectionArguments
-from gumleaf.actions.schemas.records import RecordInput, RecordsContent, RecordsInput
+from gumleaf.actions.schemas.records import RecordsContent, RecordsInput
 from gumleaf.actions.selectors import (
-    can_undo_action,
-    get_content,
     get_own_action,
     get_required_permission,
 )
 from gumleaf.actions.send_confirmation import confirm_send, send_confirmed_action
 from gumleaf.actions.tools.sends.registry import evaluate_send
+from gumleaf.actions.undo import build_undo_input, can_undo_action
 from gumleaf.centres.clock import get_day_end, get_local_date
 from gumleaf.common.errors import ConflictError
 
@@ -87,13 +85,10 @@ def cancel_action(user: User, action_id: UUID) -> PendingAction:
 
 def propose_undo(user: User, action_id: UUID) -> PendingAction:
     action, membership = get_own_action(user, action_id)
-    if not can_undo_action(action, get_content(action)):
+    content = get_content(action)
+    if not can_undo_action(action, content):
         raise ConflictError("cannot_undo", "This card has nothing that can be undone.")
-    items = [
-        RecordInput(arguments=CorrectionArguments(tool="void_record", record_id=record_id))
-        for record_id in reversed(action.record_ids)
-    ]
-    return propose_action(membership, RecordsInput(items=items))
+    return propose_action(membership, build_undo_input(action, content))
 
 
 def _evaluate_input(membership: CentreMembership, action_input: ActionInput) -> ActionContent:

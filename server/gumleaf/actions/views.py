@@ -79,6 +79,6 @@ class ActionUndoView(APIView):
 
     @extend_schema(request=None, responses={201: get_serializer(Action)})
     def post(self, request: Request, pk: UUID) -> Response:
-        """Propose a new action that voids the records that this one saved."""
+        """Propose a new action that reverses this one."""
         action = services.propose_undo(get_request_user(request), pk)
         return render_action(action, status.HTTP_201_CREATED)

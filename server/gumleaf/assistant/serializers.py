@@ -4,7 +4,7 @@ from django.core.files.uploadedfile import UploadedFile
 from django.db.models import BigIntegerField
 from rest_framework import serializers
 
-from gumleaf.communications.serializers import BinaryFileField
+from gumleaf.common.openapi import BinaryFileField
 
 MAX_AUDIO_MEGABYTES = 5
 

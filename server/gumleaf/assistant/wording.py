@@ -7,9 +7,9 @@ from collections.abc import Iterable, Sequence
 from django.utils.text import Truncator
 
 from gumleaf.assistant.interpreter import Reference
-from gumleaf.centres.clock import format_local_time, get_local_date
+from gumleaf.centres.clock import get_local_date
 from gumleaf.centres.models import Centre
-from gumleaf.common.text import join_names
+from gumleaf.common.text import format_date, join_names
 
 MAX_NAME_COUNT = 5
 MAX_QUOTE_LENGTH = 80
@@ -31,11 +31,7 @@ def format_day(centre: Centre, date: dt.date | None) -> str:
     """Return "today", "tomorrow", "yesterday" or "on Friday 12 February"."""
     today = get_local_date(centre)
     date = date or today
-    return _RELATIVE_DAYS.get((date - today).days, f"on {date:%A} {date.day} {date:%B}")
-
-
-def format_time_range(centre: Centre, start: dt.datetime, end: dt.datetime) -> str:
-    return f"{format_local_time(centre, start)}–{format_local_time(centre, end)}"
+    return _RELATIVE_DAYS.get((date - today).days, f"on {format_date(date)}")
 
 
 def format_names(names: Sequence[str]) -> str:

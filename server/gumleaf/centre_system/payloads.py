@@ -7,8 +7,8 @@ from uuid import UUID
 
 
 @dataclass(frozen=True, kw_only=True)
-class Person:
-    """A child, contact or staff member. external_id is None for a row created in Gumleaf."""
+class Identity:
+    """A person or a room. external_id is None for a row created in Gumleaf."""
 
     id: UUID
     external_id: str | None
@@ -16,7 +16,7 @@ class Person:
 
 
 @dataclass(frozen=True, kw_only=True)
-class Correspondent(Person):
+class Correspondent(Identity):
     email: str
 
 
@@ -30,14 +30,14 @@ class Payload:
 class MessagePayload(Payload):
     author: Correspondent
     recipient: Correspondent
-    child: Person
+    child: Identity
     body: str
 
 
 @dataclass(frozen=True, kw_only=True)
 class IncidentPayload(Payload):
     author: Correspondent
-    child: Person
+    child: Identity
     date: dt.date
     occurred_at: dt.datetime | None
     location: str

@@ -10,7 +10,7 @@ from gumleaf.centre_system.models import OutboxEntry
 DELIVERED_RETENTION = dt.timedelta(days=30)
 
 
-@shared_task(ignore_result=True)
+@shared_task
 def deliver_outbox() -> None:
     """Queued after each save, and periodically as the sweep that makes the retries."""
     gateway = get_gateway()
@@ -18,6 +18,6 @@ def deliver_outbox() -> None:
         deliver_due_entries(gateway)
 
 
-@shared_task(ignore_result=True)
+@shared_task
 def purge_delivered_entries() -> None:
     OutboxEntry.objects.filter(delivered_at__lt=timezone.now() - DELIVERED_RETENTION).delete()

@@ -11,6 +11,7 @@ from django.template.response import TemplateResponse
 from django.utils import dateformat, timezone
 from django.utils.html import format_html
 
+from gumleaf.centres.events import publish_centre_change
 from gumleaf.centres.models import Room
 from gumleaf.centres.records import RecordT
 from gumleaf.common.models import CentreOwnedModel, ModelT
@@ -65,6 +66,20 @@ class CentreRowAdmin(admin.ModelAdmin[ModelT]):
     # Counting every row of every centre is slow once there are years of records.
     show_full_result_count = False
     show_facets = admin.ShowFacets.NEVER
+
+    def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
+        super().save_model(request, obj, form, change)
+        publish_centre_change(obj.centre_id)
+
+    def delete_model(self, request: HttpRequest, obj: Any) -> None:
+        super().delete_model(request, obj)
+        publish_centre_change(obj.centre_id)
+
+    def delete_queryset(self, request: HttpRequest, queryset: QuerySet[Any]) -> None:
+        centre_ids = {row.centre_id for row in queryset}
+        super().delete_queryset(request, queryset)
+        for centre_id in centre_ids:
+            publish_centre_change(centre_id)
 
     def formfield_for_foreignkey(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
         if db_field.related_model is Room:

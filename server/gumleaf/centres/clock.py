@@ -29,6 +29,10 @@ def format_local_time(centre: Centre, instant: dt.datetime) -> str:
     return f"{instant.astimezone(centre.tzinfo):%H:%M}"
 
 
+def format_time_range(centre: Centre, start: dt.datetime, end: dt.datetime) -> str:
+    return f"{format_local_time(centre, start)}–{format_local_time(centre, end)}"
+
+
 def combine_local_time(centre: Centre, date: dt.date, time: dt.time) -> dt.datetime:
     """Return the UTC instant of a local date and time, so that subtraction gives elapsed time.
 

@@ -52,7 +52,7 @@ class Centre(BaseModel):
     closes_at = models.TimeField(default=dt.time(18, 30))
     manager_email = models.EmailField(
         blank=True,
-        help_text="Receives incident drafts when the centre system is reached by e-mail.",
+        help_text="Receives e-mailed incident drafts. Leave empty to send them to every manager.",
     )
     sleep_check_interval_minutes = models.PositiveSmallIntegerField(
         default=10, validators=[MinValueValidator(1)]

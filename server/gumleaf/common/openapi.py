@@ -2,11 +2,17 @@ from typing import Any
 
 from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.openapi import AutoSchema
-from drf_spectacular.utils import Direction
-from rest_framework.fields import TimeField
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import Direction, extend_schema_field
+from rest_framework.fields import FileField, TimeField
 
 from gumleaf.common.schemas import ErrorResponse
 from gumleaf.common.serializers import TaggedUnionField, get_serializer
+
+
+@extend_schema_field(OpenApiTypes.BINARY)
+class BinaryFileField(FileField):
+    """drf-spectacular documents a plain FileField as a URL."""
 
 
 class TaggedUnionExtension(OpenApiSerializerFieldExtension):

@@ -1,3 +1,4 @@
+import datetime as dt
 from collections.abc import Iterable
 
 from django.utils.text import get_text_list
@@ -11,3 +12,8 @@ def format_count(count: int, singular: str, plural: str | None = None) -> str:
 def join_names(names: Iterable[str], conjunction: str = "and") -> str:
     """Return "Ava, Leo and Noah"."""
     return str(get_text_list(list(names), conjunction))
+
+
+def format_date(date: dt.date) -> str:
+    """Return "Friday 12 February"."""
+    return f"{date:%A} {date.day} {date:%B}"

@@ -1,15 +1,9 @@
 from typing import Any
 
-from drf_spectacular.types import OpenApiTypes
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from gumleaf.common.openapi import BinaryFileField
 from gumleaf.communications.models import Screenshot
-
-
-@extend_schema_field(OpenApiTypes.BINARY)
-class BinaryFileField(serializers.FileField):
-    """drf-spectacular documents a plain FileField as a URL."""
 
 
 class ScreenshotUploadSerializer(serializers.Serializer[Any]):

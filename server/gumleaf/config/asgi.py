@@ -1,5 +1,7 @@
 import gc
+import logging
 import os
+import warnings
 from importlib import import_module
 from typing import Any
 
@@ -11,6 +13,9 @@ from django.core.asgi import get_asgi_application
 def create_application() -> ProtocolTypeRouter:
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "gumleaf.config.settings")
     http_application = get_asgi_application()
+    logging.captureWarnings(True)
+    # WhiteNoise reads the admin site's few small files synchronously.
+    warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronous iterators")
 
     # These modules import models, which requires the set-up above.
     from gumleaf.assistant.interpreter import load_interpreter

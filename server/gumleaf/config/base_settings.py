@@ -145,6 +145,10 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": 15,
         "options": {"expires": 15},
     },
+    "send-pending-invitations": {
+        "task": "gumleaf.accounts.tasks.send_pending_invitations",
+        "schedule": crontab(minute="*/10"),
+    },
     "purge-unconfirmed-screenshots": {
         "task": "gumleaf.communications.tasks.purge_unconfirmed_screenshots",
         "schedule": crontab(minute=10),

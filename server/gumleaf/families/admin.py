@@ -8,6 +8,7 @@ from django.http import HttpRequest
 from django.utils import timezone
 
 from gumleaf.centres.admin_base import CentreRowAdmin, CentreRowForm, create_local_time_column
+from gumleaf.centres.events import publish_centre_change
 from gumleaf.common.text import format_count
 from gumleaf.families.models import Child, Contact, FamilyAccount, HealthAlert
 
@@ -58,7 +59,10 @@ class ChildAdmin(CentreRowAdmin[Child]):
     def deactivate_children(self, request: HttpRequest, children: QuerySet[Child]) -> None:
         for child in children:
             self.log_change(request, child, "Deactivated.")
+        centre_ids = {child.centre_id for child in children}
         child_count = children.update(is_active=False)
+        for centre_id in centre_ids:
+            publish_centre_change(centre_id)
         self.message_user(request, f"Deactivated {format_count(child_count, 'child', 'children')}.")
 
 

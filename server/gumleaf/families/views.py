@@ -9,7 +9,7 @@ from gumleaf.accounts.permissions import Permission
 from gumleaf.accounts.requests import (
     CENTRE_ID_PARAMETER,
     get_request_user,
-    list_request_memberships,
+    list_request_centres,
 )
 from gumleaf.accounts.scoping import get_permitted_row
 from gumleaf.centres.models import Centre
@@ -49,8 +49,7 @@ def _get_request_scope(
     """Return the permitted centres, and the child ids (None for every child)."""
     child_id = ChildScopeSerializer().run_validation(request.query_params).get("child_id")
     if child_id is None:
-        memberships = list_request_memberships(request, permission)
-        return [membership.centre for membership in memberships], None
+        return list_request_centres(request, permission), None
     user = get_request_user(request)
     child, _ = get_permitted_row(user, Child.objects.all(), child_id, permission)
     return [child.centre], [child.id]

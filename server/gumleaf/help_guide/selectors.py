@@ -1,5 +1,7 @@
 from django.conf import settings
+from django.urls import reverse
 
+from gumleaf.common.schemas import Note, NoteTone
 from gumleaf.help_guide.markdown import Section, split_sections
 from gumleaf.help_guide.models import HelpArticle
 from gumleaf.help_guide.schemas import HelpAnswer, HelpSource
@@ -25,7 +27,7 @@ def answer_question(question: str) -> HelpAnswer:
         question=question,
         summary=next(iter(section.paragraphs), section.heading or articles[0].title),
         steps=section.steps,
-        notes=section.notes,
+        notes=[*section.notes, *_build_admin_site_notes(section)],
         sources=[_describe_source(article) for article in articles],
     )
 
@@ -44,6 +46,18 @@ def _find_articles(lexemes: list[str]) -> list[HelpArticle]:
     ]
     articles = HelpArticle.objects.filter(pk__in=article_ids).defer("search_vector")
     return sorted(articles, key=lambda article: article_ids.index(article.id))
+
+
+def _build_admin_site_notes(section: Section) -> list[Note]:
+    if "admin site" not in section.text:
+        return []
+    note = Note(
+        code="admin_site",
+        tone=NoteTone.INFO,
+        title="The admin site needs an administrator's account.",
+        text=f"It's at {settings.PUBLIC_URL}{reverse('admin:index')}",
+    )
+    return [note]
 
 
 def _describe_source(article: HelpArticle) -> HelpSource:

@@ -24,9 +24,8 @@ ARTICLE_CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'self'; img-src
 class HelpSearchView(APIView):
     @extend_schema(parameters=[HelpSearchSerializer], responses=get_serializer(HelpAnswer))
     def get(self, request: Request) -> Response:
-        query = HelpSearchSerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        return Response(serialize_schema(answer_question(query.validated_data["question"])))
+        query = HelpSearchSerializer().run_validation(request.query_params)
+        return Response(serialize_schema(answer_question(query["question"])))
 
 
 class HelpArticleListView(APIView):

@@ -43,7 +43,7 @@ def evaluate_break_coverage(
     membership: CentreMembership, ratios: RatioReport, open_intervals: Sequence[StaffInterval]
 ) -> BreakCoverageReport:
     """open_intervals holds one interval for each staff member on site at the centre."""
-    own = next((each for each in open_intervals if each.user_id == membership.user_id), None)
+    own = next((row for row in open_intervals if row.user_id == membership.user_id), None)
     if own is None or own.activity != StaffActivity.IN_ROOM:
         return _build_report(ratios, _build_off_floor_answer(own))
     if ratios.service.required_count is None:
@@ -52,7 +52,7 @@ def evaluate_break_coverage(
     own_room = next(entry for entry in ratios.rooms if entry.room.id == own.room_id)
     if own_room.ratio.spare_count and ratios.service.spare_count:
         return _build_report(ratios, _build_covered_answer(ratios, own_room))
-    options = _list_cover_options(ratios, [each for each in open_intervals if each != own])
+    options = _list_cover_options(ratios, [row for row in open_intervals if row != own])
     return _build_report(ratios, _build_uncovered_answer(ratios, own_room, options), options)
 
 

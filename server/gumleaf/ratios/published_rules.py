@@ -5,10 +5,11 @@ A change in the law is a new RatioRule row with a later effective_from, not an e
 
 import datetime as dt
 
+from gumleaf.ratios.calculation import AGE_BANDS_YOUNGEST_FIRST
+
 # A nominal date that precedes any Gumleaf record, not the date on which each rule commenced.
 EFFECTIVE_FROM = dt.date(2020, 1, 1)
 
-AGE_BANDS = ("under2", "2to3", "over3preschool", "schoolAge")
 CHILDREN_PER_EDUCATOR = {
     "NSW": (4, 5, 10, 15),
     "VIC": (4, 4, 11, 15),
@@ -31,5 +32,5 @@ def list_published_rules() -> list[dict[str, object]]:
             "effective_from": EFFECTIVE_FROM,
         }
         for state, row in CHILDREN_PER_EDUCATOR.items()
-        for age_band, children_per_educator in zip(AGE_BANDS, row, strict=True)
+        for age_band, children_per_educator in zip(AGE_BANDS_YOUNGEST_FIRST, row, strict=True)
     ]

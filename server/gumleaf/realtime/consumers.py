@@ -4,7 +4,7 @@ from typing import TypedDict
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 
-from gumleaf.realtime.events import get_group_name
+from gumleaf.centres.events import get_group_name
 from gumleaf.realtime.recipients import Subscription, find_subscription, is_recipient
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10

@@ -1,9 +1,8 @@
-"""Validates staff events for a day and derives intervals and Responsible Person periods."""
+"""Replays staff events for a day and derives intervals and Responsible Person periods."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
-from gumleaf.centres.clock import format_local_time
 from gumleaf.centres.models import Centre
 from gumleaf.centres.records import build_conflict_error
 from gumleaf.common.errors import RuleViolationError
@@ -15,6 +14,7 @@ from gumleaf.staffing.models import (
     StaffEventType,
     StaffInterval,
 )
+from gumleaf.staffing.validators import validate_staff_event
 
 
 @dataclass
@@ -37,7 +37,7 @@ def replay_staff_events(
     day = StaffDay()
     for event in events:
         try:
-            _validate_event(centre, event, day.open_interval)
+            validate_staff_event(centre, event, day.intervals[-1] if day.intervals else None)
         except RuleViolationError as error:
             if event is added:
                 raise
@@ -66,39 +66,6 @@ def derive_responsible_periods(events: Sequence[StaffEvent]) -> list[Responsible
                 )
             )
     return periods
-
-
-def _validate_event(centre: Centre, event: StaffEvent, current: StaffInterval | None) -> None:
-    if current is None:
-        if event.type != StaffEventType.SIGN_IN:
-            time = format_local_time(centre, event.occurred_at)
-            raise _build_state_error(event, "not_signed_in", f"isn't signed in at {time}")
-        return
-
-    sign_in_at = current.attendance.sign_in_at
-    sign_in_time = format_local_time(centre, sign_in_at)
-    is_on_break = current.activity == StaffActivity.ON_BREAK
-    if event.type == StaffEventType.SIGN_IN:
-        raise _build_state_error(event, "already_signed_in", f"already signed in at {sign_in_time}")
-    if event.type == StaffEventType.SIGN_OUT and event.occurred_at <= sign_in_at:
-        raise RuleViolationError(
-            "time", "not_after_sign_in", f"Sign-out must be later than sign-in at {sign_in_time}."
-        )
-    if event.type == StaffEventType.BREAK_START and is_on_break:
-        raise _build_state_error(event, "already_on_break", "is already on a break")
-    if event.type == StaffEventType.BREAK_END and not is_on_break:
-        raise _build_state_error(event, "not_on_break", "isn't on a break")
-    if event.type == StaffEventType.MOVE and not is_on_break and event.room_id == current.room_id:
-        location = f"in {event.room}" if event.room else "on non-contact time"
-        raise RuleViolationError(
-            "destination_room_id",
-            "already_in_room",
-            f"{event.user.first_name} is already {location}.",
-        )
-
-
-def _build_state_error(event: StaffEvent, code: str, predicate: str) -> RuleViolationError:
-    return RuleViolationError("staff_id", code, f"{event.user.first_name} {predicate}.")
 
 
 def _apply_event(day: StaffDay, event: StaffEvent) -> None:

@@ -18,6 +18,7 @@ from gumleaf.staffing.models import (
     StaffInterval,
 )
 from gumleaf.staffing.sequence import derive_responsible_periods, replay_staff_events
+from gumleaf.staffing.validators import build_state_error
 
 
 def record_staff_event(
@@ -84,16 +85,26 @@ def _save_change(
     StaffAttendance.objects.filter(centre=centre, user=user, date=date).delete()
     StaffAttendance.objects.bulk_create(day.attendances)
     try:
-        StaffInterval.objects.bulk_create(day.intervals)
+        with transaction.atomic():
+            StaffInterval.objects.bulk_create(day.intervals)
     except IntegrityError as error:
         # The replay makes this centre's intervals disjoint, so the overlap is at another centre.
-        raise RuleViolationError(
-            "staff_id",
-            "signed_in_elsewhere",
-            f"{user.first_name} is signed in at another centre then. Sign out there first.",
-        ) from error
+        raise _build_other_centre_error(added or user_events[-1]) from error
     ResponsiblePersonLog.objects.filter(centre=centre, date=date).delete()
     ResponsiblePersonLog.objects.bulk_create(derive_responsible_periods(centre_events))
+
+
+def _build_other_centre_error(event: StaffEvent) -> RuleViolationError:
+    """Name the other centre only to its member: a manager here may not belong to it."""
+    intervals = StaffInterval.objects.filter(user=event.user_id, date=event.date)
+    is_own_event = event.recorded_by_id == event.user_id
+    location = (
+        intervals.exclude(centre=event.centre_id).latest("started_at").centre.name
+        if is_own_event
+        else "another centre"
+    )
+    state = f"signed in at {location} at that time. Sign out there first"
+    return build_state_error(event, "signed_in_elsewhere", state)
 
 
 def _validate_not_responsible_person(event: StaffEvent) -> None:
@@ -105,8 +116,6 @@ def _validate_not_responsible_person(event: StaffEvent) -> None:
         .exists()
     )
     if is_holder:
-        raise RuleViolationError(
-            "staff_id",
-            "already_responsible_person",
-            f"{event.user.first_name} is already the Responsible Person.",
+        raise build_state_error(
+            event, "already_responsible_person", "already the Responsible Person"
         )

@@ -9,10 +9,10 @@ from django.db.models import Q, QuerySet
 from rest_framework.exceptions import ValidationError
 from rest_framework.serializers import Serializer
 
+from gumleaf.centres.events import publish_centre_change
 from gumleaf.centres.models import Centre
 from gumleaf.centres.services import lock_centre
 from gumleaf.common.errors import RuleViolationError
-from gumleaf.realtime.events import publish_centre_change
 from gumleaf.sync.directory import SyncedT
 from gumleaf.sync.matching import RowMatcher
 from gumleaf.sync.resources.base import Resource, RowChange

@@ -27,6 +27,7 @@ OWNER = MEMBERS - {Caller.OTHER_USER}
 SIGNED_IN = MEMBERS | {Caller.FORMER_MEMBER, Caller.OTHER_CENTRE_MANAGER}
 
 ROUTES = {
+    "GET /": EVERYONE,
     "POST /auth/login": EVERYONE,
     "POST /auth/verify": EVERYONE,
     "POST /auth/resend": EVERYONE,

@@ -6,7 +6,7 @@ from channels.db import database_sync_to_async
 from channels.routing import URLRouter
 from channels.testing import WebsocketCommunicator
 
-from gumleaf.realtime.events import publish_centre_change
+from gumleaf.centres.events import publish_centre_change
 from gumleaf.realtime.routing import websocket_urlpatterns
 from tests.access.callers import Caller, create_caller_token
 from tests.access.matrix import ALLOWED, FORBIDDEN, SOCKETS, UNAUTHENTICATED, get_expected_outcomes

@@ -1,5 +1,6 @@
 import pytest
 from django.contrib.auth.models import Permission
+from django.test import Client
 
 from gumleaf.accounts.models import User
 from tests.accounts.sign_in import enrol_authenticator, get_last_email_path, start_login
@@ -91,6 +92,23 @@ def test_action_ends_app_sessions(superuser_client, sms_user, action):
     run_action(superuser_client, action, sms_user)
 
     assert app_client.get("/me").status_code == 401
+
+
+@pytest.mark.parametrize("action", ["reset_second_factors", "revoke_sessions"])
+def test_action_ends_only_that_users_admin_site_sessions(superuser_client, action):
+    administrator, browser = UserFactory(is_staff=True), Client()
+    browser.force_login(administrator)
+
+    run_action(superuser_client, action, administrator)
+
+    statuses = [client.get("/admin/").status_code for client in (browser, superuser_client)]
+    assert statuses == [302, 200]
+
+
+def test_last_sign_in_is_shown_as_elapsed_time(superuser_client, clock):
+    clock.shift(2 * 60 * 60)
+
+    assert "2\N{NO-BREAK SPACE}hours ago" in superuser_client.get(USER_LIST_URL).text
 
 
 def test_user_cannot_be_deleted(superuser_client, sms_user):

@@ -49,6 +49,12 @@ def test_second_sign_in_names_the_first(save_card, propose_card, child):
     assert get_error_message(card) == "Ava was already signed in at 08:15 by Jess Carter."
 
 
+def test_second_sign_in_says_where_to_change_the_time(propose_card, present_child):
+    card = propose_card(build_item("sign_in_child", present_child, time="07:30"))
+
+    assert get_note_codes(card) == ["correction_hint"]
+
+
 def test_open_attendance_from_yesterday_does_not_block_sign_in(save_card, child):
     sign_in_child(child, date=YESTERDAY)
 

@@ -62,6 +62,19 @@ def test_undone_card_cannot_be_undone_again(educator_client, save_card, present_
     assert post_undo(educator_client, card).json()["code"] == "cannot_undo"
 
 
+def test_undo_of_an_update_restores_the_value_and_the_time(educator_client, save_card, bottle):
+    confirm_undo(educator_client, save_card(build_update_item(bottle, amountMl=150, time="09:30")))
+
+    restored = CareEvent.objects.get()
+    assert (restored.amount_ml, restored.occurred_at) == (120, bottle.occurred_at)
+
+
+def test_removal_cannot_be_undone(save_card, bottle, child):
+    card = save_card(build_void_item(bottle), build_item("record_rest", child))
+
+    assert card["canUndo"] is False
+
+
 def test_undo_of_a_sign_out_reopens_the_attendance(educator_client, save_card, present_child):
     confirm_undo(educator_client, save_card(build_item("sign_out_child", present_child)))
 

@@ -2,7 +2,14 @@ import pytest
 
 from gumleaf.staffing.models import StaffActivity, StaffAttendance, StaffEventType
 from gumleaf.staffing.selectors import list_current_responsible_persons, list_open_staff_intervals
-from tests.action_requests import build_item, get_field_errors, post_records, save_records
+from tests.action_requests import (
+    build_item,
+    get_error_message,
+    get_field_errors,
+    post_records,
+    propose_records,
+    save_records,
+)
 from tests.clock import YESTERDAY
 from tests.factories import MembershipFactory, RoomFactory, ShiftFactory
 from tests.records import add_staff_event, sign_in_staff
@@ -61,13 +68,16 @@ def test_open_attendance_from_yesterday_does_not_block_sign_in(save_card, centre
     assert list_activities(centre) == [(StaffActivity.IN_ROOM, room)]
 
 
-def test_sign_in_while_at_another_centre_is_refused(propose_card, educator, other_centre):
+def test_sign_in_while_at_another_centre_is_refused_with_its_name(
+    propose_card, educator, other_centre
+):
     other_membership = MembershipFactory(user=educator.user, centre=other_centre)
     sign_in_staff(other_membership, RoomFactory(centre=other_centre))
 
     card = propose_card(build_item("sign_in_staff"))
 
-    assert get_field_errors(card) == [("staffId", "signed_in_elsewhere")]
+    expected = "You're signed in at Riverside at that time. Sign out there first."
+    assert get_error_message(card) == expected
 
 
 def test_sign_out_in_the_sign_in_minute_is_refused(propose_card, signed_in_educator):
@@ -86,6 +96,28 @@ def test_break_end_needs_a_break(propose_card, signed_in_educator):
     card = propose_card(build_item("end_break"))
 
     assert get_field_errors(card) == [("staffId", "not_on_break")]
+
+
+def test_error_addresses_the_user_and_says_what_to_do(propose_card):
+    card = propose_card(build_item("start_break"))
+
+    assert get_error_message(card) == "You're not signed in at 10:00. Start the shift first."
+
+
+def test_error_about_a_colleague_names_them(manager_client, centre, signed_in_educator):
+    item = build_item("end_break", staffId=str(signed_in_educator.user_id))
+
+    card = propose_records(manager_client, centre, item)
+
+    assert get_error_message(card) == "Jess is not on a break."
+
+
+def test_second_sign_out_gives_the_time_of_the_first(propose_card, signed_in_educator):
+    add_staff_event(signed_in_educator, StaffEventType.SIGN_OUT, "09:00")
+
+    card = propose_card(build_item("sign_out_staff"))
+
+    assert get_error_message(card) == "You're already signed out, since 09:00."
 
 
 def test_break_end_returns_to_the_room(save_card, centre, room, signed_in_educator):

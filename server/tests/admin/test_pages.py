@@ -1,4 +1,5 @@
 import re
+from unittest.mock import patch
 
 import pytest
 from django.contrib import admin
@@ -11,10 +12,10 @@ from gumleaf.attendance.services import void_attendance_event
 from gumleaf.care.models import CareEvent
 from gumleaf.centre_system.models import CentreConnection, OutboxEntry, OutboxStatus
 from gumleaf.centres.models import Room
-from gumleaf.families.models import Child, FamilyAccount
+from gumleaf.families.models import Child, FamilyAccount, HealthAlert
 from gumleaf.staffing.models import StaffEvent, StaffShift
 from tests.clock import TODAY, to_instant
-from tests.factories import MembershipFactory, ShiftFactory
+from tests.factories import HealthAlertFactory, MembershipFactory, ShiftFactory
 from tests.records import sign_in_child
 
 
@@ -147,3 +148,29 @@ def test_rejected_delivery_can_be_retried(admin_client, centre, child):
     )
 
     assert OutboxEntry.objects.get().status == OutboxStatus.PENDING
+
+
+@pytest.fixture
+def publish_change():
+    with patch("gumleaf.centres.admin_base.publish_centre_change") as mock:
+        yield mock
+
+
+def test_added_row_is_published_to_phones(admin_client, centre, child, publish_change):
+    values = {"centre": centre.id, "child": child.id, "kind": "allergy", "title": "Egg"}
+
+    admin_client.post(get_url(HealthAlert, "add"), values)
+
+    publish_change.assert_called_once_with(centre.id)
+
+
+def test_deleted_row_is_published_to_phones(admin_client, centre, child, publish_change):
+    alert = HealthAlertFactory(child=child)
+
+    admin_client.post(get_url(HealthAlert, "delete", alert.id), {"post": "yes"})
+
+    publish_change.assert_called_once_with(centre.id)
+
+
+def test_root_redirects_to_the_admin_site(client):
+    assert client.get("/").url == "/admin/"

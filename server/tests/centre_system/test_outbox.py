@@ -44,6 +44,15 @@ def test_confirmed_sign_in_reaches_the_centre_system(educator_client, centre, ch
     assert body["data"]["occurredAt"] == "2027-02-08T21:15:00+00:00"
 
 
+def test_row_created_in_gumleaf_has_a_null_external_id(educator_client, centre, centre_system):
+    save_records(educator_client, centre, build_item("sign_in_staff"))
+
+    deliver_outbox()
+
+    data = centre_system.bodies[0]["data"]
+    assert [row["externalId"] for row in (data, data["staff"], data["room"])] == [None] * 3
+
+
 def test_entries_are_delivered_once_and_in_order(entries, centre_system):
     deliver_outbox()
     deliver_outbox()

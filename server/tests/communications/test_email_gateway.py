@@ -33,7 +33,15 @@ def test_incident_goes_to_the_manager_in_local_time(confirm_send, incident, cent
     assert "Date: Tuesday 9 February 2027\nTime: 09:10\nWhere: Sandpit" in email.body
 
 
-def test_incident_fails_without_a_manager_address(confirm_send, incident):
+def test_incident_goes_to_the_managers_when_the_centre_has_no_address(
+    confirm_send, incident, manager, mailoutbox
+):
+    confirm_send(incident)
+
+    assert mailoutbox[0].recipients() == [manager.user.email]
+
+
+def test_incident_fails_without_any_manager_address(confirm_send, incident):
     assert "has no manager's e-mail address" in confirm_send(incident)["error"]
 
 

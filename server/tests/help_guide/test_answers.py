@@ -50,6 +50,15 @@ def test_quote_becomes_a_callout(search_help):
     assert (note["tone"], note["text"]) == ("warning", "Unsent sign-ins are lost.")
 
 
+def test_answer_that_mentions_the_admin_site_gives_its_address(search_help, settings):
+    settings.PUBLIC_URL = "https://gumleaf.example.com"
+    HelpArticle.objects.create(slug="rooms", title="Adding a room", body="Use the admin site.")
+
+    [note] = search_help("adding a room")["notes"]
+
+    assert note["text"] == "It's at https://gumleaf.example.com/admin/"
+
+
 def test_source_url_opens_the_article_without_a_session(search_help, client):
     [source] = search_help("restart the kiosk")["sources"]
 

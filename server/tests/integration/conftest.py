@@ -6,7 +6,7 @@ from django.db import connection
 
 from dev.production.databases import build_database_url, create_temporary_database
 from dev.production.deployment import Deployment
-from gumleaf.ratios.services import restore_published_rules
+from tests.factories import restore_published_rules
 
 
 def generate_database_name():

@@ -5,9 +5,8 @@ import pytest
 from gumleaf.centres.models import AgeBand, State
 from gumleaf.ratios.models import RatioRule
 from gumleaf.ratios.selectors import build_ratio_reports
-from gumleaf.ratios.services import restore_published_rules
 from tests.clock import TODAY
-from tests.factories import RoomFactory
+from tests.factories import RoomFactory, restore_published_rules
 from tests.records import create_present_children
 
 TOMORROW = TODAY + dt.timedelta(days=1)

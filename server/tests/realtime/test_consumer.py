@@ -9,8 +9,8 @@ from channels.testing import WebsocketCommunicator
 
 from gumleaf.accounts.models import CentreMembership, Session, User
 from gumleaf.accounts.sessions import create_session
+from gumleaf.centres.events import publish_centre_change
 from gumleaf.realtime import consumers, recipients
-from gumleaf.realtime.events import publish_centre_change
 from gumleaf.realtime.routing import websocket_urlpatterns
 from tests.clock import NOW
 

@@ -6,7 +6,7 @@ import redis
 from channels.layers import get_channel_layer
 from django.db import transaction
 
-from gumleaf.realtime.events import publish_centre_change
+from gumleaf.centres.events import publish_centre_change
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

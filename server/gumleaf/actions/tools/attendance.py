@@ -42,7 +42,9 @@ class AttendanceTool(ToolDefinition):
         if self.event_type == AttendanceEventType.SIGN_IN:
             booking = find_booking(child, date)
             room = room or (booking.room if booking else child.room)
-            if booking is None:
+            if care_day.intervals:
+                item.notes.append(child_notes.build_correction_hint(child))
+            elif booking is None:
                 item.notes.append(child_notes.build_unbooked_note(child))
         if self.event_type == AttendanceEventType.SIGN_OUT:
             collected_by = _resolve_collector(context, item, arguments, child)

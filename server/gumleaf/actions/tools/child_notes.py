@@ -88,3 +88,12 @@ def build_unbooked_note(child: Child) -> Note:
         title=f"{child.first_name} has no booking for this day.",
         text="Let the office know. The sign-in still counts in ratios.",
     )
+
+
+def build_correction_hint(child: Child) -> Note:
+    return Note(
+        code="correction_hint",
+        tone=NoteTone.INFO,
+        title="Is the saved time wrong?",
+        text=f"Change it on {child.first_name}'s timeline, from the Room tab.",
+    )

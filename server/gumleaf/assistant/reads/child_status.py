@@ -8,11 +8,10 @@ from gumleaf.assistant.topics import Topic
 from gumleaf.assistant.wording import (
     NO_HEALTH_DATA_TEXT,
     format_day,
-    format_time_range,
     get_short_names,
 )
 from gumleaf.care.models import CareEventType
-from gumleaf.centres.clock import format_local_time
+from gumleaf.centres.clock import format_local_time, format_time_range
 from gumleaf.centres.models import Centre
 from gumleaf.common.text import format_count, join_names
 from gumleaf.families.models import Child

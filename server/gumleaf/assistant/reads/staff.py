@@ -6,8 +6,8 @@ from gumleaf.assistant.cards import RosterCard, TeamCard
 from gumleaf.assistant.reads.definition import ReadRequest, answer_for_each_centre
 from gumleaf.assistant.reply import Reply
 from gumleaf.assistant.topics import Topic
-from gumleaf.assistant.wording import format_day, format_names, format_subject, format_time_range
-from gumleaf.centres.clock import format_local_time, get_local_date
+from gumleaf.assistant.wording import format_day, format_names, format_subject
+from gumleaf.centres.clock import format_local_time, format_time_range, get_local_date
 from gumleaf.centres.models import Centre
 from gumleaf.common.text import format_count, join_names
 from gumleaf.families.matching import split_words

@@ -4,9 +4,9 @@ from collections.abc import Iterable, Sequence
 
 from django.db.models import Q
 
+from gumleaf.actions.content import get_content
 from gumleaf.actions.models import ActionKind, ActionState, PendingAction
 from gumleaf.actions.schemas.records import RecordItem, RecordsContent
-from gumleaf.actions.selectors import get_content
 from gumleaf.actions.tools.sends.registry import SEND_TOOLS
 from gumleaf.assistant.conversation import load_calls
 from gumleaf.assistant.interpreter import Interpretation, ToolCall

@@ -8,9 +8,11 @@ from django.utils import timezone
 
 from gumleaf.accounts.models import User
 from gumleaf.accounts.permissions import has_permission
+from gumleaf.actions.content import get_content
 from gumleaf.actions.models import ActionKind, ActionState, PendingAction
-from gumleaf.actions.selectors import can_undo_action, get_action_permission, get_content
+from gumleaf.actions.selectors import get_action_permission
 from gumleaf.actions.services import cancel_action, propose_undo
+from gumleaf.actions.undo import can_undo_action
 from gumleaf.assistant.cards import Suggestion
 from gumleaf.assistant.interpreter import Tool
 from gumleaf.assistant.reply import Reply

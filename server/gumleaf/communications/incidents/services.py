@@ -1,8 +1,8 @@
 from gumleaf.accounts.models import CentreMembership
 from gumleaf.centre_system.gateway import get_gateway
 from gumleaf.centre_system.payloads import IncidentPayload
+from gumleaf.communications.identities import identify_author, identify_row
 from gumleaf.communications.models import IncidentDraft, IncidentStatus
-from gumleaf.communications.people import identify_author, identify_child
 
 
 def submit_incident_draft(membership: CentreMembership, draft: IncidentDraft) -> None:
@@ -11,7 +11,7 @@ def submit_incident_draft(membership: CentreMembership, draft: IncidentDraft) ->
     payload = IncidentPayload(
         idempotency_key=draft.id,
         author=identify_author(membership),
-        child=identify_child(draft.child),
+        child=identify_row(draft.child),
         date=draft.date,
         occurred_at=draft.occurred_at,
         location=draft.location,

@@ -5,8 +5,8 @@ from uuid import UUID, uuid5
 from gumleaf.accounts.models import CentreMembership
 from gumleaf.centre_system.gateway import GatewayError, GatewayRejectionError, get_gateway
 from gumleaf.centre_system.payloads import MessagePayload
+from gumleaf.communications.identities import identify_author, identify_contact, identify_row
 from gumleaf.communications.models import MessageDraft, MessageStatus
-from gumleaf.communications.people import identify_author, identify_child, identify_contact
 from gumleaf.families.models import Contact
 
 # With one gateway timeout added, an attempt still ends before the app's request times out.
@@ -68,7 +68,7 @@ def _send_draft(membership: CentreMembership, contact: Contact, draft: MessageDr
         idempotency_key=draft.id,
         author=identify_author(membership),
         recipient=identify_contact(contact),
-        child=identify_child(contact.child),
+        child=identify_row(contact.child),
         body=draft.body,
     )
     get_gateway().send_message(membership.centre, payload)

@@ -7,8 +7,8 @@ from gumleaf.centre_system.email_gateway import build_email
 from gumleaf.centre_system.gateway import get_gateway
 from gumleaf.centre_system.payloads import TicketPayload
 from gumleaf.common.database import release_connection
+from gumleaf.communications.identities import identify_author
 from gumleaf.communications.models import Screenshot, Ticket, TicketStatus
-from gumleaf.communications.people import identify_author
 
 logger = logging.getLogger(__name__)
 
@@ -34,7 +34,7 @@ def send_receipt(ticket: Ticket, address: str) -> bool:
     """Return whether the receipt was sent. A failure leaves the ticket logged."""
     email = build_email(
         key=f"{ticket.action_id}.receipt",
-        address=address,
+        addresses=[address],
         subject=f"Ticket {ticket.external_number}: {ticket.subject}",
         body=render_to_string("communications/ticket_receipt.txt", {"ticket": ticket}),
     )

@@ -118,7 +118,7 @@ def _generate_flags(data: BriefingData, today: dt.date) -> Iterator[BriefingFlag
     if data.needs_responsible_person and data.date == today:
         yield flags.NO_RESPONSIBLE_PERSON_FLAG
     for forecast in data.forecasts:
-        yield from flags.flag_forecast(forecast)
+        yield from flags.flag_forecast(data.centre, forecast)
     yield from flags.flag_vacant_shifts(
         data.centre, data.date, data.shifts, can_see_leave=data.is_whole_centre
     )

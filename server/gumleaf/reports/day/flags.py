@@ -6,12 +6,12 @@ from itertools import groupby
 
 from gumleaf.attendance.models import AttendanceInterval
 from gumleaf.centre_system.selectors import DeliveryProblems
-from gumleaf.centres.clock import format_local_time
+from gumleaf.centres.clock import format_time_range
 from gumleaf.centres.models import Centre
 from gumleaf.centres.schemas import RoomReference
 from gumleaf.common.collections import group_by
 from gumleaf.common.schemas import NoteTone
-from gumleaf.common.text import format_count
+from gumleaf.common.text import format_count, format_date
 from gumleaf.ratios.notes import NO_RESPONSIBLE_PERSON_NOTE
 from gumleaf.reports.day.schemas import BriefingFlag, FlagKind, ForecastHour, RoomForecast
 from gumleaf.staffing.certificates import EXPIRY_WARNING_PERIOD
@@ -28,7 +28,7 @@ NO_RESPONSIBLE_PERSON_FLAG = BriefingFlag(
 _EXPIRY_PHRASES = {-1: "expired yesterday", 0: "expires today", 1: "expires tomorrow"}
 
 
-def flag_forecast(forecast: RoomForecast) -> Iterator[BriefingFlag]:
+def flag_forecast(centre: Centre, forecast: RoomForecast) -> Iterator[BriefingFlag]:
     """Yield one flag for each run of consecutive short hours, with its worst hour's figures."""
     room = forecast.room
     if any(entry.required_count is None for entry in forecast.hours):
@@ -41,18 +41,23 @@ def flag_forecast(forecast: RoomForecast) -> Iterator[BriefingFlag]:
         )
     for is_short, run in groupby(forecast.hours, lambda entry: entry.missing_count > 0):
         if is_short:
-            yield _flag_short_hours(room, list(run))
+            yield _flag_short_hours(centre, room, list(run))
 
 
-def _flag_short_hours(room: RoomReference, hours: list[ForecastHour]) -> BriefingFlag:
+def _flag_short_hours(
+    centre: Centre, room: RoomReference, hours: list[ForecastHour]
+) -> BriefingFlag:
     worst = max(hours, key=lambda entry: entry.missing_count)
     shortfall = format_count(worst.missing_count, "educator")
     if any(entry.missing_count < worst.missing_count for entry in hours):
         shortfall = f"Up to {shortfall}"
+    start, end = dt.time(hours[0].hour), dt.time(hours[-1].hour + 1)
+    if start < centre.closes_at < end:
+        end = centre.closes_at
     return BriefingFlag(
         kind=FlagKind.FORECAST_BREACH,
         tone=NoteTone.DANGER,
-        title=f"{shortfall} short, {hours[0].hour:02}:00–{hours[-1].hour + 1:02}:00",
+        title=f"{shortfall} short, {start:%H:%M}–{end:%H:%M}",
         text=f"{room.name} needs {worst.required_count}, {worst.rostered_count} rostered",
         room_id=room.id,
         hour=worst.hour,
@@ -71,8 +76,7 @@ def flag_vacant_shifts(
         yield BriefingFlag(
             kind=FlagKind.VACANT_SHIFT,
             tone=NoteTone.WARNING,
-            title=f"Vacant shift, {format_local_time(centre, shift.starts_at)}–"
-            f"{format_local_time(centre, shift.ends_at)}",
+            title=f"Vacant shift, {format_time_range(centre, shift.starts_at, shift.ends_at)}",
             text=text,
             date=date,
             room_id=shift.room_id,
@@ -108,7 +112,7 @@ def flag_child_sign_outs(
             title=f"{day_arrivals[0].child.full_name} wasn't signed out"
             if child_count == 1
             else f"{child_count} children weren't signed out",
-            text=f"{room.name} · {_format_date(date)}",
+            text=f"{room.name} · {format_date(date)}",
             date=date,
             room_id=room.id,
         )
@@ -120,7 +124,7 @@ def flag_staff_sign_outs(sign_outs: Iterable[ForgottenSignOut]) -> Iterator[Brie
             kind=FlagKind.STAFF_SIGN_OUT,
             tone=NoteTone.WARNING,
             title=f"{sign_out.staff_name} didn't sign out",
-            text=f"Shift on {_format_date(sign_out.date)}",
+            text=f"Shift on {format_date(sign_out.date)}",
             date=sign_out.date,
             staff_id=sign_out.staff_id,
         )
@@ -147,7 +151,3 @@ def _format_expiry(day_count: int) -> str:
     if day_count in _EXPIRY_PHRASES:
         return _EXPIRY_PHRASES[day_count]
     return f"expired {-day_count} days ago" if day_count < 0 else f"expires in {day_count} days"
-
-
-def _format_date(date: dt.date) -> str:
-    return f"{date:%A} {date.day} {date:%B}"

@@ -7,7 +7,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from gumleaf.accounts.permissions import Permission
-from gumleaf.accounts.requests import CENTRE_ID_PARAMETER, list_request_memberships
+from gumleaf.accounts.requests import (
+    CENTRE_ID_PARAMETER,
+    list_request_centres,
+    list_request_memberships,
+)
 from gumleaf.centres.models import Centre, Room
 from gumleaf.common.errors import AccessDeniedError
 from gumleaf.common.serializers import get_list_serializer, serialize_schemas
@@ -16,7 +20,7 @@ from gumleaf.reports.day.roster import build_roster_reports
 from gumleaf.reports.day.schemas import BriefingReport, RosterReport, SummaryReport, TeamReport
 from gumleaf.reports.day.summary import build_summary_reports
 from gumleaf.reports.day.team import build_team_reports
-from gumleaf.reports.filters import DATE_PARAMETER, ROOM_ID_PARAMETER, parse_report_query
+from gumleaf.reports.parameters import DATE_PARAMETER, ROOM_ID_PARAMETER, parse_report_query
 
 WEEK_PARAMETERS = [
     CENTRE_ID_PARAMETER,
@@ -35,7 +39,7 @@ class RosterListView(APIView):
 class TeamListView(APIView):
     @extend_schema(parameters=WEEK_PARAMETERS, responses=get_list_serializer(TeamReport))
     def get(self, request: Request) -> Response:
-        centres = _list_centres(request, Permission.TEAM)
+        centres = list_request_centres(request, Permission.TEAM)
         reports = build_team_reports(centres, parse_report_query(request).date)
         return Response(serialize_schemas(reports))
 
@@ -57,16 +61,12 @@ class SummaryListView(APIView):
         responses=get_list_serializer(SummaryReport),
     )
     def get(self, request: Request) -> Response:
-        centres = _list_centres(request, Permission.ROOM_SUMMARIES)
+        centres = list_request_centres(request, Permission.ROOM_SUMMARIES)
         query = parse_report_query(request)
         if query.room_id:
             centres = [_get_room_centre(centres, query.room_id)]
         reports = build_summary_reports(centres, query.date, query.room_id)
         return Response(serialize_schemas(reports))
-
-
-def _list_centres(request: Request, permission: Permission) -> list[Centre]:
-    return [membership.centre for membership in list_request_memberships(request, permission)]
 
 
 def _get_room_centre(centres: list[Centre], room_id: UUID) -> Centre:

@@ -14,7 +14,7 @@ from gumleaf.centres.clock import get_local_date
 from gumleaf.centres.models import Centre
 from gumleaf.centres.selectors import build_day_filter
 from gumleaf.common.collections import group_by
-from gumleaf.families.models import Child, HealthAlert
+from gumleaf.families.models import Child, Contact, HealthAlert
 from gumleaf.reports.floor.child_status import ChildDay
 
 # An older child counts as wearing nappies only if one was recorded within NAPPY_HISTORY.
@@ -30,10 +30,11 @@ def load_child_days(
     recent_nappies = CareEvent.objects.filter(
         child=OuterRef("id"), type=CareEventType.NAPPY, date__gte=(now - NAPPY_HISTORY).date()
     )
+    restrictions = Contact.objects.filter(child=OuterRef("id")).exclude(collection_restriction="")
     children = (
         Child.objects.filter(child_filter or Q(), centre__in=centres)
         .only("centre_id", "room_id", "first_name", "last_name", "date_of_birth", "is_active")
-        .annotate(has_recent_nappy=Exists(recent_nappies))
+        .annotate(has_recent_nappy=Exists(recent_nappies), has_restriction=Exists(restrictions))
     )
     day_filter = build_day_filter(centres, date)
     if child_filter:
@@ -67,6 +68,7 @@ def load_child_days(
                 is_absent=child.id in absent_ids,
                 wears_nappies=is_infant or child.has_recent_nappy,
                 health_alerts=alerts_by_child[child.id],
+                has_collection_restriction=child.has_restriction,
             )
         )
     return days

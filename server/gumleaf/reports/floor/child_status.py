@@ -39,6 +39,7 @@ class ChildDay:
     is_absent: bool
     wears_nappies: bool
     health_alerts: Sequence[HealthAlert]
+    has_collection_restriction: bool
 
     @property
     def room_id(self) -> UUID:
@@ -116,6 +117,7 @@ def describe_child_day(day: ChildDay) -> ChildStatus:
         last_feed=_describe_feed(feed) if feed else None,
         due_tasks=day.due_tasks,
         health_alerts=[HealthAlertSummary.from_alert(alert) for alert in day.health_alerts],
+        has_collection_restriction=day.has_collection_restriction,
     )
 
 

@@ -70,6 +70,7 @@ class ChildStatus:
     last_feed: Feed | None
     due_tasks: list[CareTask]
     health_alerts: list[HealthAlertSummary]
+    has_collection_restriction: bool
 
 
 @dataclass(frozen=True, kw_only=True)

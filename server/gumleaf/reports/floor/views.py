@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 from gumleaf.accounts.requests import (
     CENTRE_ID_PARAMETER,
     get_request_user,
-    list_request_memberships,
+    list_request_centres,
 )
 from gumleaf.accounts.scoping import get_permitted_row
 from gumleaf.common.serializers import (
@@ -18,9 +18,9 @@ from gumleaf.common.serializers import (
     serialize_schemas,
 )
 from gumleaf.families.models import Child
-from gumleaf.reports.filters import DATE_PARAMETER, ROOM_ID_PARAMETER, parse_report_query
 from gumleaf.reports.floor.schemas import ChildStatusReport, RoomStatusReport
 from gumleaf.reports.floor.selectors import build_child_status_report, build_room_status_reports
+from gumleaf.reports.parameters import DATE_PARAMETER, ROOM_ID_PARAMETER, parse_report_query
 
 
 class RoomStatusListView(APIView):
@@ -29,7 +29,7 @@ class RoomStatusListView(APIView):
         responses=get_list_serializer(RoomStatusReport),
     )
     def get(self, request: Request) -> Response:
-        centres = [membership.centre for membership in list_request_memberships(request)]
+        centres = list_request_centres(request)
         reports = build_room_status_reports(centres, parse_report_query(request).room_id)
         return Response(serialize_schemas(reports))
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from gumleaf.accounts.models import CentreMembership, User
-from gumleaf.accounts.services import send_invitation
+from gumleaf.accounts.services import invite_users
 from gumleaf.centres.models import Centre
 from gumleaf.common.errors import RuleViolationError
 from gumleaf.sync.resources.base import Resource, RowChange
@@ -62,8 +62,7 @@ class StaffResource(Resource[CentreMembership]):
         User.objects.bulk_update(changed_users - new_users, ACCOUNT_FIELDS, batch_size=200)
         User.objects.bulk_create(new_users, batch_size=1000)
         super().save_changes(changes)
-        for user in new_users & self._get_active_users(changes):
-            send_invitation(user)
+        invite_users(new_users & self._get_active_users(changes))
 
     def remove_instances(self, instances: QuerySet[CentreMembership]) -> None:
         instances.update(is_active=False)

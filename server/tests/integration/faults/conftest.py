@@ -12,9 +12,8 @@ from dev.production.deployment import Deployment
 from dev.production.processes import find_free_port
 from gumleaf.accounts.models import Role
 from gumleaf.accounts.sessions import create_session
-from gumleaf.ratios.services import restore_published_rules
 from tests.centre_system.replies import ACCEPTED
-from tests.factories import CentreFactory, ChildFactory, MembershipFactory
+from tests.factories import CentreFactory, ChildFactory, MembershipFactory, restore_published_rules
 from tests.integration.clients import JsonClient
 from tests.integration.faults.cards import propose_nappies
 from tests.records import sign_in_child

@@ -124,6 +124,12 @@ def test_consecutive_short_hours_are_one_flag(manager, room):
     ]
 
 
+def test_shortfall_ends_at_closing_time(manager, room):
+    book_children(room, 1, leave="18:30")
+
+    assert build_report(manager).flags[0].title == "1 educator short, 08:00–18:30"
+
+
 def test_varying_shortfall_is_flagged_with_its_maximum(manager, room):
     book_children(room, 5)
     roster_educator(room, end="12:00")

@@ -6,7 +6,13 @@ from gumleaf.attendance.models import AttendanceEventType
 from gumleaf.care.models import CareEventType
 from tests.clients import count_queries
 from tests.clock import TODAY, YESTERDAY, to_instant
-from tests.factories import BookingFactory, ChildFactory, HealthAlertFactory, RoomFactory
+from tests.factories import (
+    BookingFactory,
+    ChildFactory,
+    ContactFactory,
+    HealthAlertFactory,
+    RoomFactory,
+)
 from tests.records import (
     add_attendance_event,
     add_care_event,
@@ -123,6 +129,13 @@ def test_health_alerts_are_listed_with_the_child(educator_client, child):
     [alert] = get_child_status(educator_client, child)["healthAlerts"]
 
     assert alert["title"] == "Egg allergy"
+
+
+@pytest.mark.parametrize(("restriction", "expected"), [("Court order", True), ("", False)])
+def test_collection_restriction_is_flagged(educator_client, child, restriction, expected):
+    ContactFactory(child=child, collection_restriction=restriction)
+
+    assert get_child_status(educator_client, child)["hasCollectionRestriction"] is expected
 
 
 def test_centre_without_health_alerts_has_no_health_data(educator_client, child):
