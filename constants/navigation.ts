@@ -62,6 +62,7 @@ export const MENU_SECTIONS: MenuSection[] = [
         permission: 'team',
       },
       { key: 'families', href: '/families', icon: 'home-heart', tone: 'info' },
+      { key: 'incident', href: '/incident', icon: 'bandage', tone: 'danger' },
     ],
   },
   {

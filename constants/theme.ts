@@ -3,6 +3,8 @@ import type { TextStyle } from 'react-native';
 const lightColors = {
   background: '#F5F7F5',
   surface: '#FFFFFF',
+  /** The selected segment, which is lighter than its `border` track in both themes. */
+  raisedSurface: '#FFFFFF',
   border: '#E4E8E5',
   /** Outline of an unchecked control: at least 3:1 against `surface`. */
   controlBorder: '#878F9B',
@@ -29,12 +31,13 @@ const lightColors = {
   backdrop: '#101613',
 };
 
-export type ThemeColors = typeof lightColors;
+type ThemeColors = typeof lightColors;
 export type ColorName = keyof ThemeColors;
 
 const darkColors: ThemeColors = {
   background: '#101613',
   surface: '#1A221E',
+  raisedSurface: '#46544C',
   border: '#2A352F',
   controlBorder: '#75837B',
   text: '#EDF2EE',
@@ -112,3 +115,6 @@ export const sizes = {
 };
 
 export const MAX_FONT_SCALE = 2;
+
+/** For titles, fixed headers and controls that share a row, which at full scale would not fit. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;

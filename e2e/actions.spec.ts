@@ -116,3 +116,11 @@ test('Undo removes a saved record after its own Confirm', async ({ page, app }) 
   await expect(reply).toContainText('Undone or corrected');
   expect(await readRecords(app, 'signIn', ava)).toEqual([]);
 });
+
+test('a restricted collector named in chat is shown on the card', async ({ page, app }) => {
+  await app.signIn('jess.carter');
+
+  const reply = await sendRequest(page, "Hunter's dad just picked him up");
+
+  await expect(reply).toContainText(/Collected by\s*Craig Brown/);
+});

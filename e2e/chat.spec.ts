@@ -1,12 +1,8 @@
 import { expect, test } from './support';
 import { getMessageField, sendRequest, waitForReply } from './support/chat';
+import { readRecords } from './support/records';
 
-async function listTimeline(app, childName: string) {
-  const api = await app.createApiClient('alex.reid');
-  const [{ rooms }] = await (await api.get('/room-status')).json();
-  const child = rooms.flatMap((room) => room.children).find(({ name }) => name === childName);
-  return (await (await api.get(`/children/${child.id}/status`)).json()).timeline;
-}
+const noah = { child: 'Noah Williams' };
 
 test('two requests in one sentence are saved from one card', async ({ page, app }) => {
   await app.signIn('alex.reid');
@@ -15,10 +11,8 @@ test('two requests in one sentence are saved from one card', async ({ page, app 
   await reply.getByRole('button', { name: 'Confirm 2' }).click();
 
   await expect(reply.getByText(/Saved/)).toBeVisible();
-  expect((await listTimeline(app, 'Noah Williams')).at(-1)).toMatchObject({ amountMl: 135 });
-  expect((await listTimeline(app, 'Leo Papadopoulos')).at(-1)).toMatchObject({
-    type: 'sleepStart',
-  });
+  expect((await readRecords(app, 'bottle', noah)).at(-1)).toMatchObject({ amountMl: 135 });
+  expect(await readRecords(app, 'sleepStart', { child: 'Leo Papadopoulos' })).toHaveLength(1);
 });
 
 test('a correction replaces the open card', async ({ page, app }) => {
@@ -41,8 +35,21 @@ test('a correction after Confirm changes the saved record', async ({ page, app }
     await expect(reply.getByText(/Saved/)).toBeVisible();
   }
 
-  const amounts = (await listTimeline(app, 'Noah Williams')).map((entry) => entry.amountMl);
+  const amounts = (await readRecords(app, 'bottle', noah)).map((entry) => entry.amountMl);
   expect(amounts).toContain(155);
+  expect(amounts).not.toContain(135);
+});
+
+test('"undo that" after Confirm removes the saved record', async ({ page, app }) => {
+  await app.signIn('alex.reid');
+
+  for (const text of ['Noah had 135 mils', 'undo that']) {
+    const reply = await sendRequest(page, text);
+    await reply.getByRole('button', { name: 'Confirm' }).click();
+    await expect(reply.getByText(/Saved/)).toBeVisible();
+  }
+
+  const amounts = (await readRecords(app, 'bottle', noah)).map((entry) => entry.amountMl);
   expect(amounts).not.toContain(135);
 });
 
@@ -55,6 +62,15 @@ test('a request that is not understood offers chips that work', async ({ page, a
   const nextReply = await waitForReply(page, () => chip.click());
 
   await expect(nextReply).toContainText('See everything I can do');
+});
+
+test('medication is not recorded, and never becomes a bottle', async ({ page, app }) => {
+  await app.signIn('alex.reid');
+
+  const reply = await sendRequest(page, 'Noah had 5 ml of Panadol');
+
+  await expect(reply).toContainText(/medication/i);
+  await expect(reply.getByTestId('action-card')).toHaveCount(0);
 });
 
 test('an unavailable assistant keeps the text for a retry', async ({ page, app }) => {

@@ -36,20 +36,14 @@ test("asking to call Noah's dad puts him first", async ({ page, app }) => {
   await expect(getButton(reply, /^Call /).first()).toHaveAccessibleName('Call Josh Williams');
 });
 
-test('a parent message says Sent only once the centre system accepts it', async ({
-  page,
-  app,
-  apiServer,
-}) => {
-  const setMode = (mode: string) =>
-    page.request.post(`${apiServer.url}/dev/centre-system/mode`, { form: { mode } });
+test('a parent message says Sent only once the centre system accepts it', async ({ page, app }) => {
   await app.signIn('priya.nair');
   const reply = await sendRequest(page, "Tell Ava's mum we need more nappies");
 
-  await setMode('html');
+  await app.setCentreSystemMode('html');
   await getButton(reply, 'Confirm').click();
   await expect(reply).toContainText('Not sent');
-  await setMode('normal');
+  await app.setCentreSystemMode('normal');
   await getButton(reply, 'Retry').click();
 
   await expect(reply).toContainText(/Sent 10:\d\d/);

@@ -81,6 +81,16 @@ test.describe('in Possums', () => {
     expect(await readRecords(app, 'absence', { child: 'Ava Thompson' })).toHaveLength(1);
   });
 
+  test('a record made by tap is undone from its toast', async ({ page, app }) => {
+    await proposeForChild(page, 'Ava', 'Sign in');
+    await confirmSheet(page);
+
+    await getButton(page.getByTestId('toast'), 'Undo').click();
+    await confirmSheet(page);
+
+    expect(await readRecords(app, 'signIn', { child: 'Ava Thompson' })).toEqual([]);
+  });
+
   test('a timeline row is corrected', async ({ page }) => {
     await getButton(page, 'Open Noah Williams').click();
     const bottleRow = getButton(page.getByTestId('timeline'), /^Bottle/).first();
@@ -170,6 +180,34 @@ test.describe('in Koalas', () => {
     await confirmSheet(page);
 
     expect(await readRecords(app, 'headcount', { room: 'Koalas' })).toHaveLength(2);
+  });
+});
+
+test.describe('in a room of 30 children', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.loadScenario('long-content');
+    await app.signIn('priya.nair', { url: '/room' });
+  });
+
+  test('the choices, the allergy notice and Confirm need no scrolling', async ({ page }) => {
+    await getButton(page, 'Select all').click();
+
+    const sheet = await chooseTool(page, 'Meal');
+
+    await expect(sheet.getByRole('radio', { name: 'Most' })).toBeInViewport();
+    await expect(sheet.getByText(/^Check the notes? for .*Noah/)).toBeInViewport();
+    await expect(getButton(sheet, /^Confirm/)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a sign-in keeps the scroll position', async ({ page }) => {
+    await page.getByTestId('room-list').hover();
+    await page.mouse.wheel(0, 5000);
+    await proposeForChild(page, 'Ava Thompson', 'Sign in');
+
+    await confirmSheet(page);
+
+    await expect(page.getByText('31 here')).toBeVisible();
+    await expect(getChildRow(page, 'Zoë')).toBeInViewport();
   });
 });
 

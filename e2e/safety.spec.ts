@@ -23,7 +23,7 @@ test('the emergency roll is ticked offline, survives a restart and is saved once
 
   await app.setFault('none');
   await page.getByRole('button', { name: 'Save roll' }).click();
-  await expect(page.getByTestId('action-card')).toContainText('Sam Lee');
+  await expect(page.getByTestId('action-sheet')).toContainText('Sam Lee');
   await page.getByRole('button', { name: 'Confirm' }).click();
   await expect(page.getByText(/^0 of \d+ accounted for/)).toBeVisible();
 });

@@ -13,11 +13,6 @@ import {
   useUpdateAction,
 } from './useActionMutations';
 
-export interface ActionCallbacks {
-  onDone?: (action: Action) => void;
-  onCancelled?: () => void;
-}
-
 export interface ActionController {
   action: Action;
   status: ActionStatus;
@@ -29,10 +24,8 @@ export interface ActionController {
   needsReview: boolean;
   /** True while an update or a cancel is in flight. */
   isBusy: boolean;
-  /** Rejects with an ApiError. */
-  updateAction: (content: ActionInput) => Promise<Action>;
-  /** Like `updateAction`, but reports a failure only through `errorMessage`. */
-  submitUpdate: (content: ActionInput, onSuccess?: () => void) => void;
+  /** Resolves to null on a failure, which `errorMessage` reports. */
+  updateAction: (content: ActionInput, onSuccess?: () => void) => Promise<Action | null>;
   confirmAction: (confirmation?: Partial<Schema<'ActionConfirmation'>>) => void;
   cancelAction: () => void;
 }
@@ -50,11 +43,10 @@ function useLatestAction(loadedAction: Action) {
   return { action: getLatestAction(loadedAction, data), refetch };
 }
 
-function useStateCallbacks(action: Action, { onDone, onCancelled }: ActionCallbacks) {
+function useDoneCallback(action: Action, onDone?: (action: Action) => void) {
   const reportedStateRef = useRef(action.state);
   const reportState = useEffectEvent(() => {
     if (action.state === 'done') onDone?.(action);
-    if (action.state === 'cancelled') onCancelled?.();
   });
 
   useEffect(() => {
@@ -66,13 +58,13 @@ function useStateCallbacks(action: Action, { onDone, onCancelled }: ActionCallba
 /** The lifecycle of one action, of any kind. */
 export function useActionController(
   loadedAction: Action,
-  callbacks: ActionCallbacks = {},
+  onDone?: (action: Action) => void,
 ): ActionController {
   const { action, refetch } = useLatestAction(loadedAction);
   const update = useUpdateAction(action.id);
   const confirmation = useConfirmAction(action.id);
   const cancellation = useCancelAction();
-  useStateCallbacks(action, callbacks);
+  useDoneCallback(action, onDone);
 
   const error = update.error ?? cancellation.error ?? confirmation.error;
 
@@ -100,13 +92,9 @@ export function useActionController(
     isOutcomeUnknown: isConnectionError(confirmation.error),
     needsReview: confirmation.data?.state === 'proposed',
     isBusy: update.isPending || cancellation.isPending,
-    updateAction: (content) => {
+    updateAction: (content, onSuccess) => {
       clearEarlierResults();
-      return update.mutateAsync(content, { onError: handleError });
-    },
-    submitUpdate: (content, onSuccess) => {
-      clearEarlierResults();
-      update.mutate(content, { onSuccess, onError: handleError });
+      return update.mutateAsync(content, { onSuccess, onError: handleError }).catch(() => null);
     },
     confirmAction: (overrides) => {
       update.reset();

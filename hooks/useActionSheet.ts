@@ -1,49 +1,55 @@
 import { useState } from 'react';
 
-import type { Action, RecordInput } from '@/utils/actions/types';
+import type { Action, RecordArguments, RecordInput } from '@/utils/actions/types';
 
 import { useCancelAction, useProposeAction, useUndoAction } from './useActionMutations';
-import { useSelectedCentre } from './useSelectedCentre';
 
 interface ActionSheetOptions {
   onDone?: (action: Action) => void;
 }
 
 export interface ActionSheetController {
-  /** Under "All my centres", asks for a centre unless `centreId` is given. */
-  proposeRecords: (items: RecordInput[], centreId?: string) => void;
+  proposeRecord: (recordArguments: RecordArguments) => void;
+  proposeRecords: (items: RecordInput[]) => void;
   proposeUndo: (actionId: string) => void;
   isOpen: boolean;
   action?: Action;
+  /** The action that the sheet last saved, until the sheet opens again. */
+  savedAction?: Action;
   error: Error | null;
-  itemsAwaitingCentre: RecordInput[] | null;
-  closeCentreChooser: () => void;
   retryProposal: () => void;
   /** Closes the sheet and cancels its action. */
   dismissSheet: () => void;
   completeAction: (action: Action) => void;
 }
 
-/** Proposes records by tap. The caller passes the result to one `ActionSheet`. */
-export function useActionSheet({ onDone }: ActionSheetOptions = {}): ActionSheetController {
-  const { centreId: selectedCentreId } = useSelectedCentre();
-  const [itemsAwaitingCentre, setItemsAwaitingCentre] = useState<RecordInput[] | null>(null);
+/** Proposes records at `centreId` by tap. The caller passes the result to one `ActionSheet`. */
+export function useActionSheet(
+  centreId: string,
+  { onDone }: ActionSheetOptions = {},
+): ActionSheetController {
+  const [savedAction, setSavedAction] = useState<Action>();
   const proposal = useProposeAction();
   const undo = useUndoAction();
   const cancellation = useCancelAction();
   const request = undo.isIdle ? proposal : undo;
 
+  function proposeRecords(items: RecordInput[]) {
+    setSavedAction(undefined);
+    proposal.mutate({ centreId, content: { kind: 'records', items } });
+  }
+
   return {
     isOpen: !request.isIdle,
     action: request.data,
+    savedAction,
     error: request.error,
-    itemsAwaitingCentre,
-    proposeRecords: (items, centreId = selectedCentreId) => {
-      if (centreId) proposal.mutate({ centreId, content: { kind: 'records', items } });
-      else setItemsAwaitingCentre(items);
+    proposeRecord: (recordArguments) => proposeRecords([{ arguments: recordArguments }]),
+    proposeRecords,
+    proposeUndo: (actionId) => {
+      setSavedAction(undefined);
+      undo.mutate(actionId);
     },
-    proposeUndo: (actionId) => undo.mutate(actionId),
-    closeCentreChooser: () => setItemsAwaitingCentre(null),
     retryProposal: () => {
       if (undo.isError) undo.mutate(undo.variables);
       if (proposal.isError) proposal.mutate(proposal.variables);
@@ -55,6 +61,7 @@ export function useActionSheet({ onDone }: ActionSheetOptions = {}): ActionSheet
     },
     completeAction: (action) => {
       request.reset();
+      setSavedAction(action);
       onDone?.(action);
     },
   };

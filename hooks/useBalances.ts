@@ -1,6 +1,6 @@
 import { useApiQuery } from './useApiQuery';
 
-export interface BalanceScope {
+interface BalanceScope {
   centreId?: string;
   childId?: string;
 }

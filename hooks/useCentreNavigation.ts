@@ -14,7 +14,7 @@ export function useCentreNavigation(centre: Centre): (href: Href) => void {
   return (href) => {
     if (centreId && centreId !== centre.id) {
       selectCentre(centre.id);
-      Toast.show({ type: 'info', text1: t('ratios.card.switched', { centreName: centre.name }) });
+      Toast.show({ type: 'info', text1: t('centres.switched', { centreName: centre.name }) });
     }
     router.navigate(href);
   };

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { listChildren } from '@/utils/room/rooms';
 import type { ChildStatus, Presence, RoomStatus } from '@/utils/room/types';
+import { toggleIds } from '@/utils/toggleIds';
 
 export interface ChildSelection {
   presence: Presence;
@@ -26,8 +27,7 @@ export function useChildSelection(status?: RoomStatus): ChildSelection {
   const toggleChild = useCallback(({ id, presence }: ChildStatus) => {
     setSelection((current) => {
       const childIds = current.presence === presence ? current.childIds : [];
-      const otherIds = childIds.filter((childId) => childId !== id);
-      return { presence, childIds: childIds.includes(id) ? otherIds : [...otherIds, id] };
+      return { presence, childIds: toggleIds(childIds, [id]) };
     });
   }, []);
 

@@ -1,20 +1,26 @@
 import type { Room } from '@/utils/actions/types';
+import type { CentreRoom } from '@/utils/room/types';
 
 import { useRoster } from './useDayReports';
 import { useSelectedCentre } from './useSelectedCentre';
 
 /** The room where the user is signed in, else the one where they are rostered. */
 export function useUserRoom(): { userRoom?: Room; isLoading: boolean } {
-  const { data: reports = [], isLoading } = useRoster();
+  const { data: reports = [], isLoading, isFetched } = useRoster();
   const reportsWithRoom = reports.filter(({ currentRoom }) => currentRoom !== null);
   const report = reportsWithRoom.find(({ presence }) => presence !== null) ?? reportsWithRoom[0];
-  return { userRoom: report?.currentRoom ?? undefined, isLoading };
+  // A retry after an error is not loading: the Room tab would unmount, and retry again on mount.
+  return { userRoom: report?.currentRoom ?? undefined, isLoading: isLoading && !isFetched };
 }
 
 /** The room with `roomId` if it is in a selected centre, else the user's own, else the first. */
-export function useOpenRoom(roomId?: string): { room?: Room; hasRooms: boolean } {
+export function useOpenRoom(roomId?: string): { openRoom?: CentreRoom; isLoading: boolean } {
   const { userRoom, isLoading } = useUserRoom();
-  const rooms = useSelectedCentre().memberships.flatMap((membership) => membership.rooms);
-  const defaultRoom = isLoading ? undefined : (userRoom ?? rooms[0]);
-  return { room: rooms.find(({ id }) => id === roomId) ?? defaultRoom, hasRooms: rooms.length > 0 };
+  const centreRooms = useSelectedCentre().memberships.flatMap(({ centre, rooms }) =>
+    rooms.map((room) => ({ centre, room })),
+  );
+  const findRoom = (id?: string) => centreRooms.find(({ room }) => room.id === id);
+  const defaultRoom = isLoading ? undefined : (findRoom(userRoom?.id) ?? centreRooms.at(0));
+
+  return { openRoom: findRoom(roomId) ?? defaultRoom, isLoading };
 }

@@ -39,7 +39,7 @@ export function useRecordsEditor(
   controller: ActionController,
   items: readonly RecordItem[],
 ): RecordsEditor {
-  const { action, status, isBusy, submitUpdate } = controller;
+  const { action, status, isBusy, updateAction } = controller;
   const membership = useMemberships().find(({ centre }) => centre.id === action.centre.id);
   const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
   const [target, setTarget] = useState<EditorTarget | null>(null);
@@ -66,7 +66,7 @@ export function useRecordsEditor(
       // Includes the candidates that the server suggested, so that a wrong choice can be changed.
       candidateIds: item.candidates.map(({ id }) => id),
     }));
-    submitUpdate({ kind: 'records', items: inputs }, () => setTarget(null));
+    void updateAction({ kind: 'records', items: inputs }, () => setTarget(null));
   }
 
   function chooseOption(group: RecordGroup, optionValue: string) {

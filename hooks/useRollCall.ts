@@ -6,6 +6,7 @@ import { getServerTime } from '@/utils/api/serverClock';
 import type { Centre } from '@/utils/api/types';
 import { buildRollRecord, isRollCallCurrent, listPersonIds } from '@/utils/roll/rollCalls';
 import type { RollCall, RollGroup } from '@/utils/roll/types';
+import { toggleIds } from '@/utils/toggleIds';
 
 import { useActionSheet } from './useActionSheet';
 import { useServerTime } from './useServerTime';
@@ -30,7 +31,7 @@ export function useRollCall(centre: Centre, groups: RollGroup[]) {
   const { accountedIds, addedNames } = rollCall;
 
   const proposedRollCall = useRef(rollCall);
-  const actionSheet = useActionSheet({
+  const actionSheet = useActionSheet(centre.id, {
     onDone: () => dispatch(rollCallRemoved(proposedRollCall.current)),
   });
 
@@ -43,19 +44,14 @@ export function useRollCall(centre: Centre, groups: RollGroup[]) {
     earlierRollCalls: storedRollCalls.filter((stored) => stored !== currentRollCall),
     isStarted: currentRollCall !== undefined,
     actionSheet,
-    togglePerson: (id: string) =>
-      updateRollCall({
-        accountedIds: accountedIds.includes(id)
-          ? accountedIds.filter((otherId) => otherId !== id)
-          : [...accountedIds, id],
-      }),
+    togglePerson: (id: string) => updateRollCall({ accountedIds: toggleIds(accountedIds, [id]) }),
     addName: (name: string) => updateRollCall({ addedNames: [...addedNames, name] }),
     removeName: (name: string) =>
       updateRollCall({ addedNames: addedNames.filter((otherName) => otherName !== name) }),
     discardRollCall: (target: RollCall) => dispatch(rollCallRemoved(target)),
     proposeRollCall: (target: RollCall) => {
       proposedRollCall.current = target;
-      actionSheet.proposeRecords([buildRollRecord(target, centre.timezone)], centre.id);
+      actionSheet.proposeRecords([buildRollRecord(target, centre.timezone)]);
     },
   };
 }

@@ -1,13 +1,13 @@
-import type { CentreRoom, RoomStatusReport } from '@/utils/room/types';
+import type { RoomStatusReport } from '@/utils/room/types';
 
 import { useApiQuery } from './useApiQuery';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-function selectRoom([report]: RoomStatusReport[]): CentreRoom {
+function selectRoom([report]: RoomStatusReport[]) {
   const status = report?.rooms[0];
   if (!status) throw new Error('GET /room-status returned no room for roomId.');
-  return { report, status };
+  return { status, hasHealthData: report.hasHealthData };
 }
 
 /** Care falls due with no change on the server to announce it, so the Room tab polls. */

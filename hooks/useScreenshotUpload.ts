@@ -9,6 +9,8 @@ const mutationKey = ['uploadScreenshot'];
 async function pickAndUploadScreenshot(centreId: string) {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: 'images',
+    // Below 1, Android re-encodes the image instead of copying it, which converts HEIC too.
+    quality: 0.8,
     // iOS then converts HEIC, which the server does not decode, to JPEG.
     preferredAssetRepresentationMode:
       ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,

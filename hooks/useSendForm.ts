@@ -1,13 +1,13 @@
-import { useFormik, type FormikValues } from 'formik';
+import { type FormikValues, useFormik } from 'formik';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { AnyObjectSchema } from 'yup';
 
 import type { Schema } from '@/utils/api/types';
 import { getSendContent, type SendInput } from '@/utils/sends/content';
-import { tryUpdateAction } from '@/utils/sends/update';
 
 import type { ActionController } from './useActionController';
+import { useFormDraft } from './useFormDraft';
 
 type Note = Schema<'Note'>;
 
@@ -41,7 +41,7 @@ export function useSendForm<Values extends FormikValues>(
   const formik = useFormik<Values>({
     ...config,
     onSubmit: async (values, { setFieldError }) => {
-      const updated = await tryUpdateAction(controller, buildInput(values));
+      const updated = await controller.updateAction(buildInput(values));
       if (!updated) return;
       const content = getSendContent(updated);
       setSubmission({ values, seenNotes: notes });
@@ -50,6 +50,8 @@ export function useSendForm<Values extends FormikValues>(
         controller.confirmAction({ version: updated.version });
     },
   });
+
+  useFormDraft(controller, formik);
 
   function confirmForm() {
     Keyboard.dismiss();

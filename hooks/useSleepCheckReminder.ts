@@ -10,18 +10,20 @@ import { useNotificationPermission } from './useNotificationPermission';
 import { useRoomStatus } from './useRoomStatus';
 
 /**
- * Keeps the notification `id` scheduled for the next sleep check in `room`. It is not cancelled on
+ * Keeps a notification scheduled for the next sleep check in `room`. It is not cancelled on
  * unmount, because it must still fire after a shared device locks. It names no child.
  */
-function useSleepCheckReminder(id: string, room?: Room) {
+export function useSleepCheckReminder(room?: Room): void {
   const { t } = useTranslation();
   const { notifications } = useDeviceServices();
   const { permission } = useNotificationPermission();
   const dueAt = useRoomStatus(room?.id).data?.status.nextSleepCheckAt;
+  const id = `sleepCheck.${room?.id}`;
   const roomName = room?.name;
 
   useEffect(() => {
-    if (permission !== 'granted') return;
+    // dueAt is undefined until the room has loaded, and null when nobody is asleep.
+    if (permission !== 'granted' || dueAt === undefined) return;
 
     const delaySeconds = dueAt ? Math.ceil((Date.parse(dueAt) - getServerTime()) / 1000) : 0;
     if (delaySeconds > 0) {
@@ -35,11 +37,5 @@ function useSleepCheckReminder(id: string, room?: Room) {
 
 /** Runs for the whole session, so that a sleep recorded in Chat is covered too. */
 export function useUserRoomReminder(): void {
-  useSleepCheckReminder('sleepCheck.userRoom', useUserRoom().userRoom);
-}
-
-/** Covers the room on the Room tab, when that is not the user's own. */
-export function useOpenRoomReminder(room?: Room): void {
-  const { userRoom } = useUserRoom();
-  useSleepCheckReminder('sleepCheck.openRoom', room?.id === userRoom?.id ? undefined : room);
+  useSleepCheckReminder(useUserRoom().userRoom);
 }

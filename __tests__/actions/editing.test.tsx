@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { mockApi, mockApiError } from '@/__tests__/support';
+import { mockApi, mockApiError, pressButton } from '@/__tests__/support';
 
 import { buildItem, buildRecordsAction } from './fixtures';
 import { pressControl, renderCard } from './renderCard';
@@ -65,7 +65,7 @@ test('a second sign-in offers to record a return', async () => {
     buildItem('Ava', { tool: 'sign_in_child' }, buildErrors('childId', 'already_attended')),
   );
 
-  await pressControl('button', 'Record return');
+  await pressButton('Record return');
 
   expect(await waitForUpdate()).toMatchObject({ tool: 'record_child_return' });
 });
@@ -75,10 +75,10 @@ test('a sign-out without a sign-in asks for the arrival time', async () => {
     buildItem('Ava', { tool: 'sign_out_child' }, buildErrors('arrivalTime')),
   );
 
-  await pressControl('button', 'Add arrival time');
-  await pressControl('button', 'Arrived, Choose a time');
+  await pressButton('Add arrival time');
+  await pressButton('Arrived, Choose a time');
   fireEvent.changeText(screen.getByTestId('time-picker'), '07:45');
-  await pressControl('button', 'Update card');
+  await pressButton('Update card');
 
   expect(await waitForUpdate()).toMatchObject({ arrivalTime: '07:45' });
 });
@@ -88,7 +88,7 @@ test('a collector who is not a contact is typed by name', async () => {
 
   await pressControl('radio', 'Someone else');
   fireEvent.changeText(await screen.findByLabelText('Their full name'), 'Jo Bloggs');
-  await pressControl('button', 'Update card');
+  await pressButton('Update card');
 
   expect(await waitForUpdate()).toMatchObject({
     collectedByName: 'Jo Bloggs',
@@ -107,9 +107,9 @@ test('a staff move offers non-contact time', async () => {
 test('the editor sends only the fields that were changed', async () => {
   const waitForUpdate = await renderEditableCard(bottle);
 
-  await pressControl('button', 'Edit');
+  await pressButton('Edit');
   fireEvent.changeText(screen.getByLabelText('Amount'), '150');
-  await pressControl('button', 'Update card');
+  await pressButton('Update card');
 
   expect(await waitForUpdate()).toEqual({ tool: 'record_bottle', amountMl: 150 });
 });
@@ -117,9 +117,9 @@ test('the editor sends only the fields that were changed', async () => {
 test('the editor refuses an amount that is not a whole number', async () => {
   await renderEditableCard(bottle);
 
-  await pressControl('button', 'Edit');
+  await pressButton('Edit');
   fireEvent.changeText(screen.getByLabelText('Amount'), '1.5');
-  await pressControl('button', 'Update card');
+  await pressButton('Update card');
 
   expect(await screen.findByText('Enter a whole number, like 120.')).toBeOnTheScreen();
 });
@@ -128,9 +128,9 @@ test('a failed update keeps what was typed', async () => {
   await renderEditableCard(bottle);
   mockApiError('patch', '/actions/:id', 500);
 
-  await pressControl('button', 'Edit');
+  await pressButton('Edit');
   fireEvent.changeText(screen.getByLabelText('Amount'), '150');
-  await pressControl('button', 'Update card');
+  await pressButton('Update card');
   await screen.findAllByText('Not changed.');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('150');

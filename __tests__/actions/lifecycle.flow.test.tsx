@@ -2,11 +2,17 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { HttpResponse } from 'msw';
 
-import { mockApi, mockApiError, riverside, setOnline } from '@/__tests__/support';
-import { sharedDeviceChanged } from '@/redux/sessionSlice';
+import {
+  advanceTime,
+  mockApi,
+  mockApiError,
+  pressButton,
+  riverside,
+  setOnline,
+} from '@/__tests__/support';
 
 import { buildEntry, buildItem, buildRecordsAction, markDone } from './fixtures';
-import { pressControl, renderCard } from './renderCard';
+import { renderCard } from './renderCard';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -35,7 +41,7 @@ test('Confirm collapses the card to a saved row', async () => {
   mockApi('post', '/actions/:id/confirm', markDone(action));
   await renderCard(action);
 
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByText('Ava Thompson signed in')).toBeOnTheScreen();
   expect(screen.getByText('Saved 08:15')).toBeOnTheScreen();
@@ -46,7 +52,7 @@ test('a save gives haptic feedback', async () => {
   mockApi('post', '/actions/:id/confirm', markDone(action));
   await renderCard(action);
 
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
   await screen.findByText('Saved 08:15');
 
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
@@ -55,7 +61,7 @@ test('a save gives haptic feedback', async () => {
 test('a saved row expands on tap', async () => {
   await renderCard(markDone(action));
 
-  await pressControl('button', /Ava Thompson signed in/);
+  await pressButton(/Ava Thompson signed in/);
 
   expect(screen.getByText('Ava Thompson · Possums')).toBeOnTheScreen();
 });
@@ -64,7 +70,7 @@ test('Cancel says that nothing was saved', async () => {
   mockApi('post', '/actions/:id/cancel', { ...action, state: 'cancelled' });
   await renderCard(action);
 
-  await pressControl('button', 'Cancel');
+  await pressButton('Cancel');
 
   expect(await screen.findByText('Cancelled · nothing was saved')).toBeOnTheScreen();
 });
@@ -89,7 +95,7 @@ test('a card cannot be cancelled while it is saving', async () => {
   mockApi('post', '/actions/:id/confirm', () => new Promise(() => {}));
   await renderCard(action);
 
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByRole('button', { name: 'Saving' })).toBeBusy();
   expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
@@ -102,7 +108,7 @@ test('a card that the server is still saving polls until it is done', async () =
   await waitFor(() => expect(requests).toHaveLength(1));
 
   mockApi('get', '/actions/:id', markDone(action));
-  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await advanceTime(2000);
 
   expect(await screen.findByText('Saved 08:15')).toBeOnTheScreen();
 });
@@ -110,11 +116,11 @@ test('a card that the server is still saving polls until it is done', async () =
 test('Retry saves a card whose Confirm failed', async () => {
   mockApiError('post', '/actions/:id/confirm', 500);
   await renderCard(action);
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
   await screen.findByText('Not saved.');
 
   mockApi('post', '/actions/:id/confirm', markDone(action));
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Saved 08:15')).toBeOnTheScreen();
 });
@@ -123,7 +129,7 @@ test('a captive portal page is never shown as saved', async () => {
   mockApi('post', '/actions/:id/confirm', () => HttpResponse.html('<h1>Guest Wi-Fi</h1>'));
   await renderCard(action);
 
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByText('Not confirmed.')).toBeOnTheScreen();
 });
@@ -137,7 +143,7 @@ test('a warning that appears at Confirm is shown on the still-proposed card', as
   });
   await renderCard(action);
 
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByText('Possums is 1 short.')).toBeOnTheScreen();
   expect(await screen.findByText('Something has changed.')).toBeOnTheScreen();
@@ -148,7 +154,7 @@ test('a refused Confirm reloads the action', async () => {
   mockApi('get', '/actions/:id', { ...action, isExpired: true });
   await renderCard(action);
 
-  await pressControl('button', 'Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByText('Expired · nothing was saved')).toBeOnTheScreen();
 });
@@ -162,7 +168,7 @@ test('Undo proposes a removal that needs its own Confirm', async () => {
   mockApi('post', '/actions/:id/undo', buildRecordsAction([removal], { id: 'action-2' }));
   await renderCard(markDone(action));
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('Signed in · 09:30')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
@@ -174,4 +180,12 @@ test('on a shared device the card names the user', async () => {
   act(() => void store.dispatch(sharedDeviceChanged(true)));
 
   expect(await screen.findByText('Confirming as Priya Nair')).toBeOnTheScreen();
+});
+
+test('a saved card of several kinds names its records and children', async () => {
+  const sleep = buildItem('Leo Papadopoulos', { tool: 'start_sleep' });
+
+  await renderCard(markDone(buildRecordsAction([signIn, sleep])));
+
+  expect(screen.getByTestId('action-card')).toHaveTextContent(/Sign in · Fell asleep.*Ava and Leo/);
 });

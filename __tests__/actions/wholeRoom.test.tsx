@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { mockApi } from '@/__tests__/support';
+import { mockApi, pressButton } from '@/__tests__/support';
 
 import { buildItem, buildRecordsAction, markDone } from './fixtures';
 import { pressControl, renderCard } from './renderCard';
@@ -47,7 +47,7 @@ test('Confirm sends only the ticked children', async () => {
   await renderCard(action);
 
   await pressControl('checkbox', 'Mia');
-  await pressControl('button', 'Confirm 2');
+  await pressButton('Confirm 2');
   await screen.findByText('Saved 08:15');
 
   expect(confirmations[0].body).toEqual({ version: 1, selectedItemIds: ['Ava', 'Noah'] });
@@ -58,7 +58,7 @@ test("changing one child's value keeps the other children's values and ticks", a
   await renderCard(action);
   await pressControl('checkbox', 'Mia');
 
-  await pressControl('button', 'Nappy for Noah: Wet');
+  await pressButton('Nappy for Noah: Wet');
   await pressControl('radio', 'Soiled');
 
   await waitFor(() => expect(updates).toHaveLength(1));

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { setOnline } from '@/__tests__/support';
+import { pressButton, setOnline } from '@/__tests__/support';
 
-import { getField, mockReplies, pressButton, renderChat } from './fixtures';
+import { getField, mockReplies, renderChat } from './fixtures';
 
 async function openCapabilities() {
   await renderChat();

@@ -2,20 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { HttpResponse } from 'msw';
 
-import { mockApi, mockApiError, setOnline } from '@/__tests__/support';
+import { mockApi, mockApiError, pressButton, setOnline } from '@/__tests__/support';
 import { apiClient } from '@/utils/api/client';
 import { queryClient } from '@/utils/api/queryClient';
 import { endSession } from '@/utils/session';
 
-import {
-  buildMessage,
-  getField,
-  mockHistory,
-  mockReplies,
-  pressButton,
-  renderChat,
-  sendText,
-} from './fixtures';
+import { buildMessage, getField, mockHistory, mockReplies, renderChat, sendText } from './fixtures';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 

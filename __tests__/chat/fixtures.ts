@@ -65,7 +65,3 @@ export function sendText(text: string) {
   fireEvent.changeText(getField(), text);
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { advanceTime, mockApi } from '@/__tests__/support';
+import { advanceTime, mockApi, pressButton } from '@/__tests__/support';
 import { queryClient } from '@/utils/api/queryClient';
 
-import { buildMessage, getField, mockHistory, pressButton, renderChat } from './fixtures';
+import { buildMessage, getField, mockHistory, renderChat } from './fixtures';
 
 const mockOnListRender = jest.fn();
 

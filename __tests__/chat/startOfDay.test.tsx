@@ -1,14 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildBreachReport,
   buildBriefingReport,
   buildRosterReport,
   setServerTimeToReportTime,
+  toInstant,
 } from '@/__tests__/day/fixtures';
-import { mockApi } from '@/__tests__/support';
+import { buildUser, mockApi, pressButton } from '@/__tests__/support';
+import { syncServerClock } from '@/utils/api/serverClock';
 
-import { buildMessage, mockHistory, pressButton, renderChat } from './fixtures';
+import { buildMessage, mockHistory, renderChat } from './fixtures';
 
 test("the greeting follows the centre's clock", async () => {
   await renderChat();
@@ -54,4 +56,16 @@ test("an earlier day's messages are shown on request", async () => {
   await pressButton('Show earlier messages');
 
   expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+});
+
+test.each([
+  ['roomLeader', 'summary-tile'],
+  ['educator', 'briefing-tile'],
+])('in the evening, the role %s gets the %s', async (role, testId) => {
+  await renderChat({ user: buildUser({ role }) });
+
+  act(() => syncServerClock(toInstant('18:05')));
+
+  await screen.findByText('Good evening, Priya');
+  expect(screen.getByTestId(testId)).toBeOnTheScreen();
 });

@@ -45,7 +45,7 @@ function buildRoom(name: string): RoomRatio['room'] {
   return { id: name.toLowerCase(), name, ageBand: 'under2' };
 }
 
-export function buildRatio(overrides: Partial<Ratio> = {}): Ratio {
+function buildRatio(overrides: Partial<Ratio> = {}): Ratio {
   return {
     status: 'atLimit',
     childCount: 8,

@@ -1,9 +1,11 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
+import { buildRollReport } from '@/__tests__/safety/rollReport';
 import {
   advanceTime,
   buildTwoCentreManager,
   mockApi,
+  pressButton,
   renderApp,
   riverside,
   setOnline,
@@ -91,4 +93,20 @@ test('five minutes offline give one banner, the cached ratios and no requests', 
   expect(screen.getAllByText(/last updated/)).toHaveLength(1);
   expect(getPossumsCard().getByText('Breach')).toBeVisible();
   expect(requests).toHaveLength(requestCount);
+});
+
+test('an educator elsewhere on site can move to a room in breach', async () => {
+  const proposals = mockProposals();
+  const staff = [{ id: 'priya', name: 'Priya Nair', activity: 'nonContact' }];
+  mockApi('get', '/emergency-roll', [
+    buildRollReport({ groups: [{ room: null, children: [], staff }] }),
+  ]);
+  await openRatios([buildBreachReport()]);
+
+  await pressButton('Move me here, to Possums');
+
+  await waitFor(() => expect(proposals).toHaveLength(1));
+  expect(proposals[0].body.content.items).toEqual([
+    { arguments: { tool: 'move_staff', destinationRoomId: 'possums' } },
+  ]);
 });

@@ -25,7 +25,7 @@ test('a device that cannot call shows the number to dial', async () => {
 
   await pressCall();
 
-  expect(await screen.findByText(/Dial the number on another phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/dial this number on any phone/)).toBeOnTheScreen();
 });
 
 test('a contact without a number has no Call button', async () => {

@@ -16,7 +16,9 @@ import {
   setOnline,
   shutDownApp,
 } from '@/__tests__/support';
-import { Button, QueryScreen, Text } from '@/components/ui';
+import { Button } from '@/components/ui/Button';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { Text } from '@/components/ui/Text';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { apiPatch } from '@/utils/api/requests';

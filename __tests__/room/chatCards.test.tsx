@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/__tests__/actions/renderCard';
-import { renderWithProviders } from '@/__tests__/support';
-import {
-  AttendanceCard,
-  ChildStatusCard,
-  DueCareCard,
-  HealthAlertsCard,
-} from '@/components/card/room';
+import { pressButton, renderWithProviders } from '@/__tests__/support';
+import { AttendanceCard } from '@/components/card/room/AttendanceCard';
+import { ChildStatusCard } from '@/components/card/room/ChildStatusCard';
+import { DueCareCard } from '@/components/card/room/DueCareCard';
+import { HealthAlertsCard } from '@/components/card/room/HealthAlertsCard';
 
 import { buildChildReport, buildRoomReport } from './fixtures';
 
@@ -44,7 +41,7 @@ test("the child status card opens that day's timeline", async () => {
     <ChildStatusCard report={buildChildReport()} />,
   );
 
-  await pressControl('button', 'Open timeline');
+  await pressButton('Open timeline');
 
   expect(getPathnameWithParams()).toBe('/child/noah?date=2027-02-09');
 });

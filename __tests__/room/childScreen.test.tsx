@@ -1,8 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildEntry } from '@/__tests__/actions/fixtures';
-import { pressControl } from '@/__tests__/actions/renderCard';
-import { mockApi, mockApiError, renderApp } from '@/__tests__/support';
+import { buildContact, contactsReport } from '@/__tests__/families/fixtures';
+import { buildRollReport } from '@/__tests__/safety/rollReport';
+import {
+  mockApi,
+  mockApiError,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+} from '@/__tests__/support';
 
 import { buildChildReport } from './fixtures';
 
@@ -39,8 +47,8 @@ test.each([
   const proposals = mockApiError('post', '/actions', 500);
   await renderChild([buildEntry()]);
 
-  await pressControl('button', /Bottle · 120 ml/);
-  await pressControl('button', new RegExp(label));
+  await pressButton(/Bottle · 120 ml/);
+  await pressButton(new RegExp(label));
 
   await waitFor(() => expect(proposals).toHaveLength(1));
   expect(proposals[0].body.content.items).toEqual([{ arguments: { tool, recordId: 'record-1' } }]);
@@ -50,4 +58,25 @@ test('a record that the user may not correct is not a button', async () => {
   await renderChild([buildEntry({ canCorrect: false })]);
 
   expect(screen.queryByRole('button', { name: /Bottle · 120 ml/ })).toBeNull();
+});
+
+test('a collection restriction is shown without opening Contacts', async () => {
+  const contact = buildContact({ name: 'Craig Brown', collectionRestriction: 'Court order.' });
+  const sheets = [{ ...contactsReport.sheets[0], contacts: [contact] }];
+  mockApi('get', '/contacts', [{ ...contactsReport, sheets }]);
+
+  await renderChild([]);
+
+  expect(await screen.findByText('Collection restriction: Craig Brown.')).toBeOnTheScreen();
+});
+
+test('offline, a child who was never opened shows the alerts from the emergency roll', async () => {
+  mockApi('get', '/emergency-roll', [buildRollReport()]);
+  await renderApp({ url: '/emergency-roll' });
+  await screen.findByText('Noah Williams');
+  await setOnline(false);
+
+  await restartApp({ url: '/child/noah' });
+
+  expect(await screen.findByText("Cow's milk allergy. Own formula.")).toBeOnTheScreen();
 });

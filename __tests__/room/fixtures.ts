@@ -1,4 +1,5 @@
 import { NOW } from '@/__tests__/actions/fixtures';
+import { toInstant } from '@/__tests__/day/fixtures';
 import { banksia } from '@/__tests__/support';
 import type {
   ChildStatus,
@@ -7,11 +8,7 @@ import type {
   RoomStatusReport,
 } from '@/utils/room/types';
 
-export function buildInstant(time: string): string {
-  return `2027-02-09T${time}:00+11:00`;
-}
-
-export function buildChild(name: string, overrides: Partial<ChildStatus> = {}): ChildStatus {
+function buildChild(name: string, overrides: Partial<ChildStatus> = {}): ChildStatus {
   const [firstName] = name.split(' ');
   return {
     id: firstName.toLowerCase(),
@@ -19,7 +16,7 @@ export function buildChild(name: string, overrides: Partial<ChildStatus> = {}): 
     firstName,
     ageMonths: 14,
     presence: 'here',
-    signedInAt: buildInstant('07:40'),
+    signedInAt: toInstant('07:40'),
     signedOutAt: null,
     asleepSince: null,
     lastWokeAt: null,
@@ -32,8 +29,8 @@ export function buildChild(name: string, overrides: Partial<ChildStatus> = {}): 
 }
 
 export const noah = buildChild('Noah Williams', {
-  lastNappyAt: buildInstant('07:55'),
-  lastFeed: { occurredAt: buildInstant('09:30'), amountMl: 120, mealType: null },
+  lastNappyAt: toInstant('07:55'),
+  lastFeed: { occurredAt: toInstant('09:30'), amountMl: 120, mealType: null },
   dueTasks: ['nappy'],
   healthAlerts: [
     { kind: 'allergy', title: "Cow's milk allergy", instructions: 'Own formula only.' },
@@ -53,11 +50,11 @@ export function buildRoom(name: string, overrides: Partial<RoomStatus> = {}): Ro
 export const possums = buildRoom('Possums', {
   children: [
     buildChild('Ava Thompson', { presence: 'expected', signedInAt: null }),
-    buildChild('Leo Papadopoulos', { asleepSince: buildInstant('09:26') }),
+    buildChild('Leo Papadopoulos', { asleepSince: toInstant('09:26') }),
     noah,
   ],
-  dueTasks: [{ task: 'nappy', childIds: ['noah'], lastDoneAt: buildInstant('07:55') }],
-  nextSleepCheckAt: buildInstant('10:09'),
+  dueTasks: [{ task: 'nappy', childIds: ['noah'], lastDoneAt: toInstant('07:55') }],
+  nextSleepCheckAt: toInstant('10:09'),
 });
 
 export function buildRoomReport(overrides: Partial<RoomStatusReport> = {}): RoomStatusReport {

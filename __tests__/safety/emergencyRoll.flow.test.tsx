@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { minutesToMilliseconds } from 'date-fns';
 
+import { buildRosterReport } from '@/__tests__/day/fixtures';
 import {
   advanceTime,
   buildTwoCentreManager,
@@ -40,7 +41,7 @@ test('a roll that was never opened is available offline with its time', async ()
   await restartApp({ url });
 
   expect(await screen.findByText("Cow's milk allergy")).toBeOnTheScreen();
-  expect(screen.getByText(/as at .*10:00/)).toBeOnTheScreen();
+  expect(screen.getByText(/As at 10:00/)).toBeOnTheScreen();
 });
 
 test('ticks made offline survive a restart', async () => {
@@ -156,4 +157,15 @@ test('unsaved ticks survive an expired session', async () => {
   await renderRoll();
 
   expect(screen.getByRole('checkbox', { name: /Ava Thompson/ })).toBeChecked();
+});
+
+test("the user's room comes first", async () => {
+  const [possums] = buildRollReport().groups;
+  const room = { id: 'koalas', name: 'Koalas', ageBand: '2to3' };
+  const koalas = { room, children: [], staff: [{ id: 'ana', name: 'Ana', activity: 'inRoom' }] };
+  mockApi('get', '/roster', [buildRosterReport({ currentRoom: room })]);
+
+  await renderRoll(buildRollReport({ groups: [possums, koalas] }));
+
+  await waitFor(() => expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/Ana/));
 });

@@ -1,16 +1,5 @@
+import { buildContact } from '@/__tests__/families/fixtures';
 import { banksia } from '@/__tests__/support';
-
-const emma = {
-  id: 'emma',
-  name: 'Emma Williams',
-  relation: 'Mother',
-  phone: '0491 570 156',
-  isParent: true,
-  isEmergency: false,
-  canCollect: true,
-  collectionRestriction: '',
-  isRequested: false,
-};
 
 function buildSheet(id, name, overrides = {}) {
   const child = { id, name, firstName: name.split(' ')[0], roomName: 'Possums', ageMonths: 11 };
@@ -29,7 +18,10 @@ export function buildRollReport(overrides = {}) {
         room: { id: 'possums', name: 'Possums', ageBand: 'under2' },
         children: [
           buildSheet('ava', 'Ava Thompson'),
-          buildSheet('noah', 'Noah Williams', { healthAlerts: [allergy], contacts: [emma] }),
+          buildSheet('noah', 'Noah Williams', {
+            healthAlerts: [allergy],
+            contacts: [buildContact()],
+          }),
         ],
         staff: [{ id: 'rohan', name: 'Rohan Mehta', activity: 'onBreak' }],
       },

@@ -1,10 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { noah, zoe } from '@/__tests__/families/fixtures';
-import { mockApi, renderWithProviders } from '@/__tests__/support';
+import { mockApi, pressButton, renderWithProviders } from '@/__tests__/support';
 import { SendActionCard } from '@/components/card/send/SendActionCard';
 
-import { incident, message, mockSendAction, pressButton, ticket } from './fixtures';
+import { incident, message, mockSendAction, ticket } from './fixtures';
 
 async function renderCard(content) {
   const api = mockSendAction(content);

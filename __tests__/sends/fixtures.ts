@@ -62,10 +62,6 @@ export function mockSendAction(content, updateResult = {}) {
   };
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }

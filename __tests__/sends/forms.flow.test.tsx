@@ -6,11 +6,12 @@ import {
   buildTwoCentreManager,
   mockApi,
   mockApiError,
+  pressButton,
   renderApp,
   setOnline,
 } from '@/__tests__/support';
 
-import { fillField, incident, message, mockSendAction, pressButton, ticket } from './fixtures';
+import { fillField, incident, message, mockSendAction, ticket } from './fixtures';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),

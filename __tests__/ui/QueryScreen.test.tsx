@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithProviders, setOnline } from '@/__tests__/support';
-import { QueryScreen, Text } from '@/components/ui';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { Text } from '@/components/ui/Text';
 import { ApiError } from '@/utils/api/errors';
 import { syncServerClock } from '@/utils/api/serverClock';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { ChatHeader, Composer, Conversation, Screen } from '@/components';
+import { ChatHeader, Composer, ChatThread, Screen } from '@/components';
 import { useChatHistory } from '@/hooks/useChatHistory';
 
 export default function ChatScreen() {
@@ -16,7 +16,7 @@ export default function ChatScreen() {
         scrollable={false}
         updatedAt={query.dataUpdatedAt}
       >
-        <Conversation />
+        <ChatThread />
         <Composer />
       </Screen>
     </KeyboardAvoidingView>

@@ -7,7 +7,9 @@ import {
   CardSkeleton,
   ChildContacts,
   ChildOverview,
+  CollectionRestrictions,
   ListSkeleton,
+  OfflineChildDetails,
   QueryScreen,
   SegmentedControl,
   Timeline,
@@ -31,6 +33,7 @@ export default function ChildScreen() {
       }
       subtitle={data && formatLongDate(data.date)}
       query={statusQuery}
+      offlineContent={<OfflineChildDetails childId={id} />}
       skeleton={
         <>
           <CardSkeleton height={180} />
@@ -40,6 +43,7 @@ export default function ChildScreen() {
     >
       {(report) => (
         <>
+          <CollectionRestrictions childId={id} />
           <Card>
             <ChildOverview report={report} />
           </Card>

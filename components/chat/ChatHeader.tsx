@@ -9,14 +9,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useRoster } from '@/hooks/useDayReports';
 import { useMemberships } from '@/hooks/useMemberships';
 import { useSelectedCentre } from '@/hooks/useSelectedCentre';
 import { useTheme } from '@/hooks/useTheme';
-
-/** The header does not scroll, so at full scale it would leave little room for the messages. */
-const MAX_FONT_SCALE = 1.4;
 
 function useSubtitle(): string | undefined {
   const { t } = useTranslation();
@@ -36,13 +33,13 @@ export function ChatHeader() {
   const canSwitch = useMemberships().length > 1;
   const subtitle = useSubtitle();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
   const titles = (
     <>
       <View style={styles.titleRow}>
         <Text role="heading" variant="subheading" style={styles.title} {...textProps}>
-          {centre?.name ?? t('chat.header.allCentres')}
+          {centre?.name ?? t('centres.all')}
         </Text>
         {canSwitch && <Icon name="chevron-down" />}
       </View>

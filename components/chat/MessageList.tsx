@@ -75,6 +75,8 @@ export const MessageList = memo(function MessageList({
         renderScrollComponent: (props) => <MessageScrollView {...props} />,
         contentContainerStyle: styles.content,
         keyboardShouldPersistTaps: 'handled',
+        // Android's default of true disables text selection in the cells.
+        removeClippedSubviews: false,
         windowSize: 9,
       }}
     />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface FieldFrameProps {
   children: ReactNode;
@@ -14,6 +15,8 @@ interface FieldFrameProps {
 }
 
 export function FieldFrame({ children, label, error, hint, isFocused }: FieldFrameProps) {
+  useAnnouncement(error);
+
   return (
     <View style={styles.field}>
       <Text

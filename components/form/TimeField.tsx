@@ -14,13 +14,12 @@ import { FieldFrame } from './FieldFrame';
 interface TimeFieldProps {
   name: string;
   label: string;
-  hint?: string;
   /** The `HH:mm` value on which the picker opens while the field is empty. */
   initialPickerValue?: string;
 }
 
 /** Edits an `HH:mm` wall-clock value, which is independent of the device's timezone. */
-export function TimeField({ name, label, hint, initialPickerValue = '08:00' }: TimeFieldProps) {
+export function TimeField({ name, label, initialPickerValue = '08:00' }: TimeFieldProps) {
   const { t } = useTranslation();
   const { TimePicker } = useDeviceServices();
   const [isOpen, setIsOpen] = useState(false);
@@ -34,7 +33,7 @@ export function TimeField({ name, label, hint, initialPickerValue = '08:00' }: T
   }
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} isFocused={isOpen}>
+    <FieldFrame label={label} error={error} isFocused={isOpen}>
       <Touchable
         aria-label={`${label}, ${displayValue}`}
         aria-expanded={isOpen}

@@ -1,24 +1,19 @@
-import {
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { InsideSheetContext } from './InsideSheetContext';
 import { SheetBackdrop } from './SheetBackdrop';
+import { SheetContainer } from './SheetContainer';
 
 export interface SheetModalProps {
   children: ReactNode;
   onClose: () => void;
-  title?: string;
-  subtitle?: string;
+  accessibilityLabel?: string;
   /** False ignores a swipe or a backdrop tap, to protect unsaved input. */
   isDismissible?: boolean;
   testID?: string;
@@ -30,8 +25,7 @@ const animationConfigs = { duration: 220 };
 export function SheetModal({
   children,
   onClose,
-  title,
-  subtitle,
+  accessibilityLabel,
   isDismissible = true,
   testID,
 }: SheetModalProps) {
@@ -72,31 +66,21 @@ export function SheetModal({
       enablePanDownToClose={isDismissible}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
+      containerComponent={SheetContainer}
       onDismiss={handleDismiss}
       style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
       backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
       handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          testID={testID}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          {title ? (
-            <View>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
-            </View>
-          ) : null}
-          <InsideSheetContext value>{children}</InsideSheetContext>
-        </View>
-      </BottomSheetScrollView>
+      <View
+        role="dialog"
+        aria-label={accessibilityLabel}
+        onAccessibilityEscape={onClose}
+        testID={testID}
+        style={styles.dialog}
+      >
+        <InsideSheetContext value>{children}</InsideSheetContext>
+      </View>
     </BottomSheetModal>
   );
 }
@@ -108,5 +92,5 @@ const styles = StyleSheet.create({
     borderRadius: 0,
   },
   handle: { width: 40, height: 5 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  dialog: { flex: 1 },
 });

@@ -66,7 +66,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={onPress}
       testID={testID}
       style={[
         styles.button,

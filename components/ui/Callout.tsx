@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radii, spacing, toneColors, type Tone } from '@/constants/theme';
+import { radii, spacing, type Tone, toneColors } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Button, type ButtonAction } from './Button';
@@ -14,6 +14,9 @@ interface CalloutProps {
   icon?: IconName;
   action?: ButtonAction;
 }
+
+/** An action that would leave the message less than this width wraps under it. */
+const MIN_MESSAGE_WIDTH = 170;
 
 const toneIcons: Record<Tone, IconName> = {
   primary: 'check-circle-outline',
@@ -37,13 +40,18 @@ export function Callout({
   action,
 }: CalloutProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = toneColors[tone];
 
   return (
     <View style={[styles.callout, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} />
-      <View style={styles.content}>
-        <Text role={tone === 'danger' ? 'alert' : undefined} color={foreground} style={styles.text}>
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <Icon name={icon} color={foreground} />
+        <Text
+          role={tone === 'danger' ? 'alert' : undefined}
+          color={foreground}
+          style={[styles.text, styles.fill]}
+        >
           {title ? (
             <Text weight="semibold" color={foreground} style={styles.text}>
               {text ? formatLeadIn(title) : title}
@@ -52,8 +60,8 @@ export function Callout({
           {title && text ? ' ' : null}
           {text}
         </Text>
-        {action && <Button variant="outline" size="compact" style={styles.action} {...action} />}
       </View>
+      {action && <Button variant="outline" size="compact" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -61,12 +69,16 @@ export function Callout({
 const styles = StyleSheet.create({
   callout: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.tile,
   },
-  content: { flex: 1, gap: spacing.sm },
+  message: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  fill: { flex: 1 },
   text: { fontSize: 14, lineHeight: 20 },
-  action: { alignSelf: 'flex-start' },
+  action: { flexShrink: 1 },
 });

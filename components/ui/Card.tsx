@@ -13,7 +13,6 @@ interface CardProps {
   /** Uses the primary colour as the background; the content then uses `onPrimary`. */
   filled?: boolean;
   onPress?: () => void;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -22,7 +21,7 @@ export function Card({
   tone = 'neutral',
   filled,
   onPress,
-  accessibilityLabel,
+
   style,
   ...props
 }: CardProps) {
@@ -38,23 +37,9 @@ export function Card({
   ];
 
   if (onPress) {
-    return (
-      <Touchable
-        aria-label={accessibilityLabel}
-        onPress={() => onPress()}
-        style={cardStyle}
-        {...props}
-      />
-    );
+    return <Touchable onPress={onPress} style={cardStyle} {...props} />;
   }
-  return (
-    <View
-      accessible={Boolean(accessibilityLabel)}
-      aria-label={accessibilityLabel}
-      style={cardStyle}
-      {...props}
-    />
-  );
+  return <View style={cardStyle} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -38,7 +38,7 @@ export function Chip({
       aria-checked={isCheckable ? Boolean(selected) : undefined}
       aria-selected={isCheckable ? undefined : selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.chip,
         {

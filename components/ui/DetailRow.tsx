@@ -31,7 +31,7 @@ export function DetailRow({ label, value, invalid, onPress }: DetailRowProps) {
     return (
       <Touchable
         aria-label={`${label}, ${value}`}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={[styles.row, styles.pressable]}
       >
         {content}

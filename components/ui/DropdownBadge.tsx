@@ -24,7 +24,7 @@ export function DropdownBadge({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <Badge label={label} tone={tone} trailingIcon="menu-down" />

@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
+  title?: string;
   message: string;
   onRetry: () => void;
 }
 
-export function ErrorState({ message, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
 
   return (
     <EmptyState
       icon="alert-circle-outline"
       tone="danger"
-      title={t('common.loadFailed')}
+      title={title ?? t('common.loadFailed')}
       message={message}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />

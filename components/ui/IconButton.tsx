@@ -30,7 +30,7 @@ export function IconButton({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         { width: size, height: size },

@@ -63,7 +63,7 @@ export function ListRow({
             aria-checked={checked}
             aria-expanded={expanded}
             disabled={disabled}
-            onPress={() => onPress()}
+            onPress={onPress}
             style={mainStyle}
           >
             {content}

@@ -1,16 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, toneColors, type Tone } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 interface ProgressBarProps {
   /** Clamped to the range 0 to 1. */
   progress: number;
   accessibilityLabel: string;
-  tone?: Tone;
 }
 
-export function ProgressBar({ progress, accessibilityLabel, tone = 'primary' }: ProgressBarProps) {
+export function ProgressBar({ progress, accessibilityLabel }: ProgressBarProps) {
   const { colors } = useTheme();
   const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
 
@@ -24,12 +23,7 @@ export function ProgressBar({ progress, accessibilityLabel, tone = 'primary' }: 
       aria-valuenow={percentage}
       style={[styles.bar, { backgroundColor: colors.border }]}
     >
-      <View
-        style={[
-          styles.bar,
-          { width: `${percentage}%`, backgroundColor: colors[toneColors[tone].border] },
-        ]}
-      />
+      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.brand }]} />
     </View>
   );
 }

@@ -16,12 +16,15 @@ export interface QueryContentProps<Data> {
     refetch: () => unknown;
   };
   skeleton?: ReactNode;
+  /** Replaces the default message when the device is offline and nothing is cached. */
+  offlineContent?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 export function QueryContent<Data>({
   query,
   skeleton = <ListSkeleton />,
+  offlineContent,
   children,
 }: QueryContentProps<Data>) {
   const { t } = useTranslation();
@@ -30,8 +33,13 @@ export function QueryContent<Data>({
   // A refusal hides cached data, because the permission may have been removed since it was fetched.
   if (isForbiddenError(query.error)) return <ForbiddenState />;
   if (query.data !== undefined) return children(query.data);
-  if (!isOnline)
-    return <EmptyState icon="cloud-off-outline" tone="warning" message={t('common.notCached')} />;
+  if (!isOnline) {
+    return (
+      offlineContent ?? (
+        <EmptyState icon="cloud-off-outline" tone="warning" message={t('common.notCached')} />
+      )
+    );
+  }
   if (query.error)
     return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />;
   return <LoadingState>{skeleton}</LoadingState>;

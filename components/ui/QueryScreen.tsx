@@ -11,6 +11,7 @@ interface QueryScreenProps<Data>
 export function QueryScreen<Data>({
   query,
   skeleton,
+  offlineContent,
   children,
   scrollable = true,
   ...screenProps
@@ -31,7 +32,7 @@ export function QueryScreen<Data>({
       scrollable={scrollable || !hasContent}
       {...screenProps}
     >
-      <QueryContent query={query} skeleton={skeleton}>
+      <QueryContent query={query} skeleton={skeleton} offlineContent={offlineContent}>
         {children}
       </QueryContent>
     </Screen>

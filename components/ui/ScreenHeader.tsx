@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { navigateBack } from '@/utils/navigateBack';
 
@@ -19,9 +19,6 @@ interface ScreenHeaderProps {
   onTitlePress?: () => void;
   onBack?: () => void;
 }
-
-/** The header does not scroll, so at full scale it would leave little room for the content. */
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 export function ScreenHeader({
   variant = 'stack',
@@ -40,7 +37,7 @@ export function ScreenHeader({
         <Text
           role="heading"
           variant={isStack ? 'heading' : 'title'}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           numberOfLines={2}
           style={styles.title}
         >
@@ -52,7 +49,7 @@ export function ScreenHeader({
         <Text
           variant="caption"
           color="textMuted"
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           numberOfLines={2}
         >
           {subtitle}
@@ -72,7 +69,7 @@ export function ScreenHeader({
         />
       )}
       {onTitlePress ? (
-        <Touchable onPress={() => onTitlePress()} style={titlesStyle}>
+        <Touchable onPress={onTitlePress} style={titlesStyle}>
           {titles}
         </Touchable>
       ) : (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { Choice } from './ChoiceChips';
@@ -38,11 +38,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
+            <View style={[styles.thumb, isSelected && { backgroundColor: colors.raisedSurface }]}>
               <Text
                 weight="semibold"
                 color={isSelected ? 'text' : 'textMuted'}
                 align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

@@ -1,12 +1,13 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
-  fontFamilies,
-  MAX_FONT_SCALE,
-  typography,
   type ColorName,
+  fontFamilies,
   type FontWeight,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
   type TextVariant,
+  typography,
 } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -32,7 +33,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 /** A small text button for the end of a heading. */
 export function TextLink({ label, onPress }: ButtonAction) {
   return (
-    <Touchable onPress={() => onPress()} style={styles.link}>
+    <Touchable onPress={onPress} style={styles.link}>
       <Text variant="caption" weight="semibold" color="primary" align="right">
         {label}
       </Text>

@@ -1,18 +1,32 @@
 import {
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { recordUserActivity } from '@/utils/userActivity';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({ role = 'button', style, ...props }: TouchableProps) {
+export function Touchable({ role = 'button', onPress, style, ...props }: TouchableProps) {
+  function handlePress() {
+    // A TalkBack activation is not a touch, so ActivityTracker does not see it.
+    recordUserActivity();
+    onPress();
+  }
+
   return (
-    <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />
+    <Pressable
+      role={role}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
   );
 }
 

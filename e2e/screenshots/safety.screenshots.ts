@@ -2,12 +2,12 @@ import { expect, test } from '../support';
 
 test('emergency roll', async ({ page, app, captureScreen }) => {
   await app.signIn('jess.carter', { url: '/emergency-roll' });
-  await page.getByRole('checkbox', { name: /Aarav/ }).click();
-  await page.getByRole('checkbox', { name: /Leo/ }).click();
+  await page.getByRole('checkbox', { name: /Hunter/ }).click();
+  await page.getByRole('checkbox', { name: /Kai/ }).click();
   await captureScreen('roll');
 
   await page.getByRole('button', { name: 'Save roll' }).click();
-  await expect(page.getByTestId('action-card')).toBeVisible();
+  await expect(page.getByTestId('action-sheet')).toContainText('Accounted for');
   await captureScreen('roll-card');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
@@ -16,7 +16,7 @@ test('emergency roll', async ({ page, app, captureScreen }) => {
   await expect(page.getByRole('button', { name: 'Save once online' })).toBeVisible();
   await captureScreen('roll-offline');
 
-  await page.getByRole('button', { name: 'Call a contact for Noah Williams' }).click();
+  await page.getByRole('button', { name: 'Call a contact for Muhammad Khan' }).click();
   await captureScreen('roll-contacts');
 });
 

@@ -1,5 +1,7 @@
 import { type APIRequestContext, expect, type Page, request } from '@playwright/test';
 
+import { enterCode, submitPassword } from './auth';
+
 interface SignInOptions {
   url?: string;
   /** The start of a centre's name, or "all". Null stops at the centre picker. */
@@ -47,14 +49,9 @@ export class AppDriver {
 
   /** Signs in through the Sign-in and Code screens. Sign-in must be on screen. */
   async signInWithForm(username: string) {
-    const [{ password }] = await this.callDevRoute('logins');
-    await this.page.getByLabel('Username or email').fill(username);
-    await this.page.getByLabel('Password', { exact: true }).fill(password);
-    await this.page.getByRole('button', { name: 'Continue' }).click();
-
-    const codeField = this.page.getByLabel('6-digit code');
-    await codeField.waitFor();
-    await codeField.fill(await this.readSmsCode());
+    await submitPassword(this.page, username);
+    await expect(this.page.getByText('Enter your code')).toBeVisible();
+    await enterCode(this.page, await this.readSmsCode());
   }
 
   async signOut() {
@@ -67,8 +64,20 @@ export class AppDriver {
     await this.page.evaluate((href) => window.automation.router.navigate(href), url);
   }
 
+  /** Returns to the tabs. */
+  async dismissScreens() {
+    await this.page.evaluate(() => {
+      const { router } = window.automation;
+      if (router.canDismiss()) router.dismissAll();
+    });
+  }
+
   async setFault(mode: 'none' | 'forbidden' | 'timeout' | 'offline') {
     await this.callDevRoute('faults', { mode });
+  }
+
+  async setCentreSystemMode(mode: 'normal' | 'error' | 'html') {
+    await this.page.request.post(`${this.apiUrl}/dev/centre-system/mode`, { form: { mode } });
   }
 
   async readSmsCode(): Promise<string> {

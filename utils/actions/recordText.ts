@@ -1,6 +1,12 @@
 import i18n from '@/i18n';
 import { getServerTime } from '@/utils/api/serverClock';
-import { formatClockTime, formatNameList, formatRecentTime, joinDetails } from '@/utils/format';
+import {
+  formatClockTime,
+  formatNameList,
+  formatRecentTime,
+  getFirstName,
+  joinDetails,
+} from '@/utils/format';
 
 import { toolAppearances, toolsByRecordType } from './appearance';
 import { getSharedValue } from './recordGroups';
@@ -12,6 +18,8 @@ import type {
   RecordTool,
   TimelineEntry,
 } from './types';
+
+const MAX_NAMED_CHILDREN = 3;
 
 export function getToolTitle(tool: RecordTool): string {
   return i18n.t(`actions.tools.${tool}.title`);
@@ -45,13 +53,18 @@ export function describeEntry(entry: TimelineEntry): string {
   ]);
 }
 
-export function describeSubjects(items: readonly RecordItem[]): string {
+export function listSubjectNames(items: readonly RecordItem[]): string[] {
   const subjects = items.flatMap((item) => item.subject ?? []);
-  const names = [...new Map(subjects.map(({ id, name }) => [id, name])).values()];
-  const areChildren = subjects.every((subject) => subject.ageMonths !== null);
-  return areChildren && names.length > 1
-    ? i18n.t('actions.childCount', { count: names.length })
-    : formatNameList(names);
+  return [...new Map(subjects.map(({ id, name }) => [id, name])).values()];
+}
+
+export function describeSubjects(items: readonly RecordItem[]): string {
+  const names = listSubjectNames(items);
+  const areChildren = items.every(({ subject }) => subject?.ageMonths !== null);
+  if (areChildren && names.length > MAX_NAMED_CHILDREN) {
+    return i18n.t('common.childCount', { count: names.length });
+  }
+  return formatNameList(names.length > 1 ? names.map(getFirstName) : names);
 }
 
 function describeItemResult(item: RecordItem): string | undefined {
@@ -64,14 +77,15 @@ function describeItemResult(item: RecordItem): string | undefined {
 export function summariseRecords(allItems: readonly RecordItem[], timezone: string): ActionSummary {
   const selectedItems = allItems.filter((item) => item.isSelected);
   const items = selectedItems.length > 0 ? selectedItems : allItems;
-  const tool = getSharedValue(items.map((item) => item.arguments.tool));
+  const tools = items.map((item) => item.arguments.tool);
+  const tool = getSharedValue(tools);
   const name = describeSubjects(items);
 
   if (!tool) {
     return {
       icon: 'playlist-check',
       tone: 'primary',
-      title: i18n.t('actions.recordCount', { count: items.length }),
+      title: joinDetails([...new Set(tools)].map(getToolTitle)),
       detail: name,
     };
   }

@@ -1,5 +1,7 @@
+import type { ToastShowParams } from 'react-native-toast-message';
+
 import i18n from '@/i18n';
-import { formatTime } from '@/utils/format';
+import { formatTime, joinDetails } from '@/utils/format';
 
 import type { Action, ActionStatus, ActionSummary } from './types';
 
@@ -21,4 +23,12 @@ export function getLatestAction(loadedAction: Action, cachedAction?: Action): Ac
 export function getDoneLabel(action: Action, summary: ActionSummary): string {
   const time = formatTime(action.confirmedAt ?? action.createdAt, action.centre.timezone);
   return summary.doneLabel ?? i18n.t('actions.saved', { time });
+}
+
+export function buildDoneToast(action: Action, summary: ActionSummary): ToastShowParams {
+  return {
+    type: 'success',
+    text1: summary.doneTitle ?? summary.title,
+    text2: joinDetails([getDoneLabel(action, summary), summary.detail]),
+  };
 }

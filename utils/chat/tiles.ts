@@ -20,7 +20,7 @@ function describeBreach({ centre, service, rooms }: RatioReport): Pick<Tile, 'ti
   }
   const shortRoom = shortRooms.at(0);
   return {
-    title: i18n.t('chat.tiles.short', { count: (shortRoom?.ratio ?? service).missingCount }),
+    title: i18n.t('ratios.short', { count: (shortRoom?.ratio ?? service).missingCount }),
     detail: i18n.t('chat.tiles.ratioOf', { name: (shortRoom?.room ?? centre).name }),
   };
 }
@@ -51,6 +51,6 @@ export function describeResponsiblePersonTile({ responsiblePerson, notes }: Rati
     icon: 'shield-account-outline',
     tone: responsiblePerson ? 'primary' : vacantTone,
     title: responsiblePerson?.name ?? i18n.t('chat.tiles.nobody'),
-    detail: i18n.t('chat.tiles.responsiblePerson'),
+    detail: i18n.t('ratios.responsiblePerson.title'),
   };
 }

@@ -27,7 +27,7 @@ export function formatHourCounts({
   rosteredCount,
 }: ForecastHour): string {
   return joinDetails([
-    i18n.t('ratios.childCount', { count: childCount }),
+    i18n.t('common.childCount', { count: childCount }),
     requiredCount === null
       ? i18n.t('ratios.status.missingRule')
       : i18n.t('briefing.forecast.neededCount', { count: requiredCount }),

@@ -24,7 +24,7 @@ export function formatAgeBands({ ageBands }: Ratio): string {
 
 export function formatRatioCounts({ childCount, educatorCount, requiredCount }: Ratio): string {
   return joinDetails([
-    i18n.t('ratios.childCount', { count: childCount }),
+    i18n.t('common.childCount', { count: childCount }),
     i18n.t('ratios.educatorCount', { count: educatorCount }),
     requiredCount !== null && i18n.t('ratios.requiredCount', { count: requiredCount }),
   ]);

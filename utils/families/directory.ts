@@ -1,8 +1,8 @@
 import { formatAge, joinDetails } from '@/utils/format';
 
-import type { ChildProfile, ContactSheet } from './types';
+import type { ChildProfile, Contact, ContactSheet } from './types';
 
-export interface RoomGroup {
+interface RoomGroup {
   roomName: string;
   sheets: ContactSheet[];
 }
@@ -37,4 +37,8 @@ export function searchSheetsByRoom(sheets: readonly ContactSheet[], search: stri
 
 export function describeChild({ ageMonths, roomName }: ChildProfile): string {
   return joinDetails([formatAge(ageMonths), roomName]);
+}
+
+export function listRestrictedContacts({ contacts }: ContactSheet): Contact[] {
+  return contacts.filter(({ collectionRestriction }) => collectionRestriction !== '');
 }

@@ -26,19 +26,25 @@ export function formatHour(hour: number): string {
   return `${String(hour).padStart(2, '0')}:00`;
 }
 
+export function formatRelativeDay(date: string, today: string): string {
+  if (date === today) return i18n.t('common.today');
+  return date === shiftDate(today, -1) ? i18n.t('common.yesterday') : formatShortDate(date);
+}
+
 export function formatDayAndTime(instant: Instant, timezone: string, now: Instant): string {
+  const day = formatRelativeDay(getLocalDate(instant, timezone), getLocalDate(now, timezone));
+  return `${day} ${formatTime(instant, timezone)}`;
+}
+
+/** For use inside a sentence: the time, followed by the day unless that is the local day of `now`. */
+export function formatRecentTime(instant: Instant, timezone: string, now: Instant): string {
   const time = formatTime(instant, timezone);
   const date = getLocalDate(instant, timezone);
   const today = getLocalDate(now, timezone);
-  if (date === today) return `${i18n.t('common.today')} ${time}`;
-  if (date === shiftDate(today, -1)) return `${i18n.t('common.yesterday')} ${time}`;
-  return `${formatShortDate(date)} ${time}`;
-}
 
-/** The time alone when `instant` is on the same local day as `now`; otherwise with its day. */
-export function formatRecentTime(instant: Instant, timezone: string, now: Instant): string {
-  const isToday = getLocalDate(instant, timezone) === getLocalDate(now, timezone);
-  return isToday ? formatTime(instant, timezone) : formatDayAndTime(instant, timezone, now);
+  if (date === today) return time;
+  if (date === shiftDate(today, -1)) return i18n.t('common.timeYesterday', { time });
+  return i18n.t('common.timeOnDate', { time, date: formatShortDate(date) });
 }
 
 export function getLocalDate(instant: Instant, timezone: string): string {

@@ -1,4 +1,5 @@
 import i18n from '@/i18n';
+import type { Room } from '@/utils/actions/types';
 
 import type { RollCall, RollChild, RollGroup, RollStaffMember } from './types';
 
@@ -63,4 +64,9 @@ export function buildRollRows(
     ...buildSection('added', i18n.t('roll.added'), addedEntries.filter(isVisible)),
     ...groupRows,
   ];
+}
+
+export function sortRoomFirst(groups: RollGroup[], room?: Room): RollGroup[] {
+  const firstGroup = room && groups.find((group) => group.room?.id === room.id);
+  return firstGroup ? [firstGroup, ...groups.filter((group) => group !== firstGroup)] : groups;
 }

@@ -1,7 +1,7 @@
 import i18n from '@/i18n';
 import { formatAge, formatTime, joinDetails } from '@/utils/format';
 
-import type { ChildStatus, HealthAlert } from './types';
+import type { ChildStatus } from './types';
 
 export function describeLastFeed({ lastFeed }: ChildStatus, timezone: string): string | null {
   if (!lastFeed) return null;
@@ -40,15 +40,7 @@ function describeLastCare(child: ChildStatus, timezone: string): string {
 }
 
 /** The line under a child's name: their last care, else their attendance, else their age. */
-export function describeChild(child: ChildStatus, timezone: string): string {
+export function describeChildStatus(child: ChildStatus, timezone: string): string {
   const lastCare = child.presence === 'here' ? describeLastCare(child, timezone) : '';
   return lastCare || describeAttendance(child, timezone) || formatAge(child.ageMonths);
-}
-
-export function describeHealthAlerts(alerts: readonly HealthAlert[]): string {
-  const [alert] = alerts;
-  if (!alert) return '';
-  return alerts.length > 1
-    ? i18n.t('room.health.alertCount', { count: alerts.length })
-    : i18n.t(`room.health.kinds.${alert.kind}`);
 }

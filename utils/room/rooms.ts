@@ -1,8 +1,7 @@
 import i18n from '@/i18n';
-import { getServerTime } from '@/utils/api/serverClock';
-import { formatRecentTime, joinDetails } from '@/utils/format';
+import { joinDetails } from '@/utils/format';
 
-import type { ChildStatus, Presence, RoomStatus, RoomStatusReport } from './types';
+import type { ChildStatus, Presence, RoomStatus } from './types';
 
 export type RoomListItem =
   | { type: 'heading'; key: string; presence: Presence }
@@ -40,12 +39,4 @@ export function buildRoomListItems(status: RoomStatus): RoomListItem[] {
     }));
     return [{ type: 'heading', key: presence, presence }, ...rows];
   });
-}
-
-export function describeReportTime({
-  centre,
-  generatedAt,
-}: Pick<RoomStatusReport, 'centre' | 'generatedAt'>): string {
-  const time = formatRecentTime(generatedAt, centre.timezone, getServerTime());
-  return joinDetails([centre.name, i18n.t('room.asAt', { time })]);
 }

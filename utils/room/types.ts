@@ -1,4 +1,5 @@
-import type { Schema } from '@/utils/api/types';
+import type { Room } from '@/utils/actions/types';
+import type { Centre, Schema } from '@/utils/api/types';
 
 export type RoomStatusReport = Schema<'RoomStatusReport'>;
 export type RoomStatus = Schema<'RoomStatus'>;
@@ -10,8 +11,7 @@ export type CareTask = Schema<'DueTask'>['task'];
 
 export type ChildTool = Schema<'AttendanceArguments'>['tool'] | Schema<'CareArguments'>['tool'];
 
-/** A room's status with the report of its centre. */
 export interface CentreRoom {
-  report: RoomStatusReport;
-  status: RoomStatus;
+  centre: Centre;
+  room: Room;
 }

@@ -1,8 +1,7 @@
 import i18n from '@/i18n';
 import type { Action, ActionSummary } from '@/utils/actions/types';
-import { getServerTime } from '@/utils/api/serverClock';
 import type { Schema } from '@/utils/api/types';
-import { formatShortDate, formatTime, getFirstName, getLocalDate, shiftDate } from '@/utils/format';
+import { formatTime, getFirstName } from '@/utils/format';
 
 export type MessageContent = Schema<'MessageContent'>;
 export type IncidentContent = Schema<'IncidentContent'>;
@@ -25,12 +24,6 @@ export function describeRecipient({ childName, relation }: Recipient): string {
     child: getFirstName(childName),
     relation: relation.toLowerCase(),
   });
-}
-
-export function formatDay(date: string, timezone: string): string {
-  const today = getLocalDate(getServerTime(), timezone);
-  if (date === today) return i18n.t('common.today');
-  return date === shiftDate(today, -1) ? i18n.t('common.yesterday') : formatShortDate(date);
 }
 
 export function getFailureTitle({ kind }: SendContent): string {

@@ -1,9 +1,9 @@
-import { use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, use } from 'react';
 
 import { InsideSheetContext } from '@/components/sheet/InsideSheetContext';
+import { SheetContent } from '@/components/sheet/SheetContent';
 import { Card } from '@/components/ui/Card';
-import { spacing } from '@/constants/theme';
+import { NoteList } from '@/components/ui/NoteList';
 import { isFinalStatus } from '@/utils/actions/status';
 import type { ActionSummary } from '@/utils/actions/types';
 
@@ -15,6 +15,8 @@ interface ActionFrameProps extends ActionButtonsProps {
   children: ReactNode;
   summary: ActionSummary;
   failureTitle?: string;
+  /** Shown above the buttons until the action is final. */
+  notice?: ReactNode;
   onUndo?: () => void;
 }
 
@@ -23,39 +25,39 @@ export function ActionFrame({
   children,
   summary,
   failureTitle,
+  notice,
   onUndo,
   ...buttonProps
 }: ActionFrameProps) {
   const isInsideSheet = use(InsideSheetContext);
   const { action, status } = buttonProps.controller;
+  const notes = <NoteList notes={action.content.notes} />;
 
   if (isFinalStatus(status)) {
-    return (
+    const collapsedAction = (
       <CollapsedAction action={action} summary={summary} onUndo={onUndo}>
         {children}
+        {notes}
       </CollapsedAction>
     );
+    return isInsideSheet ? <SheetContent>{collapsedAction}</SheetContent> : collapsedAction;
   }
 
-  const content = (
+  const footer = (
     <>
-      {children}
+      {notice}
+      {notes}
       <ActionNotice controller={buttonProps.controller} failureTitle={failureTitle} />
       <ActionButtons {...buttonProps} />
     </>
   );
 
-  return isInsideSheet ? (
-    <View testID="action-card" style={styles.sheetContent}>
-      {content}
-    </View>
-  ) : (
+  if (isInsideSheet) return <SheetContent footer={footer}>{children}</SheetContent>;
+
+  return (
     <Card testID="action-card" tone={status === 'failed' ? 'neutral' : 'primary'}>
-      {content}
+      {children}
+      {footer}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  sheetContent: { gap: spacing.md },
-});

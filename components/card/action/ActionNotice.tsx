@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/ui/Callout';
 import type { ActionController } from '@/hooks/useActionController';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { isFinalStatus } from '@/utils/actions/status';
 
@@ -15,6 +16,7 @@ export function ActionNotice({ controller, failureTitle }: ActionNoticeProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { status, errorMessage, isOutcomeUnknown, needsReview } = controller;
+  useAnnouncement(errorMessage);
 
   if (status === 'saving' || isFinalStatus(status)) return null;
 

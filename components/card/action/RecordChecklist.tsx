@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { InsideSheetContext } from '@/components/sheet/InsideSheetContext';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { Badge } from '@/components/ui/Badge';
 import { Callout } from '@/components/ui/Callout';
@@ -37,6 +38,22 @@ export function RecordChecklist({ group, editor }: RecordChecklistProps) {
   const openValue = openItem && getRecordValue(openItem, editor.rooms);
   const count = group.filter(editor.isItemSelected).length;
 
+  // A sheet opens at its first row, whereas Chat shows a long card from its last.
+  const isInsideSheet = use(InsideSheetContext);
+  const groupControls = (
+    <>
+      {tool === 'record_headcount' && <HeadcountProgress group={group} editor={editor} />}
+      {!editor.isFinal && startedWithChips && sharedValue && (
+        <ValueChips
+          value={sharedValue}
+          disabled={editor.isLocked}
+          onChoose={(option) => editor.chooseOption(group, option)}
+        />
+      )}
+      {!editor.isFinal && sharedError ? <Callout tone="danger" text={sharedError} /> : null}
+    </>
+  );
+
   return (
     <>
       <CardHeader
@@ -45,6 +62,7 @@ export function RecordChecklist({ group, editor }: RecordChecklistProps) {
         subtitle={subtitle}
         trailing={<Badge label={t('actions.selectedCount', { count, total: group.length })} />}
       />
+      {isInsideSheet && groupControls}
       <Divider />
       <View style={styles.rows}>
         {group.map((item) => (
@@ -62,15 +80,7 @@ export function RecordChecklist({ group, editor }: RecordChecklistProps) {
           />
         ))}
       </View>
-      {tool === 'record_headcount' && <HeadcountProgress group={group} editor={editor} />}
-      {!editor.isFinal && startedWithChips && sharedValue && (
-        <ValueChips
-          value={sharedValue}
-          disabled={editor.isLocked}
-          onChoose={(option) => editor.chooseOption(group, option)}
-        />
-      )}
-      {!editor.isFinal && sharedError ? <Callout tone="danger" text={sharedError} /> : null}
+      {!isInsideSheet && groupControls}
       {openItem && openValue && (
         <OptionSheet
           isOpen

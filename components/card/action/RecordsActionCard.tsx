@@ -10,7 +10,7 @@ interface RecordsActionCardProps {
 
 /** A records card that stays on screen once saved, where it offers Undo. */
 export function RecordsActionCard({ action }: RecordsActionCardProps) {
-  const undoSheet = useActionSheet();
+  const undoSheet = useActionSheet(action.centre.id);
 
   return (
     <>

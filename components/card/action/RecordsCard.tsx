@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordEditorSheet } from '@/components/sheet/action/RecordEditorSheet';
 import { Divider } from '@/components/ui/Divider';
-import { NoteList } from '@/components/ui/NoteList';
 import { useActionController } from '@/hooks/useActionController';
 import { useRecordsEditor } from '@/hooks/useRecordsEditor';
 import { getRecordsContent, groupRecordItems } from '@/utils/actions/recordGroups';
@@ -11,6 +10,7 @@ import { summariseRecords } from '@/utils/actions/recordText';
 import type { Action } from '@/utils/actions/types';
 
 import { ActionFrame } from './ActionFrame';
+import { FlaggedItemsNotice } from './FlaggedItemsNotice';
 import { RecordChecklist } from './RecordChecklist';
 import { SingleRecord } from './SingleRecord';
 
@@ -21,10 +21,13 @@ interface RecordsCardProps {
   onUndo?: () => void;
 }
 
+/** From this many items, a card can be taller than a small phone. */
+const LONG_CARD_ITEM_COUNT = 3;
+
 export function RecordsCard({ action, onDone, onCancel, onUndo }: RecordsCardProps) {
   const { t } = useTranslation();
-  const controller = useActionController(action, { onDone });
-  const { items, notes } = getRecordsContent(controller.action);
+  const controller = useActionController(action, onDone);
+  const { items } = getRecordsContent(controller.action);
   const editor = useRecordsEditor(controller, items);
 
   const groups = groupRecordItems(items);
@@ -43,6 +46,7 @@ export function RecordsCard({ action, onDone, onCancel, onUndo }: RecordsCardPro
         controller.confirmAction({ selectedItemIds: selectedItems.map(({ id }) => id) })
       }
       onEdit={editableGroups.length > 0 ? () => editor.openEditor(editableGroups) : undefined}
+      notice={items.length >= LONG_CARD_ITEM_COUNT && <FlaggedItemsNotice items={selectedItems} />}
       onCancel={onCancel}
       onUndo={onUndo}
     >
@@ -64,7 +68,7 @@ export function RecordsCard({ action, onDone, onCancel, onUndo }: RecordsCardPro
           </Fragment>
         );
       })}
-      <NoteList notes={notes} />
+
       {editor.target && (
         <RecordEditorSheet {...editor.target} editor={editor} controller={controller} />
       )}

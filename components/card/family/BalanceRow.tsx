@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { getServerTime } from '@/utils/api/serverClock';
+import { useAsAtLabel } from '@/hooks/useAsAtLabel';
 import type { FamilyBalance } from '@/utils/families/types';
-import { formatNameList, formatRecentTime, joinDetails } from '@/utils/format';
+import { formatNameList, joinDetails } from '@/utils/format';
 
 import { BalanceAmount } from './BalanceAmount';
 
@@ -16,17 +14,13 @@ interface BalanceRowProps {
 }
 
 export function BalanceRow({ account, timezone, isForOneChild }: BalanceRowProps) {
-  const { t } = useTranslation();
-  const time = formatRecentTime(account.updatedAt, timezone, getServerTime());
+  const asAt = useAsAtLabel(account.updatedAt, timezone);
 
   return (
     <ListRow
       leading={isForOneChild && <IconTile icon="wallet-outline" tone="info" />}
       title={account.name}
-      subtitle={joinDetails([
-        !isForOneChild && formatNameList(account.childNames),
-        t('families.balance.asAt', { time }),
-      ])}
+      subtitle={joinDetails([!isForOneChild && formatNameList(account.childNames), asAt])}
       trailing={<BalanceAmount cents={account.balanceCents} />}
     />
   );

@@ -1,6 +1,6 @@
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useChildContacts } from '@/hooks/useChildContacts';
 
 import { FamilyDetails } from './FamilyDetails';
 
@@ -9,13 +9,11 @@ interface ChildContactsProps {
 }
 
 export function ChildContacts({ childId }: ChildContactsProps) {
-  const query = useApiQuery('/contacts', { query: { childId } });
+  const query = useChildContacts(childId);
 
   return (
     <QueryContent query={query} skeleton={<ListSkeleton rowCount={2} />}>
-      {([report]) =>
-        report?.sheets[0] && <FamilyDetails centreId={report.centre.id} sheet={report.sheets[0]} />
-      }
+      {({ centre, sheet }) => <FamilyDetails centreId={centre.id} sheet={sheet} />}
     </QueryContent>
   );
 }

@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HealthAlertBadge } from '@/components/card/room/HealthAlertBadge';
 import { FamilyContactSheet } from '@/components/sheet/family/FamilyContactSheet';
-import { Avatar } from '@/components/ui/Avatar';
 import { CentreHeading } from '@/components/ui/CentreHeading';
-import { ListRow } from '@/components/ui/ListRow';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import type { ScreenProps } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -14,7 +11,9 @@ import { searchSheetsByRoom } from '@/utils/families/directory';
 import type { ContactSheet, ContactsReport } from '@/utils/families/types';
 import { formatNameList, getFirstName } from '@/utils/format';
 
+import { FamilyRow } from './FamilyRow';
 import { GroupedList, type RowGroup } from './GroupedList';
+import { OfflineContactsState } from './OfflineContactsState';
 import { useSearch } from './SearchProvider';
 
 export interface DirectoryProps extends Omit<ScreenProps, 'children'> {
@@ -47,18 +46,15 @@ export function ChildDirectory({ centreId, ...screenProps }: DirectoryProps) {
           {!centreId && index === 0 && <CentreHeading name={report.centre.name} />}
           <SectionHeading
             title={roomName}
-            detail={t('families.childCount', { count: sheets.length })}
+            detail={t('common.childCount', { count: sheets.length })}
           />
         </>
       ),
       rows: sheets.map((sheet) => (
-        <ListRow
+        <FamilyRow
           key={sheet.child.id}
-          leading={<Avatar name={sheet.child.name} />}
-          title={sheet.child.name}
+          sheet={sheet}
           subtitle={formatParentNames(sheet)}
-          trailing={<HealthAlertBadge alerts={sheet.healthAlerts} />}
-          showChevron={sheet.healthAlerts.length === 0}
           onPress={() => setSelection({ report, sheet })}
         />
       )),
@@ -66,7 +62,12 @@ export function ChildDirectory({ centreId, ...screenProps }: DirectoryProps) {
   }
 
   return (
-    <QueryScreen {...screenProps} query={query} scrollable={false}>
+    <QueryScreen
+      {...screenProps}
+      query={query}
+      offlineContent={<OfflineContactsState />}
+      scrollable={false}
+    >
       {(reports) => (
         <>
           <GroupedList

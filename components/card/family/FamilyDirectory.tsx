@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCentrePermission } from '@/hooks/useCentrePermission';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useMemberships } from '@/hooks/useMemberships';
 
 import { BalanceDirectory } from './BalanceDirectory';
@@ -26,6 +27,9 @@ export function FamilyDirectory({ centreId, initialView }: FamilyDirectoryProps)
   const canSeeBalances = useCentrePermission(centreId, 'balances');
   const membership = useMemberships().find(({ centre }) => centre.id === centreId);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isLargeText = useIsLargeText();
+  // Each contact sheet has the same buttons, so they give way when the list is short of height.
+  const hasSendButtons = view === 'children' && !isKeyboardVisible && !isLargeText;
   const Directory = view === 'balances' ? BalanceDirectory : ChildDirectory;
 
   return (
@@ -47,7 +51,7 @@ export function FamilyDirectory({ centreId, initialView }: FamilyDirectoryProps)
             <NameSearchField placeholder={t(`families.search.placeholders.${view}`)} />
           </>
         }
-        footer={view === 'children' && !isKeyboardVisible && <SendButtons centreId={centreId} />}
+        footer={hasSendButtons && <SendButtons centreId={centreId} />}
       />
     </SearchProvider>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { ListCell } from '@/components/ui/ListCell';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
@@ -30,9 +31,8 @@ export function GroupedList({ groups, emptyMessage, onRefresh }: GroupedListProp
     })),
   );
 
-  // FlashList 2.0.2 throws when a layout event arrives for a row that a search has just removed.
   return (
-    <FlatList
+    <RecyclingList
       data={cells}
       keyExtractor={({ row }) => String(row.key)}
       renderItem={({ item: { heading, row, isFirst, isLast } }) => (
@@ -43,6 +43,7 @@ export function GroupedList({ groups, emptyMessage, onRefresh }: GroupedListProp
           </ListCell>
         </>
       )}
+      getItemType={({ isFirst }) => (isFirst ? 'rowWithHeading' : 'row')}
       ListEmptyComponent={<NoSearchResults emptyMessage={emptyMessage} />}
       refreshControl={<RefreshControl {...refreshProps} />}
       keyboardDismissMode="on-drag"

@@ -3,9 +3,9 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
+import { CardLink } from '@/components/ui/CardLink';
 import { CentreSections } from '@/components/ui/CentreSections';
 import { Divider } from '@/components/ui/Divider';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
@@ -45,13 +45,11 @@ export function OwingBalances({ centreId }: OwingBalancesProps) {
               <BalanceRow account={account} timezone={centre.timezone} />
             </Fragment>
           ))}
+          <CardLink
+            label={t('families.balance.seeAll')}
+            onPress={() => router.push({ pathname: '/families', params })}
+          />
         </View>
-        <Button
-          label={t('families.balance.seeAll')}
-          variant="tonal"
-          size="compact"
-          onPress={() => router.push({ pathname: '/families', params })}
-        />
       </Card>
     );
   }

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/sheet/action/ActionSheet';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import type { ScreenProps } from '@/components/ui/Screen';
+import { useAsAtLabel } from '@/hooks/useAsAtLabel';
 import { useEmergencyRoll } from '@/hooks/useEmergencyRoll';
 import { useRollCall } from '@/hooks/useRollCall';
-import { useServerTime } from '@/hooks/useServerTime';
 import type { Centre } from '@/utils/api/types';
-import { formatRecentTime, joinDetails } from '@/utils/format';
+import { joinDetails } from '@/utils/format';
 
 import { AddNameButton } from './AddNameButton';
 import { RollCallButtons } from './RollCallButtons';
@@ -19,18 +19,16 @@ interface CentreRollProps extends Pick<ScreenProps, 'toolbar'> {
 
 export function CentreRoll({ centre, toolbar }: CentreRollProps) {
   const { t } = useTranslation();
-  const serverTime = useServerTime();
   const rollQuery = useEmergencyRoll(centre.id);
   const controller = useRollCall(centre, rollQuery.data?.groups ?? []);
   const { rollCall } = controller;
-  const time =
-    rollQuery.data && formatRecentTime(rollQuery.data.generatedAt, centre.timezone, serverTime);
+  const asAt = useAsAtLabel(rollQuery.data?.generatedAt, centre.timezone);
 
   return (
     <>
       <QueryScreen
         title={t('roll.title')}
-        subtitle={joinDetails([centre.name, time && t('roll.asAt', { time })])}
+        subtitle={joinDetails([centre.name, asAt])}
         headerAction={
           rollQuery.data && (
             <AddNameButton addedNames={rollCall.addedNames} onAdd={controller.addName} />

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { formatAge, joinDetails } from '@/utils/format';
 import type { RollChild } from '@/utils/roll/types';
+import { getHealthAlertTone } from '@/utils/room/healthAlerts';
 
 interface RollChildRowProps {
   sheet: RollChild;
@@ -20,10 +21,11 @@ interface RollChildRowProps {
 export function RollChildRow({ sheet, isAccounted, onToggle, onOpenContacts }: RollChildRowProps) {
   const { t } = useTranslation();
   const { child, healthAlerts } = sheet;
+  const alertColor = getHealthAlertTone(healthAlerts);
   const alertSummary = (
     <View style={styles.alerts}>
-      <Icon name="medical-bag" size={16} color="danger" />
-      <Text variant="caption" weight="semibold" color="danger" style={styles.fill}>
+      <Icon name="medical-bag" size={16} color={alertColor} />
+      <Text variant="caption" weight="semibold" color={alertColor} style={styles.fill}>
         {joinDetails(healthAlerts.map(({ title }) => title))}
       </Text>
     </View>

@@ -1,7 +1,7 @@
+import { ChildHeading } from '@/components/card/family/ChildHeading';
 import { ContactList } from '@/components/card/family/ContactList';
 import { HealthAlertList } from '@/components/card/room/HealthAlertList';
 import { Sheet } from '@/components/sheet/Sheet';
-import { formatAge, joinDetails } from '@/utils/format';
 import type { RollChild } from '@/utils/roll/types';
 
 interface RollContactSheetProps {
@@ -12,10 +12,10 @@ interface RollContactSheetProps {
 /** Shows the contacts that came with the roll, so it needs no connection. */
 export function RollContactSheet({ sheet, onClose }: RollContactSheetProps) {
   const { child, healthAlerts, contacts } = sheet;
-  const subtitle = joinDetails([formatAge(child.ageMonths), child.roomName]);
 
   return (
-    <Sheet isOpen onClose={onClose} title={child.name} subtitle={subtitle}>
+    <Sheet isOpen onClose={onClose}>
+      <ChildHeading child={child} />
       <HealthAlertList alerts={healthAlerts} />
       <ContactList contacts={contacts} />
     </Sheet>

@@ -2,15 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { HealthAlertList } from '@/components/card/room/HealthAlertList';
+import { MissingHealthDataNotice } from '@/components/card/room/MissingHealthDataNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCell } from '@/components/ui/ListCell';
 import { NoteList } from '@/components/ui/NoteList';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
+import { useUserRoom } from '@/hooks/useCurrentRoom';
 import type { RollCallController } from '@/hooks/useRollCall';
-import { buildRollRows, type RollRow } from '@/utils/roll/rows';
+import { buildRollRows, type RollRow, sortRoomFirst } from '@/utils/roll/rows';
 import type { RollChild, RollReport } from '@/utils/roll/types';
 
 import { EarlierRollCallCard } from './EarlierRollCallCard';
@@ -30,7 +31,8 @@ export function RollList({ report, controller }: RollListProps) {
   const [filter, setFilter] = useState<RollFilter>('everyone');
   const [hiddenIds, setHiddenIds] = useState<string[]>([]);
   const [contactSheet, setContactSheet] = useState<RollChild | null>(null);
-  const hasPeople = report.groups.length > 0;
+  const groups = sortRoomFirst(report.groups, useUserRoom().userRoom);
+  const hasPeople = groups.length > 0;
 
   // A row ticked after this stays in view: if it vanished, a double tap would tick the next child.
   function applyFilter(nextFilter: RollFilter) {
@@ -56,7 +58,7 @@ export function RollList({ report, controller }: RollListProps) {
       <NoteList notes={report.notes} />
       {hasPeople && (
         <>
-          <HealthAlertList alerts={[]} hasHealthData={report.hasHealthData} />
+          {!report.hasHealthData && <MissingHealthDataNotice />}
           <SegmentedControl
             accessibilityLabel={t('roll.filter.label')}
             options={[
@@ -85,7 +87,7 @@ export function RollList({ report, controller }: RollListProps) {
         <RollProgress rollCall={controller.rollCall} />
       </View>
       <FlatList
-        data={buildRollRows(report.groups, controller.rollCall, hiddenIds)}
+        data={buildRollRows(groups, controller.rollCall, hiddenIds)}
         renderItem={renderRow}
         keyExtractor={({ type, id }) => `${type}:${id}`}
         initialNumToRender={20}
@@ -108,7 +110,7 @@ export function RollList({ report, controller }: RollListProps) {
 
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  content: { padding: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
   header: { gap: spacing.md },
   heading: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -15,9 +15,11 @@ import { HealthAlertList } from './HealthAlertList';
 
 interface ChildOverviewProps {
   report: ChildStatusReport;
+  /** Shown after the room, in place of the child's age. */
+  detail?: string;
 }
 
-export function ChildOverview({ report }: ChildOverviewProps) {
+export function ChildOverview({ report, detail }: ChildOverviewProps) {
   const { t } = useTranslation();
   const { child, room, hasHealthData } = report;
   const { timezone } = report.centre;
@@ -31,7 +33,7 @@ export function ChildOverview({ report }: ChildOverviewProps) {
         <Avatar name={child.name} size={48} />
         <RowContent
           title={child.name}
-          subtitle={joinDetails([formatAge(child.ageMonths), room.name])}
+          subtitle={joinDetails([!detail && formatAge(child.ageMonths), room.name, detail])}
           trailing={
             isToday && (
               <Badge

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RestrictionBadge } from '@/components/card/family/RestrictionBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -12,7 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
 import { toolAppearances } from '@/utils/actions/appearance';
 import { formatShortDuration, getElapsedMinutes } from '@/utils/format';
-import { describeChild } from '@/utils/room/childText';
+import { describeChildStatus } from '@/utils/room/childText';
 import type { ChildStatus } from '@/utils/room/types';
 
 import { HealthAlertBadge } from './HealthAlertBadge';
@@ -24,6 +25,7 @@ interface ChildRowProps {
   isFirst: boolean;
   isLast: boolean;
   isSelected: boolean;
+  hasRestriction: boolean;
   onToggle: (child: ChildStatus) => void;
 }
 
@@ -34,6 +36,7 @@ export const ChildRow = memo(function ChildRow({
   isFirst,
   isLast,
   isSelected,
+  hasRestriction,
   onToggle,
 }: ChildRowProps) {
   const { t } = useTranslation();
@@ -56,6 +59,7 @@ export const ChildRow = memo(function ChildRow({
                 {name}
               </Text>
               <HealthAlertBadge alerts={healthAlerts} />
+              {hasRestriction && <RestrictionBadge />}
               {duration ? (
                 <Badge
                   {...toolAppearances.start_sleep}
@@ -67,7 +71,7 @@ export const ChildRow = memo(function ChildRow({
               )}
             </View>
             <Text variant="caption" color="textMuted">
-              {describeChild(child, timezone)}
+              {describeChildStatus(child, timezone)}
             </Text>
           </View>
         </Touchable>

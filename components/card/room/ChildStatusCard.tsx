@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { describeReportTime } from '@/utils/room/rooms';
+import { CardLink } from '@/components/ui/CardLink';
+import { useAsAtLabel } from '@/hooks/useAsAtLabel';
 import type { ChildStatusReport } from '@/utils/room/types';
 
 import { ChildOverview } from './ChildOverview';
@@ -15,18 +14,14 @@ interface ChildStatusCardProps {
 
 export function ChildStatusCard({ report }: ChildStatusCardProps) {
   const { t } = useTranslation();
+  const asAt = useAsAtLabel(report.generatedAt, report.centre.timezone);
   const params = { id: report.child.id, date: report.date };
 
   return (
     <Card>
-      <ChildOverview report={report} />
-      <Text variant="caption" color="textMuted">
-        {describeReportTime(report)}
-      </Text>
-      <Button
+      <ChildOverview report={report} detail={asAt} />
+      <CardLink
         label={t('room.child.openTimeline')}
-        variant="tonal"
-        size="compact"
         onPress={() => router.push({ pathname: '/child/[id]', params })}
       />
     </Card>

@@ -1,5 +1,5 @@
 import { Badge } from '@/components/ui/Badge';
-import { describeHealthAlerts } from '@/utils/room/childText';
+import { describeHealthAlerts, getHealthAlertTone } from '@/utils/room/healthAlerts';
 import type { HealthAlert } from '@/utils/room/types';
 
 interface HealthAlertBadgeProps {
@@ -9,5 +9,11 @@ interface HealthAlertBadgeProps {
 export function HealthAlertBadge({ alerts }: HealthAlertBadgeProps) {
   if (alerts.length === 0) return null;
 
-  return <Badge tone="danger" icon="medical-bag" label={describeHealthAlerts(alerts)} />;
+  return (
+    <Badge
+      tone={getHealthAlertTone(alerts)}
+      icon="medical-bag"
+      label={describeHealthAlerts(alerts)}
+    />
+  );
 }

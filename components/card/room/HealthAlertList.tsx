@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/ui/Callout';
+import { getHealthAlertTone } from '@/utils/room/healthAlerts';
 import type { HealthAlert } from '@/utils/room/types';
+
+import { MissingHealthDataNotice } from './MissingHealthDataNotice';
 
 interface HealthAlertListProps {
   alerts: readonly HealthAlert[];
@@ -12,22 +15,15 @@ interface HealthAlertListProps {
 export function HealthAlertList({ alerts, hasHealthData = true }: HealthAlertListProps) {
   const { t } = useTranslation();
 
-  if (!hasHealthData) {
-    return (
-      <Callout
-        tone="warning"
-        title={t('room.health.notLoadedTitle')}
-        text={t('room.health.notLoadedText')}
-      />
-    );
-  }
-  return alerts.map(({ kind, title, instructions }) => (
+  if (!hasHealthData) return <MissingHealthDataNotice />;
+
+  return alerts.map((alert) => (
     <Callout
-      key={`${kind}:${title}`}
-      tone="danger"
+      key={`${alert.kind}:${alert.title}`}
+      tone={getHealthAlertTone([alert])}
       icon="medical-bag"
-      title={title}
-      text={instructions}
+      title={alert.title}
+      text={alert.instructions}
     />
   ));
 }

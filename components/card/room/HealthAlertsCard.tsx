@@ -5,6 +5,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import type { ChildStatus, RoomStatusReport } from '@/utils/room/types';
 
 import { HealthAlertList } from './HealthAlertList';
+import { MissingHealthDataNotice } from './MissingHealthDataNotice';
 import { RoomReportCard } from './RoomReportCard';
 
 interface HealthAlertsCardProps {
@@ -18,7 +19,7 @@ function hasHealthAlert(child: ChildStatus): boolean {
 export function HealthAlertsCard({ report }: HealthAlertsCardProps) {
   const { t } = useTranslation();
 
-  if (!report.hasHealthData) return <HealthAlertList alerts={[]} hasHealthData={false} />;
+  if (!report.hasHealthData) return <MissingHealthDataNotice />;
 
   return (
     <RoomReportCard

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +6,9 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
+import { useAsAtLabel } from '@/hooks/useAsAtLabel';
+import { useCentreNavigation } from '@/hooks/useCentreNavigation';
 import type { Appearance } from '@/utils/actions/types';
-import { describeReportTime } from '@/utils/room/rooms';
 import type { RoomStatus, RoomStatusReport } from '@/utils/room/types';
 
 interface RoomReportCardProps extends Appearance {
@@ -31,14 +31,12 @@ export function RoomReportCard({
   children,
 }: RoomReportCardProps) {
   const { t } = useTranslation();
+  const asAt = useAsAtLabel(report.generatedAt, report.centre.timezone);
+  const openScreen = useCentreNavigation(report.centre);
 
   return (
     <ListGroup>
-      <ListRow
-        leading={<IconTile icon={icon} tone={tone} />}
-        title={title}
-        subtitle={describeReportTime(report)}
-      />
+      <ListRow leading={<IconTile icon={icon} tone={tone} />} title={title} subtitle={asAt} />
       {rooms.length === 0 && (
         <ListRow title={emptyMessage} titleWeight="regular" titleColor="textMuted" />
       )}
@@ -46,8 +44,9 @@ export function RoomReportCard({
         <ListRow
           key={status.room.id}
           title={status.room.name}
+          titleColor="primary"
           accessibilityLabel={t('room.openRoom', { room: status.room.name })}
-          onPress={() => router.navigate({ pathname: '/room', params: { roomId: status.room.id } })}
+          onPress={() => openScreen({ pathname: '/room', params: { roomId: status.room.id } })}
           footer={<View style={styles.details}>{children(status)}</View>}
         />
       ))}

@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OptionSheet } from '@/components/sheet/OptionSheet';
+import { OptionSheet, type SheetOption } from '@/components/sheet/OptionSheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
@@ -11,6 +12,7 @@ import { radii, spacing } from '@/constants/theme';
 import type { ChildSelection } from '@/hooks/useChildSelection';
 import { useTheme } from '@/hooks/useTheme';
 import { toolAppearances } from '@/utils/actions/appearance';
+import { appearancesByTool } from '@/utils/chat/toolAppearance';
 import { formatNameList } from '@/utils/format';
 import { listChildren } from '@/utils/room/rooms';
 import { getSelectionTools, type SelectionTool } from '@/utils/room/roomTools';
@@ -19,12 +21,15 @@ import type { RoomStatus } from '@/utils/room/types';
 import { ToolButton } from './ToolButton';
 
 interface SelectionBarProps {
+  centreId: string;
   status: RoomStatus;
   selection: ChildSelection;
   onChoose: (tool: SelectionTool) => void;
 }
 
-export function SelectionBar({ status, selection, onChoose }: SelectionBarProps) {
+type MoreOption = SelectionTool | 'incident';
+
+export function SelectionBar({ centreId, status, selection, onChoose }: SelectionBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isMoreOpen, setIsMoreOpen] = useState(false);
@@ -35,6 +40,23 @@ export function SelectionBar({ status, selection, onChoose }: SelectionBarProps)
     ...toolAppearances[tool],
     label: t(`room.tools.${tool}`),
   });
+
+  const moreOptions: SheetOption<MoreOption>[] = otherTools.map((tool) => ({
+    value: tool,
+    ...describeTool(tool),
+  }));
+  if (children.length === 1) {
+    moreOptions.push({
+      value: 'incident',
+      label: t('families.incident'),
+      ...appearancesByTool.create_incident_draft,
+    });
+  }
+
+  function chooseMoreOption(option: MoreOption) {
+    if (option !== 'incident') onChoose(option);
+    else router.push({ pathname: '/incident', params: { centreId, childId: children[0].id } });
+  }
 
   return (
     <View
@@ -87,8 +109,8 @@ export function SelectionBar({ status, selection, onChoose }: SelectionBarProps)
         isOpen={isMoreOpen}
         title={t('room.moreRecords')}
         subtitle={formatNameList(children.map((child) => child.firstName))}
-        options={otherTools.map((tool) => ({ value: tool, ...describeTool(tool) }))}
-        onSelect={onChoose}
+        options={moreOptions}
+        onSelect={chooseMoreOption}
         onClose={() => setIsMoreOpen(false)}
       />
     </View>

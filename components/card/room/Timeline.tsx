@@ -21,7 +21,7 @@ interface TimelineProps {
 
 export function Timeline({ report: { centre, child, timeline } }: TimelineProps) {
   const { t } = useTranslation();
-  const actionSheet = useActionSheet();
+  const actionSheet = useActionSheet(centre.id);
   const [openEntry, setOpenEntry] = useState<TimelineEntry | null>(null);
   const newestFirst = [...timeline].reverse();
 
@@ -74,9 +74,7 @@ export function Timeline({ report: { centre, child, timeline } }: TimelineProps)
               ...toolAppearances.void_record,
             },
           ]}
-          onSelect={(tool) =>
-            actionSheet.proposeRecords([{ arguments: { tool, recordId: openEntry.id } }], centre.id)
-          }
+          onSelect={(tool) => actionSheet.proposeRecord({ tool, recordId: openEntry.id })}
           onClose={() => setOpenEntry(null)}
         />
       )}

@@ -22,7 +22,7 @@ export function CandidateChildren({ controller, content }: CandidateChildrenProp
     <CandidateOptions
       candidates={content.candidates}
       disabled={controller.isBusy}
-      onSelect={(childId) => controller.submitUpdate(applyChoice(content, childId))}
+      onSelect={(childId) => void controller.updateAction(applyChoice(content, childId))}
     />
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { DetailRow } from '@/components/ui/DetailRow';
 import type { ActionSummary } from '@/utils/actions/types';
-import { joinDetails } from '@/utils/format';
-import { formatDay, type IncidentContent } from '@/utils/sends/content';
+import { getServerTime } from '@/utils/api/serverClock';
+import { formatRelativeDay, getLocalDate, joinDetails } from '@/utils/format';
+import type { IncidentContent } from '@/utils/sends/content';
 
 import { QuotedText } from './QuotedText';
 
@@ -19,7 +20,8 @@ const DETAIL_FIELDS = ['location', 'injury', 'firstAid', 'witnesses'] as const;
 export function IncidentDetails({ content, summary, timezone }: IncidentDetailsProps) {
   const { t } = useTranslation();
   const { child, arguments: incident } = content;
-  const day = incident.date ? formatDay(incident.date, timezone) : t('common.today');
+  const today = getLocalDate(getServerTime(), timezone);
+  const day = formatRelativeDay(incident.date ?? today, today);
 
   return (
     <>

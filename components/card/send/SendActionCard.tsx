@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { ActionFrame } from '@/components/card/action/ActionFrame';
 import { FieldErrorList } from '@/components/card/action/FieldErrorList';
-import { NoteList } from '@/components/ui/NoteList';
 import { useActionController } from '@/hooks/useActionController';
 import type { Action } from '@/utils/actions/types';
 import { getFailureTitle, getSendContent, summariseSend } from '@/utils/sends/content';
@@ -35,7 +34,6 @@ export function SendActionCard({ action: loadedAction }: SendActionCardProps) {
         ) : (
           <FieldErrorList errors={content.fieldErrors} />
         ))}
-      <NoteList notes={content.notes} />
     </ActionFrame>
   );
 }

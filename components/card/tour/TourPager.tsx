@@ -1,9 +1,9 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewToken } from 'react-native';
+import { StyleSheet, View, type ViewToken } from 'react-native';
 import Onboarding from 'react-native-onboarding-swiper';
 import { useReducedMotion } from 'react-native-reanimated';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { ContentColumn } from '@/components/ui/ContentColumn';
@@ -20,6 +20,7 @@ interface TourPagerProps {
 export function TourPager({ onFinish }: TourPagerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<Onboarding>(null);
   const [pageIndex, setPageIndex] = useState(0);
@@ -45,9 +46,11 @@ export function TourPager({ onFinish }: TourPagerProps) {
   }, []);
 
   return (
-    <SafeAreaView
-      edges={['top', 'bottom']}
-      style={[styles.fill, { backgroundColor: colors.surface }]}
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: colors.surface, paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
     >
       <ContentColumn style={styles.header}>
         <Button label={t('tour.skip')} variant="muted" size="compact" onPress={onFinish} />
@@ -72,7 +75,7 @@ export function TourPager({ onFinish }: TourPagerProps) {
           onPress={isLastPage ? onFinish : showNextPage}
         />
       </ContentColumn>
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/ui/Callout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { CodeVerification } from '@/hooks/useCodeVerification';
 import { getErrorMessage } from '@/utils/api/errors';
 
@@ -11,6 +12,7 @@ interface CodeNoticeProps {
 export function CodeNotice({ verification }: CodeNoticeProps) {
   const { t } = useTranslation();
   const { error, attemptsRemaining, lockout, isClosed, isResent } = verification;
+  useAnnouncement(error?.message);
 
   if (lockout.isRunning) {
     const text = t('auth.code.lockedText', { count: lockout.remainingMinutes });

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { PIN_LENGTH } from '@/utils/session';
 
@@ -22,6 +23,7 @@ export function PinPad({ error, onComplete }: PinPadProps) {
   const { colors } = useTheme();
   const [pin, setPin] = useState('');
   const isComplete = pin.length === PIN_LENGTH;
+  useAnnouncement(error);
 
   function appendDigit(digit: string) {
     const nextPin = pin + digit;
@@ -48,7 +50,7 @@ export function PinPad({ error, onComplete }: PinPadProps) {
           />
         ))}
       </View>
-      <Text role="alert" aria-live="polite" color="danger" align="center" style={styles.error}>
+      <Text role="alert" color="danger" align="center" style={styles.error}>
         {error}
       </Text>
       <View style={styles.keys}>
@@ -59,7 +61,7 @@ export function PinPad({ error, onComplete }: PinPadProps) {
             onPress={() => appendDigit(digit)}
             style={[styles.key, { backgroundColor: colors.background }]}
           >
-            <Text variant="title" weight="medium" maxFontSizeMultiplier={1.4}>
+            <Text variant="title" weight="medium">
               {digit}
             </Text>
           </Touchable>

@@ -3,7 +3,6 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsSharedDevice } from '@/hooks/useIsSharedDevice';
-import { useSessionTimeouts } from '@/hooks/useSessionTimeouts';
 
 import { CurrentUserBar } from './CurrentUserBar';
 
@@ -11,9 +10,8 @@ interface SessionFrameProps {
   children: ReactNode;
 }
 
-/** Applies the idle timeouts, and on a shared device names the user above every screen. */
+/** On a shared device, names the user above every screen. */
 export function SessionFrame({ children }: SessionFrameProps) {
-  useSessionTimeouts();
   const user = useCurrentUser();
   const insets = useSafeAreaInsets();
   const hasUserBar = useIsSharedDevice() && user !== null;

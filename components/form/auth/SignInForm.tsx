@@ -10,6 +10,7 @@ import { TextField } from '@/components/form/TextField';
 import { Callout } from '@/components/ui/Callout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLogin } from '@/hooks/useLogin';
 import { getErrorMessage } from '@/utils/api/errors';
 import type { Schema } from '@/utils/api/types';
@@ -20,6 +21,7 @@ export function SignInForm() {
   const { t } = useTranslation();
   const passwordInput = useRef<TextInput>(null);
   const login = useLogin();
+  useAnnouncement(login.error?.message);
   const form = useFormik({
     initialValues,
     // The password field loses focus after it is cleared, which must not show as an error.

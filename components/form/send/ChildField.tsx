@@ -55,7 +55,7 @@ export function ChildField({
     }
     return {
       leading: <IconTile icon="account-group-outline" tone="primary" />,
-      title: t('families.childCount', { count: selectedChildren.length }),
+      title: t('common.childCount', { count: selectedChildren.length }),
       subtitle: formatNameList(selectedChildren.map(({ firstName }) => firstName)),
     };
   }

@@ -11,8 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useServerTime } from '@/hooks/useServerTime';
-import { formatTime, getLocalDate, shiftDate } from '@/utils/format';
-import { formatDay } from '@/utils/sends/content';
+import { formatRelativeDay, formatTime, getLocalDate, shiftDate } from '@/utils/format';
 
 interface DateTimeFieldProps {
   label: string;
@@ -28,13 +27,14 @@ export function DateTimeField({ label, timezone }: DateTimeFieldProps) {
   const formik = useFormikContext<{ date: string; time: string }>();
   const [isOpen, setIsOpen] = useState(false);
   const now = useServerTime();
+  const today = getLocalDate(now, timezone);
   const { values, initialValues, errors } = formik;
   const error = errors.date ?? errors.time;
-  const displayValue = `${formatDay(values.date, timezone)} ${values.time}`.trim();
-  const recentDates = DAY_OFFSETS.map((offset) => shiftDate(getLocalDate(now, timezone), offset));
+  const displayValue = `${formatRelativeDay(values.date, today)} ${values.time}`.trim();
+  const recentDates = DAY_OFFSETS.map((offset) => shiftDate(today, offset));
   const dateOptions = [...new Set([...recentDates, initialValues.date])].map((date) => ({
     value: date,
-    label: formatDay(date, timezone),
+    label: formatRelativeDay(date, today),
   }));
 
   return (
@@ -42,9 +42,7 @@ export function DateTimeField({ label, timezone }: DateTimeFieldProps) {
       <FieldFrame label={label} error={error}>
         <Touchable aria-label={`${label}, ${displayValue}`} onPress={() => setIsOpen(true)}>
           <FieldBox isInvalid={Boolean(error)}>
-            <Text variant="message" tabular>
-              {displayValue}
-            </Text>
+            <Text variant="message">{displayValue}</Text>
             {!values.time && (
               <Text variant="message" color="textMuted" numberOfLines={1}>
                 {t('sends.incident.addTime')}

@@ -14,7 +14,7 @@ export function IncidentChildField({ controller, content }: IncidentChildFieldPr
   const { setFieldValue } = useFormikContext();
 
   function changeChild(childIds: string[]) {
-    controller.submitUpdate(
+    void controller.updateAction(
       { ...content.arguments, childId: childIds[0] },
       () => void setFieldValue('childIds', childIds),
     );

@@ -7,8 +7,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ActionController } from '@/hooks/useActionController';
 import { describeRecipient, type MessageContent } from '@/utils/sends/content';
-import { mergeRecipientSelection, toggleIds } from '@/utils/sends/selection';
-import { tryUpdateAction } from '@/utils/sends/update';
+import { mergeRecipientSelection } from '@/utils/sends/selection';
+import { toggleIds } from '@/utils/toggleIds';
 
 import { ChildField } from './ChildField';
 
@@ -32,7 +32,7 @@ export function RecipientFields({ controller, content }: RecipientFieldsProps) {
   /** The server decides who can be messaged about the children. */
   async function changeChildren(childIds: string[]) {
     const input = { ...content.arguments, childIds, ambiguousChildren: [], contactIds: null };
-    const updated = await tryUpdateAction(controller, input);
+    const updated = await controller.updateAction(input);
     if (updated?.content.kind !== 'message') return;
     const mergedIds = mergeRecipientSelection(recipients, contactIds, updated.content.recipients);
     await setValues((values) => ({ ...values, childIds, contactIds: mergedIds }));

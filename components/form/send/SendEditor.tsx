@@ -1,9 +1,8 @@
 import Toast from 'react-native-toast-message';
 
 import { useActionController } from '@/hooks/useActionController';
-import { getDoneLabel } from '@/utils/actions/status';
+import { buildDoneToast } from '@/utils/actions/status';
 import type { Action } from '@/utils/actions/types';
-import { joinDetails } from '@/utils/format';
 import { navigateBack } from '@/utils/navigateBack';
 import { getSendContent, summariseSend } from '@/utils/sends/content';
 
@@ -17,17 +16,12 @@ interface SendEditorProps {
 }
 
 function handleDone(action: Action) {
-  const summary = summariseSend(action);
-  Toast.show({
-    type: 'success',
-    text1: summary.doneTitle ?? summary.title,
-    text2: joinDetails([getDoneLabel(action, summary), summary.detail]),
-  });
+  Toast.show(buildDoneToast(action, summariseSend(action)));
   navigateBack();
 }
 
 export function SendEditor({ action, isNew }: SendEditorProps) {
-  const controller = useActionController(action, { onDone: handleDone });
+  const controller = useActionController(action, handleDone);
   const content = getSendContent(controller.action);
 
   switch (content.kind) {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RecordFields } from '@/components/form/action/RecordFields';
-import { FormSubmit } from '@/components/form/FormSubmit';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -43,11 +42,29 @@ export function RecordEditorSheet({
     },
   });
 
+  const footer = (
+    <>
+      {formik.submitCount > 0 && controller.errorMessage ? (
+        <Callout tone="danger" title={t('actions.notChanged')} text={controller.errorMessage} />
+      ) : null}
+      <View style={styles.buttons}>
+        <Button label={t('common.back')} variant="outline" onPress={closeEditor} />
+        <Button
+          label={t('actions.editor.submit')}
+          loading={controller.isBusy}
+          onPress={formik.handleSubmit}
+          style={styles.submit}
+        />
+      </View>
+    </>
+  );
+
   return (
     <Sheet
       isOpen
       title={t('actions.editor.title')}
       subtitle={t('actions.editor.subtitle')}
+      footer={footer}
       isDismissible={!formik.dirty}
       onClose={closeEditor}
     >
@@ -61,23 +78,12 @@ export function RecordEditorSheet({
             timezone={timezone}
           />
         ))}
-        {formik.submitCount > 0 && controller.errorMessage ? (
-          <Callout tone="danger" title={t('actions.notChanged')} text={controller.errorMessage} />
-        ) : null}
-        <View style={styles.buttons}>
-          <Button label={t('common.back')} variant="outline" onPress={closeEditor} />
-          <FormSubmit
-            label={t('actions.editor.submit')}
-            loading={controller.isBusy}
-            style={styles.submit}
-          />
-        </View>
       </FormikProvider>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   submit: { flexGrow: 1 },
 });

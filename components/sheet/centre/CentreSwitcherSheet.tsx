@@ -8,39 +8,20 @@ import { CentreList } from './CentreList';
 interface CentreSwitcherSheetProps {
   isOpen: boolean;
   onClose: () => void;
-  /** Leaves out "All my centres", for a write. */
-  requireSingleCentre?: boolean;
-  /** Called after the selected centre has changed. */
-  onSelect?: (selection: string) => void;
 }
 
-export function CentreSwitcherSheet({
-  isOpen,
-  onClose,
-  requireSingleCentre = false,
-  onSelect,
-}: CentreSwitcherSheetProps) {
+export function CentreSwitcherSheet({ isOpen, onClose }: CentreSwitcherSheetProps) {
   const { t } = useTranslation();
   const { centreId, selectCentre } = useSelectedCentre();
 
   function switchCentre(selection: string) {
     selectCentre(selection);
-    onSelect?.(selection);
     onClose();
   }
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t(requireSingleCentre ? 'centres.chooseTitle' : 'centres.switchTitle')}
-      subtitle={requireSingleCentre ? t('centres.chooseSubtitle') : undefined}
-    >
-      <CentreList
-        selection={centreId ?? ALL_CENTRES}
-        includeAllCentres={!requireSingleCentre}
-        onSelect={switchCentre}
-      />
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('centres.switchTitle')}>
+      <CentreList selection={centreId ?? ALL_CENTRES} includeAllCentres onSelect={switchCentre} />
     </Sheet>
   );
 }

@@ -10,7 +10,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { toggleIds } from '@/utils/sends/selection';
+import { toggleIds } from '@/utils/toggleIds';
 
 import { ChildOptions } from './ChildOptions';
 

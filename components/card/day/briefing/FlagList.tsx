@@ -8,8 +8,8 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { useActionSheet } from '@/hooks/useActionSheet';
 import { useCentreNavigation } from '@/hooks/useCentreNavigation';
-import { useMemberships } from '@/hooks/useMemberships';
-import type { BriefingFlag, BriefingReport, StaffArguments } from '@/utils/day/types';
+import { useCentrePermission } from '@/hooks/useCentrePermission';
+import type { BriefingFlag, BriefingReport } from '@/utils/day/types';
 
 import { FlagRow } from './FlagRow';
 import { HourlyForecast } from './HourlyForecast';
@@ -21,26 +21,23 @@ interface FlagListProps {
 
 export function FlagList({ report, isEmbedded }: FlagListProps) {
   const { t } = useTranslation();
-  const actionSheet = useActionSheet();
+  const actionSheet = useActionSheet(report.centre.id);
   const openScreen = useCentreNavigation(report.centre);
   const [breach, setBreach] = useState<BriefingFlag>();
-  const membership = useMemberships().find(({ centre }) => centre.id === report.centre.id);
-
-  function proposeChange(staffArguments: StaffArguments) {
-    actionSheet.proposeRecords([{ arguments: staffArguments }], report.centre.id);
-  }
+  const canOpenTeam = useCentrePermission(report.centre.id, 'team');
+  const canOpenSummary = useCentrePermission(report.centre.id, 'roomSummaries');
 
   function getPressHandler(flag: BriefingFlag): (() => void) | undefined {
     const { kind, date, roomId, staffId } = flag;
     if (kind === 'forecastBreach') return () => setBreach(flag);
     if (kind === 'noResponsiblePerson')
-      return () => proposeChange({ tool: 'set_responsible_person' });
+      return () => actionSheet.proposeRecord({ tool: 'set_responsible_person' });
     if (kind === 'staffSignOut')
-      return () => proposeChange({ tool: 'sign_out_staff', staffId, date });
-    if (kind === 'vacantShift' && membership?.permissions.includes('team')) {
+      return () => actionSheet.proposeRecord({ tool: 'sign_out_staff', staffId, date });
+    if (kind === 'vacantShift' && canOpenTeam) {
       return () => openScreen({ pathname: '/team', params: { date } });
     }
-    if (kind === 'childSignOut' && membership?.permissions.includes('roomSummaries')) {
+    if (kind === 'childSignOut' && canOpenSummary) {
       return () => openScreen({ pathname: '/summary', params: { date, roomId } });
     }
     return undefined;

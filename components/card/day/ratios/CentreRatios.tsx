@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useActionSheet } from '@/hooks/useActionSheet';
 import type { RatioReport } from '@/utils/day/types';
 
+import { BreachActions } from './BreachActions';
 import { RoomRatioCard } from './RoomRatioCard';
 import { ServiceRatioCard } from './ServiceRatioCard';
 
@@ -15,14 +16,10 @@ interface CentreRatiosProps {
 
 export function CentreRatios({ report }: CentreRatiosProps) {
   const { t } = useTranslation();
-  const actionSheet = useActionSheet();
+  const actionSheet = useActionSheet(report.centre.id);
   const takeOverAction = {
     label: t('ratios.responsiblePerson.takeOver'),
-    onPress: () =>
-      actionSheet.proposeRecords(
-        [{ arguments: { tool: 'set_responsible_person' } }],
-        report.centre.id,
-      ),
+    onPress: () => actionSheet.proposeRecord({ tool: 'set_responsible_person' }),
   };
 
   return (
@@ -36,9 +33,19 @@ export function CentreRatios({ report }: CentreRatiosProps) {
         />
       ))}
       {report.rooms.map((entry) => (
-        <RoomRatioCard key={entry.room.id} entry={entry} />
+        <RoomRatioCard key={entry.room.id} entry={entry}>
+          {entry.ratio.status === 'breach' && (
+            <BreachActions
+              centre={report.centre}
+              room={entry.room}
+              onMove={() =>
+                actionSheet.proposeRecord({ tool: 'move_staff', destinationRoomId: entry.room.id })
+              }
+            />
+          )}
+        </RoomRatioCard>
       ))}
-      {report.rooms.length === 0 && <EmptyState icon="door" message={t('ratios.noRooms')} />}
+      {report.rooms.length === 0 && <EmptyState icon="door-open" message={t('common.noRooms')} />}
       <ActionSheet controller={actionSheet} />
     </>
   );

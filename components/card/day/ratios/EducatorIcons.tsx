@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -10,13 +10,16 @@ interface EducatorIconsProps {
 
 const ICON_SIZE = 22;
 const ICONS_PER_ROW = 4;
-const MAX_ICON_COUNT = 2 * ICONS_PER_ROW;
+const MAX_ROW_COUNT = 2;
+/** In a narrower window, the counts leave the width of one icon. */
+const MIN_WIDTH_FOR_FULL_ROW = 360;
 
 /** One figure for each educator, present or missing. It repeats the counts, so it is decorative. */
 export function EducatorIcons({ ratio }: EducatorIconsProps) {
   const isLargeText = useIsLargeText();
+  const iconsPerRow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_ROW ? 1 : ICONS_PER_ROW;
   const iconCount = ratio.educatorCount + ratio.missingCount;
-  if (isLargeText || iconCount > MAX_ICON_COUNT) return null;
+  if (isLargeText || iconCount > iconsPerRow * MAX_ROW_COUNT) return null;
 
   return (
     <View style={styles.icons}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,9 +15,10 @@ import { ShortfallCallout } from './ShortfallCallout';
 
 interface RoomRatioCardProps {
   entry: RoomRatio;
+  children?: ReactNode;
 }
 
-export function RoomRatioCard({ entry }: RoomRatioCardProps) {
+export function RoomRatioCard({ entry, children }: RoomRatioCardProps) {
   const { t } = useTranslation();
   const { room, ratio } = entry;
   const needsAction = ratioAppearances[ratio.status].tone === 'danger';
@@ -43,6 +45,7 @@ export function RoomRatioCard({ entry }: RoomRatioCardProps) {
       </View>
       <ShortfallCallout entry={entry} />
       <MixedAgeNote ratio={ratio} />
+      {children}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useActionSheet } from '@/hooks/useActionSheet';
-import type { RosterReport, StaffArguments } from '@/utils/day/types';
+import type { RosterReport } from '@/utils/day/types';
 import { formatLongDate } from '@/utils/format';
 
 import { OwnWeek } from './OwnWeek';
@@ -20,12 +20,8 @@ interface CentreOwnDayProps {
 
 export function CentreOwnDay({ report }: CentreOwnDayProps) {
   const { t } = useTranslation();
-  const actionSheet = useActionSheet();
+  const actionSheet = useActionSheet(report.centre.id);
   const { presence, responsiblePerson } = report;
-
-  function proposeChange(staffArguments: StaffArguments) {
-    actionSheet.proposeRecords([{ arguments: staffArguments }], report.centre.id);
-  }
 
   return (
     <>
@@ -36,11 +32,11 @@ export function CentreOwnDay({ report }: CentreOwnDayProps) {
           title={t('myDay.forgotten.title', { date: formatLongDate(date) })}
           action={{
             label: t('myDay.forgotten.action'),
-            onPress: () => proposeChange({ tool: 'sign_out_staff', date }),
+            onPress: () => actionSheet.proposeRecord({ tool: 'sign_out_staff', date }),
           }}
         />
       ))}
-      <ShiftCard report={report} onPropose={proposeChange} />
+      <ShiftCard report={report} onPropose={actionSheet.proposeRecord} />
       {presence && (
         <ListGroup testID="responsible-person">
           <ListRow
@@ -58,7 +54,7 @@ export function CentreOwnDay({ report }: CentreOwnDayProps) {
                   variant="text"
                   size="compact"
                   label={t('ratios.responsiblePerson.takeOver')}
-                  onPress={() => proposeChange({ tool: 'set_responsible_person' })}
+                  onPress={() => actionSheet.proposeRecord({ tool: 'set_responsible_person' })}
                 />
               )
             }

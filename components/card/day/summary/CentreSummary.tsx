@@ -32,7 +32,7 @@ export function CentreSummary({ report, initialRoomId }: CentreSummaryProps) {
   const [roomId, setRoomId] = useState(summaries.at(0)?.room.id);
   const selected = summaries.find(({ room }) => room.id === roomId) ?? summaries.at(0);
 
-  if (!selected) return <EmptyState icon="door" message={t('ratios.noRooms')} />;
+  if (!selected) return <EmptyState icon="door-open" message={t('common.noRooms')} />;
   return (
     <>
       <ChipRow>

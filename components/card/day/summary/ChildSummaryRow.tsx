@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { SignOutButton } from '@/components/card/day/SignOutButton';
+import { MissingSignOutButton } from '@/components/card/day/MissingSignOutButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -40,7 +40,9 @@ export function ChildSummaryRow({ report, child, onSignOut }: ChildSummaryRowPro
           )}
         </Text>
       }
-      action={child.isSignOutMissing && <SignOutButton name={child.name} onPress={onSignOut} />}
+      action={
+        child.isSignOutMissing && <MissingSignOutButton name={child.name} onPress={onSignOut} />
+      }
       footer={<CareCounts care={child.care} />}
       onPress={() =>
         router.push({ pathname: '/child/[id]', params: { id: child.id, date: report.date } })

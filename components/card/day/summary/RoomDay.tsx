@@ -20,16 +20,13 @@ interface RoomDayProps {
 
 export function RoomDay({ report, summary, isEmbedded }: RoomDayProps) {
   const { t } = useTranslation();
-  const actionSheet = useActionSheet();
+  const actionSheet = useActionSheet(report.centre.id);
   const count = summary.missingSignOutCount;
   const firstMissing = summary.children.find((child) => child.isSignOutMissing);
   const totals = <RoomTotals summary={summary} />;
 
   function proposeSignOut(childId: string) {
-    actionSheet.proposeRecords(
-      [{ arguments: { tool: 'sign_out_child', childId, date: report.date } }],
-      report.centre.id,
-    );
+    actionSheet.proposeRecord({ tool: 'sign_out_child', childId, date: report.date });
   }
 
   if (summary.children.length === 0) {

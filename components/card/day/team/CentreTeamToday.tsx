@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingSignOutButton } from '@/components/card/day/MissingSignOutButton';
 import { RowSection } from '@/components/card/day/RowSection';
-import { SignOutButton } from '@/components/card/day/SignOutButton';
 import { ActionSheet } from '@/components/sheet/action/ActionSheet';
 import { Callout } from '@/components/ui/Callout';
 import { StatTile } from '@/components/ui/StatTile';
 import { TileRow } from '@/components/ui/TileRow';
 import { useActionSheet } from '@/hooks/useActionSheet';
-import type { StaffArguments, StaffPresence, TeamReport } from '@/utils/day/types';
+import type { StaffPresence, TeamReport } from '@/utils/day/types';
 import { formatLongDate } from '@/utils/format';
 
 import { StaffRow } from './StaffRow';
@@ -21,15 +21,11 @@ interface CentreTeamTodayProps {
 
 export function CentreTeamToday({ report }: CentreTeamTodayProps) {
   const { t } = useTranslation();
-  const actionSheet = useActionSheet();
+  const actionSheet = useActionSheet(report.centre.id);
   const [selectedStaff, setSelectedStaff] = useState<StaffPresence>();
 
   function countStaff(activity: StaffPresence['activity']) {
     return report.signedIn.filter((presence) => presence.activity === activity).length;
-  }
-
-  function proposeChange(staffArguments: StaffArguments) {
-    actionSheet.proposeRecords([{ arguments: staffArguments }], report.centre.id);
   }
 
   return (
@@ -53,9 +49,9 @@ export function CentreTeamToday({ report }: CentreTeamTodayProps) {
             name={staffName}
             details={[formatLongDate(date)]}
             action={
-              <SignOutButton
+              <MissingSignOutButton
                 name={staffName}
-                onPress={() => proposeChange({ tool: 'sign_out_staff', staffId, date })}
+                onPress={() => actionSheet.proposeRecord({ tool: 'sign_out_staff', staffId, date })}
               />
             }
           />
@@ -66,7 +62,7 @@ export function CentreTeamToday({ report }: CentreTeamTodayProps) {
         <StaffToolSheet
           presence={selectedStaff}
           isInCharge={selectedStaff.staffId === report.responsiblePerson?.id}
-          onPropose={proposeChange}
+          onPropose={actionSheet.proposeRecord}
           onClose={() => setSelectedStaff(undefined)}
         />
       )}

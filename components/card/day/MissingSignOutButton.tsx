@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 
-interface SignOutButtonProps {
+interface MissingSignOutButtonProps {
   /** The child or staff member whose sign-out is missing. */
   name: string;
   onPress: () => void;
 }
 
-export function SignOutButton({ name, onPress }: SignOutButtonProps) {
+export function MissingSignOutButton({ name, onPress }: MissingSignOutButtonProps) {
   const { t } = useTranslation();
 
   return (

@@ -4,8 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { TileRow } from '@/components/ui/TileRow';
+import { radii } from '@/constants/theme';
 import { useChatHistory } from '@/hooks/useChatHistory';
 import { useSelectedCentre } from '@/hooks/useSelectedCentre';
 import { useLatestRequest } from '@/hooks/useSendRequest';
@@ -18,7 +22,7 @@ import { MessageList } from './MessageList';
 import { Starters } from './Starters';
 
 /** The start of the day until the user's first request, and the messages from then on. */
-export function Conversation() {
+export function ChatThread() {
   const { t } = useTranslation();
   const { timezone } = useSelectedCentre();
   const { query, messages } = useChatHistory();
@@ -47,7 +51,13 @@ export function Conversation() {
     <ScreenScrollView>
       {query.isLoading ? (
         <LoadingState>
-          <CardSkeleton />
+          <Skeleton width="70%" height={34} />
+          <Skeleton height={82} radius={radii.card} />
+          <TileRow>
+            <CardSkeleton />
+            <CardSkeleton />
+          </TileRow>
+          <ListSkeleton rowCount={3} />
         </LoadingState>
       ) : (
         <>

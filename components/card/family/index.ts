@@ -1,2 +1,0 @@
-export { ChildContacts } from './ChildContacts';
-export { FamilyDirectory } from './FamilyDirectory';

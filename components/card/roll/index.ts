@@ -1,1 +1,0 @@
-export { CentreRoll } from './CentreRoll';

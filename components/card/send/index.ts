@@ -1,1 +1,0 @@
-export { SendActionCard } from './SendActionCard';

@@ -1,1 +1,0 @@
-export { TourPager } from './TourPager';

@@ -1,1 +1,0 @@
-export { SendScreen } from './SendScreen';

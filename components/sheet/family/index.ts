@@ -1,1 +1,0 @@
-export { FamilyContactSheet } from './FamilyContactSheet';

@@ -1,3 +1,0 @@
-export * from './ConfirmSheet';
-export * from './OptionSheet';
-export * from './Sheet';
