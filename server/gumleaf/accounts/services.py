@@ -25,7 +25,7 @@ def request_password_reset(email: str, client_address: str) -> None:
     PASSWORD_RESETS_BY_ADDRESS.consume_attempt(client_address)
     PASSWORD_RESETS_BY_EMAIL.consume_attempt(email)
     try:
-        send_password_reset_email.delay(email)
+        send_password_reset_email.apply_async((email,), retry=False)
     except OperationalError as error:
         raise ServiceUnavailableError(
             "email_unavailable", "We couldn't send the email. Try again in a moment."

@@ -16,7 +16,7 @@ logger = logging.getLogger(__name__)
 
 @shared_task
 def send_pending_invitations() -> None:
-    """Queued after each invitation, and periodically for those that an outage held back."""
+    """Queued after each invitation, and periodically to retry after an outage."""
     pending_users = User.objects.filter(is_invitation_pending=True)
     for user_id in pending_users.values_list("id", flat=True):
         with transaction.atomic():

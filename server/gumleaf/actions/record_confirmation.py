@@ -23,7 +23,7 @@ def confirm_records(
     shown: RecordsContent,
     selected_item_ids: list[UUID] | None,
 ) -> None:
-    """Save all the selected items, or none and revise the card if there is more to tell."""
+    """Save all the selected items, or revise the card if an error or warning has appeared."""
     inputs = _select_inputs(shown, selected_item_ids)
     with transaction.atomic():
         result = apply_records(membership, inputs)

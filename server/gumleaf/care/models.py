@@ -58,7 +58,7 @@ class CareEvent(Record):
         indexes = [
             models.Index(fields=["centre", "date"]),
             models.Index(fields=["child", "date"]),
-            # Tells who wears nappies without reading a week of each child's other events.
+            # Finds a child's recent nappies without scanning their other events.
             models.Index(
                 fields=["child", "date"],
                 condition=models.Q(type=CareEventType.NAPPY, voided_at=None),

@@ -26,7 +26,7 @@ class OutboxStatus(models.TextChoices):
     DISCARDED = "discarded"
 
 
-# An entry with one of these statuses holds back the later entries of its subject.
+# An entry with one of these statuses blocks the later entries of its subject.
 UNRESOLVED_STATUSES = [OutboxStatus.PENDING, OutboxStatus.REJECTED]
 
 

@@ -68,6 +68,8 @@ DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 
 REDIS_URL = get_required_variable("REDIS_URL")
 CELERY_BROKER_URL = REDIS_URL
+# Without these, a request that queues a task waits on an unresponsive Redis indefinitely.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 5, "socket_timeout": 5}
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",

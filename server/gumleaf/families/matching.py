@@ -36,7 +36,7 @@ def split_words(text: str) -> list[str]:
 
 
 def matches_search(child: Child, contacts: Iterable[Contact], search: str) -> bool:
-    """Tell whether each word of search starts a word of the child's, room's or a contact's name."""
+    """Return whether each word of search starts a word of a child, room or contact name."""
     contact_names = [contact.name for contact in contacts]
     words = split_words(
         " ".join([child.full_name, child.preferred_name, child.room.name, *contact_names])

@@ -6,11 +6,6 @@ from gumleaf.common.constraints import build_interval_constraints
 from gumleaf.common.models import CentreOwnedModel, Record, SyncedModel
 
 
-class ShiftStatus(models.TextChoices):
-    FILLED = "filled"
-    VACANT = "vacant"
-
-
 class StaffShift(SyncedModel):
     user = models.ForeignKey(
         User,
@@ -46,10 +41,6 @@ class StaffShift(SyncedModel):
 
     def __str__(self) -> str:
         return f"Shift of {self.user}" if self.user else "Vacant shift"
-
-    @property
-    def status(self) -> ShiftStatus:
-        return ShiftStatus.FILLED if self.user_id else ShiftStatus.VACANT
 
 
 class Leave(SyncedModel):

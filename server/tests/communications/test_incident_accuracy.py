@@ -19,7 +19,7 @@ def get_content_words(text):
 
 
 def covers_spans(value, spans):
-    """Tell whether value has at least half of the content words of every span."""
+    """Return whether value has at least half of the content words of every span."""
     words = get_content_words(value)
     return all(2 * len(span & words) >= len(span) for span in map(get_content_words, spans))
 

@@ -90,7 +90,7 @@ def test_ambiguous_child_blocks_confirm(confirm_send, child, sibling, mother):
     card = confirm_send(build_message_input(text="Hello", children=[[child.id, sibling.id]]))
 
     assert card["state"] == "proposed"
-    assert [each["firstName"] for each in card["content"]["candidates"]] == ["Ava", "Jack"]
+    assert [row["firstName"] for row in card["content"]["candidates"]] == ["Ava", "Jack"]
 
 
 def test_blank_body_is_an_error(propose_send, message):

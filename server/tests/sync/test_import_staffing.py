@@ -1,7 +1,7 @@
 import pytest
 
 from gumleaf.accounts.models import CentreMembership, Role, User
-from gumleaf.staffing.models import ShiftStatus, StaffShift
+from gumleaf.staffing.models import StaffShift
 from gumleaf.sync.imports.services import import_file
 from tests.clock import YESTERDAY, to_instant
 from tests.factories import MembershipFactory, ShiftFactory
@@ -25,7 +25,7 @@ def test_each_row_without_a_staff_member_is_one_vacant_shift(centre):
     for _ in range(2):
         import_lines(centre, "shifts", SHIFT_HEADER, VACANT_ROW, VACANT_ROW)
 
-    assert [shift.status for shift in StaffShift.objects.all()] == [ShiftStatus.VACANT] * 2
+    assert [shift.user for shift in StaffShift.objects.all()] == [None, None]
 
 
 def test_misspelled_staff_name_is_an_error_not_a_vacancy(centre, educator):

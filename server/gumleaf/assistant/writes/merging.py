@@ -67,7 +67,7 @@ def merge_into_saved_records(
 
 
 def keep_edited_text(content: ActionContent, before: SendInput, after: SendInput) -> SendInput:
-    """Return after with each text on the card that the correction left alone."""
+    """Return after with each text on the card that the correction did not change."""
     if isinstance(content, RecordsContent) or not content.kind == before.kind == after.kind:
         return after
     texts: dict[str, Any] = {

@@ -65,7 +65,7 @@ def _match_unknown_place(phrases: Sequence[Phrase], index: int) -> range | None:
 
 
 def _is_struck_object(phrases: Sequence[Phrase], span: range) -> bool:
-    """Tell "jammed his finger in the gate" from "tripped at the gate"."""
+    """Distinguish "jammed his finger in the gate" from "tripped at the gate"."""
     if phrases[span.start].text.casefold() in RELATIVE_PREPOSITIONS | {"at"}:
         return False
     has_place = any(phrases[index].tag is Tag.PLACE for index in span)

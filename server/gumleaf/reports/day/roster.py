@@ -36,7 +36,7 @@ def build_roster_reports(
     reports = []
     for membership, ratios in zip(memberships, build_ratio_reports(centres), strict=True):
         centre_id = membership.centre_id
-        own_intervals = [each for each in intervals[centre_id] if each.user_id == user_id]
+        own_intervals = [row for row in intervals[centre_id] if row.user_id == user_id]
         latest = own_intervals[-1] if own_intervals else None
         rooms = (entry.room for entry in ratios.rooms if entry.room.id == room_ids[centre_id])
         reports.append(

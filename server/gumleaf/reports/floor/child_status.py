@@ -67,7 +67,7 @@ class ChildDay:
     def last_done_times(self) -> dict[CareTask, dt.datetime]:
         """Return the time from which each applicable task's interval runs.
 
-        A sleeping child is left alone but for checks. Sunscreen is due only as a reapplication,
+        A sleeping child is due only sleep checks. Sunscreen is due only as a reapplication,
         because the first application depends on the weather.
         """
         if not self.is_here_now:

@@ -37,6 +37,15 @@ def test_chat_request_is_saved_once_during_an_outage(request, outage, clients, c
     assert_saved_exactly(post_confirm(clients[1], card).json())
 
 
+@pytest.mark.parametrize("outage", ["stopped_redis", "unresponsive_redis"])
+def test_password_reset_is_refused_during_an_outage(request, outage, clients):
+    request.getfixturevalue(outage)
+
+    response = clients[0].post("/auth/password-reset", {"email": "jess@example.com"})
+
+    assert (response.status_code, response.json()["code"]) == (503, "email_unavailable")
+
+
 def test_open_socket_gets_events_again_after_a_restart(
     deployment, base_urls, clients, centre, educator, children
 ):
