@@ -4,7 +4,6 @@ import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { rollFetched, selectCachedRoll } from '@/redux/rollSlice';
 import type { AppDispatch } from '@/redux/store';
 import { apiGet } from '@/utils/api/requests';
-import { listRestrictedContacts } from '@/utils/families/directory';
 
 import { useSelectedCentre } from './useSelectedCentre';
 
@@ -42,13 +41,4 @@ export function useEmergencyRoll(centreId: string) {
   const cachedRoll = useAppSelector((state) => selectCachedRoll(state, centreId));
 
   return { data: cachedRoll?.report, dataUpdatedAt: cachedRoll?.fetchedAt ?? 0, error, refetch };
-}
-
-/** The children on site at `centreId` who have a contact with a collection restriction. */
-export function useRestrictedChildIds(centreId: string): string[] {
-  const groups = useEmergencyRoll(centreId).data?.groups ?? [];
-  return groups
-    .flatMap(({ children }) => children)
-    .filter((sheet) => listRestrictedContacts(sheet).length > 0)
-    .map(({ child }) => child.id);
 }

@@ -10,6 +10,7 @@ import {
   riverside,
   setOnline,
 } from '@/__tests__/support';
+import { sharedDeviceChanged } from '@/redux/sessionSlice';
 
 import { buildEntry, buildItem, buildRecordsAction, markDone } from './fixtures';
 import { renderCard } from './renderCard';

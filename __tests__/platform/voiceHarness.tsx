@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { advanceTime, renderWithProviders } from '@/__tests__/support';
-import { MicrophoneButton, VoiceStatus } from '@/components/chat/voice';
+import { MicrophoneButton } from '@/components/chat/voice/MicrophoneButton';
+import { VoiceStatus } from '@/components/chat/voice/VoiceStatus';
 import { useVoiceInput } from '@/hooks/useVoiceInput';
 
 function VoiceField({ initialText = '', canTranscribe = false }) {

@@ -4,7 +4,9 @@ import { pressButton, renderWithProviders } from '@/__tests__/support';
 import { AttendanceCard } from '@/components/card/room/AttendanceCard';
 import { ChildStatusCard } from '@/components/card/room/ChildStatusCard';
 import { DueCareCard } from '@/components/card/room/DueCareCard';
+import { HealthAlertList } from '@/components/card/room/HealthAlertList';
 import { HealthAlertsCard } from '@/components/card/room/HealthAlertsCard';
+import { lightTheme } from '@/constants/theme';
 
 import { buildChildReport, buildRoomReport } from './fixtures';
 
@@ -44,4 +46,16 @@ test("the child status card opens that day's timeline", async () => {
   await pressButton('Open timeline');
 
   expect(getPathnameWithParams()).toBe('/child/noah?date=2027-02-09');
+});
+
+test.each([
+  ['allergy', 'danger'],
+  ['medical', 'danger'],
+  ['dietary', 'warning'],
+])('an alert of the kind %s has the %s colour', async (kind, colorName) => {
+  await renderWithProviders(
+    <HealthAlertList alerts={[{ kind, title: 'Alert', instructions: '' }]} />,
+  );
+
+  expect(screen.getByText('Alert')).toHaveStyle({ color: lightTheme.colors[colorName] });
 });

@@ -12,7 +12,7 @@ import {
   setOnline,
 } from '@/__tests__/support';
 
-import { buildChildReport } from './fixtures';
+import { buildChildReport, noah } from './fixtures';
 
 async function renderChild(timeline, url = '/child/noah') {
   const requests = mockApi('get', '/children/:id/status', buildChildReport({ timeline }));
@@ -64,8 +64,10 @@ test('a collection restriction is shown without opening Contacts', async () => {
   const contact = buildContact({ name: 'Craig Brown', collectionRestriction: 'Court order.' });
   const sheets = [{ ...contactsReport.sheets[0], contacts: [contact] }];
   mockApi('get', '/contacts', [{ ...contactsReport, sheets }]);
+  const child = { ...noah, hasCollectionRestriction: true };
+  mockApi('get', '/children/:id/status', buildChildReport({ child }));
 
-  await renderChild([]);
+  await renderApp({ url: '/child/noah' });
 
   expect(await screen.findByText('Collection restriction: Craig Brown.')).toBeOnTheScreen();
 });

@@ -24,6 +24,7 @@ function buildChild(name: string, overrides: Partial<ChildStatus> = {}): ChildSt
     lastFeed: null,
     dueTasks: [],
     healthAlerts: [],
+    hasCollectionRestriction: false,
     ...overrides,
   };
 }

@@ -2,11 +2,9 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { pressControl } from '@/__tests__/actions/renderCard';
 import { buildBreachReport } from '@/__tests__/day/fixtures';
-import { buildContact } from '@/__tests__/families/fixtures';
-import { buildRollReport } from '@/__tests__/safety/rollReport';
 import { mockApi, mockApiError, pressButton, renderApp } from '@/__tests__/support';
 
-import { buildRoom, buildRoomReport, possums } from './fixtures';
+import { buildRoom, buildRoomReport, noah, possums } from './fixtures';
 import { renderRoom } from './renderRoom';
 
 test("the tab opens on the user's room", async () => {
@@ -75,11 +73,9 @@ test('a room in breach says so', async () => {
 });
 
 test('a child with a collection restriction has a badge', async () => {
-  const roll = buildRollReport();
-  roll.groups[0].children[1].contacts = [buildContact({ collectionRestriction: 'Court order.' })];
-  mockApi('get', '/emergency-roll', [roll]);
+  const children = [{ ...noah, hasCollectionRestriction: true }];
 
-  await renderRoom();
+  await renderRoom(buildRoomReport({ rooms: [buildRoom('Possums', { children })] }));
 
   const row = within(screen.getByRole('checkbox', { name: /Noah Williams/ }));
   expect(await row.findByText('Restriction')).toBeOnTheScreen();

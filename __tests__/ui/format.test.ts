@@ -5,6 +5,7 @@ import {
   formatLongDate,
   formatMoney,
   formatNameList,
+  formatRecentTime,
   formatShortDuration,
   formatTime,
   getElapsedMinutes,
@@ -34,6 +35,14 @@ test.each([
   ['2027-02-05T17:30:00+11:00', '5 Feb 17:30'],
 ])('%s is shown as %s', (instant, expected) => {
   expect(formatDayAndTime(instant, SYDNEY, '2027-02-09T12:00:00+11:00')).toBe(expected);
+});
+
+test.each([
+  ['2027-02-09T08:15:00+11:00', '08:15'],
+  ['2027-02-08T17:30:00+11:00', '17:30 yesterday'],
+  ['2027-02-05T17:30:00+11:00', '17:30 on 5 Feb'],
+])('inside a sentence, %s is shown as %s', (instant, expected) => {
+  expect(formatRecentTime(instant, SYDNEY, '2027-02-09T12:00:00+11:00')).toBe(expected);
 });
 
 test('a date is shown with its weekday', () => {

@@ -5,6 +5,7 @@ const MIN_TEXT_CONTRAST = 4.5;
 const colorPairs: { foreground: ColorName; background: ColorName }[] = [
   { foreground: 'text', background: 'background' },
   { foreground: 'textMuted', background: 'background' },
+  { foreground: 'text', background: 'raisedSurface' },
   { foreground: 'onPrimary', background: 'primary' },
   ...Object.values(toneColors),
 ];

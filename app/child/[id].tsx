@@ -7,7 +7,6 @@ import {
   CardSkeleton,
   ChildContacts,
   ChildOverview,
-  CollectionRestrictions,
   ListSkeleton,
   OfflineChildDetails,
   QueryScreen,
@@ -43,7 +42,6 @@ export default function ChildScreen() {
     >
       {(report) => (
         <>
-          <CollectionRestrictions childId={id} />
           <Card>
             <ChildOverview report={report} />
           </Card>

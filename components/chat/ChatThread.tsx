@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
+import { ForbiddenState } from '@/components/ui/ForbiddenState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -14,6 +15,7 @@ import { useChatHistory } from '@/hooks/useChatHistory';
 import { useSelectedCentre } from '@/hooks/useSelectedCentre';
 import { useLatestRequest } from '@/hooks/useSendRequest';
 import { useServerTime } from '@/hooks/useServerTime';
+import { isForbiddenError } from '@/utils/api/errors';
 import { buildChatEntries } from '@/utils/chat/entries';
 import { getLocalDate } from '@/utils/format';
 
@@ -35,6 +37,8 @@ export function ChatThread() {
     () => buildChatEntries({ messages, hasEarlierPages, pendingText, today, timezone }),
     [messages, hasEarlierPages, pendingText, today, timezone],
   );
+
+  if (isForbiddenError(query.error)) return <ForbiddenState />;
 
   if (entries.at(0)?.kind !== 'greeting' || historyOpenedOn === today) {
     return (

@@ -27,12 +27,15 @@ test('whole-room and invalid cards', async ({ page, app, captureScreen }) => {
   await captureScreen('action-invalid');
 });
 
-test('a failed card', async ({ page, app, captureScreen }) => {
+test('saving and failed cards', async ({ page, app, captureScreen }) => {
   await app.signIn('priya.nair');
   const bottle = await sendRequest(page, 'Leo had 4 oz');
 
-  await app.setFault('offline');
+  const heldRoute = new Promise((resolve) => page.route('**/confirm', resolve));
   await getButton(bottle, 'Confirm').click();
+  await captureScreen('action-saving');
+
+  await (await heldRoute).abort();
   await expect(getButton(bottle, 'Retry')).toBeVisible();
   await captureScreen('action-failed');
 });

@@ -31,6 +31,14 @@ test('sign-out and headcount', async ({ page, app, captureScreen }) => {
   await captureScreen('room-headcount');
 });
 
+test('a record by tap while offline', async ({ page, app, captureScreen }) => {
+  await app.signIn('jess.carter', { url: '/room' });
+  await getChildRow(page, 'Kai').click();
+  await page.context().setOffline(true);
+  await expect(await chooseTool(page, 'Meal')).toContainText('Nothing was recorded');
+  await captureScreen('room-not-recorded');
+});
+
 test('the child screen', async ({ page, app, captureScreen }) => {
   await app.signIn('priya.nair', { url: '/room' });
   await getButton(page, 'Open Noah Williams').click();

@@ -8,10 +8,15 @@ interface CollectionRestrictionsProps {
   childId: string;
 }
 
+/** For a child who has a restriction. It is flagged even when the contacts cannot be loaded. */
 export function CollectionRestrictions({ childId }: CollectionRestrictionsProps) {
   const { t } = useTranslation();
   const sheet = useChildContacts(childId).data?.sheet;
-  if (!sheet) return null;
+  if (!sheet) {
+    return (
+      <Callout tone="danger" icon="account-cancel-outline" title={t('families.restriction')} />
+    );
+  }
 
   return listRestrictedContacts(sheet).map(({ id, name, collectionRestriction }) => (
     <Callout

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { HealthAlertBadge } from '@/components/card/room/HealthAlertBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { listRestrictedContacts } from '@/utils/families/directory';
 import type { ContactSheet } from '@/utils/families/types';
@@ -22,19 +23,27 @@ export function FamilyRow({ sheet, subtitle, onPress }: FamilyRowProps) {
     <ListRow
       leading={<Avatar name={child.name} />}
       title={child.name}
-      subtitle={subtitle}
-      trailing={
-        <View style={styles.badges}>
+      subtitle={
+        <View style={styles.details}>
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
           <HealthAlertBadge alerts={healthAlerts} />
           {listRestrictedContacts(sheet).length > 0 && <RestrictionBadge />}
         </View>
       }
-      showChevron
+
       onPress={onPress}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { gap: spacing.xs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
 });

@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { RecyclingList } from '@/components/ui/RecyclingList';
 import { spacing } from '@/constants/theme';
 import type { ChildSelection } from '@/hooks/useChildSelection';
-import { useRestrictedChildIds } from '@/hooks/useEmergencyRoll';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useServerTime } from '@/hooks/useServerTime';
 import type { Centre } from '@/utils/api/types';
@@ -36,7 +35,6 @@ export function ChildList({
   const { t } = useTranslation();
   const now = useServerTime();
   const refreshProps = usePullToRefresh(onRefresh);
-  const restrictedChildIds = useRestrictedChildIds(centre.id);
 
   function renderItem({ item }: { item: RoomListItem }) {
     if (item.type === 'heading') {
@@ -58,7 +56,7 @@ export function ChildList({
         isFirst={isFirst}
         isLast={isLast}
         isSelected={selection.children.includes(child)}
-        hasRestriction={restrictedChildIds.includes(child.id)}
+
         onToggle={selection.toggleChild}
       />
     );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CollectionRestrictions } from '@/components/card/family/CollectionRestrictions';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -45,6 +46,7 @@ export function ChildOverview({ report, detail }: ChildOverviewProps) {
           }
         />
       </View>
+      {child.hasCollectionRestriction && <CollectionRestrictions childId={child.id} />}
       <HealthAlertList alerts={child.healthAlerts} hasHealthData={hasHealthData} />
       {child.signedInAt ? (
         <>

@@ -25,7 +25,6 @@ interface ChildRowProps {
   isFirst: boolean;
   isLast: boolean;
   isSelected: boolean;
-  hasRestriction: boolean;
   onToggle: (child: ChildStatus) => void;
 }
 
@@ -36,7 +35,7 @@ export const ChildRow = memo(function ChildRow({
   isFirst,
   isLast,
   isSelected,
-  hasRestriction,
+
   onToggle,
 }: ChildRowProps) {
   const { t } = useTranslation();
@@ -59,7 +58,7 @@ export const ChildRow = memo(function ChildRow({
                 {name}
               </Text>
               <HealthAlertBadge alerts={healthAlerts} />
-              {hasRestriction && <RestrictionBadge />}
+              {child.hasCollectionRestriction && <RestrictionBadge />}
               {duration ? (
                 <Badge
                   {...toolAppearances.start_sleep}

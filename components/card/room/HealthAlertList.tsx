@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Callout } from '@/components/ui/Callout';
 import { getHealthAlertTone } from '@/utils/room/healthAlerts';
 import type { HealthAlert } from '@/utils/room/types';
@@ -13,8 +11,6 @@ interface HealthAlertListProps {
 }
 
 export function HealthAlertList({ alerts, hasHealthData = true }: HealthAlertListProps) {
-  const { t } = useTranslation();
-
   if (!hasHealthData) return <MissingHealthDataNotice />;
 
   return alerts.map((alert) => (

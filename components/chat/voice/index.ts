@@ -1,2 +1,0 @@
-export { MicrophoneButton } from './MicrophoneButton';
-export { VoiceStatus } from './VoiceStatus';
