@@ -2,7 +2,8 @@
 
 In a phrase, `a/b` is a choice of words, `a?` is optional, `$name` is any word of that class in
 word_classes.yaml, and `*` is an optional object such as "her" or "Ava and Leo". A word in
-parentheses must be present but is not part of the phrase, so it keeps its own meaning.
+parentheses must be present but is not part of the phrase, so it keeps its own meaning. An adverb
+may come between any two words.
 """
 
 from collections import defaultdict
@@ -79,7 +80,10 @@ def match_elements(
         indexes = match_elements(remaining, words, index + 1)
         if indexes is not None:
             return indexes if element.is_context else (index, *indexes)
-    return match_elements(remaining, words, index) if element.is_optional else None
+    indexes = match_elements(remaining, words, index) if element.is_optional else None
+    if indexes is None and index < len(words) and words[index] in get_words("adverb"):
+        return match_elements(elements, words, index + 1)
+    return indexes
 
 
 class PhraseMatcher:
@@ -120,10 +124,13 @@ class PhraseMatcher:
         }
 
     def _match_words(self, words: Sequence[str], index: int) -> list[PhraseMatch]:
+        pair = tuple(words[index : index + 2])
         phrases = [
             *self._phrases_by_first_word.get(words[index], ()),
-            *self._phrases_by_first_pair.get(tuple(words[index : index + 2]), ()),
+            *self._phrases_by_first_pair.get(pair, ()),
         ]
+        if pair[-1] in get_words("adverb"):
+            phrases += self._phrases_by_first_pair.get(tuple(words[index : index + 3 : 2]), ())
         return [
             PhraseMatch(phrase.name, indexes, any(each.is_context for each in phrase.elements))
             for phrase in phrases
@@ -132,8 +139,8 @@ class PhraseMatcher:
 
     def match_longest(self, tokens: Tokens, index: int) -> PhraseMatch | None:
         """Return the longest phrase that begins at `index`."""
-        words = [token.text for token in tokens[index : index + MAX_OBJECT_LENGTH]]
-        matches = self._match_words(words, 0) if words else []
+        words = [token.text for token in (*tokens[index : index + MAX_OBJECT_LENGTH], BOUNDARY)]
+        matches = self._match_words(words, 0)
         if not matches:
             return None
         name, offsets, _ = max(matches, key=lambda match: match.end)

@@ -12,7 +12,6 @@ from gumleaf.assistant.interpreter.arguments.follow_ups import (
     inherit_earlier_target,
     resolve_follow_ups,
 )
-from gumleaf.assistant.interpreter.arguments.inheritance import lacks_name, lacks_value
 from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls, link_clauses
 from gumleaf.assistant.interpreter.arguments.reconciliation import reconcile_calls
 from gumleaf.assistant.interpreter.calls import HistoryEntry, Interpretation, UnmatchedPart
@@ -20,12 +19,11 @@ from gumleaf.assistant.interpreter.classification.classifier import load_classif
 from gumleaf.assistant.interpreter.clauses.grouping import split_clauses
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.entities.extraction import extract_entities
-from gumleaf.assistant.interpreter.entities.name_recovery import recover_name
+from gumleaf.assistant.interpreter.recovery import interpret_with_recovery
 from gumleaf.assistant.interpreter.text.language_model import (
     load_english_dictionary,
     load_language_model,
 )
-from gumleaf.assistant.interpreter.text.word_recovery import recover_word
 from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, has_kind, replace_spans
 from gumleaf.assistant.interpreter.tools import FREE_TEXT_TOOLS
 from gumleaf.assistant.interpreter.unmatched import find_skipped_parts, find_unmatched_parts
@@ -67,10 +65,11 @@ def interpret_tokens(
     replaced = [call for follow_up in follow_ups for call in follow_up.replaced_calls]
     retained = [call for call in latest if replaced and call not in replaced]
     retained += [call for follow_up in follow_ups for call in follow_up.split_calls]
+    calls = tuple(dict.fromkeys(call for entry in entries for call in entry.calls))
     return Interpretation(
-        calls=tuple(dict.fromkeys(call for entry in entries for call in entry.calls)),
+        calls=calls,
         replaced_calls=tuple(dict.fromkeys(replaced)),
-        retained_calls=tuple(retained),
+        retained_calls=tuple(call for call in retained if call not in calls),
         skipped_parts=tuple(find_skipped_parts(entries, text)),
         unmatched_parts=tuple(find_unmatched_parts(entries, text)),
     )
@@ -94,30 +93,16 @@ def interpret_with_repairs(
     return interpret_tokens(tokens, text, context, history)
 
 
-def count_gaps(interpretation: Interpretation) -> int:
-    """Count what the user would be asked for."""
-    if not interpretation.calls:
-        return len(interpretation.unmatched_parts)
-    return sum(lacks_name(call) + lacks_value(call) for call in interpretation.calls)
-
-
-def interpret_with_recovery(
+def interpret_text(
     text: str, context: RequestContext, history: Sequence[HistoryEntry]
 ) -> Interpretation:
-    """Keep a lenient reading of a misheard name or word only when it fills a gap."""
-    tokens = extract_entities(text, context)
-    best = interpret_with_repairs(tokens, text, context, history)
-    for recover_tokens in (partial(recover_name, request_text=text, context=context), recover_word):
-        if count_gaps(best) and (recovered := recover_tokens(tokens)):
-            attempt = interpret_with_repairs(recovered, text, context, history)
-            max_gap_count = count_gaps(best) - 1 if best.calls else 0
-            if (
-                attempt.calls
-                and not attempt.unmatched_parts
-                and count_gaps(attempt) <= max_gap_count
-            ):
-                tokens, best = recovered, attempt
-    return best
+    latest = (history[-1].calls or ()) if history else ()
+    ambiguous = [child for call in latest for child in call.children if child.candidate_ids[1:]]
+    if ambiguous and len(text.strip(" .")) == 1 and text.strip(" .").isalpha():
+        text = f"{ambiguous[0].spoken_name} {text}"  # A surname's initial answers "which Mia?".
+    tokens = extract_entities(text, context, latest[-1].date if latest else None)
+    interpret = partial(interpret_with_repairs, text=text, context=context, history=history)
+    return interpret_with_recovery(tokens, text, context, interpret)
 
 
 def interpret_request(
@@ -130,11 +115,11 @@ def interpret_request(
     for entry in history:
         calls = entry.calls
         if calls is None:
-            earlier = interpret_with_recovery(entry.text, context, earlier_requests)
+            earlier = interpret_text(entry.text, context, earlier_requests)
             calls = earlier.retained_calls + earlier.calls
         if calls:
             earlier_requests.append(replace(entry, calls=calls))
-    interpretation = interpret_with_recovery(text, context, earlier_requests)
+    interpretation = interpret_text(text, context, earlier_requests)
     if interpretation == Interpretation():
         return replace(interpretation, unmatched_parts=(UnmatchedPart(text.strip()),))
     return interpretation

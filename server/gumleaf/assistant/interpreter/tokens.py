@@ -55,6 +55,8 @@ class Token(NamedTuple):
     """The value of a NUMBER, the millilitres of an AMOUNT or the minutes of a DURATION."""
     ounces: float | None = None
     clock: Clock | None = None
+    is_upcoming: bool = False
+    """The TIME is later today."""
     date: dt.date | None = None
     concepts: frozenset[str] = frozenset()
     """The concepts of the vocabulary phrases that begin at this token."""
@@ -68,6 +70,14 @@ SpanMatch = tuple[int, Token]
 """The index after a matched span, and the token that replaces the span."""
 
 SpanMatcher = Callable[[Tokens, int], SpanMatch | None]
+
+
+class Reading(NamedTuple):
+    """The tokens with one span replaced, and how plausible that mishearing is, from 0 to 1."""
+
+    tokens: Tokens
+    plausibility: float
+
 
 BOUNDARY = Token(".", kind=Kind.PUNCTUATION)
 

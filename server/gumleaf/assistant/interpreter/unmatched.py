@@ -6,7 +6,10 @@ from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
 from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls
 from gumleaf.assistant.interpreter.arguments.quantities import is_amount, select_times
 from gumleaf.assistant.interpreter.calls import DialogueAct, SkippedPart, ToolCall, UnmatchedPart
-from gumleaf.assistant.interpreter.classification.classifier import load_classifier
+from gumleaf.assistant.interpreter.classification.classifier import (
+    count_unfamiliar_words,
+    load_classifier,
+)
 from gumleaf.assistant.interpreter.clauses.clause import TOOLS_BY_LABEL, Clause
 from gumleaf.assistant.interpreter.entities.name_phrases import get_ids
 from gumleaf.assistant.interpreter.tokens import (
@@ -19,7 +22,6 @@ from gumleaf.assistant.interpreter.tokens import (
 )
 from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, FREE_TEXT_TOOLS, Tool
 
-MIN_SMALL_TALK_SCORE = 0.25
 NEAREST_TOOL_COUNT = 3
 UNRECORDED_ACTS = (DialogueAct.MEDICATION, DialogueAct.TEMPERATURE)
 
@@ -62,12 +64,12 @@ def find_unmatched_tokens(entry: ClauseCalls, all_calls: Sequence[ToolCall]) -> 
 
 
 def is_understood(clause: Clause) -> bool:
-    """Small talk is the likeliest label for unfamiliar words, so it has to be confident."""
+    """Small talk is the likeliest label for unfamiliar words, so it must have none."""
     if clause.act is not DialogueAct.SMALL_TALK:
         return clause.act is not None
     has_entity = has_kind(clause.tokens, Kind.CHILD, Kind.AMOUNT, Kind.TIME)
-    is_familiar = has_concept(clause.tokens, "pleasantry") or clause.score > MIN_SMALL_TALK_SCORE
-    return is_familiar and not has_entity
+    is_familiar = clause.score > 0 and not count_unfamiliar_words(clause.tokens, clause.label)
+    return (is_familiar or has_concept(clause.tokens, "pleasantry")) and not has_entity
 
 
 def list_unmatched_spans(entry: ClauseCalls, all_calls: Sequence[ToolCall]) -> list[Tokens]:

@@ -29,6 +29,7 @@ def test_synonyms_share_a_concept(phrase):
         ("Ava fell asleep in 5 minutes", "sleep_start", Mood.ASSERTED),
         ("did Ava have a bottle", "bottle", Mood.QUESTION),
         ("I didn't mean to wake Ava", "wake", Mood.NEGATED),
+        ("she had breakfast at home", "breakfast", Mood.NEGATED),
         ("did Ava's nappy", "nappy", Mood.ASSERTED),
         ("can you sign Ava in?", "sign_in", Mood.ASSERTED),
     ],
@@ -62,3 +63,7 @@ def test_exclusions_are_marked(text, expected_ids):
 )
 def test_self_correction_keeps_the_intended_value(text):
     assert get_only_call(text).amount_ml == 80
+
+
+def test_event_that_only_dates_another_is_background():
+    assert not has_concept(annotate_text("Ava had 120 before falling asleep"), "sleep_start")

@@ -19,10 +19,15 @@ from tests.assistant.interpreter.support import (
         ("Jack wet his pants", "detail", "accident"),
         ("Changed Ava", "detail", None),
         ("Ava ate nearly all her lunch", "meal_portion", "most"),
+        ("Ava ate all her lunch except the peas", "meal_portion", "most"),
+        ("Ava refused all of her lunch", "meal_portion", "none"),
+        ("Ava left all her lunch", "meal_portion", "none"),
+        ("Ava had some lunch, mostly rice", "meal_portion", "some"),
         ("The Koalas have all had lunch", "meal_portion", None),
         ("Made 180 ml for Ava and she left 30", "amount_ml", 150),
         ("Ava had 60 of her 180 ml", "amount_ml", 60),
         ("Ava refused her 180 ml bottle", "amount_ml", 0),
+        ("0945 bottle Ava 120", "amount_ml", 120),
         ("Ava had 20 oz", "amount_ml", 600),
         ("Ava had 4 oz", "amount_oz", 4),
         ("Ava was picked up by Aunty Jo", "collected_by", "Aunty Jo"),
@@ -43,6 +48,11 @@ def test_argument_is_read(text, argument, expected):
         ("Ava's out of wipes, let her mum know", "Ava's out of wipes"),
         ("message leo's dad no hat comma no play", "no hat, no play"),
         ("Tell the Koalas parents about the picnic, leave out Jack's family", "about the picnic"),
+        (
+            "Tell the Koalas parents it's hat day, leave out Jack's family. We close at 5",
+            "it's hat day. We close at 5",
+        ),
+        ("Ask Leo's mum if he can have Panadol", "if he can have Panadol"),
         ("Log a ticket, the iPad keeps freezing", "the iPad keeps freezing"),
         ("Incident report: Leo grazed his knee at 2", "Leo grazed his knee at 2"),
         ("How do I add a booking?", "How do I add a booking?"),
@@ -77,6 +87,8 @@ def test_child_in_a_message_body_is_not_a_recipient():
         ("Ava won't be in today", {"tool": "mark_child_absent", "children": ["Ava"]}),
         ("Ava's back from the dentist", {"tool": "record_child_return", "children": ["Ava"]}),
         ("Sign Jess out", {"tool": "sign_out_staff", "staff": "Jess"}),
+        ("Jess just got here, sign her in", {"tool": "sign_in_staff", "staff": "Jess"}),
+        ("Clocking off, Jess is closing", {"tool": "sign_out_staff"}),
         ("Hand over RP to Jess", {"tool": "set_responsible_person", "staff": "Jess"}),
         ("I'm taking over from Jess as RP", {"tool": "set_responsible_person"}),
         ("Ratios at Banksia Street", {"tool": "get_ratios"}),
@@ -116,3 +128,21 @@ def test_meal_carries_over_to_the_next_child():
     calls = interpret_text("Ava ate all her lunch and Leo ate half").calls
 
     assert [call.meal_type for call in calls] == ["lunch", "lunch"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Ava's asleep, mum wants her up by 3",
+        "Sunscreen on everyone, we're going out at 3",
+        "Going on lunch till 3",
+    ],
+)
+def test_planned_time_is_not_the_time_of_the_record(text):
+    assert get_only_call(text).time is None
+
+
+def test_refusal_covers_both_of_its_objects():
+    meal, bottle = interpret_text("Ava refused lunch and her bottle").calls
+
+    assert (meal.meal_portion, bottle.amount_ml) == ("none", 0)

@@ -44,7 +44,7 @@ def test_clause_is_labelled(text, expected_label):
     [
         ("Ava is asleep", Evidence.STRONG),
         ("Ava is down", Evidence.WEAK),
-        ("Ava is not asleep", Evidence.NONE),
+        ("Ava is not asleep", Evidence.WEAK),
         ("Ava is still asleep", Evidence.NEVER),
     ],
 )
@@ -86,3 +86,8 @@ def test_no_phrase_begins_with_an_optional_word(file_name):
     phrases = chain.from_iterable(load_lists(file_name).values())
 
     assert [text for text in phrases if parse_element(text.split()[0]).is_optional] == []
+
+
+@pytest.mark.parametrize("text", ["the easel is still wet", "Ava's jumper is dirty"])
+def test_care_word_about_an_object_records_nothing(text):
+    assert interpret_text(text).calls == ()

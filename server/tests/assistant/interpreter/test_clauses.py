@@ -21,6 +21,9 @@ def list_clause_texts(text):
         ["leo woke at two", "had a wet nappy"],
         ["tell Ava's mum we need wipes", "and sign Leo out"],
         ["undo that", "and sign Leo in"],
+        ["Ava's sleeping", "while Leo only rested"],
+        ["Ava signed in", "and moved to Koalas"],
+        ["show ratios", "and switch to Riverside"],
     ],
 )
 def test_separate_requests_are_split(expected_texts):
@@ -38,6 +41,10 @@ def test_separate_requests_are_split(expected_texts):
         ("Tell Ava's mum she had 120 ml, and she fell asleep at 1", "create_message_draft"),
         ("Leo fell off his chair, then had a rest", "create_incident_draft"),
         ("I logged Ava's bottle twice, delete one", "void_record"),
+        ("Remove what I logged for Leo", "void_record"),
+        ("Three called in sick, are we in ratio?", "get_ratios"),
+        ("The roof's dripping so Leo has moved to Koalas", "move_child"),
+        ("Sunscreen on everyone, Leo refused", "record_sunscreen"),
     ],
 )
 def test_one_request_stays_whole(text, expected_tool):

@@ -18,6 +18,8 @@ from tests.assistant.interpreter.support import (
         ("Sign Ava in", "8:15", "Sign Ava in at 8:15"),
         ("Wet nappy for Ava", "no dirty", "Dirty nappy for Ava"),
         ("Mia is asleep", "Rossi", "Mia Rossi is asleep"),
+        ("Mia is asleep", "R", "Mia Rossi is asleep"),
+        ("Move Ava to Possums", "not Possums, Koalas", "Move Ava to Koalas"),
         ("Sign in Ava and Leo", "and it's Isla not Leo", "Sign in Ava and Isla"),
         ("Sign Ava in at 2", "sorry I meant out", "Sign Ava out at 2"),
         ("Sunscreen on everyone", "except Leo", "Sunscreen on everyone except Leo"),
@@ -35,6 +37,8 @@ def test_correction_replaces_the_whole_call(first_text, follow_up, equivalent_te
         ("Ava had 120 ml", "she's asleep now", "Ava is asleep"),
         ("Wet nappy for Ava", "wet nappy for Leo, no rash", "wet nappy for Leo"),
         ("Ratio in Possums", "and Koalas?", "Ratio in Koalas"),
+        ("Who's in Koalas?", "are they in ratio?", "Ratio in Koalas"),
+        ("My shift tomorrow", "and the day after?", "My shift on Thursday"),
         ("Everyone's awake", "Leo slept 11 to 11:40", "Leo slept 11 to 11:40"),
     ],
 )
@@ -75,3 +79,15 @@ def test_short_request_with_a_target_and_a_value_leaves_a_confirmed_record_alone
     history = [HistoryEntry("Ava had a wet nappy at 9", is_confirmed=True)]
 
     assert interpret_request(text, CONTEXT, history) == interpret_text(text)
+
+
+def test_restated_round_replaces_the_open_one():
+    history = ("Wet nappy for the whole room", "except Will")
+
+    interpretation = interpret_text(*history, "everyone wet except Leo, his was soiled")
+
+    assert interpretation.replaced_calls == interpret_text(*history).calls
+
+
+def test_round_at_another_time_replaces_nothing():
+    assert not interpret_text("Everyone wet at 9", "Everyone wet at 11").is_correction

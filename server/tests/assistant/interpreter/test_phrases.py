@@ -16,6 +16,7 @@ def find_names(lists, text):
         ("$mother rang", "mum rang"),
         ("picked * up", "picked them both up"),
         ("picked * up", "picked up"),
+        ("went to sleep", "went straight to sleep"),
     ],
 )
 def test_phrase_syntax(phrase, text):

@@ -3,7 +3,6 @@ import pytest
 from gumleaf.assistant.interpreter.text.normalization import normalize_text
 from gumleaf.assistant.interpreter.text.numbers import parse_numbers
 from gumleaf.assistant.interpreter.text.spelling import correct_spelling
-from gumleaf.assistant.interpreter.text.word_recovery import recover_word
 
 
 def join_words(tokens):
@@ -48,12 +47,6 @@ def test_spelling_is_corrected(text, expected):
 @pytest.mark.parametrize("text", ["a cricket match", "got yeeted", "woke at eight"])
 def test_correct_words_are_kept(text):
     assert join_words(correct_spelling(normalize_text(text))) == text
-
-
-def test_recovery_replaces_a_real_word_that_does_not_fit():
-    assert (
-        join_words(recover_word(normalize_text("start my bread please"))) == "start my break please"
-    )
 
 
 @pytest.mark.parametrize(

@@ -4,8 +4,8 @@ from collections import defaultdict
 from functools import cache, lru_cache
 
 from gumleaf.assistant.interpreter.phrases import load_matcher
-from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, has_kind
-from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists
+from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, get_token, has_kind
+from gumleaf.assistant.interpreter.vocabulary import get_words, is_word, load_lists, skip_words
 
 CONCEPT_FILES = ("concepts.yaml", "cues.yaml")
 
@@ -25,7 +25,18 @@ def tag_concepts(tokens: Tokens) -> list[Token]:
             concepts=tokens[index].concepts.union(concepts_by_index.get(index, ())),
             continues_phrase=index in continuing_indexes,
         )
-    return result
+    return [demote_circumstance(result, index) for index in range(len(result))]
+
+
+def demote_circumstance(tokens: Tokens, index: int) -> Token:
+    """In "had 120 before falling asleep", the sleep only says when the bottle was."""
+    token = tokens[index]
+    if token.concepts.isdisjoint(get_concept_group("occasion")):
+        return token
+    marker = get_token(tokens, skip_words(tokens, index - 1, "occasion_link", step=-1))
+    if marker.continues_phrase or not is_word(marker, "occasion_marker"):
+        return token
+    return token._replace(concepts=frozenset({"background"}))
 
 
 @cache
@@ -51,4 +62,12 @@ def collect_concepts(tokens: Tokens, *moods: Mood) -> set[str]:
 def states_event(tokens: Tokens) -> bool:
     return has_kind(tokens, Kind.AMOUNT) or any(
         token.concepts - get_concept_group("neutral") for token in tokens
+    )
+
+
+def count_unexplained_words(tokens: Tokens) -> int:
+    return sum(
+        token.kind is Kind.WORD
+        and not (token.concepts or token.continues_phrase or is_word(token, "function_word"))
+        for token in tokens
     )

@@ -7,6 +7,7 @@ from gumleaf.assistant.interpreter.tokens import (
     Mood,
     Token,
     Tokens,
+    cut_tokens,
     get_text,
     get_token,
     has_concept,
@@ -28,6 +29,11 @@ def is_separator(tokens: Tokens, index: int) -> bool:
         and not is_inside_list(tokens, index)
         and not is_inside_period(tokens, index)
     )
+
+
+def split_stretches(tokens: Tokens) -> list[Tokens]:
+    """Cut `tokens` before each separator."""
+    return cut_tokens(tokens, (i for i in range(len(tokens)) if is_separator(tokens, i)))
 
 
 def starts_question(tokens: Tokens, index: int) -> bool:
@@ -65,13 +71,12 @@ def starts_negation(tokens: Tokens, index: int) -> bool:
     if "negator" not in tokens[index].concepts:
         return follows_negative_phrase(tokens, index)
     if tokens[index].text != "no" or get_token(tokens, index + 1).continues_phrase:
-        return get_token(tokens, index + 1).kind is not Kind.CHILD
+        return not get_token(tokens, index + 1).is_excluded
     noun = get_token(tokens, skip_words(tokens, index + 1, "intensifier"))
     return not noun.concepts.isdisjoint(get_concept_group("negated_by_no"))
 
 
 def choose_opening_mood(stretch: Tokens, previous_mood: Mood, terminator: str) -> Mood:
-    """Return the mood at the start of `stretch`, which runs from one separator to the next."""
     first_index = skip_words(stretch, 0, "opener")
     first = get_token(stretch, first_index)
     if starts_question(stretch, first_index) and not has_concept(stretch[:first_index], "echo"):
@@ -110,17 +115,15 @@ def update_mood(stretch: Tokens, index: int, mood: Mood) -> Mood:
     if "future" in token.concepts:
         return Mood.FUTURE
     if mood is Mood.NEGATED and is_word(token, "negation_end"):
-        return Mood.ASSERTED
+        return mood if has_concept(stretch[index:], "elsewhere") else Mood.ASSERTED
     return mood
 
 
 def mark_moods(tokens: Tokens) -> list[Token]:
-    starts = [index for index in range(len(tokens)) if index == 0 or is_separator(tokens, index)]
-    result = []
+    result: list[Token] = []
     mood = Mood.ASSERTED
-    for start, end in zip(starts, [*starts[1:], len(tokens)], strict=False):
-        stretch = tokens[start:end]
-        mood = choose_opening_mood(stretch, mood, get_text(tokens, end))
+    for stretch in split_stretches(tokens):
+        mood = choose_opening_mood(stretch, mood, get_text(tokens, len(result) + len(stretch)))
         for index, token in enumerate(stretch):
             mood = update_mood(stretch, index, mood)
             result.append(token if token.mood is mood else token._replace(mood=mood))

@@ -34,6 +34,10 @@ def skip_phrase(tokens: Tokens, index: int) -> int:
 
 def match_self_correction(tokens: Tokens, index: int) -> SpanMatch | None:
     first = tokens[index]
+    rejected = get_token(tokens, index + 1)
+    if first.text == "not" and rejected.kind in (Kind.ROOM, Kind.CENTRE, Kind.DATE, Kind.STAFF):
+        end = skip_words(tokens, index + 2, "punctuation")  # "Not Koalas, Possums."
+        return (end + 1, tokens[end]) if get_token(tokens, end).kind is rejected.kind else None
     if (slot := get_slot(first)) is None:
         return None
     link_index = skip_phrase(tokens, index)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from operator import attrgetter
 from typing import NamedTuple
 
 from gumleaf.assistant.interpreter.arguments import corrections
@@ -168,6 +169,15 @@ def resolve_follow_up(entry: ClauseCalls, earlier: Calls, context: RequestContex
     return FollowUp(result, replaced, split_calls)
 
 
+def find_restated_rounds(entry: ClauseCalls, latest: HistoryEntry) -> Calls:
+    """Return the open whole-room calls that `entry` states again, so that only one is saved."""
+    if latest.is_confirmed or has_concept(entry.clause.tokens, "another"):
+        return ()
+    get_round = attrgetter("tool", "room", "time", "date", "meal_type")
+    rounds = {get_round(c) for c in entry.calls if c.room and c.tool in CHILD_RECORD_TOOLS}
+    return [call for call in latest.calls or () if get_round(call) in rounds]
+
+
 def resolve_follow_ups(
     entries: Sequence[ClauseCalls], history: Sequence[HistoryEntry], context: RequestContext
 ) -> list[FollowUp]:
@@ -189,7 +199,7 @@ def resolve_follow_ups(
         follow_ups.append(
             resolve_follow_up(entry, earlier, context)
             if earlier and not is_new
-            else FollowUp(entry.calls)
+            else FollowUp(entry.calls, find_restated_rounds(entry, latest))
         )
         if is_round or (clause.tool and not clause.is_elliptical):
             earlier = ()

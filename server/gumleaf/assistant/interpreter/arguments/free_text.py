@@ -76,19 +76,30 @@ def quote_body(tokens: Tokens, request_text: str) -> str:
     return body + ")" * (body.count("(") > body.count(")")) + question_mark
 
 
+def cut_out_exclusions(tokens: Tokens) -> list[Tokens]:
+    """Return the text around "leave out Ruby's family", which other families must not read."""
+    start = next((index for index, token in enumerate(tokens) if token.is_excluded), None)
+    if start is None:
+        return [tokens]
+    end = start
+    while get_token(tokens, end).is_excluded or is_word(get_token(tokens, end), "exclusion_tail"):
+        end += 1
+    before = tokens[: skip_words(tokens, start - 1, "conjunction", step=-1) + 1]
+    return [before, *cut_out_exclusions(tokens[end:])]
+
+
 def find_free_text(tokens: Tokens, tool: Tool, request_text: str) -> str | None:
     if tool is Tool.SEARCH_HELP:
         return quote_body(tokens[skip_words(tokens, 0, "opener") :], request_text) or None
     start, end = find_instruction(tokens, tool)
     if tool is Tool.CREATE_INCIDENT_DRAFT and get_token(tokens, end + 1).kind is Kind.CHILD:
         end += get_text(tokens, end) == "for"
-    if tool is Tool.CREATE_MESSAGE_DRAFT and not any(
-        t.kind is Kind.CHILD and not t.is_excluded for t in tokens[start:end]
-    ):
-        # "Leave out Ruby's family" would name her to every other family.
-        tokens = tokens[: next((i for i in range(end, len(tokens)) if tokens[i].is_excluded), None)]
-        tokens = tokens[: skip_words(tokens, len(tokens) - 1, "conjunction", step=-1) + 1]
     end += [token.text for token in tokens[end : end + 2]] == ["to", "say"]
-    before = quote_body(tokens[skip_words(tokens, 0, "opener") : start], request_text)
-    after = quote_body(tokens[skip_words(tokens, end, "body_opener") :], request_text)
-    return ". ".join(filter(None, (before, after))) or None
+    parts = [tokens[skip_words(tokens, 0, "opener") : start], tokens[end:]]
+    is_personal = any(t.kind is Kind.CHILD and not t.is_excluded for t in tokens[start:end])
+    if tool is Tool.CREATE_MESSAGE_DRAFT and not is_personal:
+        parts = [kept for part in parts for kept in cut_out_exclusions(part)]
+    quotes = (
+        quote_body(part[skip_words(part, 0, "body_opener") :], request_text) for part in parts
+    )
+    return ". ".join(filter(None, quotes)) or None

@@ -5,6 +5,7 @@ from dataclasses import fields, replace
 from gumleaf.assistant.interpreter.arguments.read_calls import CHILD_READ_TOOLS, ROOM_READ_TOOLS
 from gumleaf.assistant.interpreter.calls import ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.clauses.tool_relations import find_counterpart
 from gumleaf.assistant.interpreter.tokens import has_concept
 from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, READ_TOOLS, STAFF_TOOLS, Tool
 
@@ -96,15 +97,17 @@ def share_scope(call: ToolCall, source: ToolCall) -> ToolCall:
 def inherit_target(call: ToolCall, source: ToolCall, clause: Clause) -> ToolCall:
     """Give `call` the children, room or colleague of `source` when it names none."""
     has_pronoun = has_concept(clause.tokens, "child_pronoun")
-    if (
-        has_concept(clause.tokens, "there") or clause.first_word.text == "me"
-    ) and not call.destination_room:
+    is_about_group = has_concept(clause.tokens, "they") and not has_concept(clause.tokens, "who")
+    is_same_room = has_concept(clause.tokens, "there") or clause.first_word.text == "me"
+    if (is_same_room or is_about_group) and not (call.destination_room or call.room):
         room = source.destination_room or source.room
         is_move = call.tool in (Tool.MOVE_CHILD, Tool.MOVE_STAFF)
         if is_move or call.tool not in CHILD_TARGET_TOOLS | STAFF_TOOLS:
             call = replace(call, destination_room=room) if is_move else replace(call, room=room)
     if call.tool is Tool.GET_CHILD_STATUS and source.staff and not call.children:
         return replace(call, tool=Tool.GET_TEAM, staff=source.staff)  # "Where's Bec? Is she in?"
+    if source.staff and has_pronoun and not has_target(call):
+        call = replace(call, tool=find_counterpart(call.tool, is_for_child=False))
     if call.tool in STAFF_TOOLS and has_pronoun and not has_concept(clause.tokens, "first_person"):
         return replace(call, staff=call.staff or source.staff)
     if call.tool not in CHILD_TARGET_TOOLS or has_target(call):

@@ -8,6 +8,7 @@ from gumleaf.assistant.interpreter.arguments.inheritance import (
     has_target,
     has_value,
     inherit_target,
+    lacks_value,
     repeat_call,
     share_scope,
 )
@@ -18,12 +19,14 @@ from gumleaf.assistant.interpreter.arguments.write_calls import (
     UNTIMED_TOOLS,
     build_write_calls,
     set_target,
+    set_values,
 )
 from gumleaf.assistant.interpreter.calls import ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.tokens import Kind, has_concept, has_kind, select_kind
+from gumleaf.assistant.interpreter.tokens import Kind, Token, has_concept, has_kind, select_kind
 from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, READ_TOOLS, Tool
+from gumleaf.assistant.interpreter.vocabulary import has_word
 
 
 class ClauseCalls(NamedTuple):
@@ -62,6 +65,10 @@ def inherit_occasion(
         call = replace(call, date=call.date or source.date)
     if call.tool is Tool.RECORD_MEAL:
         call = replace(call, meal_type=call.meal_type or source.meal_type)
+    was_refused = source.meal_portion == "none" or source.amount_ml == 0
+    if was_refused and lacks_value(call) and not has_word(tokens, "finite_verb"):
+        refusal = Token("refused", concepts=frozenset({"portion_none"}))
+        call = set_values(call, [refusal, *tokens], "")  # "Refused lunch and her bottle."
     if call.time or not source.time:
         return call
     if has_concept(tokens, "afterwards") and (durations := select_kind(tokens, Kind.DURATION)):
@@ -85,11 +92,10 @@ def link_to_earlier(
     clause, calls = entry
     previous = next((each for each in reversed(earlier) if each.calls), None)
     antecedent = find_antecedent(earlier, context)
-    if antecedent and antecedent.excluded_children and not has_concept(clause.tokens, "they"):
-        is_about_excluded = clause.tool is antecedent.tool or has_concept(
-            clause.tokens, "child_pronoun", "who"
-        )
-        if is_about_excluded or not clause.openers:
+    if antecedent and antecedent.excluded_children:
+        refers_back = has_concept(clause.tokens, "child_pronoun", "who") or not clause.openers
+        is_about_room = has_concept(clause.tokens, "they") and clause.is_addition
+        if clause.tool is antecedent.tool or (refers_back and not is_about_room):
             antecedent = ToolCall(antecedent.tool, children=antecedent.excluded_children)
     if (
         antecedent
@@ -137,7 +143,7 @@ def link_to_next(entry: ClauseCalls, following: ClauseCalls) -> list[ToolCall]:
     if source.tool is clause.tool:
         calls = [replace(call, meal_type=call.meal_type or source.meal_type) for call in calls]
     if source.tool in CHILD_RECORD_TOOLS and following.clause.first_word.kind is not Kind.CHILD:
-        return [inherit_target(call, source, clause) for call in calls]
+        return [c if c.excluded_children else inherit_target(c, source, clause) for c in calls]
     is_heading = source.tool is clause.tool and has_value(source) and bool(source.children)
     return [
         call

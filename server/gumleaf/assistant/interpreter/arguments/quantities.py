@@ -1,6 +1,8 @@
 """Decides which numbers of a clause are times and which are bottle amounts."""
 
 from gumleaf.assistant.interpreter.annotation.concepts import collect_concepts
+from gumleaf.assistant.interpreter.annotation.moods import split_stretches
+from gumleaf.assistant.interpreter.entities.times import get_preceding_word
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
     Mood,
@@ -12,7 +14,7 @@ from gumleaf.assistant.interpreter.tokens import (
     select_kind,
 )
 from gumleaf.assistant.interpreter.tools import Tool
-from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
 
 MIN_BARE_AMOUNT_ML = 13
 MAX_BARE_AMOUNT_ML = 600
@@ -24,7 +26,8 @@ def is_amount(tokens: Tokens, index: int) -> bool:
         return token.kind is Kind.AMOUNT
     if is_word(get_token(tokens, index + 1), "counted_noun") or token.number % 1:
         return False
-    if token.clock and token.number >= MAX_BARE_AMOUNT_ML and has_kind(tokens, Kind.AMOUNT):
+    has_other_number = len(select_kind(tokens, Kind.AMOUNT, Kind.NUMBER)) > 1
+    if token.clock and token.number >= MAX_BARE_AMOUNT_ML and has_other_number:
         return False
     return (
         token.number >= MIN_BARE_AMOUNT_ML
@@ -61,7 +64,8 @@ def select_times(tokens: Tokens, tool: Tool) -> list[Token]:
         return is_bare_time(tokens, index) and not is_bottle_amount
 
     times = [token for index, token in enumerate(tokens) if is_time(index)]
-    return [token for token in times if token.mood is not Mood.NEGATED] or times
+    stated = [token for token in times if token.mood is not Mood.NEGATED]
+    return stated if stated or split_stretches(tokens)[1:] else times
 
 
 def is_leftover(tokens: Tokens, index: int) -> bool:
@@ -72,7 +76,8 @@ def is_leftover(tokens: Tokens, index: int) -> bool:
     is_followed = has_concept(following, "leftover") and not has_kind(
         tokens[index + 1 : index + 5], Kind.AMOUNT, Kind.NUMBER
     )
-    return is_followed or "leftover" in get_token(tokens, previous_index).concepts
+    previous = get_token(tokens, previous_index)
+    return is_followed or "leftover" in previous.concepts or previous.text == "last"
 
 
 def find_amount_drunk(tokens: Tokens) -> Token | None:
@@ -85,10 +90,8 @@ def find_amount_drunk(tokens: Tokens) -> Token | None:
     leftovers = [tokens[index] for index in indexes if is_leftover(tokens, index)]
     amounts = [tokens[index] for index in indexes if not is_leftover(tokens, index)]
     concepts = collect_concepts(tokens, Mood.ASSERTED)
-    was_drunk = any(
-        is_word(get_token(tokens, skip_words(tokens, index - 1, "approximation", -1)), "consumed")
-        for index in indexes
-    )
+    verbs = [get_preceding_word(tokens, index) for index in indexes]
+    was_drunk = has_word(verbs, "consumed") or has_concept(verbs, "drink", "implied_all")
     if "portion_none" in concepts and not was_drunk:
         return Token(Kind.AMOUNT.placeholder, number=0)
     # With an amount for each of several children, the card asks instead of guessing the order.

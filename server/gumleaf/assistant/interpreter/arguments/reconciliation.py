@@ -22,6 +22,8 @@ from gumleaf.assistant.interpreter.tokens import has_concept
 from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, STAFF_TOOLS, Tool
 
 ROOM_DEFAULT_TOOLS = (Tool.RECORD_HEADCOUNT, Tool.RECORD_SLEEP_CHECK)
+ALTERNATIVE_TOOLS = ((Tool.RECORD_REST, Tool.START_SLEEP), (Tool.RECORD_MEAL, Tool.RECORD_MEAL))
+"""A room's tool, and one that an excluded child gets as a record of their own."""
 
 
 def list_exceptions(room_call: ToolCall, entry: ClauseCalls) -> list[Reference]:
@@ -68,7 +70,7 @@ def is_explanation(call: ToolCall, clause: Clause, all_calls: Sequence[ToolCall]
     excluded_ids = {
         child.candidate_ids
         for other in all_calls
-        if other.room and (other.tool, call.tool) != (Tool.RECORD_REST, Tool.START_SLEEP)
+        if other.room and (other.tool, call.tool) not in ALTERNATIVE_TOOLS
         for child in other.excluded_children
     }
     is_excluded = any(child.candidate_ids in excluded_ids for child in call.children)

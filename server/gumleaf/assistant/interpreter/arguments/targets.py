@@ -2,6 +2,8 @@
 
 from collections.abc import Iterable
 
+from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group, states_event
+from gumleaf.assistant.interpreter.annotation.moods import split_stretches
 from gumleaf.assistant.interpreter.annotation.name_lists import find_name_lists
 from gumleaf.assistant.interpreter.calls import Reference
 from gumleaf.assistant.interpreter.context import RequestContext
@@ -13,6 +15,7 @@ from gumleaf.assistant.interpreter.tokens import (
     Tokens,
     get_token,
     has_concept,
+    has_kind,
     select_kind,
 )
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
@@ -130,14 +133,21 @@ def find_destination(tokens: Tokens, context: RequestContext) -> Reference | Non
     return get_user_room(context) if has_concept(tokens, "my_room", "with_me") else None
 
 
+def is_staff_remark(stretch: Tokens) -> bool:
+    """Recognise the ends of "clocking off, Dan's closing" and "in Koalas while Tom has lunch"."""
+    if has_concept(stretch, *get_concept_group("staff_event")) or has_kind(stretch, Kind.ROOM):
+        return is_word(stretch[0], "subordinator")
+    return states_event(stretch) or has_word(stretch, "singular_verb")
+
+
 def find_other_staff(tokens: Tokens) -> References:
     """Return the colleagues that a staff tool acts on, and not one who is merely mentioned."""
-    for indexes in find_name_lists(tokens, Kind.STAFF):
-        is_mentioned = is_word(get_word_before(tokens, indexes[0]), "colleague_marker")
-        if not is_mentioned and not has_word(tokens, "first_person_singular"):
-            is_covered = (
-                has_concept(tokens[: indexes[0]], "cover", "take_over")
-                and get_word_before(tokens, indexes[0]).text != "to"
-            )
-            return () if is_covered else collect_references(tokens[index] for index in indexes)
+    if has_word(tokens, "first_person_singular"):
+        return ()
+    for stretch in split_stretches(tokens):
+        for indexes in [] if is_staff_remark(stretch) else find_name_lists(stretch, Kind.STAFF):
+            marker = get_word_before(stretch, indexes[0])
+            is_covered = has_concept(stretch[: indexes[0]], "cover", "take_over")
+            if not is_word(marker, "colleague_marker") and (marker.text == "to" or not is_covered):
+                return collect_references(stretch[index] for index in indexes)
     return ()

@@ -3,14 +3,13 @@
 import datetime as dt
 from dataclasses import replace
 
-from gumleaf.assistant.interpreter.annotation.concepts import states_event
-from gumleaf.assistant.interpreter.annotation.moods import is_separator
+from gumleaf.assistant.interpreter.annotation.concepts import count_unexplained_words, states_event
+from gumleaf.assistant.interpreter.annotation.moods import split_stretches
 from gumleaf.assistant.interpreter.arguments.quantities import select_times
 from gumleaf.assistant.interpreter.calls import ToolCall
-from gumleaf.assistant.interpreter.clauses.ellipsis import count_unexplained_words
 from gumleaf.assistant.interpreter.clauses.tool_relations import find_period_tools
 from gumleaf.assistant.interpreter.entities.dates import resolve_date
-from gumleaf.assistant.interpreter.entities.times import resolve_clock
+from gumleaf.assistant.interpreter.entities.times import get_preceding_word, resolve_clock
 from gumleaf.assistant.interpreter.tokens import (
     Clock,
     Kind,
@@ -34,9 +33,7 @@ def is_remark_date(tokens: Tokens, index: int) -> bool:
         get_token(tokens, index - 1), "comparison"
     ):
         return True
-    separators = [each for each in range(len(tokens)) if is_separator(tokens, each)]
-    start = max((each for each in separators if each < index), default=0)
-    stretch = tokens[start : min((each for each in separators if each > index), default=None)]
+    stretch = next(each for each in split_stretches(tokens) if tokens[index] in each)
     is_about_record = (
         states_event(stretch)
         or has_kind(stretch, Kind.TIME)
@@ -97,6 +94,10 @@ def apply_timing(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[ToolC
     if period_tools and times and has_concept(tokens, "until_now"):
         start, end = (replace(call, tool=tool) for tool in period_tools)
         return [set_time(start, times[0], tokens, now), end]
+    if times and get_preceding_word(tokens, tokens.index(times[0])).text == "until":
+        if not period_tools or times[0].is_upcoming:
+            return [call]
+        call = replace(call, tool=period_tools[1])
     if times:
         call = set_time(call, times[-1 if call.tool is Tool.UPDATE_RECORD else 0], tokens, now)
     elif durations and has_concept(tokens, "ongoing"):

@@ -1,15 +1,22 @@
 """Reads the enumerated arguments: nappy and toilet details, meals and relatives."""
 
 from gumleaf.assistant.interpreter.annotation.concepts import collect_concepts, get_concept_group
-from gumleaf.assistant.interpreter.tokens import Kind, Mood, Tokens, get_token, quote_tokens
+from gumleaf.assistant.interpreter.annotation.moods import split_stretches
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    Mood,
+    Tokens,
+    get_token,
+    has_concept,
+    quote_tokens,
+)
 from gumleaf.assistant.interpreter.tools import Tool
-from gumleaf.assistant.interpreter.vocabulary import is_word, load_lists
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, load_lists
 
 RELATIONS = (
     *("emergency", "mother", "father", "grandmother", "grandfather"),
     *("aunt", "uncle", "sibling", "carer", "parent"),
 )
-# An explicit portion outranks an implied one: "smashed most of it", "refused all but a bite".
 PORTIONS_BY_CONCEPT = {
     "portion_most": "most",
     "portion_some": "some",
@@ -18,6 +25,9 @@ PORTIONS_BY_CONCEPT = {
     "implied_some": "some",
     "implied_all": "all",
 }
+APPROXIMATIONS = {"all": "most", "none": "some"}
+REMAINDERS = {"all": "none", "most": "some", "some": "some", "none": "all"}
+"""The portion that was eaten, by the portion that was not."""
 
 
 def find_detail(tokens: Tokens, tool: Tool) -> str | None:
@@ -34,13 +44,33 @@ def find_detail(tokens: Tokens, tool: Tool) -> str | None:
             return detail
     if "both" in concepts and sum(token.kind is Kind.CHILD for token in tokens) < 2:
         return "wet_and_soiled"
-    was_unproductive = is_toilet and collect_concepts(tokens, Mood.NEGATED) & {"wet", "soiled"}
+    negated = collect_concepts(tokens, Mood.NEGATED)
+    was_unproductive = is_toilet and (
+        negated & {"wet", "soiled"} or (negated and "trial" in concepts)
+    )
     return "dry" if "nothing" in concepts or was_unproductive else None
 
 
+def read_portion(stretch: Tokens) -> str | None:
+    """Apply the first explicit portion to the words around it: "refused all", "almost all"."""
+    asserted = [token for token in stretch if token.mood is Mood.ASSERTED]
+    names = [name for token in asserted for name in PORTIONS_BY_CONCEPT if name in token.concepts]
+    # "Smashed" implies all, but not in "smashed most of it".
+    name = min(names, key=lambda each: each.startswith("implied"), default="")
+    portion = PORTIONS_BY_CONCEPT.get(name, "")
+    if has_concept(asserted, "nearly"):
+        portion = APPROXIMATIONS.get(portion, portion)
+    return REMAINDERS.get(portion) if has_concept(asserted, "uneaten") else portion or None
+
+
 def find_meal_portion(tokens: Tokens) -> str | None:
-    concepts = collect_concepts(tokens, Mood.ASSERTED)
-    return next((value for name, value in PORTIONS_BY_CONCEPT.items() if name in concepts), None)
+    """Prefer what is said about eating to a remark, and a part of the meal to all or none."""
+    stretches = [each for each in split_stretches(tokens) if read_portion(each)]
+    about_eating = [
+        each for each in stretches if has_concept(each, "eat", "leftover") or has_word(each, "have")
+    ]
+    portions = {read_portion(each) for each in about_eating or stretches}
+    return next((each for each in ("most", "some", "all", "none") if each in portions), None)
 
 
 def find_meal_type(tokens: Tokens) -> str | None:

@@ -18,6 +18,7 @@ from gumleaf.assistant.interpreter.clauses.tool_relations import (
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.tokens import Kind, Tokens, has_concept, has_kind
 from gumleaf.assistant.interpreter.tools import STAFF_TOOLS, Tool
+from gumleaf.assistant.interpreter.vocabulary import has_word
 
 UNTIMED_TOOLS = (Tool.CREATE_MESSAGE_DRAFT, Tool.CREATE_TICKET)
 
@@ -56,21 +57,27 @@ def build_message_calls(call: ToolCall, tokens: Tokens, context: RequestContext)
     if children := targets.find_children(lead):
         return [replace(call, children=children)]
     if not rooms and has_concept(lead, "whole_room", "all_families"):
-        is_about_child = targets.find_children(tokens) and not has_concept(lead, "whole_room")
-        rooms = () if is_about_child else (targets.get_user_room(context),)
-    if not rooms:
-        return [replace(call, children=targets.find_first_children(tokens))]
+        is_about_child = targets.find_children(tokens) or has_word(lead, "singular_reference")
+        if has_concept(lead, "whole_room") or not is_about_child:
+            rooms = (targets.get_user_room(context),)
+    if not rooms and (children := targets.find_first_children(tokens)):
+        return [replace(call, children=children)]
+    if not rooms and not has_word(lead, "singular_reference"):
+        rooms = targets.find_rooms(tokens, context)[:1]
     excluded = targets.find_excluded_children(tokens)
-    return [replace(call, room=room, excluded_children=excluded) for room in rooms]
+    return [replace(call, room=room, excluded_children=excluded) for room in rooms] or [call]
 
 
 def build_staff_calls(tool: Tool, tokens: Tokens, context: RequestContext) -> list[ToolCall]:
-    call = ToolCall(tool)
+    destination = targets.find_destination(tokens, context)
+    calls = [ToolCall(tool)]
     if tool in (Tool.SIGN_IN_STAFF, Tool.MOVE_STAFF):
-        destination = targets.find_destination(tokens, context)
         is_non_contact = destination is None and has_concept(tokens, "non_contact")
-        call = replace(call, destination_room=destination, non_contact=is_non_contact)
-    return [replace(call, staff=staff) for staff in targets.find_other_staff(tokens)] or [call]
+        calls = [ToolCall(tool, destination_room=destination, non_contact=is_non_contact)]
+    elif tool is Tool.END_BREAK and destination and destination.id != context.user_room_id:
+        calls.append(ToolCall(Tool.MOVE_STAFF, destination_room=destination))
+    colleagues = targets.find_other_staff(tokens)
+    return [replace(call, staff=staff) for call in calls for staff in colleagues] or calls
 
 
 def build_untimed_calls(

@@ -24,7 +24,7 @@ from gumleaf.assistant.interpreter.vocabulary import is_word
 
 FALLBACK_LABELS = ("small_talk", "follow_up", "unsupported")
 EVIDENCE_MARGIN = 0.3
-"""A label with weak evidence, or none, must beat one with strong evidence by this much."""
+"""A label with weak evidence must beat one with strong evidence by this much."""
 MIN_TYPICAL_SCORE = -0.2
 UNFAMILIAR_WORD_PENALTY = 0.3
 
@@ -75,15 +75,19 @@ def list_label_words(label: str) -> frozenset[str]:
     return frozenset(token.text for example in examples for token in example.tokens)
 
 
-def is_typical(prediction: Prediction, tokens: Tokens) -> bool:
-    """Tell "Ava's gone" from "Ava's gone head first off the bike", which has unfamiliar words."""
-    unfamiliar_count = sum(
+def count_unfamiliar_words(tokens: Tokens, label: str) -> int:
+    return sum(
         token.kind is Kind.WORD
-        and token.text not in list_label_words(prediction.label)
+        and token.text not in list_label_words(label)
         and not is_word(token, "function_word")
         for token in select_content_tokens(tokens)
     )
-    return prediction.score >= MIN_TYPICAL_SCORE + UNFAMILIAR_WORD_PENALTY * unfamiliar_count
+
+
+def is_typical(prediction: Prediction, tokens: Tokens) -> bool:
+    """Tell "Ava's gone" from "Ava's gone head first off the bike", which has unfamiliar words."""
+    penalty = UNFAMILIAR_WORD_PENALTY * count_unfamiliar_words(tokens, prediction.label)
+    return prediction.score >= MIN_TYPICAL_SCORE + penalty
 
 
 def classify_clause(tokens: Tokens) -> Prediction:

@@ -1,4 +1,4 @@
-"""Limits a clause to the labels that its words support, whatever the classifier's scores."""
+"""Weighs how far the words of a clause support each label, whatever the classifier's scores."""
 
 from enum import IntEnum, auto
 from functools import cache
@@ -16,7 +16,6 @@ TARGET_FACTS = frozenset({"{child}", "{room}", "child_pronoun", "whole_room", "m
 class Evidence(IntEnum):
     """In order of precedence."""
 
-    NONE = auto()
     WEAK = auto()
     STRONG = auto()
     NEVER = auto()
@@ -29,10 +28,9 @@ class Condition(NamedTuple):
 
 
 def parse_condition(text: str) -> Condition:
-    facts = text.split()
-    has_prefix = facts[0] in ("weak", "never")
+    facts = text.removeprefix("never ").split()
     return Condition(
-        Evidence[facts.pop(0).upper()] if has_prefix else Evidence.STRONG,
+        Evidence.NEVER if text.startswith("never ") else Evidence.STRONG,
         frozenset(fact for fact in facts if not fact.startswith("-")),
         frozenset(fact[1:] for fact in facts if fact.startswith("-")),
     )
@@ -66,7 +64,7 @@ def match_conditions(conditions: list[Condition], facts: set[str]) -> Evidence:
     for evidence, required, forbidden in conditions:
         if required <= facts and forbidden.isdisjoint(facts):
             return evidence
-    return Evidence.NONE
+    return Evidence.WEAK
 
 
 def weigh_evidence(tokens: Tokens) -> dict[str, Evidence]:

@@ -1,16 +1,16 @@
-"""Turns a clause into weighted word, character and concept n-grams."""
+"""Turns a clause into weighted word, character, concept and word-class n-grams."""
 
-from itertools import combinations, groupby, pairwise
+from functools import lru_cache
+from itertools import chain, combinations, groupby, pairwise
 
 from gumleaf.assistant.interpreter.annotation.name_lists import is_inside_list
 from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens
-from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
+from gumleaf.assistant.interpreter.vocabulary import get_words, is_word, skip_words
 
 CHARACTER_WEIGHT = 0.5
-WORD_WEIGHT = 1.0
-CONCEPT_WEIGHT = 2.0
-PAIR_WEIGHT = 1.0
+MOOD_WEIGHT = 2.0
 MAX_PAIRED_CONCEPTS = 8
+SHAPE_CLASSES = ("be", "have", "own", "thing", "clothes")
 
 
 def select_content_tokens(tokens: Tokens) -> list[Token]:
@@ -35,6 +35,15 @@ def list_symbols(token: Token) -> list[str]:
     return symbols if token.kind is Kind.WORD else [*symbols, token.kind.placeholder]
 
 
+@lru_cache(maxsize=4096)
+def get_shape(symbol: str) -> str:
+    """Reduce a plain word to its class, so that "the paint is wet" also teaches other nouns."""
+    if not symbol[0].isalpha():
+        return symbol
+    other_shape = symbol if symbol in get_words("function_word") else "_"
+    return next((f"${name}" for name in SHAPE_CLASSES if symbol in get_words(name)), other_shape)
+
+
 def list_bigrams(words: list[str]) -> list[str]:
     distinct_words = [word for word, _ in groupby(["^", *words, "$"])]
     return [f"{left} {right}" for left, right in pairwise(distinct_words)]
@@ -48,9 +57,9 @@ def extract_features(tokens: Tokens) -> dict[str, float]:
         if len(token.text) > 4 and token.kind is Kind.WORD:
             features[f"{token.text[:4]}-"] = features[f"-{token.text[-3:]}"] = CHARACTER_WEIGHT
         if token.mood is not Mood.ASSERTED:
-            features[f"#{token.mood}"] = CONCEPT_WEIGHT
+            features[f"#{token.mood}"] = MOOD_WEIGHT
         if token.concepts or token.kind is not Kind.WORD:
-            features.update((f"#any:{concept}", CONCEPT_WEIGHT) for concept in token.concepts)
+            features.update((f"#any:{concept}", 1.0) for concept in token.concepts)
             token_symbols = list_symbols(token)
             symbols += token_symbols
             outline += token_symbols
@@ -58,7 +67,5 @@ def extract_features(tokens: Tokens) -> dict[str, float]:
             outline.append(token.text)
     paired_symbols = sorted(list(dict.fromkeys(symbols))[:MAX_PAIRED_CONCEPTS])
     pairs = map("+".join, combinations(paired_symbols, 2))
-    features.update(dict.fromkeys(words + list_bigrams(words) + list_bigrams(outline), WORD_WEIGHT))
-    features.update(dict.fromkeys(pairs, PAIR_WEIGHT))
-    features.update(dict.fromkeys(symbols, WORD_WEIGHT))
-    return features
+    bigrams = map(list_bigrams, (words, outline, list(map(get_shape, outline))))
+    return features | dict.fromkeys(chain(words, symbols, pairs, *bigrams), 1.0)

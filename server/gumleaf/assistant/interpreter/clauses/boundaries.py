@@ -17,6 +17,7 @@ from gumleaf.assistant.interpreter.clauses.tool_relations import (
 )
 from gumleaf.assistant.interpreter.tokens import Kind, has_concept, has_kind
 from gumleaf.assistant.interpreter.tools import (
+    CHILD_RECORD_TOOLS,
     FREE_TEXT_TOOLS,
     READ_TOOLS,
     RECORD_EDIT_TOOLS,
@@ -35,13 +36,13 @@ def stands_alone(clause: Clause) -> bool:
     content = clause.tokens[len(clause.openers) :]
     if not has_kind(content, Kind.WORD, Kind.AMOUNT):
         return False  # The bare name in "staff on leave, Hillside" is an argument.
-    has_subject = clause.has_target or has_concept(content, "first_person")
+    is_about_user = clause.tool not in CHILD_RECORD_TOOLS and has_concept(content, "first_person")
     is_explicit = (
         clause.is_instruction
         or clause.is_question
         or has_kind(content, Kind.TIME, Kind.AMOUNT)
         or (clause.is_addition and has_word(content[1:], "handover_object"))
-        or (has_subject and clause.tool not in READ_TOOLS)
+        or ((clause.has_target or is_about_user) and clause.tool not in READ_TOOLS)
     )
     return clause.is_confident_tool if is_explicit else clause.score > MIN_UNNAMED_SCORE
 
@@ -54,8 +55,10 @@ def reads_as_one(current: Clause, fragment: Clause) -> bool:
         return True
     weaker, stronger = sorted((current, fragment), key=lambda clause: clause.score)
     is_new_question = fragment.is_question and has_word(fragment.openers, "request_link")
+    is_new_sentence = fragment.is_addition and is_word(fragment.first_word, "subject")
     if (
         is_new_question
+        or (is_new_sentence and weaker.score > 0)
         or weaker.score > DOUBTFUL_SCORE
         or has_kind(weaker.tokens, Kind.TIME, Kind.AMOUNT)
     ):
@@ -78,9 +81,13 @@ def is_second_request(current: Clause, fragment: Clause) -> bool:
         return False
     if describe_same_event(current.tool, fragment.tool):
         is_asked = fragment.is_question or fragment.is_instruction
+        is_asked |= has_concept(fragment.tokens, "move") or has_word(fragment.openers, "sequence")
         return current.tool is not fragment.tool and fragment.is_addition and is_asked
-    if {current.tool, fragment.tool} <= READ_TOOLS and not is_second_read(current, fragment):
-        return False
+    if {current.tool, fragment.tool} <= READ_TOOLS:
+        if fragment.is_addition and current.is_confident_tool and fragment.is_confident_tool:
+            return True
+        if not is_second_read(current, fragment):
+            return False
     return stands_alone(current) and stands_alone(fragment) and not reads_as_one(current, fragment)
 
 

@@ -11,8 +11,8 @@ from gumleaf.assistant.interpreter.tools import READ_TOOLS, Tool
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
 
 LEAD_LENGTH = 6
-MIN_SCORE = -0.65
-MIN_READ_SCORE = -0.85
+MIN_SCORE = -0.6
+MIN_READ_SCORE = -1.0
 CONFIDENT_SCORE = -0.4
 CLEAR_SCORE = 0.3
 UNSUPPORTED = "unsupported"

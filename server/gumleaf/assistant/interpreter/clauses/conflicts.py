@@ -8,6 +8,7 @@ from gumleaf.assistant.interpreter.tokens import Kind, Mood, has_concept, has_ki
 from gumleaf.assistant.interpreter.tools import (
     READ_TOOLS,
     STAFF_TOOLS,
+    Tool,
 )
 from gumleaf.assistant.interpreter.vocabulary import has_word
 
@@ -48,7 +49,10 @@ def changes_subject(current: Clause, fragment: Clause) -> bool:
         return True
     if 0 < len(fragment.children) < len(current.children):
         return True
-    if current.tokens[-1].is_excluded and has_word(fragment.tokens[:3], "singular_reference"):
+    is_after_exclusion = any(token.is_excluded for token in current.tokens[-4:])
+    if is_after_exclusion and has_word(fragment.tokens[:3], "singular_reference"):
+        return True
+    if current.tool in READ_TOOLS and fragment.is_addition and collect_ids(fragment, Kind.CENTRE):
         return True
     if current.children and has_concept(fragment.tokens, "whole_room"):
         return has_concept(fragment.tokens, "others") or fragment.is_confident_tool
@@ -77,6 +81,8 @@ def repeats_argument(current: Clause, fragment: Clause) -> bool:
     if first & meal_types and (second & meal_types) - first:
         return True
     values = get_concept_group("value")
+    if tool is not Tool.RECORD_MEAL and has_word(fragment.openers, "sequence"):
+        return bool(first & values and second & values)
     if any(token.is_excluded for token in current.tokens) and current.tool:
         has_value = bool(second & values) or has_kind(fragment.tokens, Kind.AMOUNT, Kind.NUMBER)
         return has_value and (

@@ -1,23 +1,19 @@
 """Recognises a clause that only makes sense with an earlier tool: "Leo 150", "same for Kai"."""
 
-from gumleaf.assistant.interpreter.annotation.concepts import collect_concepts, get_concept_group
+from gumleaf.assistant.interpreter.annotation.concepts import (
+    collect_concepts,
+    count_unexplained_words,
+    get_concept_group,
+)
 from gumleaf.assistant.interpreter.arguments.quantities import select_times
 from gumleaf.assistant.interpreter.clauses.clause import FOLLOW_UP, Clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
-from gumleaf.assistant.interpreter.tokens import Kind, Mood, Tokens, has_concept, has_kind
+from gumleaf.assistant.interpreter.tokens import Kind, Mood, has_concept, has_kind
 from gumleaf.assistant.interpreter.tools import READ_TOOLS, STAFF_TOOLS, Tool
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
 
 NAME_KINDS = (Kind.CHILD, Kind.STAFF, Kind.ROOM, Kind.CENTRE)
 MAX_UNEXPLAINED_WORDS = 2
-
-
-def count_unexplained_words(tokens: Tokens) -> int:
-    return sum(
-        token.kind is Kind.WORD
-        and not (token.concepts or token.continues_phrase or is_word(token, "function_word"))
-        for token in tokens
-    )
 
 
 def has_other_tool(clause: Clause, tool: Tool) -> bool:
@@ -27,14 +23,15 @@ def has_other_tool(clause: Clause, tool: Tool) -> bool:
     if clause.tool in STAFF_TOOLS and tool not in STAFF_TOOLS:
         return has_word(clause.core_tokens, "first_person")
     if clause.tool in READ_TOOLS:
-        return tool not in READ_TOOLS and clause.score > 0
+        is_switch = clause.tool is Tool.SWITCH_CENTRE and has_concept(clause.tokens, "switch")
+        return (is_switch or tool not in READ_TOOLS) and clause.score > 0
     # "Rose 820" may be a time, but "Rose had 120" is a bottle.
     has_words = any(t.kind is Kind.WORD and not is_word(t, "opener") for t in clause.core_tokens)
     is_untimed = not select_times(clause.tokens, tool)
     return (
         (has_words or is_untimed)
         and clause.score > 0
-        and not has_concept(clause.tokens, "correction", "edit")
+        and not has_concept(clause.tokens, "correction", "edit", "portion_none")
     )
 
 

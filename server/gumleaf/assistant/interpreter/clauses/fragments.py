@@ -37,7 +37,8 @@ def is_boundary(tokens: Tokens, start: int, index: int) -> bool:
         )
     if token.is_excluded or get_token(tokens, skip_words(tokens, index, "opener")).is_excluded:
         return False
-    if token.text == ":" and not has_kind(tokens[start:index], Kind.CHILD):
+    heading = tokens[start:index]
+    if token.text == ":" and not (has_kind(heading, Kind.CHILD) and states_event(heading)):
         return get_token(tokens, index + 1).kind is not Kind.CHILD  # A heading stays with its list.
     is_subordinate = is_word(token, "time_conjunction") and is_word(
         get_token(tokens, index + 1), "clause_subject"
@@ -50,6 +51,10 @@ def is_boundary(tokens: Tokens, start: int, index: int) -> bool:
             and token.text != "which"
             and "exclamation" not in token.concepts
         )
+    if is_word(token, "question_word") and is_word(
+        get_token(tokens, index + 1), "question_subject"
+    ):
+        return False  # An embedded question: "remove what I logged".
     if previous.kind is Kind.CHILD and not is_word(get_token(tokens, start), "subordinator"):
         return "polite" in token.concepts and states_event(tokens[start:index])
     if is_word(previous, "continues_clause") or not states_event(tokens[start:index]):

@@ -3,25 +3,29 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
+from gumleaf.assistant.interpreter.annotation.concepts import (
+    count_unexplained_words,
+    get_concept_group,
+)
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.clauses.background import demote_background
 from gumleaf.assistant.interpreter.clauses.boundaries import starts_new_clause
 from gumleaf.assistant.interpreter.clauses.clause import (
+    FOLLOW_UP,
     UNSUPPORTED,
     Clause,
     build_clause,
     label_tokens,
 )
-from gumleaf.assistant.interpreter.clauses.ellipsis import count_unexplained_words, is_elliptical
+from gumleaf.assistant.interpreter.clauses.ellipsis import is_elliptical
 from gumleaf.assistant.interpreter.clauses.fragments import split_fragments
 from gumleaf.assistant.interpreter.clauses.tool_relations import (
     PERIOD_END_TOOLS,
     describe_same_event,
     find_counterpart,
 )
-from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, has_concept
+from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, get_token, has_concept
 from gumleaf.assistant.interpreter.tools import (
     CHILD_RECORD_TOOLS,
     FREE_TEXT_TOOLS,
@@ -117,6 +121,9 @@ def list_remark_tokens(clause: Clause) -> frozenset[Token]:
 
 def is_unaccounted(fragment: Clause) -> bool:
     """Tell "and order more paint", which must be reported, from "please note the check"."""
+    if fragment.act is DialogueAct.SMALL_TALK and fragment.is_addition:
+        is_verb = is_word(get_token(fragment.tokens, len(fragment.openers) + 1), "request_object")
+        return is_verb and count_unexplained_words([fragment.first_word]) > 0
     if fragment.label != UNSUPPORTED or fragment.unsupported_fragments:
         return False
     if has_concept(fragment.tokens, "illness", "injury", "supplies") or fragment.score > 0:
@@ -159,4 +166,9 @@ def split_clauses(tokens: Tokens) -> list[Clause]:
             clauses.append(inherit_tool(fragment, clauses))
         else:
             clauses[-1] = inherit_tool(join_clauses(clauses[-1], fragment), clauses[:-1])
+    for index in reversed(range(len(clauses) - 1)):  # "Ava all, Leo half, that's lunch."
+        clause = clauses[index]
+        has_value = has_concept(clause.tokens, *get_concept_group("value"))
+        if clause.label == FOLLOW_UP and clause.children and has_value:
+            clauses[index] = inherit_tool(clause, [clauses[index + 1]])
     return clauses

@@ -5,6 +5,10 @@ day -1: yesterday, last night
 day 0: today, tonight
 day 1: tomorrow
 day 2: day after tomorrow, the day after tomorrow
+step -1: the previous day, the day before ($punctuation/that)
+step 1: >
+  the next/following day ($punctuation), the day after ($punctuation/that),
+  day after ($punctuation/that)
 week -1: last/previous week
 week 0: this week
 week 1: next/following week

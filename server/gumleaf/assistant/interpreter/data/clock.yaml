@@ -13,3 +13,4 @@ minutes 60: an/a $hour
 minutes 75: an/1 hour and a quarter
 minutes 90: an/1 $hour and a? half, hour and a? half
 minutes 120: a couple of? $hour, couple of? $hour
+minutes 1: a minute (ago)

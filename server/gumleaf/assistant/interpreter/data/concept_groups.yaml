@@ -34,18 +34,18 @@ neutral: >
   both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel,
   afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient,
   forget, child_and_user, stumble, mutual, unnamed_victim, shared_time, in_nappy, hedge, addressee,
-  echo, dose
+  echo, dose, trial, nearly, uneaten, conditional
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
-after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change
-after record_toilet: wet, soiled, dry, wet_and_soiled, nothing, portion_none, accident
+after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change, both
+after record_toilet: wet, soiled, dry, wet_and_soiled, nothing, portion_none, accident, both
 after record_meal: >
   portion_all, portion_most, portion_some, portion_none, implied_all, implied_some, half, nothing,
   finish, breakfast, morning_tea, lunch, afternoon_tea, late_snack, bites
-after record_bottle: portion_none, nothing, drink, offer, leftover
+after record_bottle: portion_none, nothing, drink, offer, leftover, finish, implied_all, portion_all
 after move_child: in, move
 after move_staff: in, move
-after sign_in_staff: in
+after sign_in_staff: in, start
 after sign_in_child: in, came
 after sign_out_child: out, gone
 after record_headcount: in
@@ -65,4 +65,16 @@ value: >
 # The "not" inside a phrase of these does not negate what follows: "didn't eat lunch" is a meal.
 absorbs_negation: >
   portion_all, portion_most, portion_some, portion_none, implied_some, nothing, dry, wake, absent,
-  except, fault, same, polite, aside, illness
+  except, fault, same, polite, aside, illness, background, toilet_accident, injury
+
+# After "before" or "during", one of these says when something else happened.
+occasion: >
+  sleep, sleep_start, rest, wake, meal, eat, breakfast, morning_tea, lunch, afternoon_tea,
+  late_snack, bottle, nappy, change, sunscreen, break, collect, arrive, depart, gone, down, toilet
+
+# A colleague who is named apart from all of these is only being talked about.
+staff_event: >
+  break, lunch, back, clock_in, clock_out, sign_in, sign_out, arrive, depart, gone, in, out, here,
+  start, finish, move, non_contact, responsible_person, take_over, same
+after start_break: gone, start
+after end_break: finish

@@ -7,7 +7,8 @@ nappy: >
   bum/bottom/bums/butt change/changed/changes, change table/mat, fresh/clean bum/bottom, bums,
   poonami, blowout, blow out, poosplosion, pooplosion, poocano, 's pull up/ups,
   nappy round/run/rounds, all nappies, ('s/his/her) bum/bottom/butt/tush/bot, all the nappies,
-  pull up/ups (changed/was/is/wet/dry/soiled/dirty/change), pull ups
+  pull up/ups (changed/was/is/wet/dry/soiled/dirty/change), pull ups,
+  ($comma) all/both nappies ($punctuation)
 change: change, changed, changing, changes, freshened * up, cleaned * up
 wet: >
   wet, wee, weed, weeing, peed, peeing, urine, urinated, urinate, soaked, soaking, sopping, soggy,
@@ -17,7 +18,9 @@ wet: >
   squishy, heavy, dripping, wringing, a leak, a slash, sprinkle, piddled, pissy, wetty, flooded,
   moist, spent a penny, wet/soaked/leaked all? through? his/her/their/the $clothes, wet $clothes,
   $clothes $be? all? wet/soaked, do/did/make/made a? small 1/job, full of? water, susu, shee shee,
-  xixi, drizzle, dribble, trickle, splash, tiddle
+  xixi, drizzle, dribble, trickle, splash, tiddle, passed water, urination, wetness, soppy,
+  squelchy, wetter, wettest, wet through, whizzed, wizzed, piddly, ihi, voided (in/on/urine),
+  sloshing, wazz
 soiled: >
   soiled, dirty, poo, pooed, pooped, pooey, poopy, pooy, pooing, pooping, poohey, pooie, bm, bowel,
   bowels, bowel movement/motion, stool, stools, faeces, feces, number 2/3, number twos/threes,
@@ -29,13 +32,20 @@ soiled: >
   skid, skidmark, humdinger, filthy, mucky, poopsplosion, shitty, crime scene, biohazard, mudslide,
   bomb, doozy, shocker, a load, a dump, parcel, nuclear, toxic, poo bomb, poopocalypse, apoocalypse,
   poomageddon, shart, grogan, pong, funky, stinkbomb, loaded, solid 1, done/did a big 1,
-  his/her business, done/did/do/made/make potty, do/did/make/made a? big 1/job
+  his/her business, done/did/do/made/make potty, do/did/make/made a? big 1/job,
+  destroyed/wrecked/blew/blown/exploded out? (a/his/her/the) (nappy), bowel action, pooed up,
+  poo explosion, poonado, poocalypse, nappy bomb, doodoo, doo doo, dookie, poopoo, cack, cacked,
+  plop, plops, pellets, skiddy, mustard, stinkiest, smelliest, pongs, ponged, stunk, stench, rank,
+  defecated, defecation, faecal, code 2, tae
 dry: >
   dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet,
   no wet/wee/urine $comma/and/or? no poo/dirty/stool/soiled, not wet or/not dirty/soiled,
   neither wet nor dirty/soiled
 wet_and_soiled: >
-  the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty
+  the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty,
+  full double, ones and twos, both barrels/kinds/sorts/types, double header/trouble/up/act, 2 for 1,
+  twofer, the full set/works/catastrophe/house, number 1 and number? 2, (was) the lot,
+  surf and turf, 1 of each, bit of everything
 both: both
 nothing: >
   nothing, nil, nada, zilch, no luck/result/results/success/joy/go/action/output/dice,
@@ -44,7 +54,11 @@ nothing: >
   did/could not go ($punctuation/though/this/at/but/and/{time}),
   (but) (he/she?) could/did not ($punctuation), could not manage,
   can/could/did/does not do/make anything/any, no do anything/nothing,
-  can/could not wee/poo/go ($punctuation), nothing come/came out?, not successful
+  can/could not wee/poo/go ($punctuation), nothing come/came out?, not successful,
+  did not need to go?, did not want to go, nothing in it/there, no wee or poo, no poo or wee,
+  had no luck, to no avail, stage fright, came up empty, no show (on/in), no deposit,
+  all for nothing, fruitless, unsuccessfully, in vain, with no result/success/luck, no outcome,
+  nil output/result, nothing passed/produced, without going/result, did not pass/void
 toilet: >
   toilet, toilets, toileting, toileted, potty, loo, dunny, bathroom, lavatory, pottie, wc, throne,
   potties, washroom, toilet round/run, bog, lav, toot, crapper, thunderbox, little boys/girls room,
@@ -67,7 +81,10 @@ toilet_accident: >
   $wet_verb himself/herself/themselves, (wee/poo/2/1/it) in his/her/their $clothes,
   can/could not hold, $wet_verb on floor/carpet/mat/bed,
   (urine/stool/motion) in his/her/the? $clothes, not making it,
-  not get to the toilet/potty/loo/bathroom/dunny, not reach the? toilet/potty/loo/bathroom
+  not get to the toilet/potty/loo/bathroom/dunny, not reach the? toilet/potty/loo/bathroom,
+  toilet/toileting/potty mishap/miss/whoops/slip, nearly/almost made it,
+  did not get to the toilet/loo/potty, left it too late, could not hold on/it,
+  needed new/clean/dry/fresh $clothes, not quite? make/reach the? (toilet/potty/loo/bathroom/dunny)
 
 # Sleep and rest
 sleep_start: >
@@ -97,7 +114,18 @@ sleep_start: >
   dropped off (at) (last),
   dropped off (finally/eventually/straight/easily/quickly/after/while/during),
   (finally/eventually) dropped off, get/getting/got * off? to sleep, a moe, off with the pixies,
-  lost the battle/fight with/against? sleep?, surrendered to sleep
+  lost the battle/fight with/against? sleep?, surrendered to sleep,
+  $put/got/rocked/patted/settled/sent/lulled/sang/sung/cuddled/shushed/soothed/fed/nursed/cried/walked * off? to sleep,
+  patted/rocked/shushed/lulled * off, land of dreams/sleep/zeds,
+  ({child}/he/she) ($have?) given/gave in ($punctuation), self settled, falling asleep,
+  self soothed, drifted/dropped/slipped into a? deep? sleep, lost the fight/battle,
+  eyes have closed/shut, fast a sleep, resettled, re settled, gone off at last, off in the land,
+  in the arms of morpheus, sleep onset, asleep again, snoozed off, slept off,
+  dropped off (to) (the/a/music/white), blissed out, zoned off, pegged out, keeled over (asleep),
+  tapped out (in/on), clocked out (in/on), checked out (in/on) (his/her), gone sleepy, sleepies,
+  away with the fairies/pixies, dead to it, spark out, sparked, stacking/pushing/cutting zs/zeds,
+  getting some zs/zeds, having a moi, nunus, sleepybyes, snuggled down, passed clean out, soundo,
+  went under
 down: >
   down, $go down, $put/laid/settled/got * down, settled, tucked * in,
   down for $own? nap/sleep/snooze/kip,
@@ -121,7 +149,14 @@ wake: >
   back on deck (after) (his/her) (snooze/nap/sleep/kip), wake ups, wakeups,
   $come/got/is/hopped/'s off his/her bed/mat,
   stand/stood/sit/sat/$get up from $own? bed/cot/mat/sleep,
-  lifted/taken/got/took * from/out of? $own cot/bed
+  lifted/taken/got/took * from/out of? $own cot/bed, back with us after/from $own? sleep/nap/snooze,
+  slept enough, $finish $own (morning/afternoon?) sleep/nap/snooze/kip,
+  sleep/snooze/kip $be over/done/finished, got/get out of bed, up and out of $own? cot/bed,
+  not asleep/sleeping any more/longer, no longer napping/snoozing, standing/sitting up? in the cot,
+  rise/rose/risen from, up and raring, up for the afternoon/day, back among/amongst the living,
+  back with the living, back in action, back to life, woke back up, sleep ended,
+  come/came round ($punctuation), sprung up, bounced up, pinged/popped open, emerged from,
+  done with his/her nap/sleep/snooze
 up: up, $get * up
 lasted: lasted/went (until)
 rest: >
@@ -134,7 +169,14 @@ rest: >
   chillaxing, lounged, lounging, lazed, zoned out, mellowed, recharged, feet up, horizontal,
   quiet spell/lie/lay/moment, chill/calm time, bludge, lay/laid/lying there (with/quietly/awake),
   meditation, rested his/her eyes/body, wind down, wound down, ({child}) (had/took) (a) breather,
-  relax, lie/lying/lay on mat/bed
+  relax, lie/lying/lay on mat/bed, stayed/stay/lay/sat on his/her mat/bed/stretcher,
+  audiobook/music/story/stories on his/her mat/bed, quiet reading/books/corner,
+  yoga/mindfulness time, veg, a laze, a lounge, a spell (on), a lie (on/in), a stretch out,
+  stretched out, put his/her feet up, flopped on, lay about, rest period, daydreamed,
+  stared at the ceiling, restful, lay/laid/lying there, lying/lay/laid around, non sleeper, rester,
+  resters, breather on, quiet period, resting time, loafed, loafing, lolled, lolling, reclined,
+  unwound, took it easy, had a quiet 1, mat time only
+quiet: quiet, quietly, calm, calmly, peacefully
 sleep_check: >
   sleep/sleeping/cot/cots/sids/breathing/bed/sleeper/sleepers/nap/safety/rest room? check/checks/checked/checking/obs/round,
   safe sleep, {duration} check/checks,
@@ -142,13 +184,16 @@ sleep_check: >
   check/checked the cot/sleep room,
   lap/sweep/round/rounds/walk/tour of/through/around the cot/cots/sleep/sleepers,
   eyes on the sleepers/cots, cot/sleep patrol/sweep/watch, red nose check,
-  sleep/cot (room?) observation/observations
+  sleep/cot (room?) observation/observations,
+  been/went/walked/gone round/around/through the cots/beds/sleepers,
+  walked/did/done the cot/sleep room, cot/cots/sleep walk/rounds/scan
 check: >
   check, checks, checked, checking, looked/look in? on/at, peeked, peek, squiz, sighted, observed,
   stuck/popped/poked my head, eyeballed, did the rounds, gander, stickybeak, sticky beak, sticky,
   look in, had a look, glance, glanced, peep, peeped, sussed, poked my nose, been in to? see/check,
   look see, optic, check/checked/checking * in (his/her/the/their/bed/on),
-  popped/looked/went/been/called in on, (i) look/see/watch/saw (the/{child}/all)
+  popped/looked/went/been/called in on, (i) look/see/watch/saw (the/{child}/all),
+  check/checked/checking * in (cot/sleep)
 breathing: >
   breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising,
   colour $be? good, good colour
@@ -166,7 +211,9 @@ eat: >
   $eat, fed, feed, munched, nibbled, scoffed, gobbled, devoured, demolished, inhaled, wolfed,
   hoovered, smashed, polished * off, picked at, tucked into, did/would/does/do/will not eat/touch,
   no/not eat, barely/hardly ate/touched, did not eat/have much/all, not eat much/all, only picked,
-  0/nothing eaten
+  0/nothing eaten, never ate, could/can not get * to eat, consumed, got through,
+  nobody in/from? the/my? {room}/room/here? ate/touched/wanted, nobody would eat/touch,
+  left no/none/0
 meal: >
   meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
   servings, helping, helpings, cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
@@ -178,7 +225,7 @@ food: >
   spaghetti, curry, soup, chicken, noodles, muffin, mash, pikelets, lasagne, watermelon, bolognese,
   risotto, sausages, pizza, wrap, oats, biscuit, bikkies, sushi
 breakfast: breakfast
-morning_tea: morning tea/snack/fruit, fruit time/break, recess, little lunch
+morning_tea: morning tea/snack/fruit, fruit time/break, recess, (at/for/his/her/their) little lunch
 lunch: lunch, lunches, lunchtime, lunch time
 afternoon_tea: afternoon tea/snack, after school snack
 late_snack: late snack/snacks, late afternoon snack/tea, evening/last snack, late tea, supper
@@ -196,12 +243,23 @@ portion_all: >
   2/3 lots/plates/rounds, double helping/helpings/serve, plate spotless, did not leave,
   ($eat/it/had) all, the whole/entirety of (his/her/their/it/lunch/breakfast/morning/afternoon),
   in full, in its entirety, entirely, every last/single? piece/grain/thing,
-  came back empty/clean/spotless, spotless, 0/no crumbs/leftovers
+  came back empty/clean/spotless, spotless, 0/no crumbs/leftovers, all of his/her/their/it,
+  (close) (to) all, every bit of, 2/3 plates/platefuls, cleaned up (at),
+  not a scrap/crumb/skerrick/morsel of, plate/bowl $be? licked/scraped/wiped clean, empty lunchbox,
+  a second/third round/plate/lot, an extra serve/helping/bowl, the full lot/thing,
+  the works (at/for), 10 out of 10, to the last crumb/bite/drop/spoonful,
+  wiped/mopped $own plate/bowl, complete/total ($meal_noun/morning/afternoon/late),
+  ($eat) full/complete/whole, left no/none/0, no leftovers, nothing remained/remaining, no food left
 implied_all: >
   finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed,
   scoffed, gobbled, hoovered, annihilated, destroyed, ate * up, knocked off (his/her),
   cleaned up (his/her), made short work, put away (his/her), murdered, obliterated, vacuumed,
-  mowed through, ploughed through, scarfed, woofed, chowed down, nailed (his/her)
+  mowed through, ploughed through, scarfed, woofed, chowed down, nailed (his/her),
+  completed (his/her/their), cleared (his/her/their), disappeared (in), gone in seconds,
+  did justice, saw off, scoffed/wolfed/gobbled * down/up, disappear, vanished,
+  knocked over/back (his/her) (whole/entire), slayed, crushed (his/her), punished,
+  slammed (his/her), decimated, gutsed, snaffled, downed (his/her), scarfed * down, powered through,
+  tore through, ripped through, flew through, smoked (his/her), belted down, cleaned out, dispatched
 portion_most: >
   most, mostly, majority, nearly/almost/practically/basically all/everything/finished/finish,
   nearly/almost the whole/lot, nearly/almost the whole thing/lot,
@@ -215,7 +273,11 @@ portion_most: >
   just about finished, good go, all bar a/the, nearly cleared/cleaned, almost cleared/cleaned,
   more than half, a decent amount, bulk of, only left, best part of, better part of, lion 's share,
   good part of,
-  everything/all on? his/her? plate? except/but/bar/apart/besides for/from? (the/his/her/a)
+  everything/all on? his/her? plate? except/but/bar/apart/besides for/from? (the/his/her/a),
+  did not quite finish, all but finished, not quite finished/everything, 4 fifths, over half,
+  bar a few/couple, a good deal, plenty, nearly/almost there, ate very? good, good appetite,
+  left just/only? a/1/2 crust/pea/peas/piece/scrap/crumb/smidge/tad/corner,
+  nearly/almost a/an clean/empty plate/bowl, ate the rest
 portion_some: >
   half, a little/tiny/small? bit, little/tiny/small bit/amount/portion, a little, bit of, a few,
   few, a couple, couple, nibbled, nibble, nibbles, picked at, only picked, pecked,
@@ -228,7 +290,13 @@ portion_some: >
   played with, pushed * around, only ate/had the, just ate the, a tad, couple of spoons, hardly,
   barely, halfway, half way, a nibble, a lick, sparrow, like a bird, a fraction, bits and pieces,
   barely a, hardly a, a handful, a few pieces, left most, left nearly/almost all/everything,
-  left the majority, left most of
+  left the majority, left most of, a little (lunch/breakfast/morning/afternoon), under half,
+  a small serve/serving, a tiny taste, a morsel, not very? much, not a great deal, a token, minimal,
+  poked at, toyed with, a few licks, partially, (ate/eat/eats) less,
+  bit of a pick/nibble/go/taste/try/graze, a pick, next to none, 1 piece/slice,
+  a piece/slice/corner/bit or 2, a smidgen, a skerrick, a sliver, a crumb ($punctuation), a quarter,
+  a touch (of), a portion of, not heaps, sparingly, poorly (at), ate poorly/badly/lightly, so so,
+  1 or 2 (bites/spoons/spoonfuls/mouthfuls), a taste or 2, sampled, few few, bit only
 implied_some: >
   some, did not eat/have all, not eat all,
   did not finish (his/her/their/it/lunch/breakfast/morning/afternoon/$punctuation)
@@ -252,7 +320,15 @@ portion_none: >
   did/would not have 1, not 1 bit, rejecting, wants nothing,
   skipped (lunch/breakfast/morning/afternoon/his/her), neither, reject, decline, deny, denied,
   left (his/her) (lunch/breakfast/morning/afternoon/meal/food), 0 eaten/bites/taken/drunk/intake,
-  nothing eaten
+  nothing eaten, did/would/does/do/will not accept/swallow/consume/taste,
+  would/will not have (his/her/a/the/lunch), never ate/drank/took,
+  could/can not get * to eat/drink/take/have/touch/try,
+  did/would not have a/1 single? bite/mouthful/drop/sip/spoonful, turned his/her head/face away?,
+  would not go near, not eat/drink/touch a bite/thing/bit/drop, a no from, shook his/her head,
+  spurned, would have none, not fussed on, zero, gave/sent it back,
+  nobody in/from? the/my? {room}/room/here? ate/touched/wanted, nobody would eat/touch,
+  not 1/a single? $child_noun (ate/touched), not 1 of them (ate/touched),
+  not 1 of the/my ({room}/$children_noun)
 half: half
 bottle: >
   bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, (a) top up,
@@ -260,7 +336,9 @@ bottle: >
 drink: >
   $drink, sculled, skulled, guzzled, downed, chugged, necked, drained, sipped, gulped, knocked back,
   sucked * down, slurped, did/would/does/do/will not even? drink, no/not drink,
-  put away (a/his/her/{number}/{amount}), sank, sunk, slammed, skolled, sucked back, threw back
+  put away (a/his/her/{number}/{amount}), sank, sunk, slammed, skolled, sucked back, threw back,
+  never drank, could/can not get * to drink, put away ({number}/{amount}), guzzle, swigged,
+  sucked down, demolished ({number}/{amount})
 offer: offered, offer, made, made up, prepared, warmed, out of
 leftover: >
   left, left over, leftover, remaining, leaving, remained, tipped out, short of,
@@ -272,7 +350,8 @@ sunscreen: >
   sun screened/creamed, sunnies cream, lathered * up, uv cream, sunscreened * up, slip slopped,
   slopped * up, sunscreen up, sunsmart, sun smart, sun safe, suncreen, sun goo/goop, zinced * up,
   blocked * up, sunblocked, banana boat, cancer council, lotioned, creamed (up), spfed,
-  greased * up, sunscreens
+  greased * up, sunscreens, 30/50 and/plus (on/for/applied/$punctuation), factor 30/50,
+  sun stuff/spray/milk/stick, roll on (for/on)
 
 # Attendance
 sign_in: >
@@ -282,7 +361,9 @@ sign_in: >
   put * in at/from, mark/put * down? as in, $put/mark * down? as in/here/present/arrived/arriving,
   $put * in (at/from/for), $put * on the list/books/sheet,
   add/put/enter/pop * to/on/in the/{date}? 's? attendance/roll/register,
-  mark/take/record the? attendance of/for, mark/take/record {child} 's attendance
+  mark/take/record the? attendance of/for, mark/take/record {child} 's attendance,
+  make/put/do/log/give the? attendance/entry/arrival of/for, tick * off (the) (roll/list/bus),
+  tick * on, register ({child}/him/her), enter ({child}) (as) (arrived/present/here), make sign in
 sign_out: >
   $sign/check/checked/checking/tick/ticked/tap/tapped/mark/marked/log/logged/scan * out,
   $sign/log/logging * off, checkout,
@@ -293,13 +374,12 @@ arrive: >
   arrived, arrive, arrives, arrival, arrivals, arriving,
   rocked/turned/showed/shown/rolled/fronted/rock up,
   rocked/rolled/walked/strolled/wandered/toddled/waltzed/bounced/walk in, $come/got/get in/here,
-  dropped/drop/drops/dropping * off/in, dropped/drop {child}/him/her/them, dropoff,
-  was/got/been dropped, brought/bring/brings/bought * in, in/through the door/gate,
-  off the school? bus, made it in, and $own? $relative $have? just? arrived/came,
-  and $own? $relative are here, in the building/house, is with us, joined us,
-  $come to the? centre/school/daycare, $come over/across/in? from school/kindy,
-  $come in/by on? the? bus, coming just? now, turn/show up, delivered, made an appearance/entrance,
-  graced us, in da house,
+  dropped/drop/drops/dropping * off/in, dropoff, was/got/been dropped,
+  brought/bring/brings/bought * in, in/through the door/gate, off the school? bus, made it in,
+  and $own? $relative $have? just? arrived/came, and $own? $relative are here,
+  in the building/house, is with us, joined us, $come to the? centre/school/daycare,
+  $come over/across/in? from school/kindy, $come in/by on? the? bus, coming just? now, turn/show up,
+  delivered, made an appearance/entrance, graced us, in da house,
   blew/blown/breezed/barrelled/bowled/swanned/bounded/burst/marched/ran/skipped/trotted/sauntered/cruised/wheeled/carried/snuck/lobbed/popped/stomped/zoomed in,
   lobbed, lobbed up, touched down, fronted, pulled up/in, rocking/turning/walking up/in, clocked on,
   drop and run/go, handed * over to me/us, on the premises, checked in, reported for duty,
@@ -313,7 +393,19 @@ arrive: >
   entered/enter/presented (at/the/with), $come inside (at/with),
   brought/bring ({child}/him/her) (at/just/this/now/today/{time}/{date}/$punctuation/with/around/about/already/here),
   handed * over/in by (his/her?) ($relative), received from/by, in our care, into our care,
-  registered, welcomed, made his/her/their grand/big? entrance/appearance
+  registered, welcomed, made his/her/their grand/big? entrance/appearance,
+  's with us (for/{date}/now/this/$punctuation), here for the day, has joined the party/fun,
+  made it to daycare/care/kindy/school, walked/came/ran through the door/gate,
+  stepped/wobbled/crawled/raced/rushed/shuffled/strutted/wafted/charged/tumbled/sailed/flew/scooted/dawdled in (with/at/$punctuation/just/about/around/like),
+  reported to/at the? centre/room/service, shown/showed his/her face,
+  walked over/across/up/down from school/class, commenced/started/begun/began his/her day,
+  taken/took/got/received * from $own? $relative (at) (the) (door/gate), first 1? in,
+  walked/wandered/rolled/strolled/waltzed/bounced/burst/marched through the door/gate,
+  walks/rolls/rocks/comes/turns in/up, made his/her way in, dropped to us, arrive/arrived in,
+  pitched up, rucked up, fetched up, surfaced at the door, $be amongst/among us, left with us/me,
+  deposited, bussed in, ferried in, is among, blown through the door, come/came to us,
+  in attendance, got/gotten here, now present, is/'s on site, $relative $have? handed * over/in,
+  dropped {child}/him/her/them, ($relative) drop {child}/him/her/them
 came: came, come, brought/bring, landed, reached, made it, appeared, dumped, on board
 here: here, present, on site, onsite, attending, attended
 in: in
@@ -338,8 +430,22 @@ depart: >
   $go out (already/with), $go away with, (is) leave (already/with/at/now), checkout,
   no longer in our care, left our care, out of our care,
   had to leave/go ($punctuation/early/at/home), $take * to the/his/her/their house,
-  $go to the/his/her/their? house
-gone: left, leave, leaves, leaving, gone, home, bounced, dipped, went with
+  $go to the/his/her/their? house, no longer here,
+  handed/gave/given/passed/returned * over/back? to $own? $relative,
+  off to swimming/ballet/soccer/footy/speech/therapy, $have left us, out to the car,
+  all done for the/today? day/{date}, gone/left for the afternoon/weekend/night,
+  said his/her goodbyes, went home sick, out of the building,
+  ({child}/he/she) ($be) on his/her way (with), left the service/centre/premises/site/care,
+  $go back to? the? house, last 1? out, $go/$head off with, $head out, flew/flown the nest/coop,
+  made his/her exit/escape,
+  shuffled/skipped/marched/waddled/raced/ran/sped/sailed/drove/driven/rolled off (with/home),
+  taken his/her leave, on the bus/train home, caught the bus/train home, homebound, home bound,
+  gone off home/with, farewelled, said/saying farewell/hooroo/cheerio, off for the weekend/holidays,
+  discharged, out of the door, not here any more, not here anymore, gone from the centre,
+  went out the door, gapped it, cleared out, shoved off, split (with/for/at)
+gone: >
+  left, leave, leaves, leaving, gone, home, bounced, dipped, went with,
+  ({child}) went ($punctuation)
 collect: >
   picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
   fetched, fetch, picked,
@@ -357,7 +463,12 @@ collect: >
   scooped/grabbed/nabbed/taken/snatched by (his/her?) ($relative), pickups, pick ups, departures,
   $relative $have? just? come/came back? and taken/took/got/collected/picked,
   $relative $be? just? taking/grabbing/getting/collecting (him/her/them/{child}),
-  $relative pick/fetch/collect, swooped (in)
+  $relative pick/fetch/collect, swooped (in), been and taken/collected/picked/grabbed,
+  's lift/ride $be/$have? here/came/come/arrived,
+  $relative $have? come/came early/late/back/in/by for,
+  $relative $have? swung/popped/dropped/called by/in/past for, $relative $be here for, uplifted,
+  picking * up now, $relative $have? carried/drove/driven/walked/wheeled/bundled * home/off/out,
+  spirited * away, gone to $own? $relative 's
 relative_arrives: >
   $relative $be/$have? just/already? here/arrived/came/come/rang/called/phoned/said/says,
   $relative $be at the door/gate, $relative $have? just? rocked/turned/showed up,
@@ -408,7 +519,10 @@ undo: >
   unsign, un sign/log, lose (that/the), take * off the record, take (the/that/my) (last/previous),
   take off {child} 's, discard (the/my) (last/previous), get that off, toss (that/it/the), turf,
   was/is a mistake/error ($punctuation), never happened, should not be there, withdraw, rescind,
-  revoke, invalidate, nullify
+  revoke, invalidate, nullify, should not have logged/saved/recorded/entered, on do (that/it/the),
+  take it off ($punctuation),
+  strike/scratch/rub/cancel/knock/wipe/pull/rip/cut out/off (the/that/my/{child}) (last/previous/entry/record/'s),
+  expunge, purge, rub * out, annul, negate, backtrack, unrecord, walk that back, scrub out
 cancel: >
   cancel, never mind, nevermind, nvm, forget it/that, forget about it/that, scratch that/it,
   discard, dismiss, abort, disregard, ignore that/it/this, do not worry/bother,
@@ -417,7 +531,8 @@ retraction: just kidding, only joking, never mind, nevermind, nvm
 mistake: >
   mistake, mistakenly, wrong, wrongly, by accident, accidentally, error, in error, twice, duplicate,
   double/doubled up, stuffed/messed/mucked/buggered * up, incorrect, did not mean,
-  should not have/be, double (logged/entered/recorded)
+  should not have/be, double (logged/entered/recorded),
+  not meant/supposed to (be) (saved/logged/recorded/there)
 entry: >
   record, records, entry, entries, log, logs, logged, saved, recorded, entered,
   last/previous 1/thing/action, card, what i just, i just? put in, i just? added/did/made
@@ -442,13 +557,15 @@ clock_in: >
   ready to start/roll/work, time in ($punctuation/for/please/now/at),
   fronting/fronted/turning/rocking/showing up for work/duty,
   start/beginning/commencement of my/the? shift/work/day, shift start, my start time, my arrival,
-  (me) as on duty/shift, (me) on duty
+  (me) as on duty/shift, (me) on duty, reporting to/for work, my start, start/begin my day,
+  on board for, here for the early/late/open/day, (me) down? as started/starting,
+  come/came/here/in/arrived/reached for/on duty, on shift (now/in/from), joined/joining duty,
+  begin/beginning/commencing work/duty, reached work, i have landed/arrived/reached,
+  made it to work, at work now, bundy me? on/in, swipe/scan/badge me in/on, swiping/badging in/on
 clock_out: >
   $clock * out/off, knock/knocked/knocking * off, $finish my/the? shift/work/working,
-  shift/work $have? $finish, end of my? shift,
-  done/finished/finishing/off/out/leaving/me/it for the/today? day/{date}/night,
-  calling it a day/night, off the clock, that is me done/out, finishing up, home time,
-  i am out of here, wrapping up,
+  shift/work $have? $finish, end of my? shift, calling it a day/night, off the clock,
+  that is me done/out, finishing up, home time, i am out of here, wrapping up,
   i am out/off/done/finished ($punctuation/now/for/see/bye/home/at/early/so/and/guys/thanks/clock/sign),
   i $have? finished/finish ($punctuation/at/now/for/early/about/around/and/{time}/{date}/already),
   a wrap (for/$punctuation), that is a wrap, tools down, down tools, pulling the pin, over and out,
@@ -456,12 +573,20 @@ clock_out: >
   done and dusted for, my day $be done/over/finished, duty/work $be? over/finished/finish/done,
   logging off, signing off, off duty/shift, tap me off/out, time out (for) (me),
   pulling/pull up stumps, stumps, end/finish of my/the? shift/work, shift end/finish,
-  my finish time, my departure, (me) as off duty/shift, tapping/tagging out
+  my finish time, my departure, (me) as off duty/shift, tapping/tagging out,
+  end/finish/close my day, that is it from/for me, time for me to head/go off/home,
+  i am heading/going off ($punctuation), my finish, done for {date},
+  done/finished/finishing/off/out/leaving/it for the/today? day/{date}/night,
+  (is/was) me for the/today? day/{date}/night, locking up (and/now), that will do me,
+  calling it ($punctuation), call it quits, calling it quits, (i) (am) finishing early/now/up,
+  swipe/scan/badge me out/off, swiping/badging out/off, heading off for the day/night,
+  packing it in, (i) (am) done here, off i go, i am away home, shutting up shop, my day is done,
+  hanging up the, knock off time, home time for me, i am off home
 break: >
   $break_noun, lunch/tea/meal/coffee/rest/toilet/loo/bathroom break,
   my lunch/tea/10/{number}/{duration}, my morning/afternoon tea, $go/off/$head/out on/to/for lunch,
-  $take lunch/10/5/tea, on/at lunch now, from/off lunch, am/is/'s on/at lunch, a coffee,
-  my lunch time, grab/grabbing some/a? lunch/bite/feed, taking 10/5, ({staff}/me) on/at lunch,
+  on/at lunch now, from/off lunch, am/is/'s on/at lunch, a coffee, my lunch time,
+  grab/grabbing some/a? lunch/bite/feed, taking 10/5, ({staff}/me) on/at lunch,
   off/out/going/go for a/my/some feed/bite/breather/sanga/coffee/tea/lunch/food/vape, taking 5,
   my half ($punctuation/hour), lunch run, tea time for me, going to eat,
   (i) (am?) $go for eat/eating/rest, rest pause,
@@ -469,12 +594,20 @@ break: >
   (i) (am/have) (done/finished) with? my? lunch, (off/out) for 10/5, (i) have/take/eat lunch,
   (i) (am?) $go to/for? eat/have/take my? lunch,
   (back/returned) (in?) (the?) (saddle/room?) after lunch, pause my shift/work,
-  during my break/lunch
+  during my break/lunch, going to grab some/a? lunch/bite/feed/coffee,
+  staff/tea/lunch room for my/a? lunch/break/tea/cuppa, was/been on/at lunch, $take 10/5,
+  taking lunch/tea, (i/will/to/{staff}) $take lunch/tea, off the floor for my? lunch/break/tea,
+  my fifteen/twenty/thirty, my tea break, crib, crib break, sit down and a cuppa,
+  meal period/time (for) (me), comfort break, bickie break, morning tea break, afternoon tea break,
+  (i/to) go for tea/coffee
 back: >
   back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty,
   back to/at work/it, back from, $be/$come/got back, back in/with, off (my/the?) (break/lunch),
   $sign/$clock (me/us/myself) back in/on, i am off (my/the?) (break/lunch),
-  back in the saddle/trenches/game/fray, back to the grind/grindstone/chaos, tapping/tagging back in
+  back in the saddle/trenches/game/fray, back to the grind/grindstone/chaos,
+  tapping/tagging back in, no longer (on) (my?) (break/lunch), had (my) (break/lunch/10) ($comma),
+  resumed/resuming/rejoined/rejoining duty/work, back on board/the job, refuelled,
+  back from/after my? (break/lunch), back after, $sign/$clock back in/on (from/after)
 start: $start
 finish: $finish, close, wrap * up
 cover: cover, covering, covered, coverage, relieve, relieving, relief, filling/fill/stepping in
@@ -489,7 +622,11 @@ responsible_person: >
   responsibility, the reins, acting director, big cheese, head honcho, top dog, boss lady/man,
   captain, in command, the keys, steering the ship, head chook, big boss, pic, person in charge,
   day to day charge, rps, manning the fort, wearing the badge/hat, chief, boss, manager on duty,
-  duty manager
+  duty manager, running things/today,
+  supervising/managing/leading/minding the centre/service/shop/place, most senior,
+  (i/we) report/answer to, in the big chair, in the hot seat, has/have charge, in control of,
+  senior person, person in day to day charge, approved provider, go to person, numero uno,
+  head of the centre, commander, skipper, wearing the crown/lanyard, the buck
 take_over: $take * over, takeover, handed/handing/hand * over, handover, stepping up
 step_away: >
   step/pop/duck/nip/nick/slip/sneak/head/run/dash out/off/away,
@@ -498,7 +635,13 @@ step_away: >
   right/okay/good/clear/free/safe to go/leave, duck/pop/nip/run to,
   i go/leave (on/for/now/$punctuation), leave {staff},
   (i) disappear/vanish/escape/bail/scarper/scoot/slip/bolt/split/dip,
-  (i) popped/stepped/ducked/nipped/nicked/slipped/snuck/headed/ran/dashed/went out/off/away
+  (i) popped/stepped/ducked/nipped/nicked/slipped/snuck/headed/ran/dashed/went out/off/away,
+  be spared, get away, shoot through/off/out (for), cope/manage/survive/hold without me,
+  let me have/take/go, (i) grab/get a/some coffee/lunch/bite/cuppa, am i needed, take off for,
+  do without me, sneak a, if i shoot/nick/nip/head/run/disappear/sneak,
+  (me) nipping/popping/ducking/stepping/slipping/nicking/sneaking out/off/away, be released/excused,
+  (i) be off the floor, leave {staff}/her/him/them alone, on her/his own (if),
+  (i) nick/nip/duck/pop (to/out/off), miss me, my absence, me leaving/going, my going/leaving
 
 # Drafts
 message: >
@@ -517,7 +660,11 @@ tell: >
   fill * $relative in, keep * $relative posted/updated, check with, confirm with, reply/respond to,
   get back to, follow up with, touch base with, report to ({child}), share with, relay, convey,
   brief ({child}), clue * $relative in, loop in, holler at, hit up, message back,
-  update ({child}/the/all/his/her) ('s/the/{room}?) ($relative)
+  update ({child}/the/all/his/her) ('s/the/{room}?) ($relative), notified, informed, reminded,
+  advised, be told, contact/ring/call ({child}) ('s) ($relative) (and/to) (say), blast, intimate,
+  enlighten, circulate, announce, put out (a/the) (word/note/message/notice), put the word out,
+  reach out to, tip off, write/draft something for/to, word up, give * a shout out, pass along,
+  send word, get word to, wish ({child}), alert, caution
 all_families: >
   families, parents, mums and dads, all/every/each the/our/my? families/parents/family/parent
 append: >
@@ -561,7 +708,21 @@ injury: >
   barked/skun/gashed/nicked/sliced/grazed/dinged/dented/wrenched/strained/pulled/tweaked/busted/bust/broke/crunched/mashed/thumped/belted/walloped/clobbered/cracked/ripped/tore/torn/pricked/stabbed/scuffed/scraped/bent/popped/crushed/clunked/conked/donked (his/her) (shin/knee/knees/elbow/ankle/wrist/finger/thumb/toe/head/chin/lip/nose/arm/leg/hand/foot/forehead/shoulder/nail),
   a over t, (a/bad/nasty/little/big/small/another) fall, fall down/over/off/from,
   (a/small/deep/little) cut, bee/spider sting/bite, (a/the/on) bee,
-  got/was/been/'s $aggression_verb (by/with/in/on/over/off), knocked/pushed/bowled * over
+  got/was/been/'s $aggression_verb (by/with/in/on/over/off), knocked/pushed/bowled * over,
+  cut/hurt/burnt/burned/scratched himself/herself/themselves, put weight on,
+  landed awkwardly/badly/heavily, abrasion, abrasions, laceration, contusion, sustained, sprain,
+  swelled up, bump on, knock to/on, head knock/bump/injury, paper cut, carpet/rope/friction burn,
+  blood blister, pinch mark, scratch mark/marks,
+  trod/stood/stepped on a nail/bee/bindi/prickle/pin/tack/glass, came/went down hard,
+  hit the deck/ground/floor/dirt/concrete, took a tumble/knock/fall/hit/bump, skidded,
+  slid off/over, went over backwards/sideways, wiped out on, ate it on/off, bit the dust,
+  axed himself/herself, came unstuck, head clash, clash of heads, loose tooth,
+  chipped a/his/her tooth, cut on, cut to, went down (on) (the) (concrete/path/stairs/steps),
+  flew off, thrown off/from, pulled elbow, jammed (his/her),
+  squished/squashed/pinched (his/her) (finger/fingers/thumb/hand/toe),
+  can/could not find ({child}) ($punctuation/anywhere/in/outside), lost ({child}) ($punctuation),
+  ({child}) (has/'s) wandered/run/ran away, ({child}) (was/got) given/fed/served the wrong,
+  ($eat/$drink) the wrong (bottle/milk/formula/lunch/food/meal), $eat/$drink ({child}) ('s)
 illness: >
   vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing,
   puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish,
@@ -571,15 +732,21 @@ illness: >
   pain, ache, headache, earache, burning up, coughing, spots, crook, off colour, green around,
   hurled, upchucked, spewy, power spew, chuck up, gastro, the runs, conjunctivitis, gunky,
   high temp/temperature, lips are blue, puffy, face swelled, swelled, dizzy, nauseous, itchy,
-  tummy ache/pain/bug, under the weather, not himself/herself, short of breath
+  tummy ache/pain/bug, under the weather, not himself/herself, short of breath, puking, puke,
+  barfed, barf, yakked, yacked, chundering, chunder, hurling, dry retching, retching, vommed, vom,
+  sicked up, been ill, running a temp/temperature/fever, shivering, chills, croupy, breathless,
+  swollen lips/face/eyes, broke/broken/come/came out in, blotchy, blotches, anaphylactic shock,
+  febrile, listless, pink eye
 aggression: >
   $aggression_verb, threw, thrown, throw, ran/crashed/rode/bumped/banged into/over,
   stepped/stood/stomped/trod/landed/jumped on, chunk/bite out, swung, sank, slammed, shut,
-  dropped a, tipped, knocked/pushed/bowled * over
+  dropped a, tipped, knocked/pushed/bowled * over, $eat/$drink ({child}) ('s)
 body_part: >
   head, forehead, knee, knees, elbow, lip, lips, chin, nose, eye, eyes, eyebrow, cheek, arm, leg,
   finger, fingers, thumb, toe, hand, hands, wrist, ankle, foot, face, mouth, tooth, teeth, tongue,
-  shin, shoulder, ear, neck, noggin, skin, palm, palms, forearm, hair, thigh, scone
+  shin, shoulder, ear, neck, noggin, skin, palm, palms, forearm, hair, thigh, scone, tummy, chest,
+  hip, heel, toes, gum, gums, jaw, temple, scalp, eyelid, knuckle, knuckles, fingernail, toenail,
+  pinky, legs, arms, feet, elbows, cheeks, ribs, collarbone, bonce
 first_aid: >
   ice, icepack, iced, cold pack/compress/cloth/washer, bandaid, bandage, first aid, ambulance,
   hospital, plaster, saline, triple 0
@@ -592,22 +759,33 @@ ticket: >
   with it about, from/with it (look/to/please/about), someone from it, get it (to/onto/on),
   flag/raise/log it/this with it, with it (that), can/could someone help/fix/sort/look,
   helpdesk request/job/case,
-  report a/an technical/system/software/app/tech fault/problem/issue/error/glitch, needs reporting
+  report a/an technical/system/software/app/tech fault/problem/issue/error/glitch, needs reporting,
+  need/want/get/ask it to (look/fix/check/come), tech, it mob/crowd/person/guy/desk
+report: report, reported, lodge, escalate, flag, raise
 technology: >
   kiosk, ipad, ipads, tablet, app, system, software, screen, printer, wifi, wi fi, internet, login,
   password, portal, website, computer, laptop, page, sync, syncing, upload, uploading, button, pin,
-  pins, qr
+  pins, qr, photos, scanner, camera, touchscreen, network, server, email (is/will/keeps),
+  dashboard (is/will/keeps)
 fault: >
   frozen, freezing, freezes, froze, crash, crashes, crashing, broken, glitch, glitching, glitchy,
   bug, error, errors, playing up, carked it, on the blink/fritz, offline, stuck, slow, blank,
   cactus, kaput, busted, dead, died, keeps, failed, failing, locked out, can not log/login,
-  timing out,
+  timing out, cooked, wobbly, hissy, karked, spat the dummy, packed it in, given up the ghost,
+  stuffed, rooted, buggered, munted, borked, dodgy, acting up, mucking up, not turning/turn on,
+  spinning, lagging, laggy, down again, crapped itself, tantrum, meltdown, issue, problem,
+  double ups, disappeared, (kiosk/system/app/internet/wifi/portal/site/server) $be down,
+  something $be wrong, wrong with, can not get the? (ipad/app/kiosk/tablet/system/printer), jammed,
+  not accepting/charging/charge/connecting/scanning/updating/refreshing/letting,
+  dropped/dropping/drops/cutting out, (is/gone/went) black, unresponsive,
+  kicking/logging/booting me/us out, hangs, hanging, sus, bugging/glitching out,
+  no signal/connection,
   not working/loading/syncing/printing/uploading/saving/showing/responding/opening/sending/work/load/sync/print/upload/open/connect/accept,
-  cooked, wobbly, hissy, karked, spat the dummy, packed it in, given up the ghost, stuffed, rooted,
-  buggered, munted, borked, dodgy, acting up, mucking up, not turning/turn on, spinning, lagging,
-  laggy, down again, crapped itself, tantrum, meltdown, issue, problem, double ups, disappeared,
-  (kiosk/system/app/internet/wifi/portal/site/server) $be down, something $be wrong, wrong with,
-  can not get the? (ipad/app/kiosk/tablet/system/printer)
+  will not work/load/sync/print/upload/open/connect/charge/save/update/scan/start, does nothing,
+  does not work, wrong numbers/data/figures/info, doubling up, duplicating, vanished,
+  wigging/flipping/freaking out, on the frizz, is down, outage, buggy, bricked, chucked a, wonky,
+  haywire, useless, misbehaving, malfunction, malfunctioning, faulty, not functioning,
+  error message, white screen, spinning wheel, times out, logged me out, kicked me out
 
 # Reads
 ratio: >
@@ -619,18 +797,39 @@ ratio: >
   enough of us, enough hands/bodies/people, too many $children_noun,
   ({room}) (room?) over/under/short, within numbers, in numbers, on numbers, our numbers,
   how many more, room for more/another, how many $staff_noun do/does i/we/{room} need,
-  $staff_noun $be? needed/required, at capacity, this/that many $children_noun, on my own
+  $staff_noun $be? needed/required, at capacity, this/that many $children_noun, on my own,
+  room/rooms/anywhere/anyone/{room} $be? over/short/under ($punctuation/now/{date}/at/right),
+  okay/good/right/fine/alright/going/looking/sitting for/on/with $staff_noun,
+  ({room}) for $staff_noun, spare/surplus $staff_noun,
+  take/fit/have another/1/2/any/extra more? $child_noun, room/space for 1/2 more,
+  $children_noun versus/vs/to/and/against $staff_noun, $staff_noun versus/vs/against $children_noun,
+  within the? limit/limits, at/over/near its/their/our/the limit/capacity, at it is limit,
+  need a hand, sufficient/adequate/required $staff_noun,
+  sufficiently/adequately/properly/fully staffed, rooms covered, outnumbered, maxed out,
+  short handed, shorthanded, within the? regs/regulations/rules/law/requirements,
+  (room/rooms/we) in the red/green, right/correct/required/minimum number of $staff_noun,
+  (we/room/rooms/{room}) tight/stretched/thin, how stretched/tight/thin, (room/rooms/{room}) spare,
+  (room/rooms) need/needs help/support/backup/someone, $staff_noun enough, to the limit,
+  (centre/service/site) short/over/under, above board, up to code, by the book, legit, in strife,
+  sweet on/for numbers, good/okay/right on/for numbers, number wise, supervision levels,
+  under the roof, how many $staff_noun short, an educator short, 1 short, down an educator,
+  headroom, wiggle room, too few $staff_noun, within
 numbers: numbers, how many, number of, total
 briefing: >
   briefing, brief, briefings, rundown, run down, outlook, day ahead, look/looking/looks like,
   shaping up, in store, need to know, lay of the land, lowdown,
   morning report/update/overview/summary, game plan, needs/need my? attention/action, what is on,
   up to speed, should know, what have we got on, what is happening, what is the plan/go, tight on,
-  be short/tight/under, goss, gossip, the go (for/{date}), the story (for/{date}),
-  the plan (for/{date}), state of play, sitrep, the scoop, the drill,
-  heads up (for/on) ({date}/the), in for ({date}), walking into, on the cards/agenda,
-  morning/daily brief, the skinny, download on, to action, action items, flagged, red flags,
-  how full/busy, snapshot, dashboard, daily picture, ({date}) got for/in us/me/store
+  goss, gossip, the go (for/{date}), the story (for/{date}), the plan (for/{date}), state of play,
+  sitrep, the scoop, the drill, heads up (for/on) ({date}/the), in for ({date}), walking into,
+  on the cards/agenda, morning/daily brief, the skinny, download on, to action, action items,
+  flagged, red flags, how full/busy, snapshot, dashboard, daily picture,
+  ({date}) got for/in us/me/store, catch/fill me up/in on (the/{date}), prep me, prepare me,
+  clue me in, what is coming up, heading into, (we/i/{room}) be short/tight/under,
+  to be short/tight/under, be worried/aware/across/mindful about/of?, ({date}) looking/shaping,
+  what have we got ({date}), watch out for ({date}), need to be across, start of day, daily huddle,
+  huddle, the haps, lay it on me, forward look, preview, what awaits, headlines, priorities,
+  bring me up to date
 booking: >
   booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments,
   numbers like? for/on/looking (like?) (for?) ({date}), our numbers like? for/on ({date}),
@@ -644,7 +843,10 @@ vacancy: >
   vacant, vacancy, vacancies, unfilled, uncovered, open/empty/spare/unassigned shift/shifts, gap,
   gaps, holes, need/needs/needing filling/covering/cover, to fill, be filled, not filled/covered,
   need any/a? casual/casuals/relief/agency, $staff_noun for all the? shifts,
-  shifts/shift $be? all? covered/filled, staffing/roster gaps/holes/shortfalls
+  shifts/shift $be? all? covered/filled, staffing/roster gaps/holes/shortfalls,
+  shifts/shift that? nobody has/is/have, unclaimed, unstaffed, unallocated, up for grabs,
+  going begging, shifts/shift going/available, without anyone/staff/cover, to be covered, backfill,
+  backfilling, agency needed
 certificate: >
   certificate, certificates, cert, certs, certification, certifications, qualification,
   qualifications, quals, wwcc, wwc, wwccs, blue/ochre card/cards, cpr,
@@ -652,22 +854,30 @@ certificate: >
   lapsing, out of date, renewal, renew, renewing, police check/checks, wwvp,
   paperwork/training/ticket/tickets/checks/cards $be? about? to? running/run out,
   runs/run/running out (soon/this/next),
-  first aid (certificate/certificates/cert/certs/training/expiring/expired/expires/due/current/runs/is/about/or/and)
+  first aid (certificate/certificates/cert/certs/training/expiring/expired/expires/due/current/runs/is/about/or/and),
+  (to) run out
 summary: >
   summary, summaries, summarise, summarize, recap, wrap, wrap up, wrapup, end of the? day, eod,
   daily/day/room report/sheet/log, overview, round up, roundup, some up, day 's report, debrief,
   day sheet, everything logged/recorded, report of/for (my/the/this/{room}/{date}),
   how $be/$have/did the/our/my/{date}/{room} 's? day/morning/afternoon? gone/go/been/going,
   how was the/our day/morning, overall, pan/panned out, shape/shaped up, (the/a) wash up,
-  post mortem, sum up, highlights, run through of
+  post mortem, sum up, highlights, run through of, handover (for/notes/report/sheet),
+  (the) handover, totals, stats, tallies, day in review, at a glance, day at a glance, daily wrap,
+  day report, daily record/records/diary/journal/chart, room diary/journal, tldr, digest, synopsis,
+  run sheet, blow by blow
 attendance: >
   attendance, roll, still to come/arrive, yet to come/arrive, waiting on/for, still here,
   have we got, do we have, we got, do i have, have i got, missing, have/do we/i still got/have,
-  we/i still got/have, still expecting, on the roll, due in ($punctuation/still), due to arrive/come
+  we/i still got/have, still expecting, on the roll, due in ($punctuation/still),
+  due to arrive/come, no shows, (any) no show, absentees, stragglers, latecomers, turnout,
+  $children_noun remaining/left, how many more ($children_noun?) (are?) (expected/coming/due/to),
+  names of the $children_noun
 due: >
   due, overdue, needs, need, needing, next, outstanding, coming up, todo, tasks, task, jobs,
   ready for, waiting for $own, owed a, pending, reapply, reapplying,
-  (left/need/have/is/still) to do, to do list, (is/who) up for
+  (left/need/have/is/still) to do, to do list, (is/who) up for, fallen/falling/running behind,
+  (we/i) behind on/with, (what/any/which) care, care tasks/jobs/routines/list, routines
 health: >
   allergy, allergies, allergic, allergen, allergens, anaphylaxis, anaphylactic, epipen, asthma,
   asthmatic, asthmatics, medical, health, dietary, dietaries, diet, diets, intolerance,
@@ -679,18 +889,26 @@ health: >
   watch/careful with food/eating, food wise
 status: >
   how old, age, birthday, born, dob, date of birth, last, timeline, status, 's day, his/her day,
-  update on, up to, been, doing, so far, tell me about, history, info, details, profile, latest
+  update on, up to, been, doing, so far, tell me about, history, info, details, profile, latest,
+  catch/fill me up/in on ({child}), sleep/nap/bottle/nappy/feed times/history/chart,
+  ({child}) update ($punctuation), the latest, deal with, story with, goss on, lowdown on ({child}),
+  rundown on ({child}), look up ({child})
 roster: >
   roster, rosters, rostered, shift, shifts, schedule, scheduled, timetable, my hours, hours,
   working, work, works, am i on/in/off, i am on, the early/late/open/close, an early, a late,
-  opening, closing, earlies, lates, day/days off, rdo, on open/close, worked, split shift/shifts
+  opening, closing, earlies, lates, day/days off, rdo, on open/close, worked, split shift/shifts,
+  (i) rostered in, (i) due in, where am i, which/what room am i
 team: >
   $staff_noun, on annual/sick/personal? leave, annual/sick leave, sickie, sickies, called in sick,
   full/whole/entire/everyone/complete/centre/master 's? weekly/week? roster/shifts/schedule,
   who is else? on/working/rostered/opening/closing, who else,
   who works/opens/closes/starts/finishes, on duty, on shift, all the? shifts/rosters,
   leave list/calendar, who is off, for their shift/shifts, who is running? late,
-  who have/do we got/have on, which of the girls/ladies/guys, who $be rostered
+  who have/do we got/have on, which of the girls/ladies/guys, who $be rostered,
+  who/staff $be/$have? not? signed/signing on, who ($be/$have) (clocked),
+  who $be? locking/closing/opening up, who $be? finishing/starting, who $be relieving,
+  which grownups, who am i with/on, on the floor with me, staffing list, line up, lineup,
+  who is floating/cooking, staffing roster/schedule/list/sheet
 contact: >
   call, ring, phone, dial, contact, contacts, number, numbers for, mobile, telephone, buzz,
   a bell/tingle, get a? hold of, get in touch, reach, get onto/on to?, emergency,
@@ -698,7 +916,12 @@ contact: >
   allowed to collect/pick, can collect/pick, a hoy/holler/yell/shout, on the horn,
   best way to reach, deets, phone no, contact info/details, fone, (can/may) $relative pick/collect,
   allowed/able/okay/authorised to pick/collect,
-  get me ({child}/his/her) ('s?) ($relative) ($punctuation/now/please)
+  get me ({child}/his/her) ('s?) ($relative) ($punctuation/now/please), pickup/collection list,
+  pick up list, $relative 's? name/names ($punctuation), number for home, no answer,
+  not answering/picking up?, allowed/authorised/able to take * home, put me through, connect me,
+  ($relative) ('s) email/address/details, phone number/numbers, mobiles, landline, cell, cellphone,
+  work number, facetime, get ahold, hold of, track down, ring up/back, bell, on the dog and bone,
+  custody, nominee, nominees
 money: >
   balance, balances, owe, owes, owing, owed, fee, fees, account, accounts, arrears, debt, debts,
   debtors, money, paid, pay, paying, unpaid, payment, payments, bill, bills, invoice, invoices,
@@ -706,7 +929,10 @@ money: >
   cough up, hock, gap fee, dollars, cash, dough, statement,
   up to date (with/on) (their?) (fees/payments), total outstanding/overdue,
   outstanding (across/at/for/amount/amounts), how much $be outstanding/overdue,
-  ($parent) ($be?) (that/who?) ($be?) behind/overdue
+  ($parent) ($be?) (that/who?) ($be?) behind/overdue, amount due/outstanding/overdue, payable,
+  financial, financials, ledger, who $be behind ($punctuation), chase for/up payment/money/fees,
+  late payers, defaulters, in the black, receivables, dues, debtor, direct debit, bounced payment,
+  behind on payments/fees
 how_to: >
   how do/can/would/should/does/could/will i/we/you/one/someone/parents/families/staff/a, how to,
   how i/we can/do/should?, where do/can/would/should i/we/you, where i/we can, where to,
@@ -718,14 +944,20 @@ how_to: >
   how on/the/exactly/in? the? earth/heck/hell/exactly/dickens/world/blazes do/can/would/does i/we/you/1,
   somewhere/anywhere/place to,
   can i/we (change/edit/add/print/export/upload/attach/enrol/create/set/reset/archive/merge/schedule) (a/an/my/the/someone/more/multiple),
-  (in/on) the system/portal/software,
   how $be (fees/bookings/invoices/ratios) (calculated/set/worked),
   supposed to (do/record/log/enter),
   where is the (button/setting/settings/option/page/screen/menu/tab/report/bit/section/form/link),
   what happens (if/when) (i/a/we) (forget/delete/cancel/press/tap/parent/child/undo/void),
-  (a/any/best/quickest/easiest/right/the) way to, explain, the/a process,
-  (how) (am) (i) meant/supposed to, what does (at/a/this/that/it/responsible/rp/breach/non),
-  mean ($punctuation), how are/am you/i/we supposed/meant to, trick to, how would 1
+  (a/any/best/quickest/easiest/right/the) way to, the/a process, (how) (am) (i) meant/supposed to,
+  what does (at/a/this/that/it/responsible/rp/breach/non), mean ($punctuation),
+  how are/am you/i/we supposed/meant to, trick to, how would 1, explain (how/the/to/why/where),
+  stuck trying/on/with (to/adding/how), article, articles, faq,
+  how are/is late? fees/invoices/bookings/absences/timesheets/rosters added/done/made/entered/recorded/handled,
+  where are/is the? reports/records/settings/forms kept/stored/found, where do i start, no idea how,
+  not know how, can not work/figure out, figure out how, can not find where/how,
+  help doc/docs/centre, knowledge base, user guide, step by step, walkthrough, point me to,
+  where abouts, whereabouts do/can/in, what is the method, method to/for/of,
+  how i/we do/make/add/change/put, how can do, how is it done
 help: help
 capability: >
   what can/do you do/help/handle/know, what else can/do you/i, what you can, what i can,
@@ -743,7 +975,11 @@ capability: >
   are you able to ($punctuation/do/help), show me around, give me a/the tour, what have you got,
   what is your job/purpose/deal, whatcha got, what do you actually/even/exactly do,
   what can you actually/even/exactly do, what can/does it do,
-  can this/the assistant/app/thing/bot do/help/handle
+  can this/the assistant/app/thing/bot do/help/handle, about yourself,
+  can you do more/anything/other, what jobs/tasks can you, good at, use you for,
+  your uses/role/skills/limits, what use are you, help me with ($punctuation), repertoire,
+  cheat sheet, what you do, what you are able/for, what can be done, anything else you can,
+  you can handle
 show: >
   show, display, list, view, pull/bring up, look up, give me, get me, open, see,
   i need/want (the/my/{room}/{date}/{centre}/attendance/ratios/ratio/allergies/contacts/balances/bookings/summary/briefing),
@@ -780,11 +1016,15 @@ supplies: >
   last nappy in, bring more/in/some, spare nappies, order, buy, restock,
   (gave/handed/returned) ($relative) (back?) (his/her/the) bottles/bottle/nappies,
   dropped off/in (more/some/a/the/extra) ($thing/nappies/formula/bottles/milk),
-  brought in? (more/some/extra)
+  brought in? (more/some/extra), brought/packed/sent in? (nappies/formula/sunscreen/bottles/wipes),
+  need/needs washing/sterilising/refilling/labelling/restocking,
+  where is/are the spare/new? (sunscreen/nappies/wipes/bottles/formula)
 elsewhere: >
   at home, in the car, overnight, on the weekend, over the weekend, all night,
   before he/she came/arrived, before drop off, dolls, dolly, teddies, blocked, leaking (tap/again),
-  needs cleaning, out of order
+  needs cleaning, out of order, according to $relative, on the way here/in,
+  at (his/her?) ($relative) ('s) (house/place), half the night, during/in the night,
+  (slept) well/badly/poorly/terribly/through (last/{date})
 
 # Scope
 whole_room: >
@@ -806,22 +1046,48 @@ whole_room: >
   every last 1 of them, all $child_noun present, round/around the whole? room, (none) of them,
   (none) of the $children_noun,
   ($have/$be) all (gone/been/had/eaten/fallen/woken/got/done/just/now/finally),
-  all (but/except/bar) ({child})
+  all (but/except/bar) ({child}),
+  the class/group/gang/mob/lot/tribe ($be/$have/$eat/went/slept/rested/woke/got/did),
+  (sunscreened/changed/fed/did/done) the room/class/group/$children_noun/lot, bulk, in bulk,
+  (sunscreen/nappies/nappy/rest/sleep/lunch/tea) (done?) for/on the $children_noun,
+  all {number} ($be/$have/$children_noun/ate/asleep/down/up),
+  all 3/4/5/6/7/8/9/10/11/12 of? them/the/my? ($be/$have/$children_noun/ate/asleep/down/up/awake/{room}),
+  all of? mine, (wet/dry/nappies/sunscreen/asleep/lunch/tea/most/all/on) across the board,
+  every {room}, each of the $children_noun/{room}, for/on/to the class, entire/whole ({room}),
+  group/room/class (nappy/sunscreen/sleep/rest) (entry/record), everyone in/of the room,
+  all of? those here/present, to a child, 1 and all,
+  the room/class/group (slept/rested/woke/napped/got/did/drank/refused/finished/fell/lay/smashed/demolished/used),
+  room 's (nappies/nappy/all/sunscreen/lunch/asleep/down/up/awake),
+  (had/eaten/refused/enjoyed) by all, not 1/a single? $child_noun (ate/touched),
+  not 1 of them (ate/touched), nobody in/from? the/my? {room}/room/here? ate/touched/wanted,
+  nobody would eat/touch, (sunscreen) round/run, all present ($have/$be/ate), all the kids,
+  all my little? people/friends, all the little ($children_noun), all my bubs/babies,
+  whole kit and caboodle, the full set of $children_noun, full house (asleep/down/of),
+  every last $child_noun/1, the entire/whole lot of $children_noun, all of? the troops,
+  all attending/enrolled $children_noun, all $children_noun present, each and every 1/$child_noun,
+  every/each single? $child_noun (in) (the?) ({room}), not 1 of the/my ({room}/$children_noun)
 others: >
   everyone else, the others, the rest of them, the rest of the room/group/$children_noun/{room},
   all the others/rest, the rest ($be/$have/ate/wet/went/did/all/slept)
 my_room: >
   my/this/our own? room/group/class/classroom, in here, into here, my/this lot, my kids/children
 with_me: with me/us, to me/us, over here
-there: there
+there: there, that/same room/group
 except: >
   except, excepting, excluding, exclude, apart/aside from, other than, bar, barring, minus, besides,
   but not, without, save for, skip, skipping, leave/leaving out/off, not including/counting,
   with the exception, untick, take off/out, just not, only not, omit, less, leave/leaving * off/out,
   take * off/out (that/it/this/$punctuation/though/please), take * off the list/card,
   drop ({child}) (from/$punctuation), remove ({child}) (from/$punctuation), do not include/count,
-  not for/on ({child}), scratch ({child}) ($comma), forget/ignore ({child}) ($comma)
-leave_out: missed out, was/were not here/there, sat out, excepted, excluded, aside ($punctuation)
+  not for/on ({child}), scratch ({child}) ($comma), forget/ignore ({child}) ($comma),
+  leaving/leave/setting/putting aside, save ({child}), outside of, with the exclusion,
+  all bar/but ({child}), sans, ex ({child}), exempt, exempting, omitting, discounting,
+  ignoring ({child}), not counting, short of ({child}), missed ({child}),
+  could not get/catch ({child}), did not do/get to? ({child}), excl, exc, w o,
+  swap/switch/replace/change ({child}) (for/with/to) ({child}), drop ({child}) ($punctuation)
+leave_out: >
+  missed out, was/were not here/there, sat out, excepted, excluded, aside ($punctuation),
+  was/is/being the only? exception, were/are the exceptions, left out, not included
 
 # Grammar
 negator: >
@@ -830,7 +1096,8 @@ negator: >
   no longer, thought ({child}/he/she/it), smelt/smelled/looked (dirty/soiled/wet/like),
   forgot to (put/apply/do/give/change/feed/wake/check) (the/his/her/{child}?) ('s/a/his/her?) (sunscreen/nappy/bottle/headcount/$punctuation),
   no luck (getting/with/putting), nowhere near, far from, hold/holding/held off, decided against,
-  no chance of, no sign of, out of time to, no time to/for
+  no chance of, no sign of, out of time to, no time to/for, showing as, shows as,
+  not yet (been/had/gone), hardly ever, neither (slept/napped)
 not_yet: >
   yet, not yet, got/was/is/been cancelled/postponed/delayed, been pushed/put back,
   (move/break/visit/pickup/{room}) is off, fell through
@@ -856,14 +1123,24 @@ future: >
   could do with, could/would have (been),
   leave/let ({child}/him/her/them) (asleep/sleep/sleeping/rest/be),
   getting ({child}/the/his/her) ('s?) (bottle/lunch/bed/bottles) (ready),
-  next (bottle/nappy/sleep/feed/change/nap/check)
+  next (bottle/nappy/sleep/feed/change/nap/check),
+  ($relative) (is/'s/are) picking/collecting/getting/taking * up? ({date}/this/later/at/early),
+  ($relative) wants/wanted/prefers (him/her/them/{child}/us),
+  nearly/almost home/lunch/nap/sleep/rest/break time, about time, gearing/getting up to, fixing to,
+  keen to, aiming to, expected to/at/in, scheduled to/for, booked to, set to, in the process of,
+  got to (change/do/put/give/feed/wake/get/make/take/check),
+  have to (change/do/put/give/feed/wake/get/make/take/check),
+  (i/we) need to (change/put/give/feed/wake)
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
   in about? {duration}, after this, next week/month/year/term, in {number}/5/10 ($punctuation),
   any minute/second/moment, in the next,
   (goes/leaves/starts/finishes/comes/arrives/wakes/moves) (home/down/up/in?) at ({time}),
   (i) (finish/start/leave) at ({time}) ($punctuation/{date}),
-  (break/pickup/bottle/nap/lunch) is at ({time}), ({date}) ({child}) starts/moves/goes
+  (break/pickup/bottle/nap/lunch) is at ({time}), ({date}) ({child}) starts/moves/goes,
+  once ({child}/everyone/he/she/they/we/i/the),
+  when ({child}/he/she/they/everyone) (wakes/wake/gets/get/is/'s/are/comes/arrives/goes/finishes/leaves),
+  as soon as ({child}/he/she/they/everyone/i/we)
 polite: >
   can/could/would/will you,
   can/could we/i (please?) (get/log/record/have/sign/put/add/mark/do/send/raise/undo/start/delete/remove) (a/an/the/that/{child}),
@@ -880,11 +1157,14 @@ exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
   ({child}) ($comma?) who, did/do all (the/their/my/of),
   when (i/he/she/we/they/{child}) (woke/checked/changed/arrived/got/came/was/were/went/did/left/put/took/had/gave/looked/tried/finished),
-  (you) (know) what, (that/which) (is) what/why/how/when, (guess/look) who/what
+  (you) (know) what, (that/which) (is) what/why/how/when, (guess/look) who/what,
+  (undo/delete/remove/cancel/void/erase/scrap/reverse/back/off/of) what,
+  when ({child}/he/she/they/everyone) (wakes/wake/gets/get/is/'s/are/comes/arrives/goes/finishes/leaves)
 question_tag: >
   or not, or not yet, is that okay/alright/fine/right, yes or no, or what, or no, do you know,
   okay/alright/right for me to, okay/alright if i, you reckon/think i/we can/could, any chance,
-  wise ($punctuation)
+  wise ($punctuation), is now a/the/okay/good, any hope/way/danger/possibility of/i, since when,
+  what time ($punctuation), how much/many ($punctuation), when/where ($punctuation), or is that
 indirect_question: >
   tell/show me if/whether/when/who/what/how/which,
   check/see/know/wondering/wonder if/whether/when/who/what/how, whether, find out,
@@ -894,7 +1174,7 @@ indirect_question: >
   wants/wanting/wanted/like to know, asking/asked/asks if/whether/how/what/when,
   confirm/verify/check that/whether/if/who, double check, make sure ({child}),
   what/how about (the/their/his/her/any?) (bottles/bottle/nappies/nappy/sleep/sleeps/sunscreen/lunch/meals),
-  asking/asked about
+  asking/asked about, whatever/whoever/whichever
 correction: >
   actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction,
   wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on,
@@ -902,12 +1182,15 @@ correction: >
   misspoke, got that wrong, i lie, i mean ($punctuation),
   scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left), misread, misheard,
   miscounted, read it/that wrong, got it wrong, mixed * up, scratch ({child}) ($comma),
-  forget/ignore ({child}) ($comma), more like
+  forget/ignore ({child}) ($comma), more like, i said, on closer inspection/look, closer to,
+  on second thought/thoughts/look, read the bottle/clock/time wrong
 meant: meant, i mean, instead, should $have? be/been
 same: >
   same, too, also, as well, aswell, ditto, likewise, add, plus, include, do not forget,
   forgot {child}, repeat,
-  so did/is/has/was/does/are/have ({child}) ($punctuation/and/at/too/as/{time}/{child}/now)
+  so did/is/has/was/does/are/have ({child}) ($punctuation/and/at/too/as/{time}/{child}/now), copy,
+  as did/has/is/was ({child}), joined him/her/them, going/went/came with him/her/them,
+  followed suit, right/just/close behind him/her/them, not far behind
 same_time: same time
 another: another, again, second, more, extra, a further
 afterwards: >
@@ -918,7 +1201,6 @@ evening: this evening/afternoon, in the evening/afternoon
 # Phrases whose words would otherwise be read as an event.
 background: >
   after/before/during/since/until/for/through/over/despite $own? morning/afternoon? nap/rest/sleep/quiet/group/mat/story time,
-  after/before/during/since/until $own? morning/afternoon tea,
   after/before/during $own? nappy change,
   after/before he/she/they $have? ate/woke/left/slept/arrived/went/goes/wakes/leaves,
   with $own bottle/dummy/milk, sleeping bag, drink/water bottle, refused/left the rest,
@@ -930,7 +1212,6 @@ background: >
   emergency roll, given/gave/give/giving up, hit us/me,
   cleaned/clean/tidied/tidy/washed/wash/packed/pack/lined/line/cheered/rugged/dressed/topped/stood/stand/sat/sit/catching/hurry/hop/grown/growing/held/fed/worked/keep/filled/backed/warmed/mixed/used up,
   up (his/her/the) (back/front), right/straight away,
-  put/packed/pack/ran/running/walked/snoring/chatting/playing/munching away,
   sat/sit/sits/calm/calmed/hop/wiped/slow/bucketing/pouring/pissing down, fell in love,
   left (his/her/the) (hat/bag/jumper/shoes/teddy/dummy/gate/door),
   (his/her/the) left (arm/leg/knee/hand/eye/elbow/cheek/foot/ear/wrist/ankle/side),
@@ -957,16 +1238,44 @@ background: >
   most of the ($children_noun), went/go/goes/going down (well/a/nicely/easily/badly/like),
   (plate/bowl) came back, changed (his/her/my) mind,
   missed (my/his/her/the/{child}?) ('s?) ($clock/$sign/logging/recording), split shift/shifts,
-  (after/at/before/during) drop off, (after/at/before/during) pick up,
-  (after/at/before/during) pickup, a over t, nappy rash/bag/bin,
-  after/before/since/until/following $own? break,
-  after/before/during/since/until/following $own? lunch/breakfast/bottle/nap/sleep/rest/feed/snack/change/milk/lunchtime/meal/tea/eating,
-  permission slip, scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left),
+  a over t, nappy rash/bag/bin, permission slip,
+  scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left),
   (walked/ran/stepped/got/came) in front, walked/ran/stepped/got/came in front,
-  after/before $own? sunscreen, (threw/spilled/dropped/spilt/wore/tipped) most/half/all of?,
+  (threw/spilled/dropped/spilt/wore/tipped) most/half/all of?,
   accidentally ($aggression_verb) ({child}/over/by/him/her/his),
-  due to (a/the/his/her/being/illness), finished/drank/ate/had off? the rest, blood sugar,
-  (ate/stole/forgot/dropped) my lunch
+  due to (a/the/his/her/being/illness), blood sugar, (ate/stole/forgot/dropped) my lunch,
+  (at) drop off, (at) pick up, (at) pickup/dropoff,
+  halfway/half/partway/midway/part way? through $own? lunch/breakfast/bottle/meal/feed/story/nap/sleep,
+  in the middle of $own? lunch/breakfast/bottle/meal/feed/story, over/into $own lunch/bottle,
+  like it was nothing,
+  a little/bit of? help/encouragement/coaxing/mess/fuss/cry/cuddle/grizzle/water/persuasion/prompting,
+  some help/encouragement/coaxing/water/tears/cream, did not take long,
+  (up/down/on) ({child}) 's back, to help with/out,
+  ({room}) for lunch/numbers/ratio/ratios/sleep/rest/breakfast, ({room}) for morning/afternoon tea,
+  ({room}) for a/his/her nap/sleep/rest/play/visit, toilet/potty training/trained,
+  (book/song/story/talking/talked/sang) about sleeping/sleep/food/poo/lunch,
+  spilled/spilt/knocked/tipped over? the/his/her/some milk/bottle/formula, (wet) in water play,
+  water/messy play,
+  fed/feeding/feed the chickens/chooks/fish/worms/rabbit/guinea/birds/doll/dolls/turtle,
+  knocked/pushed/kicked over/down the/a/his/her $thing,
+  ratio/ratios/numbers are/is fine/good/okay (so), (here/arrived/in) for vacation care,
+  put/packed/pack/ran/running/walked/chatting/playing away,
+  (snoring/snoozing/sleeping/munching/dreaming) away, ({number}/{amount}) all up, in total,
+  last name, (be) under ({child}), over at ({centre}/{room}),
+  threw/chucked/tipped/spat/spilled/spilt/dropped/wore/binned/saved/gave/fed out/away? the rest,
+  spat/spit/sicked/brought/posseted a? bit/little/some/it up,
+  a/an late/early (nap/catnap/sleep/lunch/bottle/snooze/feed/pickup/start/arrival/drop/rest/kip/break),
+  in/on/into the system/app/computer/ipad ($punctuation/please/for/now), 1 by 1, 1 at a time,
+  {duration} away, (ratio/ratios/roster/shifts/balance/attendance) look/looking/looks like,
+  finished/drank off? the rest, had the rest, barely/hardly ({amount}/{number}),
+  (i/$relative/they) never ($clock/$sign), ($relative/they) did not ($sign), (i) did not ($clock),
+  nobody ($sign), is/'s/are/am after, with all his/her/the/their,
+  uv is/of/at/index {number}/3/4/5/6/7/8/9/10/11/12, ({number}/{amount}) down the hatch,
+  head hit the mat/pillow/bed, checked his/her/their id/licence, lunch was/is late/early/running,
+  all by himself/herself, all on his/her own, first/last 1 (in/out/to/here/down/up),
+  (his/her/'s) face/arms/legs/neck/ears/nose/cheeks (and/$comma) (arms/legs/neck/ears/face/nose/hands),
+  bright and early, (is/'s/are) going out (with/to/for), went back (and/for), safe and sound,
+  spoke too soon
 
 # Conversation. The classifier ignores an aside.
 pleasantry: >
@@ -997,7 +1306,9 @@ aside: >
   {staff} told/tells me, {staff} said/says/reckons,
   looks/seems like ({child}/he/she/we/everyone/it/they), turns out, pretty sure, apparently,
   i believe/guess/suppose, that would be great/good/lovely/awesome, for the record, hope this works,
-  not the other 1
+  not the other 1, what is his/her name/face, whatshisname, whatshername,
+  what do you call him/her/it, let me think/see/check/look, where was i, how do i say,
+  you know what, what was it, what else ($punctuation), bear with me, sorry love/darling/mate
 emergency_service: ambulance, triple 0/zero/o/oh, (call/ring/dial/phone) 0, the police, fire brigade
 mishap: >
   fall, falls, trip, slip, stack, bump, bang, knock, knocked, hit, cut, wound, bee, spider, mozzie,

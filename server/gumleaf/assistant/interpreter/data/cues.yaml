@@ -14,7 +14,8 @@ until_now: until/to just? now
 farewell: >
   see/catch you/everyone, back ({date}), back on ({date}), until ({date}),
   not be back/in ({date}/until/on)
-in_nappy: in (his/her/the/their?) (nappy/pull/pullup)
+in_nappy: >
+  in (his/her/the/their?) (nappy/pull/pullup), through (his/her/the/their?) (nappy/pull/pullup)
 half_bottle: >
   ({amount}) ($comma?) (about/so/only?) half (of?) (his/her/the/a) (bottle),
   half (of?) (his/her/the/a) (bottle) ($comma?) (about/so/only?) ({amount})
@@ -27,3 +28,13 @@ addressee: >
   ({child}/his/her/their/{room}) ('s?) $relative (that/saying/about/re/regarding/how),
   (to) ({child}) ('s?) $relative ($punctuation/she/he/we)
 echo: so did/is/has/was/does/are/have {child} ($punctuation/and/at/too/as/{time}/{child}/now)
+nearly: >
+  nearly, almost, practically, virtually, just about, pretty much, close to,
+  except/apart/besides/bar/minus for/from? the/a/1/2/his/her/some, other than the/a
+uneaten: >
+  left/leave/leaving/threw/spilled/spilt/dropped/wasted/binned about/around/nearly/almost? (all/most/half/everything),
+  left/threw (the) (lot/whole/entire),
+  (all/most/half) (of?) (it/{child}/his/her?) ('s?) ($meal_noun?) went/ended/landed up? on/in the floor/bin,
+  (all/most/half) (of?) (it?) on/in the floor/bin
+trial: try, tried, tries, attempt, attempted, sat, sit, a go
+conditional: if (i)

@@ -1,46 +1,44 @@
-# What a clause must contain before the classifier may give it a label. Commas separate
-# alternatives. Within one, every fact is required, and `-fact` must be absent. An alternative
-# that begins with `never` rules the label out, and one that begins with `weak` counts only when
-# the classifier is confident. A fact is a concept, an entity placeholder,
-# `target` (a child, pronoun or room), the mood of any word (`is_question`), or `anything`.
+# The strong evidence for each label. Without any, a clause gets the label only when it closely
+# resembles the label's examples. Commas separate alternatives. Within one, every fact is required,
+# and `-fact` must be absent. An alternative that begins with `never` rules the label out.
+# A fact is a concept, an entity placeholder, `target` (a child, pronoun or room), the mood of any
+# word (`is_question`), or `anything`.
 
-every child record: never undo entry, never cancel entry, never how_to, never incident
+every child record: >
+  never undo entry, never cancel entry, never how_to, never incident, never technology fault,
+  never technology -target -log
 sign_in_child: >
   sign_in target, arrive target, clock_in {child}, sign_in child_noun, never {staff} -{child},
-  never first_person {room} -{child} -whole_room, never portion_none, weak arrive {time},
-  weak here {child}, weak here whole_room, weak in {child} -{room} -cot,
-  weak in child_pronoun {time}, weak came target
+  never first_person {room} -{child} -whole_room, never portion_none, came {child}
 sign_out_child: >
   sign_out target, depart target, collect target, collect relative, clock_out {child},
   out child_pronoun {time}, never {staff} -{child}, never first_person {room} -{child} -whole_room,
-  never {amount}, never portion_none, weak depart {time}, collect {time}, weak out {child},
-  out {child} {time}, sign_out child_noun, weak gone target, gone target relative -illness -injury
+  never {amount}, never portion_none, collect {time}, out {child} {time}, sign_out child_noun,
+  gone target relative -illness -injury
 move_child: >
   {child} {room}, child_pronoun {room} -{staff}, whole_room {room} move,
   move {room} -first_person -{staff}, move child_noun, move my_room {room}, never portion_none,
-  weak move {child}, weak {child} with_me, weak {child} my_room, never injury
+  never injury
 mark_child_absent: >
-  absent {child}, absent child_pronoun -{staff}, absent child_noun log, weak away target,
-  weak absent -{staff} -first_person
+  absent {child}, absent child_pronoun -{staff}, absent child_noun log, never first_person -target
 record_child_return: return {child}, return child_pronoun -{staff}, never {room}
 record_nappy: >
-  nappy, change whole_room, wet, soiled, dry, wet_and_soiled target, never toilet -nappy -change,
+  nappy, change whole_room, wet_and_soiled target, never toilet -nappy -change,
   never toilet_accident -nappy, never supplies -wet -soiled -{amount} -change,
-  never portion_none -nothing, weak change target -{room}
+  never portion_none -nothing, wet target, soiled target, dry target, wet change, soiled change
 record_toilet: >
   toilet, toilet_accident, accident target, never portion_none -nothing,
   never first_person -target -log -polite, never in_nappy
 start_sleep: >
   sleep_start, sleep {time}, sleep {number}, sleep {duration}, sleep start, sleep log, sleep now,
-  sleep entry, slept {time}, slept {duration}, slept {number}, slept whole_room, weak sleep {child},
-  weak slept {child}, weak cot {child}, weak out {child} -sign_out, weak sleep whole_room,
-  never unchanged -{time} -{duration}, never portion_none, weak down target, weak down {time},
-  weak cot out, down target cot, down target sleep, never first_person -target -log -polite
+  sleep entry, slept {time}, slept {duration}, slept {number}, slept whole_room,
+  never unchanged -{time} -{duration}, never portion_none, down target cot, down target sleep,
+  never first_person -target -log -polite, slept child_pronoun, down child_pronoun
 end_sleep: >
   wake, finish sleep, finish sleep_start, never portion_none, never relative -wake -finish -{time},
-  weak up target, weak up {time}, up target sleep, up target slept, up target cot, sleep lasted,
-  never {amount}, never first_person -target -log -polite
-record_rest: rest, never portion_none, never first_person -target -log -polite
+  up target sleep, up target slept, up target cot, sleep lasted, never {amount},
+  never first_person -target -log -polite, back sleep target, up {duration} target
+record_rest: rest, never portion_none, never first_person -target -log -polite, quiet cot target
 record_sleep_check: >
   sleep_check, check cot, check breathing, check sleep_start, check sleep, check unchanged,
   breathing cot, breathing unchanged, breathing whole_room, breathing sleep_start, check finish,
@@ -52,50 +50,51 @@ record_meal: >
 record_bottle: >
   bottle, {amount}, drink, {number} child_pronoun, never medication -bottle,
   never medication {amount} -drink, never temperature -bottle, never other_drink -bottle,
-  never supplies -wet -soiled -{amount} -change, weak {number} {child}, {number} target implied_all,
-  {number} target offer, {number} target portion_all, eat {number},
-  never medication -drink -{amount}, never dose -bottle -drink
+  never supplies -wet -soiled -{amount} -change, {number} target implied_all, {number} target offer,
+  {number} target portion_all, eat {number}, never medication -drink -{amount},
+  never dose -bottle -drink
 record_sunscreen: sunscreen, never supplies -wet -soiled -{amount} -change, never portion_none
 record_headcount: headcount
 void_record: >
   undo, cancel entry, cancel {child}, mistake entry, cancel nappy, cancel bottle, cancel sleep,
-  cancel sunscreen
+  cancel sunscreen, mistake sign_in, mistake sign_out, mistake clock_in, mistake clock_out
 update_record: edit, change {time}, change {amount}, change {number}, change entry, change {child}
 sign_in_staff: >
-  clock_in, sign_in, arrive first_person, arrive {staff}, start {staff},
-  arrive now -target -relative, never {child}, never deferred, never is_future -now -polite -{time},
-  weak here first_person, weak in first_person, weak start {room}, weak start {time} -target,
-  weak came first_person
+  clock_in, arrive first_person, arrive {staff}, start {staff}, arrive now -target -relative,
+  never {child}, never deferred, never is_future -now -polite -{time},
+  never technology -first_person -{staff}, never sleep, never show, sign_in first_person,
+  sign_in {staff}, never child_pronoun -clock_in -sign_in -first_person -{staff},
+  start first_person {time}
 sign_out_staff: >
-  clock_out, sign_out, depart first_person, depart -target -relative, depart {staff},
-  finish {staff}, never {child}, never deferred, never is_future -now -polite,
-  weak gone first_person, weak gone {staff}, weak gone now -target, weak finish first_person
+  clock_out, depart first_person, depart {staff}, finish {staff}, never {child}, never deferred,
+  never is_future -now -polite, never technology -first_person -{staff}, never sleep, never show,
+  never conditional -polite, sign_out first_person, sign_out {staff},
+  never child_pronoun -clock_out -sign_out -first_person -{staff}
 start_break: >
   break, step_away lunch, lunch start, never {child}, never deferred -back,
-  never is_future -now -polite, never portion_none, weak lunch first_person
+  never is_future -now -polite, never portion_none, never conditional -polite
 end_break: >
   break back, break finish, lunch finish first_person, back {staff}, break up, never {child},
-  never deferred, never is_future -now -polite, weak back first_person, weak back -target,
-  never responsible_person
+  never deferred, never is_future -now -polite, never responsible_person,
+  never child_pronoun -break -lunch -first_person -{staff}
 move_staff: >
   {room} first_person, {room} {staff}, {room} move, {room} cover, {room} now, {room} switch,
-  non_contact, move first_person, never {child}, never deferred, never is_future -now -polite,
-  weak {room}, never whole_room move -cover
+  move first_person, never {child}, never deferred, never is_future -now -polite,
+  never whole_room move -cover, never summary, never conditional -polite, never clock_in,
+  never arrive -move -{staff}, first_person there same, non_contact first_person,
+  non_contact {staff}, non_contact move, non_contact now, never there -first_person -{staff}
 set_responsible_person: responsible_person, never deferred
 create_message_draft: >
   message, tell relative, tell {child}, tell all_families, tell {room}, tell child_pronoun,
-  tell whole_room, addressee -is_question -contact
+  tell whole_room, addressee -is_question -contact, all_families {room}
 create_incident_draft: >
-  incident, injury target, illness target, weak injury, weak illness, injury body_part,
-  mishap body_part, mishap first_aid, mishap aggression {child}, weak mishap target,
-  body_part first_aid, accident body_part, weak body_part {child}, weak aggression {child},
-  aggression body_part, weak first_aid {child}, never collect -injury -illness -incident,
-  never addressee tell -incident -injury, never mistake -injury -illness -incident -body_part
-create_ticket: ticket, technology fault
+  incident, injury target, illness target, injury body_part, mishap body_part, mishap first_aid,
+  mishap aggression {child}, body_part first_aid, accident body_part, aggression body_part,
+  never collect -injury -illness -incident, never addressee tell -incident -injury,
+  never mistake -injury -illness -incident -body_part, aggression {child}, mishap {child}
+create_ticket: ticket, technology fault, fault log, fault report, technology report
 
-get_ratios: >
-  ratio, numbers, team {room}, cover {room}, weak {room} briefing, never how_to,
-  never {child} -ratio, weak {centre} is_question
+get_ratios: ratio, numbers, team {room}, cover {room}, never how_to, never {child} -ratio
 check_break_coverage: >
   break is_question, step_away, lunch first_person is_question, toilet first_person is_question,
   cover first_person, break cover, break ratio, break check, break confirm, never {child},
@@ -103,11 +102,12 @@ check_break_coverage: >
 get_responsible_person: responsible_person, never first_person -is_question -show -tell -check
 get_briefing: >
   briefing, booking, forecast, vacancy, certificate, ratio is_future, ratio evening, summary,
-  ratio deferred, ratio {time}, ratio future, weak {date} is_question, never how_to,
-  never {child} -booking, weak first_aid, never emergency_service
+  ratio deferred, ratio {time}, ratio future, never how_to, never {child} -booking,
+  never emergency_service, is_question {date}
 get_room_summary: >
   summary, {room} is_question, my_room is_question, briefing {room}, briefing my_room,
-  {room} status, entry {room}, never {child}, never how_to
+  {room} status, entry {room}, never {child}, never how_to, show {room}, my_room status,
+  show my_room
 get_attendance: >
   attendance, numbers, question_word child_noun, child_noun here, is_question whole_room,
   is_question arrive, is_question depart, is_question collect, is_question absent,
@@ -119,7 +119,7 @@ get_attendance: >
   never certificate, never vacancy, never ratio, never summary, never forecast, never roster,
   never booking -arrive -here -negator -unchanged, is_question gone, is_question came,
   child_noun gone, is_question away, never exclamation who -is_question, never how_to,
-  headcount is_question
+  headcount is_question, is_question {room}, is_question my_room, who there
 get_due_care_tasks: >
   due, is_question sleep_start, is_question unchanged, is_question nappy, is_question bottle,
   is_question sunscreen, is_question sleep_check, is_question sleep, is_question change,
@@ -127,41 +127,39 @@ get_due_care_tasks: >
   child_noun sleep_start, child_noun unchanged, cot -target, who sleep_start, never {child},
   never responsible_person, never money, never certificate, never vacancy, never ratio,
   never summary, never forecast, never health, never roster, never exclamation who -is_question,
-  never how_to
+  never how_to, never child_pronoun -they -who
 get_child_status: >
   {child} is_question, {child} status, {child} summary, {child} health, {child} briefing,
   {child} entry, child_pronoun health, {child} show, never money, child_pronoun is_question -they,
-  child_pronoun status -they, weak child_pronoun is_question, never {staff} -{child},
-  never exclamation who -is_question, never collect polite
+  child_pronoun status -they, never {staff} -{child}, never exclamation who -is_question,
+  never collect polite, never -{child} -child_pronoun
 get_health_alerts: >
   health, medication is_question, never {child}, never child_pronoun -they -who, never certificate,
   never exclamation who -is_question, never how_to
 get_roster: >
   roster, never {child}, never {staff} -first_person, never responsible_person, never money,
-  never certificate, never vacancy, never ratio, never forecast, weak first_person is_question,
-  first_person is_question {date}, first_person is_question start, first_person is_question finish,
+  never certificate, never vacancy, never ratio, never forecast, first_person is_question {date},
+  first_person is_question start, first_person is_question finish,
   first_person is_question clock_out, first_person is_question clock_in,
   first_person is_question deferred, never how_to -{date},
   never log first_person -is_question -show, never health
 get_team: >
   team, {staff}, roster, who clock_in, who clock_out, who break, who lunch, who non_contact,
-  is_question clock_in, never {child}, break is_question -first_person, weak who,
-  never responsible_person, never money, never certificate, never vacancy, never ratio,
-  never summary, never forecast, never exclamation who -is_question, never step_away, never how_to,
-  never log first_person -is_question -show, never health
+  is_question clock_in, never {child}, break is_question -first_person, never responsible_person,
+  never money, never certificate, never vacancy, never ratio, never summary, never forecast,
+  never exclamation who -is_question, never step_away, never how_to,
+  never log first_person -is_question -show, never health, who {time}, who start, who finish
 get_contacts: >
-  contact, who relative, who collect {child}, who collect child_pronoun, weak collect is_question,
+  contact, who relative, who collect {child}, who collect child_pronoun,
   never exclamation who -is_question, collect is_question {child}, never emergency_service,
-  never responsible_person
+  never responsible_person, numbers relative
 get_balance: money, due all_families, never how_to
-search_help: >
-  how_to, help, weak is_question technology, weak is_question first_person -{child},
-  weak is_question all_families
+search_help: how_to, help, is_question technology
 list_capabilities: capability, help, never fault
 switch_centre: >
-  {centre}, all_centres, other_centre, switch centre, weak switch
+  {centre}, all_centres, other_centre, switch centre
 
-cancel: cancel, weak correction, never entry mistake
+cancel: cancel, never entry
 confirm: confirm
 medication: medication, dose
 temperature: temperature

@@ -11,5 +11,4 @@ accept: except
 expect: except
 launch: lunch
 hear: here
-their: there
 there: their

@@ -20,3 +20,8 @@ v: vee
 x: ex
 z: zee
 are: ar
+re: ree
+me: mee
+he: hee
+be: bee
+who: hoo

@@ -71,8 +71,11 @@ everyone 's: everyones, everybodys
 anyone: anybody, any one/body, any 1
 anyone 's: anyones
 someone: somebody, some one
-nobody: noone
-and: n, $and_symbol, aand, aaand, aaaand, adn, nad
+nobody: noone, no one/body
+and: >
+  n, $and_symbol, aand, aaand, aaaand, adn, nad, ({child}) as well as ({child}),
+  along/together with ({child}), followed by ({child}), closely followed by ({child}),
+  alongside ({child})
 at: $at_symbol
 you: u, ya, yas, youse, ewe
 your: ur
@@ -114,15 +117,19 @@ nappy: >
   nappie, diaper, napi, nap e/pee/he, nappi, napkin,
   (wet/dirty/soiled/dry/pooey) happy/nanny/mappy/nippy/snappy
 nappies: diapers, nappys, nappy 's done
-wet: whet, (a) wait/weight/vet/what/web/red/white (nappy), went/set/wait/vet/wed (nappy/nappies)
+wet: >
+  whet, (a) wait/weight/vet/what/web/red/white (nappy), went/set/wait/vet/wed (nappy/nappies),
+  wait/weight/vet/west/white (nappy)
 wet and soiled: w $slash s, ws, w $and_symbol s, wet and sold/spoiled/soil, wet in/an soiled
-soiled: spoiled, spoilt, soil, soyled, soild, oiled
+soiled: >
+  spoiled, spoilt, soil, soyled, soild, oiled, soy old/oiled/yield, soil d/the (nappy), sore old
 soiled nappy: sold/solid/boiled nappy
 poo: >
   pooh, poop, pu, poos, poops, poohs, $poo_symbol, (a/and) pool/pew/boo ($punctuation/on/in/at/and)
 wee: >
   wii, whee, oui, wees, pee, pees, pea, weewee, (a/big/little) we,
-  (just/only/{child}) we ($punctuation/on/in/accident), we (on) (the) (toilet/potty/loo)
+  (just/only/{child}) we ($punctuation/on/in/accident), we (on) (the) (toilet/potty/loo),
+  (a) week/way (on/in) (the) (toilet/potty/loo)
 did a wee: did/done a we
 wee and poo: we and/n a? poo/pooh/poop
 poo and wee: poo/pooh and a? we
@@ -145,15 +152,17 @@ due: >
 ring: wring
 week: weak, wk
 mat: matt
-ratio: ray show/shio/sheo, ratio 's, ray she owe/oh/o
-ratios: ray shows/shios, radios, racios
+ratio: >
+  ray show/shio/sheo, ratio 's, ray she owe/oh/o, horatio, race show, ray shoe,
+  (within/meeting/under/over/keeping/holding/still) one/1 to/in four/4/five/5/ten/10/eleven/11/fifteen/15
+ratios: ray shows/shios, radios, racios, ray/race shoes/shows, rations
 roster: rooster, rosta, rota
 headcount: >
   head count/counts, headcounts, hc, head counted, had count, head cant/can't/account, head cow
 sunscreen: >
   sun/son screen/cream/block/scream/lotion/screens, suncream, sunblock, sunscream, sunscreens,
   $sunscreen_symbol
-asleep: $sleep_symbol, ({child}) a sleep
+asleep: $sleep_symbol, ({child}) a sleep, (fell/is/fast/'s/fallen/still) a slip/sheep/leap/sweep
 is asleep: is a sleep
 "'s asleep": >
   's a sleep
@@ -162,7 +171,7 @@ all asleep: all/both a sleep
 fell asleep: fell/fallen/fall/feel/felt a sleep, feel/felt asleep
 still asleep: still a sleep
 fast asleep: fast/sound a sleep
-awake: a wake
+awake: a wake, ('s/is/now) a week/weak ($punctuation/from/now/at/and)
 woke up: wokeup, work up
 bottle: bot bot, botty, bottie, btl, bott, $bottle_symbol, (a/his/her) battle/model/bottel
 helpdesk: help desk
@@ -186,7 +195,7 @@ what have: what've
 what are: what're
 who did: who'd
 where did: where'd
-weed: wee'd, pee'd
+weed: wee'd, pee'd, we'd (on/in/himself/herself)
 pooed: poo'd, pood, poohed
 how have: how've
 it will: it'll
@@ -200,7 +209,7 @@ end my break: end my brake, and my break (i)
 undo that: undue that, and do that, un do that
 potty: (on/in/used) (the) party/patty/potti
 briefing: (morning/daily) breathing/briefly/breeding/beefing
-owe: (family/parents/they/mum/dad) oh/o
+owe: (family/parents/they/mum/dad) oh/o, (family/parents/they) own
 owes: (who/family) ohs/os/oze
 leave: (on) leaf/leaves
 call: cool ({child}), coal ({child}), cole ({child})
@@ -228,7 +237,7 @@ see you: seeya, cya, seeyas, seeyou, c u/ya, catchya, cu
 going on: brb
 two: >
   (at/until/since/by/about/around/past) to/too ($minute_word/$punctuation),
-  to/too (hundred/ounces/oclock/hours)
+  to/too (hundred/ounces/oclock/hours), (number) to/too ($punctuation/in/on/for/nappy)
 four: >
   (at/until/since/by/past) for/fore ($minute_word/$punctuation),
   (had/drank/took/about) for (hundred/ounces/oz)
@@ -268,7 +277,32 @@ for: >
 to: >
   (me/switch/go/going/went/move/moved/gone) ({child}?) 2 ({room}/{centre}/sleep/lunch/the/bed),
   (me/switch/go/going/went/move/moved/gone/over/back/off/{child}/message/need/want/how/change/swap/quarter) two ({room}/{centre}/sleep/lunch/the/bed/all/{child}/$command),
-  (one/nine/eleven/twelve/thirty/fifteen/quarter) two (one/two/three/ten/eleven/twelve)
+  (one/nine/eleven/twelve/thirty/fifteen/quarter) two (one/two/three/ten/eleven/twelve),
+  ($minute) before (noon/midday)
 past: (quarter/five/ten/twenty/5/10/20/25) passed
 too: ({child}/me/it) two ($punctuation)
 and me too: (and/$comma) so have/am/did i
+bowel: bowl (movement/motion/action)
+dozed: dosed (off)
+nodded: noted/knotted (off)
+threw up: ({child}/he/she/just) through up
+attendance: attendants, a ten dance
+delete: the lead/leet (that/the)
+back: bag/black/pack (from) (break/lunch/my)
+tell: till/til ({child}) ('s)
+team: teem
+knee: (his/her) need ($punctuation/on/and/in/outside)
+nose: (blood/bloody/his/her) knows
+grazed: graced/greased/glazed (his/her)
+hours: (my) ours
+shift: (my/next/vacant) shit
+roll: role (call)
+night: (the/good/last) knight
+void: avoid (that/the) (last/record/entry)
+just: just this minute/second/moment
+grownups: grown ups
+kids: little ones/people/humans/guys
+sunscreened: sun/son screamed/screened/creamed
+in charge: in charged/charges, uncharge, incharged
+ml: m l/ls, milli litres/liters, em el/els
+minutes: m (ago)

@@ -30,3 +30,6 @@ d: de$
 v: ve$
 ke: que
 ila: ^isla, ^aisla
+pel: ple$
+bel: ble$
+tel: tle$

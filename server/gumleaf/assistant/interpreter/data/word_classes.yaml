@@ -13,11 +13,11 @@ minute_word: >
 tens_word: ten twenty thirty forty fifty sixty seventy eighty ninety hundred five
 ago: ago back earlier before
 spoken_zero: oh o
-time_suffix: oclock ish sharp hrs
+time_suffix: oclock ish sharp hrs exactly
 ordinal_suffix: st nd rd th
 approximation: >
   about around approx approximately roughly like maybe only just nearly almost probably um uh er
-  round a the another good full
+  round a the another good full oh
 approximation_suffix: or so ish
 time_preposition: at since from by until between before after
 range_link: to until -
@@ -31,43 +31,52 @@ counted_noun: >
 consumed: $drink $take had managed finished
 before_volume: $handover_object fed had gave given took of
 after_bare_time: >
-  and then but this so please with when today thanks okay lol hang mate sorry btw haha
+  and then but this so please with when today thanks okay lol hang mate sorry btw haha on exactly i
+  yesterday for
 before_bare_time: >
   . , : - {child} {date} about around approx roughly was is it that to and asleep sleep nap down up
   awake woke woken in out arrived left home on off collected meant mean actually sorry no say for
-  like lunch tea wet soiled dry sunscreen break start started finished oops slept rest
+  like lunch tea wet soiled dry sunscreen break start started finished oops slept rest of here there
+  exactly collect pickup nappy came went gone as be make
 
 # People
-mother: mum mums mom moms mummy mommy mother mothers mama mumma mam stepmum ma mumsy
-father: dad dads daddy father fathers papa stepdad daddo da
+mother: >
+  mum mums mom moms mummy mommy mother mothers mama mumma mam stepmum ma mumsy amma ammy mami mammy
+  eomma nanay
+father: dad dads daddy father fathers papa stepdad daddo da appa abba tatay dadda
 parent: parent parents family families folks fam oldies olds rents whanau
 grandmother: >
   grandma grandmother nan nana nanna gran granny nonna oma yiayia grandmum grandparent grandparents
-  lola nani dadi popo nainai abuela baba teta
+  lola nani dadi popo nainai abuela baba teta gramma grammy grandmama nenek ouma yaya savta bubbe
+  halmeoni obaachan
 grandfather: >
   grandpa grandfather grandad granddad pop poppy pa nonno opa gramps lolo dada abuelo koro papou
   pappou jiddo
 aunt: aunt aunty auntie
 uncle: uncle
 sibling: brother sister cousin
-carer: carer carers guardian guardians nanny babysitter neighbour caregiver
+carer: >
+  carer carers guardian guardians nanny babysitter neighbour caregiver stepmother stepfather
+  godmother godfather sitter caseworker
 emergency: emergency
 relative: $mother $father $parent $grandmother $grandfather $aunt $uncle $sibling $carer
 child_noun: >
   child children childs childrens kid kids kiddos kiddo kiddies babies baby bubs bub bubbas bubbies
-  littlies munchkins tackers cherubs kidlets toddlers preschoolers
+  littlies munchkins tackers cherubs kidlets toddlers preschoolers rugrats infants youngsters tots
+  kinders schoolies
 children_noun: >
   children childrens kids kiddos kiddies babies bubs bubbas bubbies littlies munchkins tackers
-  cherubs kidlets toddlers preschoolers
+  cherubs kidlets toddlers preschoolers rugrats youngsters tots
 staff_noun: >
   staff staffs educator educators team teacher teachers colleague colleagues employee employees
-  worker workers casuals coworkers adults crew
+  worker workers casuals coworkers adults crew grownups relievers reliever floaters floater leaders
+  trainees
 sibling_group: twins kids children boys girls siblings brothers sisters triplets
 surname_cue: $sibling_group family child kid boy girl twin baby bub account one
 child_pronoun: he she him her his hers himself herself $they
 they: they them their theirs
 singular_reference: he she him her his hers who whose
-first_person_singular: i me my myself mine
+first_person_singular: i me my myself mine muggins
 first_person: $first_person_singular
 who: who whose
 now: now just currently
@@ -92,7 +101,7 @@ room_qualifier: in from of the ,
 never_before_child: >
   $relative the a an his her their some my our this that as by dr doctor mrs ms thanks hi hey hello
   any no very all of
-before_child: $sign changed fed gave sunscreened
+before_child: $sign changed fed gave sunscreened called named
 never_in_name: has had was did the and nappy wet ate
 determiner: the a an this his her their my some any early $ordinal_suffix
 handover_verb: picked collected dropped brought took grabbed
@@ -108,12 +117,16 @@ aggression_verb: >
   bit bite bites bitten biting hit hits pushed push shoved scratched scratch kicked kick pinched
   punched slapped smacked whacked poked tripped knocked bumped hurt headbutted chomped clocked
   donged clobbered tackled pulled grabbed elbowed clonked struck belted walloped nipped bonked
-  clipped yanked clawed decked thumped
+  clipped yanked clawed decked thumped rammed shouldered kneed bashed swiped nicked booted barged
+  squeezed stabbed jabbed slugged punted headbutt sconed
 impact_preposition: at into on onto over of in
 origin_marker: from of left leaving leave not than
 destination_marker: to into in
-colleague_marker: for from with of by until than
+colleague_marker: >
+  for from with of by until than giving helping help replacing joining assisting thanks
 exclusion_link: for on from little baby the of um uh to miss 2 both young poor old wee mr master our
+exclusion_tail: >
+  's $relative out off though please
 weak_exception: but
 
 # Clause structure
@@ -122,6 +135,7 @@ punctuation: >
 conjunction: and but then so because or plus although however meanwhile while whereas
 connective: $punctuation and but so then also plus um uh okay oh
 subordinator: when where after before once while because since as until
+contrast: while whereas
 comparison: than unlike like as since until
 filler: >
   um uh er ah oh hmm lol haha tbh please just really well okay righto yeah literally finally like
@@ -131,6 +145,7 @@ opener: >
   $punctuation $conjunction um uh er ah oh hmm okay righto right alright well hey hi also now please
   yeah sorry actually quick quickly anyway gumleaf fyi btw lol omg ugh oi yo
 addition: and also then plus
+sequence: then
 topic_change_word: also then plus separately
 topic_change: $topic_change_word .
 question_word: who whose what when where which why how
@@ -150,7 +165,7 @@ continues_clause: >
   $auxiliary $question_word $relative that if whether after before until as since once think said
   say says saying know hope time long much often old days day hours shift shifts room not nappy
   bottle one thing entry record reckon sure stuff anything things something everything who kids
-  children he she it there chance way possible possibility okay alright fine mind
+  children he she it there chance way possible possibility okay alright fine mind next
 singular_verb: is was has 's
 predicate_start: >
   $singular_verb are were have had ate drank did went fell woke got took refused slept arrived left
@@ -161,8 +176,12 @@ incomplete_ending: >
   also but so then still already finally please me us can you this that quick new parent last second
   first
 time_phrase: at {time} {number} {amount} about around
-negation_end: just only instead he she they i
+negation_end: just only instead he she they i refused rejected declined
 intensifier: more actual real proper
+adverb: >
+  just straight finally already actually really even literally totally absolutely officially
+  eventually quickly basically honestly bloody simply definitely obviously um uh very safely happily
+  accidentally recently successfully
 command: >
   sign clock log record move put mark start end show give get tell message text send email call ring
   phone make do add switch check list undo delete remove raise open create draft write let note
@@ -173,6 +192,7 @@ request_object: $object $own in out on off $command $question_word can
 past_verb: >
   was were had ate drank did went fell woke got took came arrived left slept finished downed smashed
   demolished sculled
+finite_verb: $past_verb is are am has have called rang went gone said says looks seems
 never_corrected: not no never will might may nearly almost soon later
 past_tense: was were did worked came attended had
 "no": "no"
@@ -184,7 +204,7 @@ function_word: >
   yes too same again what how about only instead rather room time got went there here now then
   though thanks sorry wait oops actually put down log record add change our us kids lot done also
   both all so them do does did ish was were little baby child boy girl talking surname name last
-  thinking
+  thinking pre post mid re non against under
 
 # Free text
 recipient: $relative lot everyone them
@@ -255,12 +275,16 @@ wet_verb: >
 thing: >
   jumper hat bag shoes teddy dummy clothes jacket form forms paperwork artwork painting lunchbox
   wipes toy toys book blanket sheets things stuff belongings medication cake keys phone cup spoon
-  pen rock stick block
+  pen rock stick block socks sock shirt top sleeve sleeves bib floor grass ground carpet table
+  tables chair chairs paint glue glitter sand mud roof window towel washing blocks tower ball bike
+  bucket bin dishes door gate fence slide sandpit yard playground path
 recipient_phrase: $recipient {child} {room} 's all his her their
 record_verb: >
   log record sign put mark note add enter undo delete clock logging recording signing putting
   marking noting adding clocking moving sending
-time_conjunction: until before after
-clause_subject: $subject_pronoun we {staff}
+time_conjunction: until before after when
+occasion_marker: before after during since until following despite
+occasion_link: $own going falling having being big long little short last morning afternoon
+clause_subject: $subject_pronoun we {staff} $relative
 plural_verb: are were have
 request_link: $addition .

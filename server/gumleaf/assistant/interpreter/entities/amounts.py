@@ -19,6 +19,8 @@ MINUTES_PER_HOUR = 60
 
 def match_amount(tokens: Tokens, index: int) -> SpanMatch | None:
     value, unit = tokens[index].number, get_token(tokens, index + 1)
+    if (clock := tokens[index].clock) and value is None and is_word(unit, "millilitre"):
+        value = clock.hour * 100 + clock.minute  # Dictation writes "one twenty mils" as "1:20".
     if value is None:
         return None
     amount = merge_tokens(tokens[index : index + 2], Kind.AMOUNT)

@@ -101,10 +101,13 @@ def match_weekday(tokens: Tokens, index: int, today: dt.date) -> SpanMatch | Non
     return end, token._replace(concepts=frozenset({BARE_WEEKDAY})) if is_bare else token
 
 
-def match_date(tokens: Tokens, index: int, today: dt.date) -> SpanMatch | None:
-    if relative_day := read_calendar("day", tokens, index):
-        end, day_offset = relative_day
-        return end, build_date(tokens[index:end], today + dt.timedelta(days=day_offset))
+def match_date(
+    tokens: Tokens, index: int, today: dt.date, earlier_date: dt.date | None
+) -> SpanMatch | None:
+    for category, origin in (("day", today), ("step", earlier_date or today)):
+        if relative_day := read_calendar(category, tokens, index):
+            end, day_offset = relative_day
+            return end, build_date(tokens[index:end], origin + dt.timedelta(days=day_offset))
     if reading := read_calendar_date(tokens, index, today):
         return reading[0], build_date(tokens[index : reading[0]], reading[1])
     return match_weekday(tokens, index, today)

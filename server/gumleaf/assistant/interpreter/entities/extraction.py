@@ -1,19 +1,16 @@
 """Runs the entity matchers in order, from the most certain to the least."""
 
+import datetime as dt
 from functools import partial, reduce
 
 from gumleaf.assistant.interpreter.context import RequestContext
+from gumleaf.assistant.interpreter.entities import times
 from gumleaf.assistant.interpreter.entities.amounts import match_amount, match_duration
 from gumleaf.assistant.interpreter.entities.dates import match_date
 from gumleaf.assistant.interpreter.entities.inexact_names import InexactNameMatcher
 from gumleaf.assistant.interpreter.entities.name_index import Form, get_name_index
 from gumleaf.assistant.interpreter.entities.name_phrases import NamePhraseMatcher
 from gumleaf.assistant.interpreter.entities.names import ExactNameMatcher
-from gumleaf.assistant.interpreter.entities.times import (
-    match_hourless_time,
-    match_relative_time,
-    match_time,
-)
 from gumleaf.assistant.interpreter.text.normalization import normalize_tokens, split_tokens
 from gumleaf.assistant.interpreter.text.numbers import parse_numbers
 from gumleaf.assistant.interpreter.text.spelling import correct_spelling
@@ -43,14 +40,18 @@ def extract_names(text: str, context: RequestContext) -> list[Token]:
     return reduce(replace_spans, (exact.match_certain_name, phrases.match_age_group), tokens)
 
 
-def extract_entities(text: str, context: RequestContext) -> list[Token]:
+def extract_entities(
+    text: str, context: RequestContext, earlier_date: dt.date | None = None
+) -> list[Token]:
+    """ "The day after" counts from `earlier_date`, or from today when it is None."""
     now = context.local_now
     matchers: tuple[SpanMatcher, ...] = (
         match_amount,
         match_duration,
-        partial(match_relative_time, now=now),
-        partial(match_date, today=now.date()),
-        match_time,
-        partial(match_hourless_time, now=now),
+        partial(times.match_relative_time, now=now),
+        partial(match_date, today=now.date(), earlier_date=earlier_date),
+        times.match_time,
+        partial(times.match_hourless_time, now=now),
     )
-    return reduce(replace_spans, matchers, parse_numbers(extract_names(text, context)))
+    tokens = reduce(replace_spans, matchers, parse_numbers(extract_names(text, context)))
+    return times.mark_upcoming_times(tokens, now.time())

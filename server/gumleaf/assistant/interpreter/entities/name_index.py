@@ -85,6 +85,11 @@ def load_nicknames() -> dict[str, set[str]]:
     return dict(nicknames)
 
 
+def list_diminutives(name: str) -> Iterator[tuple[str, Form]]:
+    for stem in {name[:3], name[:3] + name[2:3], name[:4], name[:4] + name[3:4], name[:5], name}:
+        yield from ((stem + suffix, Form.SHORTENED) for suffix in ("ie", "y", "o", "sy"))
+
+
 def list_person_keys(given_name: str, surname: str) -> Iterator[tuple[str, Form]]:
     given_parts, surname_parts = split_name(given_name), split_name(surname)
     given, family = "".join(given_parts), "".join(surname_parts)
@@ -100,8 +105,7 @@ def list_person_keys(given_name: str, surname: str) -> Iterator[tuple[str, Form]
             yield name + part, Form.FULL
             yield name + part[0], Form.INITIALLED
     yield from ((given[:length], Form.SHORTENED) for length in range(3, len(given)))
-    for stem in {given[:3], given[:3] + given[2:3], given[:4], given[:5], given}:
-        yield from ((stem + suffix, Form.SHORTENED) for suffix in ("ie", "y", "o", "sy"))
+    yield from list_diminutives(given)
 
 
 def list_site_keys(name: str) -> Iterator[tuple[str, Form]]:
@@ -113,6 +117,7 @@ def list_site_keys(name: str) -> Iterator[tuple[str, Form]]:
     if not key.isdigit() and len(key) > 1:
         yield key, Form.FULL if len(distinctive) > 1 else Form.GIVEN
         yield key.removesuffix("s") if key.endswith("s") else f"{key}s", Form.NICKNAME
+        yield from list_diminutives(key)
     yield from ((part, Form.PARTIAL) for part in distinctive if len(part) > 3)
 
 
@@ -136,7 +141,11 @@ class NameIndex:
         return NameMatch(best.kind, best.form, tuple(dict.fromkeys(ids)))
 
     def find_exact(self, key: str) -> NameMatch | None:
-        return self._matches.get(key)
+        """A guessed short form yields to a name that sounds the same: "Marko" is Marco."""
+        match = self._matches.get(key)
+        if match and match.form is Form.SHORTENED:
+            return None if build_phonetic_key(key) in self._phonetic_keys else match
+        return match
 
     def _shortlist_keys(self, key: str) -> list[str]:
         searches = ((key, self._fuzzy_keys), (build_phonetic_key(key), self._phonetic_keys))

@@ -24,10 +24,11 @@ from gumleaf.assistant.interpreter.tokens import (
     Tokens,
     get_text,
     get_token,
+    has_kind,
     merge_tokens,
     quote_tokens,
 )
-from gumleaf.assistant.interpreter.vocabulary import is_word
+from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
 
 MAX_NAME_LENGTH = 5
 COMMON_WORD_FREQUENCY = 5000
@@ -72,6 +73,13 @@ def is_used_as_name(tokens: Tokens, index: int, match: NameMatch) -> bool:
     model = load_language_model()
     word, following = tokens[index].text, get_token(tokens, index + 1)
     name_fit = model.score_fit(match.kind.placeholder, tokens, index, index + 1)
+    if match.form is Form.SHORTENED and is_in_noun_position(tokens, index):
+        return False
+    is_plain_word = get_english_frequency(word) > 0 and not tokens[index].is_capitalised
+    is_surname = (match.kind, match.form) == (Kind.CHILD, Form.PARTIAL)
+    preceding = tokens[: skip_words(tokens, index - 1, "child_list", step=-1) + 1]
+    if is_surname and is_plain_word and has_kind(preceding, Kind.CHILD):
+        return False  # "Kobe's turned up bright and early" is not about Joshua Bright.
     if word not in model.vocabulary and get_english_frequency(word) < COMMON_WORD_FREQUENCY:
         correction = find_correction(tokens, index) if match.form is not Form.GIVEN else None
         return correction is None or correction.fit < max(name_fit, 0) + 2

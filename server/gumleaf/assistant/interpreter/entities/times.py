@@ -11,6 +11,7 @@ from gumleaf.assistant.interpreter.tokens import (
     Tokens,
     get_text,
     get_token,
+    has_kind,
     merge_tokens,
 )
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
@@ -144,3 +145,14 @@ def resolve_clock(clock: Clock, *, latest: dt.time, is_arrival: bool = False) ->
     if morning < OPENING_TIME:
         return evening
     return morning if is_arrival or evening > min(CLOSING_TIME, latest) else evening
+
+
+def mark_upcoming_times(tokens: Tokens, now: dt.time) -> list[Token]:
+    if has_kind(tokens, Kind.DATE):
+        return list(tokens)
+    return [
+        token._replace(is_upcoming=resolve_clock(token.clock, latest=now) > now)
+        if token.kind is Kind.TIME and token.clock
+        else token
+        for token in tokens
+    ]

@@ -80,7 +80,8 @@ def match_number(tokens: Tokens, index: int) -> SpanMatch | None:
     if reading is None:
         return None
     end, value = reading
-    return end, build_number(tokens[index:end], value, build_clock(value, 0) if value else None)
+    hour = value // 100 if value in range(600, 2400, 100) else value  # "Fourteen hundred."
+    return end, build_number(tokens[index:end], value, build_clock(hour, 0) if value else None)
 
 
 def match_compound(tokens: Tokens, index: int) -> SpanMatch | None:

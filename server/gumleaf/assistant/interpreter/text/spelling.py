@@ -25,6 +25,8 @@ from gumleaf.assistant.interpreter.tokens import (
 )
 from gumleaf.assistant.interpreter.vocabulary import load_lists
 
+MIN_KEYWORD_COUNT = 5
+MIN_LENGTH_FOR_RARE_WORD = 4
 MIN_LENGTH_FOR_TWO_EDITS = 6
 EDIT_PENALTY = 4.0
 SAME_LETTERS_BONUS = 1.5
@@ -67,6 +69,8 @@ def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
     ):
         if edit_count > 1 and not is_plausible_double_typo(word, candidate):
             continue
+        if len(word) < MIN_LENGTH_FOR_RARE_WORD and not count_example_words()[candidate]:
+            continue
         fit = model.score_fit(candidate, tokens, index, index + 1)
         score = (
             fit
@@ -95,7 +99,8 @@ def find_correction(tokens: Tokens, index: int) -> Correction | None:
     if frequency := get_english_frequency(word):
         # The more common the word is in English, the likelier it is to have been meant.
         min_fit = max(math.log10(frequency) - 1, MIN_FIT_TO_REPLACE_ENGLISH)
-        return best if best and is_one_edit and best.fit >= min_fit else None
+        is_keyword = best is not None and count_example_words()[best.words[0]] >= MIN_KEYWORD_COUNT
+        return best if best and is_one_edit and is_keyword and best.fit >= min_fit else None
     return best if is_one_edit else find_missing_space(word) or best
 
 

@@ -418,6 +418,148 @@ small_talk: |
   {child} weighs {number} kilos
   I had three coffees
   the dog ate my lunch
+  the paint is still wet
+  the floor's dirty
+  my socks are wet through
+  the grass is dry now
+  the slide is too wet to use
+  roof's dripping in the corner
+  my shirt is soaked
+  the towels are still damp
+  the yard is soggy
+  the table's filthy
+  the bins are smelly
+  the washing's dry
+  it's so wet outside
+  the sandpit is flooded
+  this room is messy
+  the kitchen stinks
+  the glue isn't dry
+  her painting is dry
+  the tap keeps dripping
+  {child} got wet in the sprinkler
+  {child}'s shirt is dirty
+  {child}'s sleeves are wet from the tap
+  {child}'s hands are filthy
+  {child} is covered in mud
+  {child}'s hair is wet
+  {child}'s hat is soaked
+  {child} has a dirty face
+  {child}'s bib is wet
+  {child} has dry skin
+  {child} has a runny nose
+  {child} fed the chickens
+  {child} is toilet training
+  {child} knocked over the blocks
+  {child} spilled the milk
+  {child} read a book about sleeping
+  {child}'s mum brought nappies
+  {child} helped set the table for lunch
+  {child} helped make the beds
+  {child} made a playdough pizza
+  {child} flushed a toy down the toilet
+  {child} has a new bottle
+  {child}'s got a new lunchbox
+  {child} is playing with the sunscreen
+  {child} kicked the ball over the fence
+  {child} pushed the pram around the yard
+  {child} counted to ten
+  {child} cut out a star
+  {child} picked up all the blocks
+  {child} dropped her spoon
+  {child} went down the slide
+  {child} climbed up the fort
+  {child} is in the sandpit
+  {child}'s in a great mood
+  {child} is out in the yard
+  {child}'s up to mischief
+  {child} clapped her hands
+  {child} has a new tooth
+  {child} got paint on her face
+  {child} put her shoes on the wrong feet
+  {child} waved at the bin truck
+  the bottles need washing
+  where's the sunscreen
+  where are the spare nappies
+  who left the glitter out
+  who left the gate open
+  who took my pen
+  who ate my biscuits
+  who moved the chairs
+  who's got the keys to the shed
+  what rhymes with {room}
+  what noise does a {room} make
+  how do you spell {room}
+  the plumber has arrived
+  the delivery came
+  the bus has left
+  the sun has come out
+  lunch has arrived
+  the cook has gone home
+  the photographer is here
+  my foot's asleep
+  the fish is dead
+  the rain has stopped
+  {child} put the doll to bed
+  {child}'s fighting her sleep
+  what's the weather doing
+  {child} painted a picture for his mum
+  setting up the beds
+  {child} threw his hat over the fence
+  {child}'s getting hungry
+  {child} came first in the race
+  {child} got wet in water play
+  {child} tried to bite {child} but I stopped him
+  who made this mess
+  what time is it
+  {child} can stay up a bit longer
+  mum doesn't want {child} to sleep past 2
+  {child}'s rubbing her eyes
+  applied insect repellent to everyone
+  what's {number} times 4
+  everyone wash your hands
+  who wants a story
+  lunch was late {date}
+  my car broke down
+  I ate too much lunch
+  the dishwasher's leaking
+  {child}'s mum is having a baby
+  {child}'s leaving us at the end of the year
+  {child} keeps taking her hat off
+  {child}'s hiding under the table
+  we need more sunscreen
+  {child} is refusing sunscreen
+  {child}'s still eating
+  is it gonna hit {number} {date}
+  who won the footy {date}
+  testing one two
+  inside voices please {room}
+  thank God it's {date}
+  any good takeaway near here
+  {child} should be here around nine
+  wave bye bye to mummy
+  know any good rainy day songs
+  {child}'s mum says she's {duration} away
+  I can't be in three rooms at once
+  on hold with the agency again
+  thank god it's {date}
+  you're the only one who showed up {date} haha
+  ok got it
+  tell me a joke for the kids
+  snow on the mountain this morning
+  what's {number} times 12
+  close your eyes now {child} shhh
+  sorry pressed by mistake
+  I am little nervous
+  {child} is refusing to sleep
+  so peaceful in here
+  lunch smelled amazing {date}
+  there's smoke in the kitchen
+  the office is locked
+  the kitchen is closed
+  there's a spider in the office
+  the meeting ran long
+  so much paperwork
 
 intention: |
   I'll change {child} soon
@@ -580,6 +722,22 @@ intention: |
   I finish at {time}
   my break is at {time}
   that could have been a nasty fall
+  {child}'s dad is collecting him {date}
+  nan is picking {child} up {date}
+  mum wants her up by {time}
+  {child}'s mum wants him woken at {time}
+  we're going out at {time}
+  {child}'s mum is on her way
+  {child}'s mum says she's {duration} away
+  {child}'s dad is {duration} away
+  {child} is on his way
+  {child} should be waking soon
+  {child} starts in {room} next week
+  that will be all, dear
+  bye bye darling see you next week
+  will this rain ever stop
+  I'll ring the others after I've mopped
+  planning to knock off early if I can
 
 negation: |
   {child} isn't asleep
@@ -722,6 +880,11 @@ negation: |
   {child} almost bit {child}
   {child} didn't wee
   {child} wouldn't let me change him
+  {child} slept well {date}
+  {child} was sick on the weekend
+  {child} didn't wake up when the alarm went
+  mum says {child} had a big poo this morning at home
+  can't find {child}'s dummy
 
 medication: |
   gave {child} panadol
@@ -769,6 +932,8 @@ medication: |
   {child}'s had his eye drops and {number} of Zyrtec
   gave {child} {amount} of her iron
   {child} had {amount} of {room}' Friend
+  put nappy cream on {child}
+  put eczema cream on {child}'s elbows
 
 temperature: |
   {child}'s temp is {number}
@@ -996,6 +1161,21 @@ follow_up: |
   {child} nothing
   both
   it was both
+  it's {number}
+  her last name is {child}
+  there was nothing in it
+  and over at {centre}?
+  {child}'s just joined her
+  {child}'s going with him
+  so {number} all up
+  next is {child}
+  she went back and finished it
+  so all
+  so make it most
+  put that against {child} instead
+  put it as 3
+  swap {child} for {child}
+  replace {child} with {child}
 
 unsupported: |
   order more nappies
@@ -1056,3 +1236,6 @@ unsupported: |
   sort it out
   fix it
   do something about {child}
+  {child}'s dad is collecting him {date}
+  I won't be in on {date}
+  play some lullabies
