@@ -1,7 +1,8 @@
-import { Fragment } from 'react';
+import { Fragment, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordEditorSheet } from '@/components/sheet/action/RecordEditorSheet';
+import { InsideSheetContext } from '@/components/sheet/InsideSheetContext';
 import { Divider } from '@/components/ui/Divider';
 import { useActionController } from '@/hooks/useActionController';
 import { useRecordsEditor } from '@/hooks/useRecordsEditor';
@@ -35,6 +36,8 @@ export function RecordsCard({ action, onDone, onCancel, onUndo }: RecordsCardPro
   const selectedItems = items.filter(editor.isItemSelected);
   const count = selectedItems.length;
   const hasSeveralItems = items.length > 1;
+  const isInsideSheet = use(InsideSheetContext);
+  const isLong = items.length >= LONG_CARD_ITEM_COUNT || (isInsideSheet && groups.length > 1);
 
   return (
     <ActionFrame
@@ -46,7 +49,7 @@ export function RecordsCard({ action, onDone, onCancel, onUndo }: RecordsCardPro
         controller.confirmAction({ selectedItemIds: selectedItems.map(({ id }) => id) })
       }
       onEdit={editableGroups.length > 0 ? () => editor.openEditor(editableGroups) : undefined}
-      notice={items.length >= LONG_CARD_ITEM_COUNT && <FlaggedItemsNotice items={selectedItems} />}
+      notice={isLong && <FlaggedItemsNotice items={selectedItems} />}
       onCancel={onCancel}
       onUndo={onUndo}
     >

@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { InsideSheetContext } from '@/components/sheet/InsideSheetContext';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { CheckboxMark } from '@/components/ui/CheckboxMark';
 import { NoteList } from '@/components/ui/NoteList';
@@ -23,6 +25,9 @@ interface SingleRecordProps {
 export function SingleRecord({ item, editor, hasCheckbox }: SingleRecordProps) {
   const { tool } = item.arguments;
   const isSelected = editor.isItemSelected(item);
+  // A sheet's Confirm is always in view, so its notes come first, where they are too.
+  const isInsideSheet = use(InsideSheetContext);
+  const notes = <NoteList notes={item.notes} />;
   const header = (
     <CardHeader
       {...toolAppearances[tool]}
@@ -49,9 +54,10 @@ export function SingleRecord({ item, editor, hasCheckbox }: SingleRecordProps) {
       )}
       {isSelected && (
         <>
+          {isInsideSheet && notes}
           <RecordDetails item={item} editor={editor} />
           {!editor.isFinal && <RecordErrors item={item} editor={editor} />}
-          <NoteList notes={item.notes} />
+          {!isInsideSheet && notes}
         </>
       )}
     </>
