@@ -1,6 +1,6 @@
 """Rereads a request as if dictation had misheard one name or keyword."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from functools import partial
 
 from gumleaf.assistant.interpreter.annotation.concepts import tag_concepts
@@ -40,9 +40,10 @@ def interpret_with_recovery(
 ) -> Interpretation:
     """Keep another reading only when it fills a gap or is much more like a request."""
     best = interpret(tokens)
-    list_names = partial(list_name_readings, request_text=request_text, context=context)
-    needs_name = not has_kind(tokens, Kind.CHILD) or any(map(lacks_name, best.calls))
-    for list_readings in [list_names, list_word_readings] if needs_name else [list_word_readings]:
+    searches: list[Callable[[Tokens], Iterator[Reading]]] = [list_word_readings]
+    if not has_kind(tokens, Kind.CHILD) or any(map(lacks_name, best.calls)):
+        searches.insert(0, partial(list_name_readings, request_text=request_text, context=context))
+    for list_readings in searches:
         gap_count, score = count_gaps(best), build_clause(tag_concepts(tokens)).score
         is_doubted = len(tokens) <= MAX_DOUBTED_LENGTH and score < MAX_DOUBTED_SCORE
         if not gap_count and (best.calls[1:] or best.is_correction or not is_doubted):

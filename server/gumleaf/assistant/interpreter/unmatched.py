@@ -79,8 +79,10 @@ def list_unmatched_spans(entry: ClauseCalls, all_calls: Sequence[ToolCall]) -> l
     if calls:
         return [*clause.unsupported_fragments, *find_unmatched_tokens(entry, all_calls)]
     is_heading = any(call.tool is clause.tool for call in all_calls)
-    is_reason = any(call.excluded_children for call in all_calls) and all(
-        is_child_used(child, all_calls) for child in clause.children
+    is_reason = (
+        any(call.excluded_children for call in all_calls)
+        and all(is_child_used(child, all_calls) for child in clause.children)
+        and not has_concept(clause.tokens, *get_concept_group("value"))
     )
     return [] if is_understood(clause) or is_heading or is_reason else [clause.tokens]
 

@@ -1,6 +1,7 @@
 import pytest
 
-from gumleaf.assistant.interpreter.clauses.grouping import split_clauses
+from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.clauses.grouping import split_clauses, withhold_doubtful_write
 from gumleaf.assistant.interpreter.tokens import quote_tokens
 from tests.assistant.interpreter.support import (
     annotate_text,
@@ -63,3 +64,10 @@ def test_elliptical_child_after_the_user_takes_the_childs_tool():
     clauses = split_clauses(annotate_text("Sign me in at 8 and Ava at 8:10"))
 
     assert [clause.tool for clause in clauses] == ["sign_in_staff", "sign_in_child"]
+
+
+@pytest.mark.parametrize(
+    ("label", "expected_tool"), [("start_sleep", None), ("get_ratios", "get_ratios")]
+)
+def test_doubtful_score_withholds_only_a_write(label, expected_tool):
+    assert withhold_doubtful_write(Clause([], label, score=-0.3)).tool == expected_tool

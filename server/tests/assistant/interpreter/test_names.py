@@ -78,3 +78,11 @@ def test_adult_who_collects_is_not_an_unknown_child():
 )
 def test_name_from_the_model_is_resolved(resolve_name, name, expected_ids):
     assert resolve_name(name, CONTEXT).candidate_ids == expected_ids
+
+
+def test_misheard_given_name_joins_its_surname():
+    assert get_only_call("has aver thompson had a bottle").tool == "get_child_status"
+
+
+def test_other_given_name_before_a_known_surname_fits_nobody():
+    assert list_candidate_ids("Thaddeus Harris is here") == [()]

@@ -2,7 +2,7 @@
 
 from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
 from gumleaf.assistant.interpreter.tokens import Kind, SpanMatch, Token, Tokens, get_token
-from gumleaf.assistant.interpreter.vocabulary import has_word, skip_words
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
 
 NUMERIC_KINDS = (Kind.NUMBER, Kind.AMOUNT, Kind.TIME)
 VALUE_GROUPS = ("detail", "meal_portion", "meal_type")
@@ -17,13 +17,6 @@ def get_slot(token: Token) -> str | None:
     return next((name for name in VALUE_GROUPS if token.concepts & get_concept_group(name)), None)
 
 
-def adopt_unit(token: Token, other: Token) -> Token:
-    """Give a bare number the kind of the value that it replaces."""
-    if token.kind is Kind.NUMBER and other.kind is Kind.TIME and token.clock:
-        return token._replace(kind=Kind.TIME, text=other.text)
-    return token
-
-
 def skip_phrase(tokens: Tokens, index: int) -> int:
     """Return the index after the value that begins at `index`."""
     end = index + 1
@@ -35,7 +28,12 @@ def skip_phrase(tokens: Tokens, index: int) -> int:
 def match_self_correction(tokens: Tokens, index: int) -> SpanMatch | None:
     first = tokens[index]
     rejected = get_token(tokens, index + 1)
-    if first.text == "not" and rejected.kind in (Kind.ROOM, Kind.CENTRE, Kind.DATE, Kind.STAFF):
+    if is_word(first, "rejection") and rejected.kind in (
+        Kind.ROOM,
+        Kind.CENTRE,
+        Kind.DATE,
+        Kind.STAFF,
+    ):
         end = skip_words(tokens, index + 2, "punctuation")  # "Not Koalas, Possums."
         return (end + 1, tokens[end]) if get_token(tokens, end).kind is rejected.kind else None
     if (slot := get_slot(first)) is None:
@@ -47,9 +45,9 @@ def match_self_correction(tokens: Tokens, index: int) -> SpanMatch | None:
         return None
     if any(token.text == "not" for token in link):
         is_droppable = first.kind not in (Kind.WORD, Kind.CHILD)
-        return (second_index + 1, adopt_unit(first, second)) if is_droppable else None
+        return (second_index + 1, first) if is_droppable else None
     # "wet, no poo" is a negation, so a bare "no" repairs only an entity.
     if has_word(link, "repair_cue") or (first.kind is not Kind.WORD and has_word(link, "no")):
-        repaired = adopt_unit(second, first)._replace(continues_phrase=first.continues_phrase)
+        repaired = second._replace(continues_phrase=first.continues_phrase)
         return second_index + 1, repaired
     return None

@@ -45,6 +45,7 @@ def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCal
             stated.tool, *target, time=earlier.time, date=earlier.date, detail=detail
         )
     is_addition = has_concept(clause.tokens, "same") or clause.is_addition
+    is_addition &= not has_concept(clause.tokens, "meant")
     if is_addition and {earlier.detail, stated.detail} == {"wet", "soiled"}:
         stated = replace(stated, detail="wet_and_soiled")
     if (

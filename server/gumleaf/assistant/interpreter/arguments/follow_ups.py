@@ -16,7 +16,7 @@ from gumleaf.assistant.interpreter.arguments.inheritance import (
 from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls, build_tool_calls
 from gumleaf.assistant.interpreter.arguments.reconciliation import list_exceptions
 from gumleaf.assistant.interpreter.calls import DialogueAct, HistoryEntry, ToolCall
-from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.clauses.clause import FOLLOW_UP, Clause
 from gumleaf.assistant.interpreter.clauses.ellipsis import is_elliptical
 from gumleaf.assistant.interpreter.clauses.tool_relations import (
     describe_same_event,
@@ -38,6 +38,14 @@ class FollowUp(NamedTuple):
     """The parts of `replaced_calls` that are for other children and stay as they were."""
 
 
+def is_loosely_worded(clause: Clause) -> bool:
+    """Recognise "hang on he had more, 130 total", which is no request or remark of its own."""
+    if clause.has_target or clause.is_question:
+        return False
+    is_doubtful = clause.score < 0 and clause.act in (None, DialogueAct.SMALL_TALK)
+    return is_doubtful or clause.label == FOLLOW_UP
+
+
 def adopt_earlier_tool(
     clause: Clause, earlier: Calls, request_text: str, context: RequestContext
 ) -> Clause:
@@ -52,9 +60,10 @@ def adopt_earlier_tool(
         for opposite in set(find_period_tools(call.tool) or ()) - {call.tool}:
             if is_elliptical(clause, opposite) and not is_elliptical(clause, call.tool):
                 return replace(clause, label=opposite, score=0.0)
-        if call.tool is Tool.SEARCH_HELP or not is_elliptical(clause, call.tool):
-            continue
         stated_calls = build_tool_calls(adopted, request_text, context)
+        is_answer = is_loosely_worded(clause) and any(map(has_value, stated_calls))
+        if call.tool is Tool.SEARCH_HELP or not (is_answer or is_elliptical(clause, call.tool)):
+            continue
         if any(set(list_stated_fields(stated)) - {"text"} for stated in stated_calls):
             has_bottle = any(other.tool is Tool.RECORD_BOTTLE for other in earlier)
             bottle = replace(adopted, label=Tool.RECORD_BOTTLE)

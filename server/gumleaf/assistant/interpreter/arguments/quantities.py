@@ -42,7 +42,8 @@ def is_bare_time(tokens: Tokens, index: int) -> bool:
     following = get_token(tokens, index + 1)
     if token.kind is not Kind.NUMBER or token.clock is None:
         return False
-    if token.concepts or token.continues_phrase or is_word(following, "counted_noun"):
+    is_count = token.number is not None and is_word(following, "counted_noun")
+    if token.concepts or token.continues_phrase or is_count:
         return False
     if token.number is None or token.number >= 100 or token.number % 1:
         # "Max 120" is a bottle, but "Max asleep 120" is 1:20.
@@ -101,7 +102,7 @@ def find_amount_drunk(tokens: Tokens) -> Token | None:
     volume = smallest.number or 0
     if len(amounts) > 1 and "another" in concepts and "offer" not in concepts:
         volume = sum(token.number or 0 for token in amounts)
-    elif len(amounts) == 1 and leftovers and not (was_drunk and "drink" in concepts):
+    elif len(amounts) == 1 and leftovers and (not was_drunk or has_word(verbs, "have")):
         volume -= leftovers[0].number or 0
     elif len(amounts) == 1 and "half" in concepts and not has_concept(tokens, "half_bottle"):
         volume /= 2

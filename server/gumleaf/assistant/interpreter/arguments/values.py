@@ -26,7 +26,7 @@ PORTIONS_BY_CONCEPT = {
     "implied_all": "all",
 }
 APPROXIMATIONS = {"all": "most", "none": "some"}
-REMAINDERS = {"all": "none", "most": "some", "some": "some", "none": "all"}
+REMAINDERS = {"all": "none", "most": "some", "some": "most", "none": "all"}
 """The portion that was eaten, by the portion that was not."""
 
 
@@ -60,7 +60,10 @@ def read_portion(stretch: Tokens) -> str | None:
     portion = PORTIONS_BY_CONCEPT.get(name, "")
     if has_concept(asserted, "nearly"):
         portion = APPROXIMATIONS.get(portion, portion)
-    return REMAINDERS.get(portion) if has_concept(asserted, "uneaten") else portion or None
+    is_uneaten = has_concept(asserted, "uneaten", "leftover") and not has_concept(asserted, "eat")
+    if is_uneaten and any(token.text == "half" for token in asserted):
+        return "some"
+    return REMAINDERS.get(portion) if is_uneaten else portion or None
 
 
 def find_meal_portion(tokens: Tokens) -> str | None:

@@ -50,22 +50,24 @@ def list_bigrams(words: list[str]) -> list[str]:
 
 
 def extract_features(tokens: Tokens) -> dict[str, float]:
-    words, symbols, outline = [], [], []
-    features = {}
-    for token in select_content_tokens(tokens):
-        words.append(token.text)
+    content = select_content_tokens(tokens)
+    words = [token.text for token in content]
+    symbols, outline, features = [], [], {}
+    for token in content:
         if len(token.text) > 4 and token.kind is Kind.WORD:
             features[f"{token.text[:4]}-"] = features[f"-{token.text[-3:]}"] = CHARACTER_WEIGHT
         if token.mood is not Mood.ASSERTED:
             features[f"#{token.mood}"] = MOOD_WEIGHT
         if token.concepts or token.kind is not Kind.WORD:
-            features.update((f"#any:{concept}", 1.0) for concept in token.concepts)
             token_symbols = list_symbols(token)
-            symbols += token_symbols
+            symbols += [*token_symbols, *(f"#any:{concept}" for concept in sorted(token.concepts))]
             outline += token_symbols
         elif not token.continues_phrase:
             outline.append(token.text)
-    paired_symbols = sorted(list(dict.fromkeys(symbols))[:MAX_PAIRED_CONCEPTS])
-    pairs = map("+".join, combinations(paired_symbols, 2))
+    # A word suggests different tools in a question and a statement, with a child and without.
+    frame = "?" * (f"#{Mood.QUESTION}" in features) + "@" * (Kind.CHILD.placeholder in words)
+    framed_words = (f"{frame}:{word}" for word in words)
+    paired_symbols = [each for each in dict.fromkeys(outline) if each[0] in "#{"]
+    pairs = map("+".join, combinations(sorted(paired_symbols[:MAX_PAIRED_CONCEPTS]), 2))
     bigrams = map(list_bigrams, (words, outline, list(map(get_shape, outline))))
-    return features | dict.fromkeys(chain(words, symbols, pairs, *bigrams), 1.0)
+    return features | dict.fromkeys(chain(words, framed_words, symbols, pairs, *bigrams), 1.0)

@@ -78,6 +78,8 @@ def is_explanation(fragment: Clause, others: Sequence[Clause]) -> bool:
     tokens, other_tools = fragment.tokens, {other.tool for other in others}
     if fragment.tool is Tool.CREATE_TICKET:
         return not has_concept(tokens, "ticket")  # "Sign Ava in, the kiosk is down."
+    if fragment.tool is Tool.RECORD_SLEEP_CHECK and Tool.RECORD_NAPPY in other_tools:
+        return not has_concept(tokens, "sleep_check", "cot", "breathing")  # "Checked Ava, dry."
     if Tool.CREATE_TICKET in other_tools and has_concept(tokens, "fault"):
         return True
     if fragment.tool in READ_TOOLS - {Tool.SEARCH_HELP} and is_statement(fragment):

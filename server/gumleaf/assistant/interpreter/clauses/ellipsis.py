@@ -24,7 +24,8 @@ def has_other_tool(clause: Clause, tool: Tool) -> bool:
         return has_word(clause.core_tokens, "first_person")
     if clause.tool in READ_TOOLS:
         is_switch = clause.tool is Tool.SWITCH_CENTRE and has_concept(clause.tokens, "switch")
-        return (is_switch or tool not in READ_TOOLS) and clause.score > 0
+        is_asked = clause.is_question and clause.is_instruction and clause.is_clear_tool
+        return (is_switch or is_asked or tool not in READ_TOOLS) and clause.score > 0
     # "Rose 820" may be a time, but "Rose had 120" is a bottle.
     has_words = any(t.kind is Kind.WORD and not is_word(t, "opener") for t in clause.core_tokens)
     is_untimed = not select_times(clause.tokens, tool)

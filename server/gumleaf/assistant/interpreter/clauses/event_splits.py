@@ -1,14 +1,11 @@
 """Splits run-on dictation where the classifier finds two separate parts."""
 
 from gumleaf.assistant.interpreter.annotation.concepts import states_event
-from gumleaf.assistant.interpreter.calls import DialogueAct
-from gumleaf.assistant.interpreter.clauses.clause import UNSUPPORTED, build_clause
+from gumleaf.assistant.interpreter.clauses.clause import build_clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
     Tokens,
-    cut_tokens,
-    has_concept,
     has_kind,
 )
 from gumleaf.assistant.interpreter.tools import FREE_TEXT_TOOLS, WRITE_TOOLS, Tool
@@ -16,7 +13,6 @@ from gumleaf.assistant.interpreter.vocabulary import is_word
 
 MIN_SCORE_AFTER_VALUE = 0.1
 MIN_SPLIT_SCORE = 0.45
-MIN_ASIDE_LENGTH = 7
 MAX_SEARCHED_LENGTH = 30
 
 
@@ -28,7 +24,8 @@ def score_event_split(tokens: Tokens, index: int) -> float | None:
     )
     is_target = token.kind is Kind.CHILD or token.text == "everyone"
     is_opening = is_word(token, "predicate_start") or is_target or is_word(token, "command")
-    if token.continues_phrase or token.is_excluded or not (is_after_value or is_opening):
+    is_attached = token.continues_phrase or token.is_excluded or token.text == "'s"
+    if is_attached or not (is_after_value or is_opening):
         return None
     if is_word(previous, "incomplete_ending") or not states_event(tokens[:index]):
         return None
@@ -56,24 +53,3 @@ def split_between_events(tokens: Tokens) -> list[Tokens]:
         return [tokens]
     _, index = max(splits)
     return [*split_between_events(tokens[:index]), *split_between_events(tokens[index:])]
-
-
-def split_off_aside(tokens: Tokens) -> list[Tokens]:
-    """Split a request from words said to a child: "max is asleep no no put that down"."""
-    if not MIN_ASIDE_LENGTH <= len(tokens) <= MAX_SEARCHED_LENGTH or not states_event(tokens):
-        return [tokens]
-    if build_clause(tokens).label not in (UNSUPPORTED, DialogueAct.SMALL_TALK):
-        return [tokens]
-    splits = []
-    for index in range(2, len(tokens) - 1):
-        parts = sorted(map(build_clause, cut_tokens(tokens, [index])), key=lambda c: not c.tool)
-        request, aside = parts
-        is_aside = has_concept(aside.tokens, "aside", "pleasantry") and not aside.tool
-        if (
-            request.tool
-            and request.score > MIN_SPLIT_SCORE
-            and is_aside
-            and not tokens[index].continues_phrase
-        ):
-            splits.append((len(request.tokens), index))
-    return cut_tokens(tokens, [max(splits)[1]] if splits else [])

@@ -2,7 +2,7 @@
 
 from gumleaf.assistant.interpreter.annotation.concepts import states_event
 from gumleaf.assistant.interpreter.annotation.moods import is_separator, starts_question
-from gumleaf.assistant.interpreter.clauses.event_splits import split_between_events, split_off_aside
+from gumleaf.assistant.interpreter.clauses.event_splits import split_between_events
 from gumleaf.assistant.interpreter.clauses.name_splits import (
     split_between_children,
     split_shared_lists,
@@ -80,11 +80,6 @@ def split_at_separators(tokens: Tokens) -> list[Tokens]:
 
 def split_fragments(tokens: Tokens) -> list[Tokens]:
     fragments = split_at_separators(tokens)
-    for split in (
-        split_shared_lists,
-        split_between_children,
-        split_between_events,
-        split_off_aside,
-    ):
+    for split in (split_shared_lists, split_between_children, split_between_events):
         fragments = [part for fragment in fragments for part in split(fragment)]
     return fragments

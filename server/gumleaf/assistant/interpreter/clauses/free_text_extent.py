@@ -19,7 +19,8 @@ def ends_free_text(current: Clause, fragment: Clause) -> bool:
     if fragment.tool is current.tool:
         return is_other_child and fragment.is_instruction
     if current.tool is Tool.CREATE_INCIDENT_DRAFT:
-        if fragment.is_addition and has_concept(current.tokens[-3:], "incident"):
+        is_next = fragment.is_addition or fragment.tool is Tool.SIGN_OUT_CHILD
+        if is_next and has_concept(current.tokens[-3:], "incident"):
             return True
         if fragment.tool in (Tool.GET_CONTACTS, Tool.CREATE_MESSAGE_DRAFT) and fragment.is_addition:
             return fragment.is_clear_tool or fragment.is_instruction

@@ -28,6 +28,7 @@ from gumleaf.assistant.interpreter.clauses.tool_relations import (
 from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, get_token, has_concept
 from gumleaf.assistant.interpreter.tools import (
     CHILD_RECORD_TOOLS,
+    DRAFT_TOOLS,
     FREE_TEXT_TOOLS,
     READ_TOOLS,
     RECORD_EDIT_TOOLS,
@@ -38,6 +39,7 @@ from gumleaf.assistant.interpreter.tools import (
 from gumleaf.assistant.interpreter.vocabulary import is_word
 
 OUTVOTING_MARGIN = 0.4
+MIN_WRITE_SCORE = -0.1
 DOMINANT_TOOLS = FREE_TEXT_TOOLS | {*RECORD_EDIT_TOOLS, Tool.CHECK_BREAK_COVERAGE}
 """Tools whose requests mention other events without asking for them."""
 
@@ -83,6 +85,10 @@ def continues_mood(current: Clause, fragment: Clause) -> bool:
 def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Clause:
     """Return the clause whose label the joined one takes, so that a remark cannot outvote it."""
     if current.tool in FREE_TEXT_TOOLS and current.is_confident_tool:
+        current = replace(
+            current,
+            score=max(c.score for c in (current, fragment, joined) if c.tool is current.tool),
+        )
         is_question = joined.tool is Tool.SEARCH_HELP and not current.children
         return joined if is_question and fragment.tool is Tool.SEARCH_HELP else current
     if fragment.act is DialogueAct.CANCEL or has_concept(fragment.tokens, "retraction"):
@@ -91,7 +97,7 @@ def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Cl
         return current if current.tool in RECORD_EDIT_TOOLS else fragment
     parts = [part for part in (current, fragment) if part.tool]
     if not parts:
-        is_guess = joined.tool in WRITE_TOOLS and joined.score < -OUTVOTING_MARGIN / 2
+        is_guess = joined.tool in DRAFT_TOOLS and not joined.is_clear_tool
         return replace(joined, label=UNSUPPORTED) if is_guess else joined
     if not joined.has_target and not has_concept(joined.tokens, "child_pronoun"):
         parts = [
@@ -101,7 +107,8 @@ def choose_label_source(current: Clause, fragment: Clause, joined: Clause) -> Cl
     if best.tool in DOMINANT_TOOLS and best.score > 0:
         return best
     if joined.tool and best.tool and describe_same_event(joined.tool, best.tool):
-        return best if best.is_elliptical else joined
+        is_diluted = best.score > joined.score and (joined.tool is best.tool or best is current)
+        return best if best.is_elliptical or is_diluted else joined
     if joined.tool in READ_TOOLS and has_concept(fragment.tokens, "question_tag"):
         return joined
     is_outvoted = joined.score > best.score + OUTVOTING_MARGIN * best.is_confident_tool and (
@@ -121,14 +128,17 @@ def list_remark_tokens(clause: Clause) -> frozenset[Token]:
 
 def is_unaccounted(fragment: Clause) -> bool:
     """Tell "and order more paint", which must be reported, from "please note the check"."""
-    if fragment.act is DialogueAct.SMALL_TALK and fragment.is_addition:
-        is_verb = is_word(get_token(fragment.tokens, len(fragment.openers) + 1), "request_object")
-        return is_verb and count_unexplained_words([fragment.first_word]) > 0
-    if fragment.label != UNSUPPORTED or fragment.unsupported_fragments:
+    is_small_talk = fragment.act is DialogueAct.SMALL_TALK
+    if not (is_small_talk or fragment.label == UNSUPPORTED) or fragment.unsupported_fragments:
         return False
-    if has_concept(fragment.tokens, "illness", "injury", "supplies") or fragment.score > 0:
+    if has_concept(fragment.tokens, "illness", "injury", "supplies"):
         return True
-    return bool(list_remark_tokens(fragment)) and count_unexplained_words(fragment.tokens) > 1
+    if is_small_talk:
+        is_verb = is_word(get_token(fragment.tokens, len(fragment.openers) + 1), "request_object")
+        is_unfamiliar = count_unexplained_words([fragment.first_word]) > 0
+        return fragment.is_addition and is_verb and is_unfamiliar
+    is_remark = bool(list_remark_tokens(fragment))
+    return fragment.score > 0 or (is_remark and count_unexplained_words(fragment.tokens) > 1)
 
 
 def join_clauses(current: Clause, fragment: Clause) -> Clause:
@@ -152,6 +162,12 @@ def join_clauses(current: Clause, fragment: Clause) -> Clause:
     )
 
 
+def withhold_doubtful_write(clause: Clause) -> Clause:
+    """Leave a write that is as likely wrong as right to be asked about."""
+    is_doubtful = clause.tool in WRITE_TOOLS and clause.score < MIN_WRITE_SCORE
+    return replace(clause, label=UNSUPPORTED) if is_doubtful else clause
+
+
 def split_clauses(tokens: Tokens) -> list[Clause]:
     clauses: list[Clause] = []
     for fragment in demote_background([build_clause(each) for each in split_fragments(tokens)]):
@@ -171,4 +187,4 @@ def split_clauses(tokens: Tokens) -> list[Clause]:
         has_value = has_concept(clause.tokens, *get_concept_group("value"))
         if clause.label == FOLLOW_UP and clause.children and has_value:
             clauses[index] = inherit_tool(clause, [clauses[index + 1]])
-    return clauses
+    return list(map(withhold_doubtful_write, clauses))

@@ -38,11 +38,11 @@ def find_list_split(tokens: Tokens, indexes: list[int]) -> int | None:
         return None
     if len(indexes) == 2 and is_word(after[0], "plural_verb"):
         return None
-    if not states_event(after) and not is_word(after[0], "predicate_start"):
+    is_verb = is_word(after[0], "predicate_start") and after[0].text != "'s"
+    if not (is_verb or states_event(after)):
         return None
     first_tool = build_clause(tokens[: indexes[0] + 1]).tool
     second_tool = build_clause(tokens[indexes[-1] :]).tool
-    is_verb = is_word(after[0], "predicate_start") and after[0].text != "'s"
     if first_tool is None or (first_tool == second_tool and not (is_verb or ends_with_comma)):
         return None
     return commas[0] if commas and not (is_singular or ends_with_comma) else indexes[-2] + 1

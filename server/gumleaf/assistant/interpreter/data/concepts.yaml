@@ -17,10 +17,10 @@ wet: >
   $wet_word and/$slash/plus a? $soiled_word, $soiled_word and/$slash/plus a? $wet_word, waterlogged,
   squishy, heavy, dripping, wringing, a leak, a slash, sprinkle, piddled, pissy, wetty, flooded,
   moist, spent a penny, wet/soaked/leaked all? through? his/her/their/the $clothes, wet $clothes,
-  $clothes $be? all? wet/soaked, do/did/make/made a? small 1/job, full of? water, susu, shee shee,
-  xixi, drizzle, dribble, trickle, splash, tiddle, passed water, urination, wetness, soppy,
-  squelchy, wetter, wettest, wet through, whizzed, wizzed, piddly, ihi, voided (in/on/urine),
-  sloshing, wazz
+  $clothes $be? all? wet/soaked, do/did/make/made a? small 1/job, full of? water, shee shee, xixi,
+  drizzle, dribble, trickle, splash, tiddle, passed water, urination, wetness, soppy, squelchy,
+  wetter, wettest, wet through, whizzed, wizzed, piddly, voided (in/on/urine), sloshing, wazz,
+  swimming pool, a lake
 soiled: >
   soiled, dirty, poo, pooed, pooped, pooey, poopy, pooy, pooing, pooping, poohey, pooie, bm, bowel,
   bowels, bowel movement/motion, stool, stools, faeces, feces, number 2/3, number twos/threes,
@@ -36,7 +36,7 @@ soiled: >
   destroyed/wrecked/blew/blown/exploded out? (a/his/her/the) (nappy), bowel action, pooed up,
   poo explosion, poonado, poocalypse, nappy bomb, doodoo, doo doo, dookie, poopoo, cack, cacked,
   plop, plops, pellets, skiddy, mustard, stinkiest, smelliest, pongs, ponged, stunk, stench, rank,
-  defecated, defecation, faecal, code 2, tae
+  defecated, defecation, faecal, code 2
 dry: >
   dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet,
   no wet/wee/urine $comma/and/or? no poo/dirty/stool/soiled, not wet or/not dirty/soiled,
@@ -45,7 +45,7 @@ wet_and_soiled: >
   the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty,
   full double, ones and twos, both barrels/kinds/sorts/types, double header/trouble/up/act, 2 for 1,
   twofer, the full set/works/catastrophe/house, number 1 and number? 2, (was) the lot,
-  surf and turf, 1 of each, bit of everything
+  surf and turf, 1 of each, bit of everything, (nappy) (had/was/with) the lot
 both: both
 nothing: >
   nothing, nil, nada, zilch, no luck/result/results/success/joy/go/action/output/dice,
@@ -58,7 +58,9 @@ nothing: >
   did not need to go?, did not want to go, nothing in it/there, no wee or poo, no poo or wee,
   had no luck, to no avail, stage fright, came up empty, no show (on/in), no deposit,
   all for nothing, fruitless, unsuccessfully, in vain, with no result/success/luck, no outcome,
-  nil output/result, nothing passed/produced, without going/result, did not pass/void
+  nil output/result, nothing passed/produced, without going/result, did not pass/void,
+  not pass/do/make anything, try only, but no ($punctuation), nobody produced/did/managed anything,
+  produced nothing
 toilet: >
   toilet, toilets, toileting, toileted, potty, loo, dunny, bathroom, lavatory, pottie, wc, throne,
   potties, washroom, toilet round/run, bog, lav, toot, crapper, thunderbox, little boys/girls room,
@@ -125,14 +127,14 @@ sleep_start: >
   tapped out (in/on), clocked out (in/on), checked out (in/on) (his/her), gone sleepy, sleepies,
   away with the fairies/pixies, dead to it, spark out, sparked, stacking/pushing/cutting zs/zeds,
   getting some zs/zeds, having a moi, nunus, sleepybyes, snuggled down, passed clean out, soundo,
-  went under
+  went under, fell/fallen/fall/falls off/back? to/into/in sleep, hit the wall
 down: >
   down, $go down, $put/laid/settled/got * down, settled, tucked * in,
   down for $own? nap/sleep/snooze/kip,
   $put * down for $own? (morning/afternoon?) nap/sleep/snooze/kip
 sleep: >
   sleep, nap, naps, snooze, kip, zzz, zz, zzzz, siesta, catnap, shut eye, shuteye, sleeps, a wink
-slept: slept, napped, snoozed, kipped, dozed, sleeped
+slept: slept, napped, snoozed, kipped, dozed, sleeped, catnapped, powernapped, slumbered
 wake: >
   awake, woke, woken, wake, wakes, waking, waked, awoke, awoken, awakened, wakeup, wakey,
   woke/woken/wake/wakes/waking/waked * up, up from/after $own? sleep/nap/kip/snooze/naps/sleeps,
@@ -156,7 +158,8 @@ wake: >
   rise/rose/risen from, up and raring, up for the afternoon/day, back among/amongst the living,
   back with the living, back in action, back to life, woke back up, sleep ended,
   come/came round ($punctuation), sprung up, bounced up, pinged/popped open, emerged from,
-  done with his/her nap/sleep/snooze
+  done with his/her nap/sleep/snooze, come/came to/round (after/from),
+  ceased/stopped/quit sleeping/napping, slept himself/herself out, slept (until) ({time})
 up: up, $get * up
 lasted: lasted/went (until)
 rest: >
@@ -175,7 +178,8 @@ rest: >
   stretched out, put his/her feet up, flopped on, lay about, rest period, daydreamed,
   stared at the ceiling, restful, lay/laid/lying there, lying/lay/laid around, non sleeper, rester,
   resters, breather on, quiet period, resting time, loafed, loafing, lolled, lolling, reclined,
-  unwound, took it easy, had a quiet 1, mat time only
+  unwound, took it easy, had a quiet 1, mat time only, participated/joined in rest/quiet time,
+  a little? flop, awake the whole time, on the cushions/beanbag ($punctuation)
 quiet: quiet, quietly, calm, calmly, peacefully
 sleep_check: >
   sleep/sleeping/cot/cots/sids/breathing/bed/sleeper/sleepers/nap/safety/rest room? check/checks/checked/checking/obs/round,
@@ -186,17 +190,18 @@ sleep_check: >
   eyes on the sleepers/cots, cot/sleep patrol/sweep/watch, red nose check,
   sleep/cot (room?) observation/observations,
   been/went/walked/gone round/around/through the cots/beds/sleepers,
-  walked/did/done the cot/sleep room, cot/cots/sleep walk/rounds/scan
+  walked/did/done the cot/sleep room, cot/cots/sleep walk/rounds/scan,
+  sleep/cot/sleeping monitoring/supervision/inspection/control, sleeping safely
 check: >
   check, checks, checked, checking, looked/look in? on/at, peeked, peek, squiz, sighted, observed,
   stuck/popped/poked my head, eyeballed, did the rounds, gander, stickybeak, sticky beak, sticky,
   look in, had a look, glance, glanced, peep, peeped, sussed, poked my nose, been in to? see/check,
   look see, optic, check/checked/checking * in (his/her/the/their/bed/on),
   popped/looked/went/been/called in on, (i) look/see/watch/saw (the/{child}/all),
-  check/checked/checking * in (cot/sleep)
+  check/checked/checking * in (cot/sleep), controlled, monitored, inspected, verified, supervised
 breathing: >
   breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising,
-  colour $be? good, good colour
+  colour $be? good, good colour, chest rise/rises/moving, breaths, airway, face uncovered/clear
 cot: cot, cots, bed, beds, mat, mats, stretcher, cot/sleep room, sleepers, crib, bassinet
 ongoing: been, for the last/past
 unchanged: >
@@ -213,7 +218,7 @@ eat: >
   no/not eat, barely/hardly ate/touched, did not eat/have much/all, not eat much/all, only picked,
   0/nothing eaten, never ate, could/can not get * to eat, consumed, got through,
   nobody in/from? the/my? {room}/room/here? ate/touched/wanted, nobody would eat/touch,
-  left no/none/0
+  left no/none/0, too tired/excited/busy/upset/sleepy/full/sick/distracted/unwell/cranky/sad to eat
 meal: >
   meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
   servings, helping, helpings, cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
@@ -249,7 +254,10 @@ portion_all: >
   a second/third round/plate/lot, an extra serve/helping/bowl, the full lot/thing,
   the works (at/for), 10 out of 10, to the last crumb/bite/drop/spoonful,
   wiped/mopped $own plate/bowl, complete/total ($meal_noun/morning/afternoon/late),
-  ($eat) full/complete/whole, left no/none/0, no leftovers, nothing remained/remaining, no food left
+  ($eat) full/complete/whole, left no/none/0, no leftovers, nothing remained/remaining,
+  no food left, every last/single pea/noodle/skerrick/speck/lick,
+  (lunch/tea/breakfast/snack) full/complete ($punctuation), did not touch the sides, and then some,
+  no waste, left a/an clean/empty plate/bowl
 implied_all: >
   finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed,
   scoffed, gobbled, hoovered, annihilated, destroyed, ate * up, knocked off (his/her),
@@ -277,7 +285,9 @@ portion_most: >
   did not quite finish, all but finished, not quite finished/everything, 4 fifths, over half,
   bar a few/couple, a good deal, plenty, nearly/almost there, ate very? good, good appetite,
   left just/only? a/1/2 crust/pea/peas/piece/scrap/crumb/smidge/tad/corner,
-  nearly/almost a/an clean/empty plate/bowl, ate the rest
+  nearly/almost a/an clean/empty plate/bowl, ate the rest,
+  greater/larger/large/major/big part/portion/share/amount, a fair/good/decent whack/dent/crack/lot,
+  maximum, little left, just/only the crusts/crust/peas/carrots/veggies/skin/sauce/salad left
 portion_some: >
   half, a little/tiny/small? bit, little/tiny/small bit/amount/portion, a little, bit of, a few,
   few, a couple, couple, nibbled, nibble, nibbles, picked at, only picked, pecked,
@@ -296,7 +306,10 @@ portion_some: >
   bit of a pick/nibble/go/taste/try/graze, a pick, next to none, 1 piece/slice,
   a piece/slice/corner/bit or 2, a smidgen, a skerrick, a sliver, a crumb ($punctuation), a quarter,
   a touch (of), a portion of, not heaps, sparingly, poorly (at), ate poorly/badly/lightly, so so,
-  1 or 2 (bites/spoons/spoonfuls/mouthfuls), a taste or 2, sampled, few few, bit only
+  1 or 2 (bites/spoons/spoonfuls/mouthfuls), a taste or 2, sampled, few few, bit only, bits,
+  scarcely, tiny/small/little serve/serving/quantity/helping, ($eat) only the,
+  did not eat/have a lot, stuff/sod all, (got/made/only) halfway through,
+  small/tiny/little piece/slice/bite
 implied_some: >
   some, did not eat/have all, not eat all,
   did not finish (his/her/their/it/lunch/breakfast/morning/afternoon/$punctuation)
@@ -310,7 +323,7 @@ portion_none: >
   knocked * back $own? (lunch/breakfast/morning/afternoon),
   pushed $own (morning/afternoon?) ($meal_noun/bottle) away, did/would/will not even? look at,
   not open his/her mouth, not go near, not keen, was not hungry, not hungry, not a skerrick,
-  no thanks to, boycotted, snubbed, shunned, nothing to do with, nothing doing,
+  no thanks to, boycotted, snubbed, shunned, nothing to do with,
   did/would not have a bite/drop/sip/bar/thing, clamped, flat out refused, ate no,
   had no (lunch/breakfast/morning/afternoon), sweet fa, none eaten, not eaten any/anything,
   threw it all on, a no go?, a hard/big/flat no/pass, no go, no dice/deal, hard pass,
@@ -328,7 +341,11 @@ portion_none: >
   spurned, would have none, not fussed on, zero, gave/sent it back,
   nobody in/from? the/my? {room}/room/here? ate/touched/wanted, nobody would eat/touch,
   not 1/a single? $child_noun (ate/touched), not 1 of them (ate/touched),
-  not 1 of the/my ({room}/$children_noun)
+  not 1 of the/my ({room}/$children_noun),
+  too tired/excited/busy/upset/sleepy/full/sick/distracted/unwell/cranky/sad to eat/drink,
+  went without, uneaten, ignored (his/her), wanted no/none, not willing to eat/drink,
+  has not touched, no luck with ({child}) ('s) (bottle/lunch),
+  left the/his/her whole/entire/full (bottle)
 half: half
 bottle: >
   bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, (a) top up,
@@ -338,7 +355,8 @@ drink: >
   sucked * down, slurped, did/would/does/do/will not even? drink, no/not drink,
   put away (a/his/her/{number}/{amount}), sank, sunk, slammed, skolled, sucked back, threw back,
   never drank, could/can not get * to drink, put away ({number}/{amount}), guzzle, swigged,
-  sucked down, demolished ({number}/{amount})
+  sucked down, demolished ({number}/{amount}), glugged, gulped * down, swilled, quaffed,
+  inhaled ({number}/{amount})
 offer: offered, offer, made, made up, prepared, warmed, out of
 leftover: >
   left, left over, leftover, remaining, leaving, remained, tipped out, short of,
@@ -351,7 +369,7 @@ sunscreen: >
   slopped * up, sunscreen up, sunsmart, sun smart, sun safe, suncreen, sun goo/goop, zinced * up,
   blocked * up, sunblocked, banana boat, cancer council, lotioned, creamed (up), spfed,
   greased * up, sunscreens, 30/50 and/plus (on/for/applied/$punctuation), factor 30/50,
-  sun stuff/spray/milk/stick, roll on (for/on)
+  sun stuff/spray/milk/stick, roll on (for/on), slathered * up, all lathered, sun ready
 
 # Attendance
 sign_in: >
@@ -363,7 +381,8 @@ sign_in: >
   add/put/enter/pop * to/on/in the/{date}? 's? attendance/roll/register,
   mark/take/record the? attendance of/for, mark/take/record {child} 's attendance,
   make/put/do/log/give the? attendance/entry/arrival of/for, tick * off (the) (roll/list/bus),
-  tick * on, register ({child}/him/her), enter ({child}) (as) (arrived/present/here), make sign in
+  tick * on, register ({child}/him/her), enter ({child}) (as) (arrived/present/here), make sign in,
+  put/make/mark/take his/her/their attendance
 sign_out: >
   $sign/check/checked/checking/tick/ticked/tap/tapped/mark/marked/log/logged/scan * out,
   $sign/log/logging * off, checkout,
@@ -405,7 +424,9 @@ arrive: >
   pitched up, rucked up, fetched up, surfaced at the door, $be amongst/among us, left with us/me,
   deposited, bussed in, ferried in, is among, blown through the door, come/came to us,
   in attendance, got/gotten here, now present, is/'s on site, $relative $have? handed * over/in,
-  dropped {child}/him/her/them, ($relative) drop {child}/him/her/them
+  dropped {child}/him/her/them, ($relative) drop {child}/him/her/them,
+  got/get/gets/made it? to the? centre/service/daycare/care/us/kindy,
+  $come over/across/in/up/down? from class/classroom/prep/choir/training/band/sport
 came: came, come, brought/bring, landed, reached, made it, appeared, dumped, on board
 here: here, present, on site, onsite, attending, attended
 in: in
@@ -448,8 +469,7 @@ gone: >
   ({child}) went ($punctuation)
 collect: >
   picked/pick/picks/picking * up, pickup, collected, collect, collects, collection, collecting,
-  fetched, fetch, picked,
-  $come and/to got/get/grabbed/grab/took/take/collected/collect/fetched/picked/pick,
+  fetched, fetch, $come and/to got/get/grabbed/grab/took/take/collected/collect/fetched/picked/pick,
   $come for {child}/him/her/them, $relative $have? just? took/taken/take/got/grabbed/nabbed/scooped,
   scooped * up, whisked, $relative $be here for/to, $relative $have? come/came for,
   $relative $have got {child}/him/her/them,
@@ -468,7 +488,7 @@ collect: >
   $relative $have? come/came early/late/back/in/by for,
   $relative $have? swung/popped/dropped/called by/in/past for, $relative $be here for, uplifted,
   picking * up now, $relative $have? carried/drove/driven/walked/wheeled/bundled * home/off/out,
-  spirited * away, gone to $own? $relative 's
+  spirited * away, gone to $own? $relative 's, (was/been/got/is/already) picked, ($relative) picked
 relative_arrives: >
   $relative $be/$have? just/already? here/arrived/came/come/rang/called/phoned/said/says,
   $relative $be at the door/gate, $relative $have? just? rocked/turned/showed up,
@@ -489,7 +509,8 @@ move: >
   graduated, migrated, defected, gatecrashing, next door, camped, parked, hanging with/in,
   having a play/visit/go in/with, gone up/down to, stationed, based in,
   yoinked/yanked/nabbed/poached/stolen/nicked/hauled/lured/summoned/shoved/yeeted/swept/rostered * in/into/to/over,
-  bring/bringing * back? into/to/over/across, update/change (his/her/their/{child}) ('s?) room
+  bring/bringing * back? into/to/over/across, update/change (his/her/their/{child}) ('s?) room,
+  brought/took/taking/bringing * along
 absent: >
   absent, absence, absences, not coming in?, will not be in/here/coming/attending,
   not in/attending/here {date}, off/home sick, sick {date}, no show,
@@ -514,15 +535,16 @@ undo: >
   cross * out/off, deleted, removed, removing, deleting, undone, unsave, chuck that/it,
   bin (that/it/the/this/my/{child}/his/her), wipe (that/it/the/this/my/{child}),
   clear (that/it/the/this/my/{child}), take off (the/that), strike (that/it/the), nix,
-  ctrl/control z, axe, kill (that/it/the), can that, zap, yeet, backspace, rewind, back that out,
-  pull that, drop (that/it/the) (last/entry/record), cancel/scratch (the/my/that) (last/previous),
-  unsign, un sign/log, lose (that/the), take * off the record, take (the/that/my) (last/previous),
+  ctrl/control z, axe, kill (that/it/the), zap, yeet, backspace, rewind, back that out, pull that,
+  drop (that/it/the) (last/entry/record), cancel/scratch (the/my/that) (last/previous), unsign,
+  un sign/log, lose (that/the), take * off the record, take (the/that/my) (last/previous),
   take off {child} 's, discard (the/my) (last/previous), get that off, toss (that/it/the), turf,
   was/is a mistake/error ($punctuation), never happened, should not be there, withdraw, rescind,
   revoke, invalidate, nullify, should not have logged/saved/recorded/entered, on do (that/it/the),
   take it off ($punctuation),
   strike/scratch/rub/cancel/knock/wipe/pull/rip/cut out/off (the/that/my/{child}) (last/previous/entry/record/'s),
-  expunge, purge, rub * out, annul, negate, backtrack, unrecord, walk that back, scrub out
+  expunge, purge, rub * out, annul, negate, backtrack, unrecord, walk that back, scrub out,
+  can that ($punctuation/last/entry/1)
 cancel: >
   cancel, never mind, nevermind, nvm, forget it/that, forget about it/that, scratch that/it,
   discard, dismiss, abort, disregard, ignore that/it/this, do not worry/bother,
@@ -561,7 +583,8 @@ clock_in: >
   on board for, here for the early/late/open/day, (me) down? as started/starting,
   come/came/here/in/arrived/reached for/on duty, on shift (now/in/from), joined/joining duty,
   begin/beginning/commencing work/duty, reached work, i have landed/arrived/reached,
-  made it to work, at work now, bundy me? on/in, swipe/scan/badge me in/on, swiping/badging in/on
+  made it to work, at work now, bundy me? on/in, swipe/scan/badge me in/on, swiping/badging in/on,
+  (i) got/came/went on shift/duty, $start my hours/timesheet/time
 clock_out: >
   $clock * out/off, knock/knocked/knocking * off, $finish my/the? shift/work/working,
   shift/work $have? $finish, end of my? shift, calling it a day/night, off the clock,
@@ -581,11 +604,11 @@ clock_out: >
   calling it ($punctuation), call it quits, calling it quits, (i) (am) finishing early/now/up,
   swipe/scan/badge me out/off, swiping/badging out/off, heading off for the day/night,
   packing it in, (i) (am) done here, off i go, i am away home, shutting up shop, my day is done,
-  hanging up the, knock off time, home time for me, i am off home
+  hanging up the, knock off time, home time for me, i am off home, $finish my hours/timesheet
 break: >
   $break_noun, lunch/tea/meal/coffee/rest/toilet/loo/bathroom break,
   my lunch/tea/10/{number}/{duration}, my morning/afternoon tea, $go/off/$head/out on/to/for lunch,
-  on/at lunch now, from/off lunch, am/is/'s on/at lunch, a coffee, my lunch time,
+  on/at lunch now, am/is/'s on/at lunch, a coffee, my lunch time,
   grab/grabbing some/a? lunch/bite/feed, taking 10/5, ({staff}/me) on/at lunch,
   off/out/going/go for a/my/some feed/bite/breather/sanga/coffee/tea/lunch/food/vape, taking 5,
   my half ($punctuation/hour), lunch run, tea time for me, going to eat,
@@ -599,7 +622,7 @@ break: >
   taking lunch/tea, (i/will/to/{staff}) $take lunch/tea, off the floor for my? lunch/break/tea,
   my fifteen/twenty/thirty, my tea break, crib, crib break, sit down and a cuppa,
   meal period/time (for) (me), comfort break, bickie break, morning tea break, afternoon tea break,
-  (i/to) go for tea/coffee
+  (i/to) go for tea/coffee, from lunch, (back/am/me/now/come/coming) off lunch
 back: >
   back, returned, returning, return, resume, resumed, resuming, back on the? floor/deck/duty,
   back to/at work/it, back from, $be/$come/got back, back in/with, off (my/the?) (break/lunch),
@@ -607,7 +630,8 @@ back: >
   back in the saddle/trenches/game/fray, back to the grind/grindstone/chaos,
   tapping/tagging back in, no longer (on) (my?) (break/lunch), had (my) (break/lunch/10) ($comma),
   resumed/resuming/rejoined/rejoining duty/work, back on board/the job, refuelled,
-  back from/after my? (break/lunch), back after, $sign/$clock back in/on (from/after)
+  back from/after my? (break/lunch), back after, $sign/$clock back in/on (from/after),
+  (break/lunch) ($comma?) end/finish/stop it
 start: $start
 finish: $finish, close, wrap * up
 cover: cover, covering, covered, coverage, relieve, relieving, relief, filling/fill/stepping in
@@ -650,7 +674,8 @@ message: >
   send/write/draft an? update, broadcast, letter, memo, send to ({child}/the/all/$relative),
   send this/something to, drop/dropped * $relative a line/note,
   drop (the?) ({room}) $relative a line/note, sign out to ({child}/the),
-  ($relative) needs/need/should to? know
+  ($relative) needs/need/should to? know,
+  ($relative) (of/in) (the?) ({room}) need/needs/should to? know
 tell: >
   tell, let * know, know, notify, inform, remind, advise, ask, send, write, flick, shoot,
   alert {child}/the/all, warn, thank {child}, say to, pass on,
@@ -664,7 +689,7 @@ tell: >
   advised, be told, contact/ring/call ({child}) ('s) ($relative) (and/to) (say), blast, intimate,
   enlighten, circulate, announce, put out (a/the) (word/note/message/notice), put the word out,
   reach out to, tip off, write/draft something for/to, word up, give * a shout out, pass along,
-  send word, get word to, wish ({child}), alert, caution
+  send word, get word to, wish ({child}), alert, caution, wish (all/the/{room}/our/my)
 all_families: >
   families, parents, mums and dads, all/every/each the/our/my? families/parents/family/parent
 append: >
@@ -707,8 +732,7 @@ injury: >
   split (his/her/lip/open/chin/the),
   barked/skun/gashed/nicked/sliced/grazed/dinged/dented/wrenched/strained/pulled/tweaked/busted/bust/broke/crunched/mashed/thumped/belted/walloped/clobbered/cracked/ripped/tore/torn/pricked/stabbed/scuffed/scraped/bent/popped/crushed/clunked/conked/donked (his/her) (shin/knee/knees/elbow/ankle/wrist/finger/thumb/toe/head/chin/lip/nose/arm/leg/hand/foot/forehead/shoulder/nail),
   a over t, (a/bad/nasty/little/big/small/another) fall, fall down/over/off/from,
-  (a/small/deep/little) cut, bee/spider sting/bite, (a/the/on) bee,
-  got/was/been/'s $aggression_verb (by/with/in/on/over/off), knocked/pushed/bowled * over,
+  (a/small/deep/little) cut, bee/spider sting/bite, (a/the/on) bee, knocked/pushed/bowled * over,
   cut/hurt/burnt/burned/scratched himself/herself/themselves, put weight on,
   landed awkwardly/badly/heavily, abrasion, abrasions, laceration, contusion, sustained, sprain,
   swelled up, bump on, knock to/on, head knock/bump/injury, paper cut, carpet/rope/friction burn,
@@ -722,7 +746,8 @@ injury: >
   squished/squashed/pinched (his/her) (finger/fingers/thumb/hand/toe),
   can/could not find ({child}) ($punctuation/anywhere/in/outside), lost ({child}) ($punctuation),
   ({child}) (has/'s) wandered/run/ran away, ({child}) (was/got) given/fed/served the wrong,
-  ($eat/$drink) the wrong (bottle/milk/formula/lunch/food/meal), $eat/$drink ({child}) ('s)
+  ($eat/$drink) the wrong (bottle/milk/formula/lunch/food/meal), $eat/$drink ({child}) ('s),
+  got/was/been/'s $aggression_verb (by/with/in/on/over), got/was/been $aggression_verb (off)
 illness: >
   vomited, vomit, vomiting, vomits, threw/thrown/throwing/throw/chucked up, spewed, spew, spewing,
   puked, chundered, was/been/is/feels/feeling/looks sick, unwell, ill, illness, fever, feverish,
@@ -740,7 +765,8 @@ illness: >
 aggression: >
   $aggression_verb, threw, thrown, throw, ran/crashed/rode/bumped/banged into/over,
   stepped/stood/stomped/trod/landed/jumped on, chunk/bite out, swung, sank, slammed, shut,
-  dropped a, tipped, knocked/pushed/bowled * over, $eat/$drink ({child}) ('s)
+  dropped a, tipped, knocked/pushed/bowled * over, $eat/$drink ({child}) ('s),
+  clocked * in (the) (nose/face/eye/head/mouth)
 body_part: >
   head, forehead, knee, knees, elbow, lip, lips, chin, nose, eye, eyes, eyebrow, cheek, arm, leg,
   finger, fingers, thumb, toe, hand, hands, wrist, ankle, foot, face, mouth, tooth, teeth, tongue,
@@ -760,7 +786,8 @@ ticket: >
   flag/raise/log it/this with it, with it (that), can/could someone help/fix/sort/look,
   helpdesk request/job/case,
   report a/an technical/system/software/app/tech fault/problem/issue/error/glitch, needs reporting,
-  need/want/get/ask it to (look/fix/check/come), tech, it mob/crowd/person/guy/desk
+  need/want/get/ask it to (look/fix/check/come), tech, it mob/crowd/person/guy/desk, vendor,
+  software provider/supplier, submit/file a/an issue/bug/fault/problem
 report: report, reported, lodge, escalate, flag, raise
 technology: >
   kiosk, ipad, ipads, tablet, app, system, software, screen, printer, wifi, wi fi, internet, login,
@@ -800,8 +827,7 @@ ratio: >
   $staff_noun $be? needed/required, at capacity, this/that many $children_noun, on my own,
   room/rooms/anywhere/anyone/{room} $be? over/short/under ($punctuation/now/{date}/at/right),
   okay/good/right/fine/alright/going/looking/sitting for/on/with $staff_noun,
-  ({room}) for $staff_noun, spare/surplus $staff_noun,
-  take/fit/have another/1/2/any/extra more? $child_noun, room/space for 1/2 more,
+  ({room}) for $staff_noun, spare/surplus $staff_noun, room/space for 1/2 more,
   $children_noun versus/vs/to/and/against $staff_noun, $staff_noun versus/vs/against $children_noun,
   within the? limit/limits, at/over/near its/their/our/the limit/capacity, at it is limit,
   need a hand, sufficient/adequate/required $staff_noun,
@@ -813,7 +839,8 @@ ratio: >
   (centre/service/site) short/over/under, above board, up to code, by the book, legit, in strife,
   sweet on/for numbers, good/okay/right on/for numbers, number wise, supervision levels,
   under the roof, how many $staff_noun short, an educator short, 1 short, down an educator,
-  headroom, wiggle room, too few $staff_noun, within
+  headroom, wiggle room, too few $staff_noun, within,
+  take/fit another/1/2/any/extra more? $child_noun
 numbers: numbers, how many, number of, total
 briefing: >
   briefing, brief, briefings, rundown, run down, outlook, day ahead, look/looking/looks like,
@@ -829,7 +856,7 @@ briefing: >
   to be short/tight/under, be worried/aware/across/mindful about/of?, ({date}) looking/shaping,
   what have we got ({date}), watch out for ({date}), need to be across, start of day, daily huddle,
   huddle, the haps, lay it on me, forward look, preview, what awaits, headlines, priorities,
-  bring me up to date
+  bring me up to date, be packed/busy/full/quiet/hectic
 booking: >
   booking, bookings, booked, booked in, expecting, expected, occupancy, enrolled, enrolments,
   numbers like? for/on/looking (like?) (for?) ({date}), our numbers like? for/on ({date}),
@@ -872,7 +899,7 @@ attendance: >
   we/i still got/have, still expecting, on the roll, due in ($punctuation/still),
   due to arrive/come, no shows, (any) no show, absentees, stragglers, latecomers, turnout,
   $children_noun remaining/left, how many more ($children_noun?) (are?) (expected/coming/due/to),
-  names of the $children_noun
+  names of the $children_noun, mia, awol, unaccounted
 due: >
   due, overdue, needs, need, needing, next, outstanding, coming up, todo, tasks, task, jobs,
   ready for, waiting for $own, owed a, pending, reapply, reapplying,
@@ -886,7 +913,7 @@ health: >
   eczema, action/management plan/plans, alert, alerts, conditions, condition, restrictions,
   can not eat/have, not allowed, nut/egg/dairy/gluten free, ascia, reactions, sensitivities,
   sensitive to, puffers, food issues, special needs, risk minimisation,
-  watch/careful with food/eating, food wise
+  watch/careful with food/eating, food wise, puffer/inhaler/epipen/allergy/asthma ($children_noun)
 status: >
   how old, age, birthday, born, dob, date of birth, last, timeline, status, 's day, his/her day,
   update on, up to, been, doing, so far, tell me about, history, info, details, profile, latest,
@@ -901,14 +928,14 @@ roster: >
 team: >
   $staff_noun, on annual/sick/personal? leave, annual/sick leave, sickie, sickies, called in sick,
   full/whole/entire/everyone/complete/centre/master 's? weekly/week? roster/shifts/schedule,
-  who is else? on/working/rostered/opening/closing, who else,
-  who works/opens/closes/starts/finishes, on duty, on shift, all the? shifts/rosters,
-  leave list/calendar, who is off, for their shift/shifts, who is running? late,
-  who have/do we got/have on, which of the girls/ladies/guys, who $be rostered,
-  who/staff $be/$have? not? signed/signing on, who ($be/$have) (clocked),
+  who is else? on/working/rostered/opening/closing, who works/opens/closes/starts/finishes, on duty,
+  on shift, all the? shifts/rosters, leave list/calendar, who is off, for their shift/shifts,
+  who is running? late, who have/do we got/have on, which of the girls/ladies/guys,
+  who $be rostered, who/staff $be/$have? not? signed/signing on, who ($be/$have) (clocked),
   who $be? locking/closing/opening up, who $be? finishing/starting, who $be relieving,
   which grownups, who am i with/on, on the floor with me, staffing list, line up, lineup,
-  who is floating/cooking, staffing roster/schedule/list/sheet
+  who is floating/cooking, staffing roster/schedule/list/sheet,
+  who else (is/will) (working/rostered/on/be)
 contact: >
   call, ring, phone, dial, contact, contacts, number, numbers for, mobile, telephone, buzz,
   a bell/tingle, get a? hold of, get in touch, reach, get onto/on to?, emergency,
@@ -928,11 +955,12 @@ money: >
   in credit, credit, in the red, coughed up, square, damage, tab, settled up, paid up, squared,
   cough up, hock, gap fee, dollars, cash, dough, statement,
   up to date (with/on) (their?) (fees/payments), total outstanding/overdue,
-  outstanding (across/at/for/amount/amounts), how much $be outstanding/overdue,
-  ($parent) ($be?) (that/who?) ($be?) behind/overdue, amount due/outstanding/overdue, payable,
-  financial, financials, ledger, who $be behind ($punctuation), chase for/up payment/money/fees,
-  late payers, defaulters, in the black, receivables, dues, debtor, direct debit, bounced payment,
-  behind on payments/fees
+  how much $be outstanding/overdue, ($parent) ($be?) (that/who?) ($be?) behind/overdue,
+  amount due/outstanding/overdue, payable, financial, financials, ledger,
+  who $be behind ($punctuation), chase for/up payment/money/fees, late payers, defaulters,
+  in the black, receivables, dues, debtor, direct debit, bounced payment, behind on payments/fees,
+  outstanding (across/at/amount/amounts), (is/anything/much) outstanding (for/on) ({child}),
+  due from
 how_to: >
   how do/can/would/should/does/could/will i/we/you/one/someone/parents/families/staff/a, how to,
   how i/we can/do/should?, where do/can/would/should i/we/you, where i/we can, where to,
@@ -957,7 +985,9 @@ how_to: >
   not know how, can not work/figure out, figure out how, can not find where/how,
   help doc/docs/centre, knowledge base, user guide, step by step, walkthrough, point me to,
   where abouts, whereabouts do/can/in, what is the method, method to/for/of,
-  how i/we do/make/add/change/put, how can do, how is it done
+  how i/we do/make/add/change/put, how can do, how is it done, directions, direction, pointers,
+  tips on/for, advice on, guidance, set up (in) (the) (system/app),
+  kept/stored/found/located/filed in/on the system/app
 help: help
 capability: >
   what can/do you do/help/handle/know, what else can/do you/i, what you can, what i can,
@@ -983,7 +1013,8 @@ capability: >
 show: >
   show, display, list, view, pull/bring up, look up, give me, get me, open, see,
   i need/want (the/my/{room}/{date}/{centre}/attendance/ratios/ratio/allergies/contacts/balances/bookings/summary/briefing),
-  can/could i see/view, i need/want to see/check
+  can/could i see/view, i need/want to see/check,
+  wants/needs/requested (the?) (attendance/ratios/roster/summary/balance/contacts)
 switch: >
   switch, switching, swap, change, flip, flick, jump, toggle, select, go to, take me, over to,
   back to, hop, open, set, use, view, load
@@ -1005,7 +1036,9 @@ medication: >
   hydralyte, losec, omeprazole, gaviscon, keflex, cephalexin, cough mixture, pan a dol/doll,
   new/neuro fen/rofen, eczema cream, ointment, his/her tablet, prescription, administered,
   iron supplement, laxative, movicol, osmolax, sudocrem, sudocream, bepanthen,
-  nappy/barrier/rash/zinc cream, nappy rash cream, paw paw
+  nappy/barrier/rash/zinc cream, nappy rash cream, paw paw, lactulose, prednisolone, augmentin,
+  cetirizine, loratadine, telfast, coloxyl, mylanta, nilstat, maltofer, pentavite, elixir,
+  suspension, syringe
 temperature: >
   temperature, temp, temps, temperatures, degrees, thermometer, celsius,
   feels/feeling/felt a? bit? hot/warm
@@ -1065,7 +1098,10 @@ whole_room: >
   whole kit and caboodle, the full set of $children_noun, full house (asleep/down/of),
   every last $child_noun/1, the entire/whole lot of $children_noun, all of? the troops,
   all attending/enrolled $children_noun, all $children_noun present, each and every 1/$child_noun,
-  every/each single? $child_noun (in) (the?) ({room}), not 1 of the/my ({room}/$children_noun)
+  every/each single? $child_noun (in) (the?) ({room}), not 1 of the/my ({room}/$children_noun),
+  all of? the/my/our little/wee? $group_noun, whole/entire/full $group_noun,
+  every/each single/little? $group_noun, (put/mark/log/record) the room/class/group,
+  (they/we) ($be/$have?) all (gone), every last/single ({room})
 others: >
   everyone else, the others, the rest of them, the rest of the room/group/$children_noun/{room},
   all the others/rest, the rest ($be/$have/ate/wet/went/did/all/slept)
@@ -1083,8 +1119,9 @@ except: >
   leaving/leave/setting/putting aside, save ({child}), outside of, with the exclusion,
   all bar/but ({child}), sans, ex ({child}), exempt, exempting, omitting, discounting,
   ignoring ({child}), not counting, short of ({child}), missed ({child}),
-  could not get/catch ({child}), did not do/get to? ({child}), excl, exc, w o,
-  swap/switch/replace/change ({child}) (for/with/to) ({child}), drop ({child}) ($punctuation)
+  could not get/catch ({child}), excl, exc, w o,
+  swap/switch/replace/change ({child}) (for/with/to) ({child}), drop ({child}) ($punctuation),
+  did not do/get to? ({child}) ($punctuation/and/or/though/yet)
 leave_out: >
   missed out, was/were not here/there, sat out, excepted, excluded, aside ($punctuation),
   was/is/being the only? exception, were/are the exceptions, left out, not included
@@ -1092,12 +1129,16 @@ leave_out: >
 # Grammar
 negator: >
   not, never, no, nobody, without, no need, no 1, instead of, rather than, unable, yet to, skipped,
-  missed, failed to, nearly/almost (fell/tripped/slipped/bit/choked/had/got/hit/wet/woke/went),
-  no longer, thought ({child}/he/she/it), smelt/smelled/looked (dirty/soiled/wet/like),
+  missed, failed to, no longer, thought ({child}/he/she/it),
+  smelt/smelled/looked (dirty/soiled/wet/like),
   forgot to (put/apply/do/give/change/feed/wake/check) (the/his/her/{child}?) ('s/a/his/her?) (sunscreen/nappy/bottle/headcount/$punctuation),
   no luck (getting/with/putting), nowhere near, far from, hold/holding/held off, decided against,
   no chance of, no sign of, out of time to, no time to/for, showing as, shows as,
-  not yet (been/had/gone), hardly ever, neither (slept/napped)
+  not yet (been/had/gone), hardly ever, neither (slept/napped), showing (asleep/awake/here/in/out),
+  did not get to ({child}) ('s), ran/run out of time,
+  nearly/almost (fell/tripped/slipped/bit/choked/had/hit/wet/woke/went),
+  nearly/almost (got) (hit/bitten/hurt/knocked/{child}),
+  showing/says/shows/got (me/i?) (am?) (on) (break/lunch)
 not_yet: >
   yet, not yet, got/was/is/been cancelled/postponed/delayed, been pushed/put back,
   (move/break/visit/pickup/{room}) is off, fell through
@@ -1105,13 +1146,12 @@ future: >
   will, about to, might, may, should, planning to/on, plan to, hoping, hope, hopefully, needs, due,
   nearly asleep/time/ready/due/awake, almost asleep/time/ready/due/awake, wants, getting ready,
   ready for/to, trying to, supposed to, meant to, warming, heating, preparing, making, waiting, if,
-  remind me, on $own way, running late, still have/need/got to, must, getting sleepy/tired,
-  looks/seems tired/sleepy, wish, time for/to ({child}/change/put/give/wake/feed),
+  remind me, running late, still have/need/got to, must, getting sleepy/tired,
+  looks/seems tired/sleepy, time for/to ({child}/change/put/give/wake/feed),
   i need the/a (toilet/loo/wee/break/nap/rest/sleep/coffee/holiday/bathroom/lie/drink),
   back in ({number}/5/10/{duration}/a), dying/busting/desperate for/to, hanging out? for,
   pretending/pretend/pretends, better (get/go/change/do/put/ring/call/give/check/wake/take),
   maybe (i/we/he/she/later/{child}),
-  going to (do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab/rest/sit/drop/lie/ask/let/raise/reapply/attempt/stay/finish/knock/bring/chuck/slap/swap),
   is/'s/are coming (at/in/to/later/soon/late/{date}/{time}/back/early/around/for),
   is/'s/are picking/collecting,
   usually/normally/always (has/have/sleeps/eats/drinks/goes/comes/arrives/leaves/gets/takes/wakes/does/naps/is),
@@ -1130,7 +1170,11 @@ future: >
   keen to, aiming to, expected to/at/in, scheduled to/for, booked to, set to, in the process of,
   got to (change/do/put/give/feed/wake/get/make/take/check),
   have to (change/do/put/give/feed/wake/get/make/take/check),
-  (i/we) need to (change/put/give/feed/wake)
+  (i/we) need to (change/put/give/feed/wake),
+  is/'s/are being/getting (collected/picked/dropped/fetched) (up/off?) (at/after/early/late/around/{date}/this/before/in),
+  going to (do/change/put/give/try/have/get/be/sign/move/take/feed/need/start/go/check/apply/pick/eat/make/warm/offer/wake/message/tell/call/ring/log/pop/leave/come/head/clock/collect/write/send/count/fall/grab/rest/sit/drop/lie/ask/let/raise/reapply/attempt/stay/finish/knock/bring/chuck/slap/swap/settle/serve/heat/lay/wait/run/set/sunscreen),
+  on his/her/their/the way, is/are to (go/have/be/get/sleep/come), could use a, (i) wish,
+  wish (i/we/it/he/she/they)
 deferred: >
   soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
   in about? {duration}, after this, next week/month/year/term, in {number}/5/10 ($punctuation),
@@ -1140,7 +1184,8 @@ deferred: >
   (break/pickup/bottle/nap/lunch) is at ({time}), ({date}) ({child}) starts/moves/goes,
   once ({child}/everyone/he/she/they/we/i/the),
   when ({child}/he/she/they/everyone) (wakes/wake/gets/get/is/'s/are/comes/arrives/goes/finishes/leaves),
-  as soon as ({child}/he/she/they/everyone/i/we)
+  as soon as ({child}/he/she/they/everyone/i/we), afterwards, after that ($punctuation),
+  in due course, presently
 polite: >
   can/could/would/will you,
   can/could we/i (please?) (get/log/record/have/sign/put/add/mark/do/send/raise/undo/start/delete/remove) (a/an/the/that/{child}),
@@ -1152,7 +1197,9 @@ polite: >
   are you able to ($command), mind ($record_verb), any chance you could/can, reckon you could/can,
   wondering if you could/can, do me a favour, be so kind, may i ($record_verb),
   could/can i get you to, you could/can please? ($record_verb), can/could (someone/support),
-  can/could ({child}/the/all) ('s/the/{room}?) ($relative) (get/have/be/receive) (sent?) (a/told/reminded/notified)
+  can/could ({child}/the/all) ('s/the/{room}?) ($relative) (get/have/be/receive) (sent?) (a/told/reminded/notified),
+  can/could ({child}) (please?) (be) (put/signed/moved/marked/logged/recorded/added/shown/taken/checked/ticked/transferred/shifted),
+  still need to write, need to (write/log/record/report)
 exclamation: >
   what a/an, how good/cute/funny/lovely/nice/exciting, what about, how about,
   ({child}) ($comma?) who, did/do all (the/their/my/of),
@@ -1183,8 +1230,9 @@ correction: >
   scrap that ($comma) (he/she) (only/had/ate/drank/did/woke/went/left), misread, misheard,
   miscounted, read it/that wrong, got it wrong, mixed * up, scratch ({child}) ($comma),
   forget/ignore ({child}) ($comma), more like, i said, on closer inspection/look, closer to,
-  on second thought/thoughts/look, read the bottle/clock/time wrong
-meant: meant, i mean, instead, should $have? be/been
+  on second thought/thoughts/look, read the bottle/clock/time wrong,
+  not him/her/them ($punctuation), not that 1, other way around, wrong 1, should go/be to/for
+meant: meant, i mean, instead, should $have? be/been, should go/be to/for
 same: >
   same, too, also, as well, aswell, ditto, likewise, add, plus, include, do not forget,
   forgot {child}, repeat,
@@ -1207,9 +1255,8 @@ background: >
   refused it? at first, at all, that is all, after all, a bit of a,
   a bit late/early/upset/teary/grumpy/red/sad/runny/tired/grizzly/cranky/unsettled/loose,
   rest of the day/afternoon/shift/morning/week, for a little? bit/while, hang/hold on, from home,
-  no worries/problem/dramas/fuss/tears, of course, little 1, come on,
-  all (good/day/morning/afternoon/over/by/done/fine/okay/right/clean/cleaned/smiles/sorted/fresh/well),
-  emergency roll, given/gave/give/giving up, hit us/me,
+  no worries/problem/dramas/fuss/tears, of course, little 1, come on, emergency roll,
+  given/gave/give/giving up, hit us/me,
   cleaned/clean/tidied/tidy/washed/wash/packed/pack/lined/line/cheered/rugged/dressed/topped/stood/stand/sat/sit/catching/hurry/hop/grown/growing/held/fed/worked/keep/filled/backed/warmed/mixed/used up,
   up (his/her/the) (back/front), right/straight away,
   sat/sit/sits/calm/calmed/hop/wiped/slow/bucketing/pouring/pissing down, fell in love,
@@ -1245,7 +1292,6 @@ background: >
   accidentally ($aggression_verb) ({child}/over/by/him/her/his),
   due to (a/the/his/her/being/illness), blood sugar, (ate/stole/forgot/dropped) my lunch,
   (at) drop off, (at) pick up, (at) pickup/dropoff,
-  halfway/half/partway/midway/part way? through $own? lunch/breakfast/bottle/meal/feed/story/nap/sleep,
   in the middle of $own? lunch/breakfast/bottle/meal/feed/story, over/into $own lunch/bottle,
   like it was nothing,
   a little/bit of? help/encouragement/coaxing/mess/fuss/cry/cuddle/grizzle/water/persuasion/prompting,
@@ -1275,7 +1321,15 @@ background: >
   all by himself/herself, all on his/her own, first/last 1 (in/out/to/here/down/up),
   (his/her/'s) face/arms/legs/neck/ears/nose/cheeks (and/$comma) (arms/legs/neck/ears/face/nose/hands),
   bright and early, (is/'s/are) going out (with/to/for), went back (and/for), safe and sound,
-  spoke too soon
+  spoke too soon, needs (an/a) (incident/accident/illness/injury/report),
+  all (afternoon/morning) ($punctuation/and/so/but/long),
+  ({room}/{child}/{centre}) next ($punctuation), ({number}/{amount}) total/altogether,
+  rise and fall, rising and falling, (her/his/'s) chest (rise/rising/moving),
+  all (good/day/over/by/done/fine/okay/right/clean/cleaned/smiles/sorted/fresh/well),
+  ({date}) just gone,
+  (asleep/off/out/crashed) halfway/half/partway/midway/part way? through $own? lunch/breakfast/bottle/meal/feed/story,
+  ({child}/he/she) (was/has/got) never (been?) ($sign), before/after/until close/closing/open,
+  catnapper, sleeper ($punctuation)
 
 # Conversation. The classifier ignores an aside.
 pleasantry: >

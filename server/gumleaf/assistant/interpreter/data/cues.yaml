@@ -32,9 +32,9 @@ nearly: >
   nearly, almost, practically, virtually, just about, pretty much, close to,
   except/apart/besides/bar/minus for/from? the/a/1/2/his/her/some, other than the/a
 uneaten: >
-  left/leave/leaving/threw/spilled/spilt/dropped/wasted/binned about/around/nearly/almost? (all/most/half/everything),
-  left/threw (the) (lot/whole/entire),
   (all/most/half) (of?) (it/{child}/his/her?) ('s?) ($meal_noun?) went/ended/landed up? on/in the floor/bin,
-  (all/most/half) (of?) (it?) on/in the floor/bin
+  (all/most/half) (of?) (it?) on/in the floor/bin,
+  threw/spilled/spilt/dropped/wasted/binned/chucked/tipped/flung about/around/nearly/almost? (all/most/half/everything),
+  threw (the) (lot/whole/entire)
 trial: try, tried, tries, attempt, attempted, sat, sit, a go
 conditional: if (i)

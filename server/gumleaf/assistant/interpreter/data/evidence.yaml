@@ -9,12 +9,13 @@ every child record: >
   never technology -target -log
 sign_in_child: >
   sign_in target, arrive target, clock_in {child}, sign_in child_noun, never {staff} -{child},
-  never first_person {room} -{child} -whole_room, never portion_none, came {child}
+  never first_person {room} -{child} -whole_room, never portion_none, came {child},
+  never aggression body_part, never soiled -arrive -sign_in
 sign_out_child: >
   sign_out target, depart target, collect target, collect relative, clock_out {child},
   out child_pronoun {time}, never {staff} -{child}, never first_person {room} -{child} -whole_room,
   never {amount}, never portion_none, collect {time}, out {child} {time}, sign_out child_noun,
-  gone target relative -illness -injury
+  gone target relative -illness -injury, never leftover -gone -depart -collect -sign_out
 move_child: >
   {child} {room}, child_pronoun {room} -{staff}, whole_room {room} move,
   move {room} -first_person -{staff}, move child_noun, move my_room {room}, never portion_none,
@@ -37,7 +38,8 @@ start_sleep: >
 end_sleep: >
   wake, finish sleep, finish sleep_start, never portion_none, never relative -wake -finish -{time},
   up target sleep, up target slept, up target cot, sleep lasted, never {amount},
-  never first_person -target -log -polite, back sleep target, up {duration} target
+  never first_person -target -log -polite, back sleep target, up {duration} target,
+  never rest -finish -sleep -slept -{time}
 record_rest: rest, never portion_none, never first_person -target -log -polite, quiet cot target
 record_sleep_check: >
   sleep_check, check cot, check breathing, check sleep_start, check sleep, check unchanged,
@@ -52,7 +54,7 @@ record_bottle: >
   never medication {amount} -drink, never temperature -bottle, never other_drink -bottle,
   never supplies -wet -soiled -{amount} -change, {number} target implied_all, {number} target offer,
   {number} target portion_all, eat {number}, never medication -drink -{amount},
-  never dose -bottle -drink
+  never dose -bottle -drink, never out -bottle -drink -{amount} -offer -eat
 record_sunscreen: sunscreen, never supplies -wet -soiled -{amount} -change, never portion_none
 record_headcount: headcount
 void_record: >
@@ -82,7 +84,8 @@ move_staff: >
   move first_person, never {child}, never deferred, never is_future -now -polite,
   never whole_room move -cover, never summary, never conditional -polite, never clock_in,
   never arrive -move -{staff}, first_person there same, non_contact first_person,
-  non_contact {staff}, non_contact move, non_contact now, never there -first_person -{staff}
+  non_contact {staff}, non_contact move, non_contact now, never there -first_person -{staff},
+  never sleep_start, never breathing
 set_responsible_person: responsible_person, never deferred
 create_message_draft: >
   message, tell relative, tell {child}, tell all_families, tell {room}, tell child_pronoun,
@@ -91,10 +94,11 @@ create_incident_draft: >
   incident, injury target, illness target, injury body_part, mishap body_part, mishap first_aid,
   mishap aggression {child}, body_part first_aid, accident body_part, aggression body_part,
   never collect -injury -illness -incident, never addressee tell -incident -injury,
-  never mistake -injury -illness -incident -body_part, aggression {child}, mishap {child}
+  never mistake -injury -illness -incident -body_part,
+  never sleep_start -injury -illness -incident -body_part
 create_ticket: ticket, technology fault, fault log, fault report, technology report
 
-get_ratios: ratio, numbers, team {room}, cover {room}, never how_to, never {child} -ratio
+get_ratios: ratio, numbers, team {room}, cover {room}, never {child} -ratio
 check_break_coverage: >
   break is_question, step_away, lunch first_person is_question, toilet first_person is_question,
   cover first_person, break cover, break ratio, break check, break confirm, never {child},
@@ -102,58 +106,47 @@ check_break_coverage: >
 get_responsible_person: responsible_person, never first_person -is_question -show -tell -check
 get_briefing: >
   briefing, booking, forecast, vacancy, certificate, ratio is_future, ratio evening, summary,
-  ratio deferred, ratio {time}, ratio future, never how_to, never {child} -booking,
-  never emergency_service, is_question {date}
+  ratio deferred, ratio {time}, ratio future, never {child} -booking, never emergency_service,
+  is_question {date}
 get_room_summary: >
   summary, {room} is_question, my_room is_question, briefing {room}, briefing my_room,
-  {room} status, entry {room}, never {child}, never how_to, show {room}, my_room status,
-  show my_room
+  {room} status, entry {room}, never {child}, show {room}, my_room status, show my_room
 get_attendance: >
   attendance, numbers, question_word child_noun, child_noun here, is_question whole_room,
   is_question arrive, is_question depart, is_question collect, is_question absent,
   is_question sign_in, is_question sign_out, child_noun sign_in, child_noun arrive,
   child_noun depart, child_noun absent, child_noun {room}, absent -target, is_question child_noun,
   child_noun sign_out, child_noun collect, never {child}, never {staff}, who in, who here,
-  who unchanged, who {room}, who my_room, never sleep_start, never nappy, never bottle,
-  never sunscreen, never health, never team -child_noun, never responsible_person, never money,
-  never certificate, never vacancy, never ratio, never summary, never forecast, never roster,
-  never booking -arrive -here -negator -unchanged, is_question gone, is_question came,
-  child_noun gone, is_question away, never exclamation who -is_question, never how_to,
-  headcount is_question, is_question {room}, is_question my_room, who there
+  who unchanged, who {room}, who my_room, is_question gone, is_question came, child_noun gone,
+  is_question away, headcount is_question, is_question {room}, is_question my_room, who there,
+  never exclamation who -is_question
 get_due_care_tasks: >
   due, is_question sleep_start, is_question unchanged, is_question nappy, is_question bottle,
   is_question sunscreen, is_question sleep_check, is_question sleep, is_question change,
   is_question down, is_question cot, is_question wake, is_question check, is_question slept,
   child_noun sleep_start, child_noun unchanged, cot -target, who sleep_start, never {child},
-  never responsible_person, never money, never certificate, never vacancy, never ratio,
-  never summary, never forecast, never health, never roster, never exclamation who -is_question,
-  never how_to, never child_pronoun -they -who
+  never child_pronoun -they -who, never exclamation who -is_question
 get_child_status: >
   {child} is_question, {child} status, {child} summary, {child} health, {child} briefing,
-  {child} entry, child_pronoun health, {child} show, never money, child_pronoun is_question -they,
-  child_pronoun status -they, never {staff} -{child}, never exclamation who -is_question,
-  never collect polite, never -{child} -child_pronoun
+  {child} entry, child_pronoun health, {child} show, child_pronoun is_question -they,
+  child_pronoun status -they, never {staff} -{child}, never -{child} -child_pronoun
 get_health_alerts: >
-  health, medication is_question, never {child}, never child_pronoun -they -who, never certificate,
-  never exclamation who -is_question, never how_to
+  health, medication is_question, never {child}, never child_pronoun -they -who,
+  never exclamation who -is_question
 get_roster: >
-  roster, never {child}, never {staff} -first_person, never responsible_person, never money,
-  never certificate, never vacancy, never ratio, never forecast, first_person is_question {date},
+  roster, never {child}, never {staff} -first_person, first_person is_question {date},
   first_person is_question start, first_person is_question finish,
   first_person is_question clock_out, first_person is_question clock_in,
-  first_person is_question deferred, never how_to -{date},
-  never log first_person -is_question -show, never health
+  first_person is_question deferred, never how_to -{date}, never log first_person -is_question -show
 get_team: >
   team, {staff}, roster, who clock_in, who clock_out, who break, who lunch, who non_contact,
-  is_question clock_in, never {child}, break is_question -first_person, never responsible_person,
-  never money, never certificate, never vacancy, never ratio, never summary, never forecast,
-  never exclamation who -is_question, never step_away, never how_to,
-  never log first_person -is_question -show, never health, who {time}, who start, who finish
+  is_question clock_in, never {child}, break is_question -first_person,
+  never log first_person -is_question -show, who {time}, who start, who finish,
+  never exclamation who -is_question
 get_contacts: >
   contact, who relative, who collect {child}, who collect child_pronoun,
-  never exclamation who -is_question, collect is_question {child}, never emergency_service,
-  never responsible_person, numbers relative
-get_balance: money, due all_families, never how_to
+  collect is_question {child}, never emergency_service, numbers relative
+get_balance: money, due all_families
 search_help: how_to, help, is_question technology
 list_capabilities: capability, help, never fault
 switch_centre: >

@@ -25,3 +25,6 @@ me: mee
 he: hee
 be: bee
 who: hoo
+the: de
+one: wan
+gee: jee

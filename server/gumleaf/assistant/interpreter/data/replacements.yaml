@@ -75,7 +75,7 @@ nobody: noone, no one/body
 and: >
   n, $and_symbol, aand, aaand, aaaand, adn, nad, ({child}) as well as ({child}),
   along/together with ({child}), followed by ({child}), closely followed by ({child}),
-  alongside ({child})
+  alongside ({child}), along/together with ({room})
 at: $at_symbol
 you: u, ya, yas, youse, ewe
 your: ur
@@ -127,21 +127,23 @@ soiled nappy: sold/solid/boiled nappy
 poo: >
   pooh, poop, pu, poos, poops, poohs, $poo_symbol, (a/and) pool/pew/boo ($punctuation/on/in/at/and)
 wee: >
-  wii, whee, oui, wees, pee, pees, pea, weewee, (a/big/little) we,
+  wii, whee, oui, wees, pee, pees, weewee, (a/big/little) we,
   (just/only/{child}) we ($punctuation/on/in/accident), we (on) (the) (toilet/potty/loo),
-  (a) week/way (on/in) (the) (toilet/potty/loo)
+  (a) week/way (on/in) (the) (toilet/potty/loo), pea (on/in/and) (the/his/her/poo/poop)
 did a wee: did/done a we
 wee and poo: we and/n a? poo/pooh/poop
 poo and wee: poo/pooh and a? we
-sign: sine, sighn, sgin, sigh, sien
-signed: sined, signd, sighed
+sign: sine, sighn, sgin, sigh, sien, sing ({child}/me/him/her)
+signed: sined, signd, sighed, singed, sang (in/out)
 sign in: signin, sing in, sign inn
 sign out: signout, sing out
 in: >
   inn, (sign/signed/clock) ({child}/him/her/me) im/un/ib/and ($punctuation/at),
   (sign/signed) ({child}/him/her/me) i/and/an ($punctuation/at)
-some: sum, 10/20/25/30/40 $percent_symbol/percent
-none: nun, 0/zero $percent_symbol/percent
+some: >
+  sum, 10/20/25/30/40 $percent_symbol/percent,
+  ($meal_noun/$eat/had) 1 $slash 3/4 ($punctuation/of/his/her/$meal_noun/at/and)
+none: nun, 0/zero $percent_symbol/percent, (lunch/tea/breakfast/snack) 0/zero ($punctuation)
 whole: hole
 break: brake
 check: cheque, czech, chk, chq
@@ -154,7 +156,8 @@ week: weak, wk
 mat: matt
 ratio: >
   ray show/shio/sheo, ratio 's, ray she owe/oh/o, horatio, race show, ray shoe,
-  (within/meeting/under/over/keeping/holding/still) one/1 to/in four/4/five/5/ten/10/eleven/11/fifteen/15
+  (within/meeting/under/over/keeping/holding/still) one/1 to/in four/4/five/5/ten/10/eleven/11/fifteen/15,
+  (we/{room}) (at) one/1 to/in four/4/five/5/ten/10/eleven/11/fifteen/15, one/1 to fifteen/15
 ratios: ray shows/shios, radios, racios, ray/race shoes/shows, rations
 roster: rooster, rosta, rota
 headcount: >
@@ -215,7 +218,7 @@ leave: (on) leaf/leaves
 call: cool ({child}), coal ({child}), cole ({child})
 ate: >
   ({child}/he/she) hate/at/ape/aid/ait (all/most/some/none/everything/nothing),
-  ({child}/he/she/everyone) 8 (all/most/some/half/none/his/her/their/it/everything)
+  ({child}/he/she/everyone/they/{room}/all/only) 8/eight (all/most/some/half/none/his/her/their/it/everything/nothing/a/sum/nun/lunch/breakfast)
 dry: (was/is) try, try (nappy), drive (nappy)
 dirty: (a) thirty/30 (nappy), dirtied (nappy)
 mils: mil 's, mill 's, ($tens_word) meals/miles/males/mails/mules/meal
@@ -229,7 +232,9 @@ summary: summery, some marry/mary, sum mary
 ticket: tick it
 allergies: all or/a geez/gees, allergy 's, aller geez
 responsible person: responsible/irresponsible purse on/in
-except: (everyone/room/{room}/all) accept/expect/exempt, accept/expect (for?) ({child})
+except: >
+  (everyone/room/{room}/all) accept/expect/exempt, accept/expect (for?) ({child}), cept, xcept,
+  exept
 formula: for mula, form you/u la
 out: (sign/signed) ({child}/him/her/me) put/our/oit/ot/ou
 see you: seeya, cya, seeyas, seeyou, c u/ya, catchya, cu
@@ -260,9 +265,13 @@ snack: (late) snake/snap/smack
 allergy: alley g/gee, aller g
 arrived: a rived, arrive d
 percent: $percent_symbol, per cent
-all: 100/hundred $percent_symbol/percent
-most: 70/75/80/85/90/95 $percent_symbol/percent
-half: 50/fifty $percent_symbol/percent
+all: 100/hundred $percent_symbol/percent, al/awl/oil (his/her/of/$punctuation)
+most: >
+  70/75/80/85/90/95 $percent_symbol/percent,
+  ($meal_noun/$eat/had/about) 3 $slash 4 ($punctuation/of/his/her/$meal_noun/at/and)
+half: >
+  50/fifty $percent_symbol/percent,
+  ($meal_noun/$eat/had/about) 1 $slash 2 ($punctuation/of/his/her/$meal_noun/at/and)
 monday: mon/mun/money day
 tuesday: choose/two's/tues/chews/twos/shoes day, two 's day
 wednesday: when 's day, wens/wednes/whens/weddings/wins day
@@ -273,12 +282,12 @@ off: >
   ($clock/$sign/knock/knocking/dropped/nodded/dozed/drifted) (me/him/her?) of ($punctuation/at/now/for/by/to/please)
 from: (slept/back/up/asleep/moved/move/{child}/me) form
 for: >
-  (nappy/sunscreen/bottle/check/ratio/ratios/summary/headcount/contacts/balance/lunch/due/same/number) 4 ({child}/{room}/the/everyone/a)
+  ($before_for) 4/four ({child}/{room}/{centre}/{date}/the/everyone/a/me/my/all/lunch/today/tomorrow)
 to: >
   (me/switch/go/going/went/move/moved/gone) ({child}?) 2 ({room}/{centre}/sleep/lunch/the/bed),
   (me/switch/go/going/went/move/moved/gone/over/back/off/{child}/message/need/want/how/change/swap/quarter) two ({room}/{centre}/sleep/lunch/the/bed/all/{child}/$command),
   (one/nine/eleven/twelve/thirty/fifteen/quarter) two (one/two/three/ten/eleven/twelve),
-  ($minute) before (noon/midday)
+  ($minute) before (noon/midday), too ({room}/{centre}/sleep/bed/the/lunch)
 past: (quarter/five/ten/twenty/5/10/20/25) passed
 too: ({child}/me/it) two ($punctuation)
 and me too: (and/$comma) so have/am/did i
@@ -301,8 +310,21 @@ night: (the/good/last) knight
 void: avoid (that/the) (last/record/entry)
 just: just this minute/second/moment
 grownups: grown ups
-kids: little ones/people/humans/guys
+kids: little ones/people/humans/guys, big kids (in) ({room}/school)
 sunscreened: sun/son screamed/screened/creamed
 in charge: in charged/charges, uncharge, incharged
 ml: m l/ls, milli litres/liters, em el/els
 minutes: m (ago)
+but: yet ($past_verb/he/she/{child})
+tldr: tl $punctuation dr
+i: (do/can/am/should) eye/aye
+dad: (his/her/'s) old man
+mum: (his/her/'s) old lady/girl
+lunch: launch
+here: ('s/is/are/am/still/got/in/not) hear
+their: >
+  there (lunch/nappies/morning/afternoon/breakfast/bottles/sunscreen/cots/beds/mats/parents/mum/dad/snack/late)
+who: hoo, ({child}) 's $comma? which
+will: (i/we/he/she/they) shall
+money: (what/the/which) sum (is/does/do/owing/owed/due)
+tea: (morning/afternoon/mornin) tae/eta

@@ -30,13 +30,18 @@ counted_noun: >
   days weeks months years year more staff educators percent present plus
 consumed: $drink $take had managed finished
 before_volume: $handover_object fed had gave given took of
+before_for: >
+  nappy nappies sunscreen cream screen bottle check ratio ratios summary headcount count contacts
+  contact details balance lunch tea due same number numbers report incident message roster briefing
+  bookings attendance allergies alerts rest sleep status out off done going home ready mils ml wet
+  soiled dry
 after_bare_time: >
   and then but this so please with when today thanks okay lol hang mate sorry btw haha on exactly i
   yesterday for
 before_bare_time: >
   . , : - {child} {date} about around approx roughly was is it that to and asleep sleep nap down up
-  awake woke woken in out arrived left home on off collected meant mean actually sorry no say for
-  like lunch tea wet soiled dry sunscreen break start started finished oops slept rest of here there
+  awake woke woken in out arrived left home on off collected meant mean actually sorry no say like
+  lunch tea wet soiled dry sunscreen break start started finished oops slept rest of here there
   exactly collect pickup nappy came went gone as be make
 
 # People
@@ -67,6 +72,10 @@ child_noun: >
 children_noun: >
   children childrens kids kiddos kiddies babies bubs bubbas bubbies littlies munchkins tackers
   cherubs kidlets toddlers preschoolers rugrats youngsters tots
+group_noun: >
+  $children_noun darlings angels monsters monkeys rascals terrors ratbags poppets cuties sweeties
+  treasures critters beans minions gremlins humans people friends learners students pupils guys
+  house place bunch gaggle horde brigade party
 staff_noun: >
   staff staffs educator educators team teacher teachers colleague colleagues employee employees
   worker workers casuals coworkers adults crew grownups relievers reliever floaters floater leaders
@@ -102,7 +111,7 @@ never_before_child: >
   $relative the a an his her their some my our this that as by dr doctor mrs ms thanks hi hey hello
   any no very all of
 before_child: $sign changed fed gave sunscreened called named
-never_in_name: has had was did the and nappy wet ate
+never_in_name: has had was did the and nappy wet ate none most everyone
 determiner: the a an this his her their my some any early $ordinal_suffix
 handover_verb: picked collected dropped brought took grabbed
 handover_object: >
@@ -117,8 +126,8 @@ aggression_verb: >
   bit bite bites bitten biting hit hits pushed push shoved scratched scratch kicked kick pinched
   punched slapped smacked whacked poked tripped knocked bumped hurt headbutted chomped clocked
   donged clobbered tackled pulled grabbed elbowed clonked struck belted walloped nipped bonked
-  clipped yanked clawed decked thumped rammed shouldered kneed bashed swiped nicked booted barged
-  squeezed stabbed jabbed slugged punted headbutt sconed
+  clipped yanked clawed decked thumped rammed shouldered kneed bashed swiped booted barged squeezed
+  stabbed jabbed slugged punted headbutt sconed
 impact_preposition: at into on onto over of in
 origin_marker: from of left leaving leave not than
 destination_marker: to into in
@@ -197,6 +206,7 @@ never_corrected: not no never will might may nearly almost soon later
 past_tense: was were did worked came attended had
 "no": "no"
 repair_cue: sorry mean meant actually wait oops correction rather make scratch
+rejection: not scratch forget scrap
 repair_link: $repair_cue , . - no not i that it um uh oh er at hang on or a
 function_word: >
   $filler $opener $auxiliary $subject $child_pronoun $first_person $approximation 's it that this
@@ -204,7 +214,7 @@ function_word: >
   yes too same again what how about only instead rather room time got went there here now then
   though thanks sorry wait oops actually put down log record add change our us kids lot done also
   both all so them do does did ish was were little baby child boy girl talking surname name last
-  thinking pre post mid re non against under
+  thinking pre post mid re non against under young
 
 # Free text
 recipient: $relative lot everyone them
@@ -259,7 +269,7 @@ start: >
 finish: >
   finish finishes finished finishing end ends ended ending done over complete completed stop stopped
   conclude concluded concludes terminate
-break_noun: break breaks smoko cuppa breather lunchbreak
+break_noun: break breaks smoko cuppa breather lunchbreak pause
 centre_noun: >
   centre centres center centers service services site sites location locations campus campuses
 meal_noun: lunch breakfast tea snack meal food lunches dinner plate bowl it
@@ -282,7 +292,7 @@ recipient_phrase: $recipient {child} {room} 's all his her their
 record_verb: >
   log record sign put mark note add enter undo delete clock logging recording signing putting
   marking noting adding clocking moving sending
-time_conjunction: until before after when
+time_conjunction: until before after when as
 occasion_marker: before after during since until following despite
 occasion_link: $own going falling having being big long little short last morning afternoon
 clause_subject: $subject_pronoun we {staff} $relative

@@ -29,6 +29,7 @@ def extract_names(text: str, context: RequestContext) -> list[Token]:
         inexact.match_split_name,
         exact.match_name,
         phrases.match_age_group,
+        phrases.match_given_name,
         phrases.match_surname,
         inexact.match_similar_name,
         inexact.match_unknown_child,

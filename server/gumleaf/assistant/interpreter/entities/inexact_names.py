@@ -31,6 +31,7 @@ from gumleaf.assistant.interpreter.tokens import (
     Kind,
     SpanMatch,
     Tokens,
+    has_kind,
 )
 from gumleaf.assistant.interpreter.vocabulary import has_word
 
@@ -55,7 +56,7 @@ class InexactNameMatcher:
         is_other_name = word in load_given_names()
         is_english = get_english_frequency(word) > 0
         match = self.name_index.find_similar(word, by_sound_only=is_other_name)
-        if match is None:
+        if match is None or (match.form is Form.PARTIAL and has_kind(tokens, match.kind)):
             return None
         fit = score_name_fit(tokens, index, index + 1, match.kind)
         if is_other_name:
@@ -94,6 +95,8 @@ class InexactNameMatcher:
         if any(map(is_unknown_word, span)):
             fit += FIT_PER_SCORE * (match.score - MIN_MISHEARD_SCORE)
             return match if match.score >= MIN_MISHEARD_SCORE and fit >= GOOD_FIT else None
+        if (match.kind, match.form) == (Kind.CHILD, Form.PARTIAL):
+            return None
         min_fit = STRONG_FIT if len(span) == 1 else GOOD_FIT
         return match if match.score >= MIN_DOMAIN_WORD_SCORE and fit >= min_fit else None
 

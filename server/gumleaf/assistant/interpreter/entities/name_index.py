@@ -97,6 +97,10 @@ def list_person_keys(given_name: str, surname: str) -> Iterator[tuple[str, Form]
     if len(given_parts) > 1:
         nicknames |= {given_parts[0], "".join(part[:1] for part in given_parts)}
         yield given_parts[-1], Form.SHORTENED
+    if given.endswith("e"):  # The e may be sounded, as in Dante and Kwame.
+        nicknames.add(f"{given[:-1]}ay")
+    if given[2:3] in ("r", "s"):
+        yield f"{given[:2]}z", Form.SHORTENED
     yield given, Form.GIVEN
     yield from ((nickname, Form.NICKNAME) for nickname in nicknames)
     for part in filter(None, {family, *surname_parts}):
@@ -133,6 +137,8 @@ class NameIndex:
             if match.form not in (Form.INITIALLED, Form.SHORTENED) and len(key) > 1
         )
         self._phonetic_keys = [build_phonetic_key(key) for key in self._fuzzy_keys]
+        given_names = (key for key, match in self._matches.items() if match.form is Form.GIVEN)
+        self._given_name_sounds = set(map(build_phonetic_key, given_names))
 
     @staticmethod
     def _choose_owners(owners: Sequence[NameKey]) -> NameMatch:
@@ -144,7 +150,7 @@ class NameIndex:
         """A guessed short form yields to a name that sounds the same: "Marko" is Marco."""
         match = self._matches.get(key)
         if match and match.form is Form.SHORTENED:
-            return None if build_phonetic_key(key) in self._phonetic_keys else match
+            return None if build_phonetic_key(key) in self._given_name_sounds else match
         return match
 
     def _shortlist_keys(self, key: str) -> list[str]:

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.entities.name_index import split_name
+from gumleaf.assistant.interpreter.entities.name_index import pronounce_span, split_name
 from gumleaf.assistant.interpreter.entities.names import build_name_token
 from gumleaf.assistant.interpreter.phrases import load_matcher
 from gumleaf.assistant.interpreter.text.language_model import load_language_model
@@ -63,6 +63,20 @@ class NamePhraseMatcher:
         if score >= MIN_SURNAME_SCORE + 0.15 * (is_usual_word or bool(get_ids(following))):
             return -negated_end, self._build_child(tokens[index:-negated_end], (child_id,))
         return self._match_other_surname(tokens, index)
+
+    def match_given_name(self, tokens: Tokens, index: int) -> SpanMatch | None:
+        """Join a misheard given name to the surname after it: "a meal kovac" for Emil Kovac."""
+        end = index + 1 + (get_token(tokens, index + 1).kind is Kind.WORD)
+        surname = get_token(tokens, end)
+        if tokens[index].kind is not Kind.WORD or surname.kind is not Kind.CHILD:
+            return None
+        spoken = pronounce_span(tokens[index:end], self.request_text)
+        for child in (each for each in self.context.children if each.id in get_ids(surname)):
+            given_name = "".join(split_name(child.first_name))
+            rival_score = score_sound(pronounce_span([surname], self.request_text), given_name)
+            if score_sound(spoken, given_name) >= MIN_SURNAME_SCORE > rival_score:
+                return end + 1, self._build_child(tokens[index : end + 1], (child.id,))
+        return None
 
     def _match_other_surname(self, tokens: Tokens, index: int) -> SpanMatch | None:
         """ "Ava Kowalski" is not Ava Thompson."""

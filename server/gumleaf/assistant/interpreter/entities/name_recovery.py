@@ -6,6 +6,7 @@ from itertools import pairwise
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.entities.name_fit import score_name_fit
 from gumleaf.assistant.interpreter.entities.name_index import (
+    Form,
     build_name_index,
     pronounce_span,
 )
@@ -33,9 +34,8 @@ def get_familiarity(tokens: Tokens, start: int, end: int) -> float:
         is_natural |= is_word(span[0], "function_word") or len(span[0].text) == 1
     else:
         is_natural = all(model.has_pair(left.text, right.text) for left, right in pairwise(span))
-    if is_natural or has_word(span, "never_in_name"):
-        return 1.0
-    return 0.5 if all(count_example_words()[token.text] for token in span) else 0.0
+    is_in_examples = all(count_example_words()[token.text] for token in span)
+    return 1.0 if is_natural else (is_in_examples + has_word(span, "never_in_name")) / 2
 
 
 def list_name_readings(
@@ -50,7 +50,7 @@ def list_name_readings(
             if score_name_fit(tokens, start, end, kind) >= MIN_FIT
         ]
         match = kinds and name_index.find_similar(pronounce_span(tokens[start:end], request_text))
-        if not match or match.kind not in kinds:
+        if not match or match.kind not in kinds or match.form is Form.PARTIAL:
             continue
         familiarity = get_familiarity(tokens, start, end)
         score = match.score + SITE_BONUS * (match.kind is not Kind.CHILD)

@@ -44,6 +44,9 @@ def read_hour(tokens: Tokens, index: int) -> tuple[int, Clock] | None:
     if named_hour := read_phrase_value("clock.yaml", "hour", tokens, index):
         return named_hour[0], Clock(named_hour[1], 0, is_exact=True)
     token = get_token(tokens, index)
+    hour, minute = divmod(int(token.number or 0), 60)
+    if token.kind is Kind.DURATION and 0 < hour < 24 and get_text(tokens, index - 1) == "at":
+        return index + 1, Clock(hour, minute, is_exact=hour > 12)  # "At 9h15."
     return (index + 1, token.clock) if token.kind is Kind.NUMBER and token.clock else None
 
 
@@ -91,7 +94,8 @@ def has_time_context(tokens: Tokens, index: int) -> bool:
     """Tell whether the words around a bare number make it a time."""
     token, following = tokens[index], get_token(tokens, index + 1)
     preceding = get_preceding_word(tokens, index)
-    if is_word(following, "counted_noun"):
+    is_volume = (token.number or 0) > 12 and is_word(get_token(tokens, index - 1), "own")
+    if is_volume or is_word(following, "counted_noun"):
         return False
     if token.number is None or is_word(preceding, "time_preposition"):
         return True

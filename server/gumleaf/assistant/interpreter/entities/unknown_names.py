@@ -23,6 +23,8 @@ from gumleaf.assistant.interpreter.tokens import (
 )
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
 
+RARE_WORD_FREQUENCY = 100
+
 
 def is_unknown_child(tokens: Tokens, index: int) -> bool:
     """Tell whether a word that fits nobody stands where a child's name would."""
@@ -42,6 +44,8 @@ def is_unknown_child(tokens: Tokens, index: int) -> bool:
         return frequency < COMMON_WORD_FREQUENCY or token.is_capitalised or fit >= GOOD_FIT
     if is_likelier_typo(tokens, index, GOOD_FIT if token.is_capitalised else 3 * MIN_FIT):
         return False
+    if token.is_capitalised and get_token(tokens, index + 1).kind is Kind.CHILD:
+        return frequency < RARE_WORD_FREQUENCY  # "Thaddeus Green" is not Matilda Green.
     if is_capitalised_mid_sentence(tokens, index):
         return fit >= GOOD_FIT
     is_alone = all(get_token(tokens, index + step).kind is Kind.PUNCTUATION for step in (-1, 1))

@@ -14,16 +14,13 @@ from gumleaf.assistant.interpreter.text.language_model import (
     get_english_frequency,
     load_language_model,
 )
-from gumleaf.assistant.interpreter.text.numbers import load_number_words
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
     SpanMatch,
     Token,
     Tokens,
-    get_text,
     replace_spans,
 )
-from gumleaf.assistant.interpreter.vocabulary import load_lists
 
 MIN_KEYWORD_COUNT = 5
 MIN_LENGTH_FOR_RARE_WORD = 4
@@ -33,7 +30,6 @@ SAME_LETTERS_BONUS = 1.5
 FIRST_LETTER_BONUS = 1.0
 FREQUENCY_WEIGHT = 0.6
 MIN_FIT_TO_REPLACE_ENGLISH = 2.0
-HOMOPHONE_MARGIN = 1.5
 
 
 class Correction(NamedTuple):
@@ -69,7 +65,8 @@ def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
     ):
         if edit_count > 1 and not is_plausible_double_typo(word, candidate):
             continue
-        if len(word) < MIN_LENGTH_FOR_RARE_WORD and not count_example_words()[candidate]:
+        is_doubtful = len(word) < MIN_LENGTH_FOR_RARE_WORD or word[0] != candidate[0]
+        if is_doubtful and not count_example_words()[candidate]:
             continue
         fit = model.score_fit(candidate, tokens, index, index + 1)
         score = (
@@ -112,22 +109,6 @@ def is_unknown_word(token: Token) -> bool:
     )
 
 
-def choose_homophone(tokens: Tokens, index: int) -> str:
-    """Return the word at `index`, or a word that sounds the same and fits clearly better."""
-    model = load_language_model()
-    word = tokens[index].text
-    alternatives = load_lists("homophones.yaml").get(word)
-    is_in_number = {word, get_text(tokens, index + 1)} <= {*load_number_words(), "hundred"}
-    if not alternatives or is_in_number:
-        return word
-
-    def score_word(candidate: str) -> float:
-        margin = HOMOPHONE_MARGIN if candidate == word else 0.0
-        return model.score_fit(candidate, tokens, index, index + 1) + margin
-
-    return max((word, *alternatives), key=score_word)
-
-
 def match_split_word(tokens: Tokens, index: int) -> SpanMatch | None:
     """Rejoin a long word that dictation has split: "per son", "an a phylaxis"."""
     model = load_language_model()
@@ -146,6 +127,4 @@ def correct_spelling(tokens: Tokens) -> list[Token]:
         token = result[index]
         if is_unknown_word(token) and (correction := find_correction(result, index)):
             result[index : index + 1] = [token._replace(text=word) for word in correction.words]
-    return [
-        token._replace(text=choose_homophone(result, index)) for index, token in enumerate(result)
-    ]
+    return result

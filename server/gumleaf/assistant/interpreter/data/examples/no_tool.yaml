@@ -560,6 +560,64 @@ small_talk: |
   there's a spider in the office
   the meeting ran long
   so much paperwork
+  no running in the hall
+  bottoms on chairs
+  hats on everyone
+  line up please
+  quiet voices
+  we don't throw sand
+  who's ready for a song
+  who wants more water
+  whose hat is this
+  whose shoes are these
+  where's my drink bottle
+  where did I put the keys
+  have you seen the scissors
+  is the kettle on
+  what's on the menu
+  how hot is it
+  will it storm
+  give me a craft idea
+  what's a good book for toddlers
+  how do I get paint out of carpet
+  how do you say hello in Mandarin
+  how long do you boil an egg
+  do you ever sleep
+  do you like kids
+  how was your weekend
+  I've got a headache
+  it's lovely and quiet
+  they're all so cute
+  {child} gave me a hug
+  {child} misses her mum
+  {child} is having a tantrum
+  {child} is wearing a tutu
+  {child}'s had a haircut
+  {child} found a worm
+  {child} can write her name
+  {child} is crawling everywhere
+  {child}'s got a new baby brother
+  {child} won't share
+  {child} is on the swing
+  {staff} brought cake
+  hello is this on
+  never mind me
+  just talking to myself
+  the aircon is broken
+  the phone's ringing
+  love ya work
+  how's the surf looking
+  look at the size of that crocodile
+  what's 7 times 8
+  sweet as
+  that's wrong
+  that's not right
+  are the broncos going to win {date}?
+  she has picked {child} at random
+  can you write me a poem about autumn
+  I think that went reasonably well
+  see you {date} sweetheart
+  {child}'s dad is stuck on Port Road
 
 intention: |
   I'll change {child} soon
@@ -738,6 +796,33 @@ intention: |
   will this rain ever stop
   I'll ring the others after I've mopped
   planning to knock off early if I can
+  {child}'s being collected after afternoon tea
+  {child} is getting dropped off late
+  {child}'s going home early {date}, at {time}
+  {child} should be here soon
+  {child}'s next for a change
+  {child}'s nearly off
+  {child}'s on the verge of sleep
+  {child} could use a nap
+  {child} can have a bottle when she wakes
+  {child} is to go down at {time}
+  {child} has to be changed before pickup
+  I'm trying to get {child} down
+  I'll count them when we're in
+  I must remember to check the cots
+  let me change {child} first
+  we're doing nappies next
+  rest time is in {duration}
+  bottles are next
+  I'll go to lunch once {staff} is back
+  I'm leaving at {time} {date}
+  I'm moving to {room} after lunch
+  I'll be RP when {staff} leaves
+  finna change {child}
+  about to start lunch for the kids
+  got a uni assignment due {date} kill me
+  could do with some rain
+  {child}'s mum said they're running late
 
 negation: |
   {child} isn't asleep
@@ -885,6 +970,20 @@ negation: |
   {child} didn't wake up when the alarm went
   mum says {child} had a big poo this morning at home
   can't find {child}'s dummy
+  {child} never showed
+  {child}'s still here
+  {child} refuses to nap
+  didn't get to {child}'s nappy
+  no sunscreen needed, it's raining
+  ran out of time for the headcount
+  I haven't checked the cots
+  {child} didn't fall, false alarm
+  I didn't get lunch
+  don't log that nappy
+  no ticket needed, it fixed itself
+  the app's working again
+  {child} never had her rest
+  there have been no incidents {date}
 
 medication: |
   gave {child} panadol
@@ -1176,6 +1275,9 @@ follow_up: |
   put it as 3
   swap {child} for {child}
   replace {child} with {child}
+  how many {date}?
+  should go to {child}'s mum
+  young {child}
 
 unsupported: |
   order more nappies
@@ -1239,3 +1341,5 @@ unsupported: |
   {child}'s dad is collecting him {date}
   I won't be in on {date}
   play some lullabies
+  what do wallabies eat
+  fingers crossed for {child}
