@@ -37,6 +37,7 @@ def upsert_rows(
     """
     rows, results = validate_rows(resource.serializer_class(), raw_rows)
     lock_centre(resource.centre)
+    resource.preload_references(list(rows.values()))
     matcher = RowMatcher(resource, _get_candidates(resource, list(rows.values())))
     changes = {}
     for index, row in rows.items():

@@ -45,6 +45,9 @@ class Resource(ABC, Generic[SyncedT]):
     def get_match_key(self, instance: SyncedT) -> Hashable:
         """Return what identifies the row when no external id does."""
 
+    def preload_references(self, rows: Sequence[Row]) -> None:
+        """Load what resolve_values needs for these validated rows, beyond the directory."""
+
     def get_default_values(self, row: Row) -> dict[str, Any]:
         """Return the attributes that a new instance takes where resolve_values sets none."""
         return {}

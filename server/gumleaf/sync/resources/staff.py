@@ -4,6 +4,8 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
+from django.db.models.expressions import RawSQL
+from django.db.models.functions import Upper
 
 from gumleaf.accounts.models import CentreMembership, User
 from gumleaf.accounts.services import invite_users
@@ -32,6 +34,14 @@ class StaffResource(Resource[CentreMembership]):
     def __init__(self, centre: Centre) -> None:
         super().__init__(centre)
         self._account_values_by_user: dict[User, dict[str, Any]] = {}
+        self._users_by_login: dict[str, User] = {}
+
+    def preload_references(self, rows: Sequence[Row]) -> None:
+        self._users_by_login = {
+            login.lower(): user
+            for user in _list_users_with_logins([row["email"].lower() for row in rows])
+            for login in (user.username, user.email)
+        }
 
     def resolve_values(self, row: Row) -> dict[str, Any]:
         user = self._resolve_user(row)
@@ -99,17 +109,21 @@ class StaffResource(Resource[CentreMembership]):
         return not user.is_staff and user.id not in self._other_centres_user_ids
 
     @cached_property
-    def _users_by_login(self) -> dict[str, User]:
-        return {
-            login.lower(): user
-            for user in User.objects.all()
-            for login in (user.username, user.email)
-        }
-
-    @cached_property
     def _other_centres_user_ids(self) -> set[UUID]:
-        memberships = CentreMembership.objects.exclude(centre=self.centre)
+        user_ids = [user.id for user in self._users_by_login.values()]
+        memberships = CentreMembership.objects.filter(user__in=user_ids).exclude(centre=self.centre)
         return set(memberships.values_list("user_id", flat=True))
+
+
+def _list_users_with_logins(logins: list[str]) -> list[User]:
+    """Return the users at any centre whose username or e-mail is in logins, ignoring case."""
+    # The unique indexes use PostgreSQL's upper(), which differs from Python's outside ASCII.
+    upper_logins = RawSQL("SELECT upper(unnest(%s::text[]))", [logins])
+    users = User.objects.alias(upper_username=Upper("username"), upper_email=Upper("email"))
+    return [
+        *users.filter(upper_username__in=upper_logins),
+        *users.filter(upper_email__in=upper_logins).exclude(email=""),
+    ]
 
 
 def _build_user(email: str) -> User:
