@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from typing import Any
 
+from django.conf import settings
 from django.db import transaction
 
 from gumleaf.accounts.models import User
@@ -24,7 +25,6 @@ from gumleaf.assistant.interpreter import (
     Interpretation,
     interpret_request,
 )
-from gumleaf.assistant.language_model.client import interpret_with_model, is_model_configured
 from gumleaf.assistant.models import Message, MessageRole
 from gumleaf.assistant.reads.dispatch import answer_reads
 from gumleaf.assistant.registry import list_permitted_tools
@@ -84,8 +84,11 @@ def _validate_length(text: str) -> None:
 def _interpret_text(text: str, scope: ChatScope, history: Sequence[HistoryEntry]) -> Interpretation:
     context = build_request_context(scope)
     interpretation = interpret_request(text, context, history)
-    needs_model = interpretation.unmatched_parts and is_model_configured()
+    needs_model = interpretation.unmatched_parts and settings.ASSISTANT_MODEL_URL
     if needs_model and not answer_emergency(text, interpretation, scope):
+        # The client imports openai, which a server with no model endpoint need not load.
+        from gumleaf.assistant.language_model.client import interpret_with_model
+
         from_model = interpret_with_model(text, context, history, list_permitted_tools(scope))
         if from_model.calls:
             interpretation = replace(from_model, skipped_parts=interpretation.skipped_parts)

@@ -1,11 +1,13 @@
-"""Speech-to-text through the operator's endpoint, for phones with no speech recogniser."""
+"""Speech-to-text through the operator's endpoint, for phones with no speech recogniser.
+
+openai takes 17 MB, so it is imported only where an endpoint is configured.
+"""
 
 import asyncio
 import logging
 
 from asgiref.sync import async_to_sync
 from django.conf import settings
-from openai import AsyncOpenAI, OpenAIError
 from pydantic import TypeAdapter, ValidationError
 
 from gumleaf.assistant.schemas import Transcription
@@ -31,6 +33,8 @@ def transcribe_audio(*, filename: str, audio: bytes, language: str) -> Transcrip
     """language is a BCP 47 tag such as "en-AU". The audio is not stored."""
     if not can_transcribe():
         raise VoiceUnavailableError
+    from openai import OpenAIError
+
     release_connection()
     try:
         body = async_to_sync(_request_transcription)(filename, audio, language)
@@ -42,6 +46,8 @@ def transcribe_audio(*, filename: str, audio: bytes, language: str) -> Transcrip
 
 
 async def _request_transcription(filename: str, audio: bytes, language: str) -> bytes:
+    from openai import AsyncOpenAI
+
     client = AsyncOpenAI(
         base_url=settings.TRANSCRIPTION_URL,
         # The client requires a key even when the endpoint does not.

@@ -25,6 +25,8 @@ def create_application() -> ProtocolTypeRouter:
     # Otherwise each worker's first request would import every view and fit the classifier.
     import_module(settings.ROOT_URLCONF)
     load_interpreter()
+    if settings.ASSISTANT_MODEL_URL or settings.TRANSCRIPTION_URL:
+        import_module("openai")
     # Otherwise each full collection would scan the objects loaded so far, and stall requests.
     gc.collect()
     gc.freeze()

@@ -65,10 +65,6 @@ class Completion(BaseModel):
     choices: list[CompletionChoice] = Field(min_length=1)
 
 
-def is_model_configured() -> bool:
-    return bool(settings.ASSISTANT_MODEL_URL)
-
-
 def interpret_with_model(
     text: str,
     context: RequestContext,

@@ -8,7 +8,6 @@ import unicodedata
 import zipfile
 from itertools import islice
 
-import openpyxl
 import tablib
 
 from gumleaf.sync.imports.columns import HEADER_SEARCH_ROW_COUNT, ColumnMap
@@ -97,6 +96,9 @@ def _read_xlsx(content: bytes) -> Table:
 
 def _validate_workbook_size(content: bytes) -> None:
     """Check the declared sizes, so that an oversized workbook is refused without being loaded."""
+    # openpyxl takes 8 MB, and most processes never read a workbook.
+    import openpyxl
+
     too_large_error = UnusableFileError(
         "The workbook is too large. Remove the unused sheets and columns."
     )
