@@ -5,6 +5,7 @@ import type { Action, ActionInput } from '@/utils/actions/types';
 import { createApiQueryOptions } from '@/utils/api/queryOptions';
 import { apiPatch, apiPost } from '@/utils/api/requests';
 import type { Schema } from '@/utils/api/types';
+import { createChangePredicate } from '@/utils/liveUpdates/routes';
 
 const CONFIRM_MUTATION_NAME = 'confirmAction';
 
@@ -47,8 +48,10 @@ export function useConfirmAction(id: string) {
       apiPost('/actions/{id}/confirm', { path: { id }, body, timeoutMs: CONFIRM_TIMEOUT_MS }),
     onSuccess: (action) => {
       cacheAction(action);
-      // A record can change any report, and a correction changes an earlier card in the chat.
-      if (action.state === 'done') void queryClient.invalidateQueries();
+      if (action.state !== 'done') return;
+      const isCareOnly = action.content.kind === 'records' && action.content.isCareOnly;
+      // A record can change many reports, and a correction changes an earlier card in the chat.
+      void queryClient.invalidateQueries({ predicate: createChangePredicate(isCareOnly) });
     },
     onSettled: (action) => {
       const { Success, Warning } = Haptics.NotificationFeedbackType;

@@ -1,12 +1,13 @@
 import type { Room } from '@/utils/actions/types';
 import type { CentreRoom } from '@/utils/room/types';
 
+import { useBackgroundRefreshInterval } from './useBackgroundRefreshInterval';
 import { useRoster } from './useDayReports';
 import { useSelectedCentre } from './useSelectedCentre';
 
 /** The room where the user is signed in, else the one where they are rostered. */
 export function useUserRoom(): { userRoom?: Room; isLoading: boolean } {
-  const { data: reports = [], isLoading, isFetched } = useRoster();
+  const { data: reports = [], isLoading, isFetched } = useRoster(useBackgroundRefreshInterval());
   const reportsWithRoom = reports.filter(({ currentRoom }) => currentRoom !== null);
   const report = reportsWithRoom.find(({ presence }) => presence !== null) ?? reportsWithRoom[0];
   // A retry after an error is not loading: the Room tab would unmount, and retry again on mount.

@@ -6,16 +6,16 @@ import { useCentreQuery } from './useCentreQuery';
 const REFRESH_INTERVAL_MS = 60_000;
 
 /** A covered screen neither polls nor refetches on live updates. It catches up when shown. */
-function useRefreshOptions() {
-  return { refetchInterval: REFRESH_INTERVAL_MS, subscribed: useIsFocused() };
+function useRefreshOptions(refetchInterval = REFRESH_INTERVAL_MS) {
+  return { refetchInterval, subscribed: useIsFocused() };
 }
 
 export function useRatios() {
   return useCentreQuery('/ratios', useRefreshOptions());
 }
 
-export function useRoster() {
-  return useCentreQuery('/roster', useRefreshOptions());
+export function useRoster(refetchInterval?: number) {
+  return useCentreQuery('/roster', useRefreshOptions(refetchInterval));
 }
 
 export function useTeam(date?: string) {

@@ -5,6 +5,7 @@ import { rollFetched, selectCachedRoll } from '@/redux/rollSlice';
 import type { AppDispatch } from '@/redux/store';
 import { apiGet } from '@/utils/api/requests';
 
+import { useBackgroundRefreshInterval } from './useBackgroundRefreshInterval';
 import { useSelectedCentre } from './useSelectedCentre';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -28,9 +29,13 @@ function createRollQueryOptions(centreId: string, dispatch: AppDispatch) {
 export function useEmergencyRollPrefetch(): void {
   const dispatch = useAppDispatch();
   const memberships = useSelectedCentre().memberships.slice(0, MAX_PREFETCHED_CENTRES);
+  const refetchInterval = useBackgroundRefreshInterval();
 
   useQueries({
-    queries: memberships.map(({ centre }) => createRollQueryOptions(centre.id, dispatch)),
+    queries: memberships.map(({ centre }) => ({
+      ...createRollQueryOptions(centre.id, dispatch),
+      refetchInterval,
+    })),
   });
 }
 

@@ -24,12 +24,14 @@ export function useLiveUpdates(): void {
 
   useEffect(() => {
     if (!userId || !isOnline || !isForeground) return;
-    const refetchCentres = createRefetchQueue(queryClient);
+    const refetchChanges = createRefetchQueue(queryClient);
     const unsubscribe = subscribeToCentreChanges({
-      onChange: (centreId) => refetchCentres([centreId]),
+      onChange: (change) => refetchChanges([change]),
       onSubscribe: (isReconnection) => {
         dispatch(subscriptionChanged(true));
-        if (isReconnection) refetchCentres(centreIdList.split(','));
+        if (!isReconnection) return;
+        const centreIds = centreIdList.split(',');
+        refetchChanges(centreIds.map((centreId) => ({ centreId, isCareOnly: false })));
       },
       onClose: (isAccessDenied) => {
         dispatch(subscriptionChanged(false));

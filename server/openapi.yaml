@@ -3558,6 +3558,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Note'
+        isCareOnly:
+          type: boolean
       required:
       - items
       - kind

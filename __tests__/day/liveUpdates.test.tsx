@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { buildRollReport } from '@/__tests__/safety/rollReport';
 import {
   advanceTime,
   buildTwoCentreManager,
@@ -14,7 +15,8 @@ import {
 
 import { buildBreachReport, buildBriefingReport, buildRatioReport } from './fixtures';
 
-const banksiaChange = { type: 'centreChanged', centreId: 'banksia' };
+const banksiaChange = { type: 'centreChanged', centreId: 'banksia', isCareOnly: false };
+const careChange = { ...banksiaChange, isCareOnly: true };
 
 function getSocket() {
   return FakeWebSocket.instances.at(-1);
@@ -60,6 +62,84 @@ test('a change at another centre refetches nothing', async () => {
   await advanceTime(2000);
 
   expect(requests).toHaveLength(0);
+});
+
+test('a care record does not refetch ratios', async () => {
+  const requests = await openSubscribedApp();
+
+  await emitMessage(careChange);
+  await advanceTime(2000);
+
+  expect(requests).toHaveLength(0);
+});
+
+test('a care record refetches the summary', async () => {
+  await openSubscribedApp();
+  const requests = mockApi('get', '/summary', []);
+  act(() => router.push('/summary'));
+  await waitFor(() => expect(requests).toHaveLength(1));
+  await advanceTime(1000);
+
+  await emitMessage(careChange);
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+});
+
+test('an attendance record in a burst of care records refetches ratios', async () => {
+  await openSubscribedApp();
+
+  for (const change of [careChange, banksiaChange, careChange]) await emitMessage(change);
+
+  expect(await screen.findByText('Breach')).toBeVisible();
+});
+
+describe('the emergency roll, while its screen is closed', () => {
+  const MINUTE_MS = 60_000;
+
+  async function trackRollRequests(report = buildRollReport()) {
+    await openSubscribedApp();
+    // A breach would put the roll's staff on screen.
+    mockApi('get', '/ratios', [buildRatioReport()]);
+    return mockApi('get', '/emergency-roll', [report]);
+  }
+
+  test('is refetched at once after an attendance record', async () => {
+    const requests = await trackRollRequests();
+
+    await emitMessage(banksiaChange);
+
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
+  test('is polled after five minutes while the socket is subscribed', async () => {
+    const requests = await trackRollRequests();
+
+    await advanceTime(4 * MINUTE_MS);
+    await advanceTime(1000);
+    expect(requests).toHaveLength(0);
+
+    await advanceTime(MINUTE_MS);
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
+  test('is polled after one minute once the socket has closed', async () => {
+    const requests = await trackRollRequests();
+    await emitClose();
+
+    await advanceTime(MINUTE_MS);
+
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
+  test('gains a stale-heartbeat note when opened, with no event', async () => {
+    const note = { code: 'stale_heartbeat', tone: 'warning', title: 'Last heard 09:40', text: '' };
+    await trackRollRequests(buildRollReport({ notes: [note] }));
+    await advanceTime(10_000);
+
+    act(() => router.push('/emergency-roll'));
+
+    expect(await screen.findByText(/Last heard 09:40/)).toBeVisible();
+  });
 });
 
 test('a burst of changes causes one refetch at once and one after it', async () => {

@@ -1,54 +1,43 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { ApiRoute } from '@/utils/api/types';
+import { createChangePredicate, LIVE_ROUTES } from './routes';
+import type { CentreChange } from './socket';
 
 const MIN_REFETCH_INTERVAL_MS = 500;
 
-/** The reads that a colleague or the centre system can change. */
-const LIVE_ROUTES: ApiRoute<'get'>[] = [
-  '/balances',
-  '/briefing',
-  '/children/{id}/status',
-  '/contacts',
-  '/emergency-roll',
-  '/ratios',
-  '/room-status',
-  '/roster',
-  '/summary',
-  '/team',
-];
-
-function invalidateCentres(queryClient: QueryClient, centreIds: string[]): Promise<unknown> {
+function invalidateChanges(queryClient: QueryClient, changes: CentreChange[]): Promise<unknown> {
+  const centreIds = new Set(changes.map(({ centreId }) => centreId));
+  const predicate = createChangePredicate(changes.every(({ isCareOnly }) => isCareOnly));
   // A query with no centreId may hold any centre's data.
   const queryKeys = [...centreIds, undefined].flatMap((centreId) =>
     LIVE_ROUTES.map((route) => [route, { query: { centreId } }]),
   );
-  return Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  return Promise.all(
+    queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey, predicate })),
+  );
 }
 
 /**
- * Returns a function that refetches the observed queries of the given centres, and marks their
- * other queries stale. The first call runs at once; calls during a run share one following run.
+ * Returns a function that refetches the observed queries that `changes` can affect, and marks the
+ * unobserved ones stale. The first call runs at once; calls during a run share one following run.
  */
-export function createRefetchQueue(queryClient: QueryClient): (centreIds: string[]) => void {
-  const pendingIds = new Set<string>();
+export function createRefetchQueue(queryClient: QueryClient): (changes: CentreChange[]) => void {
+  const pendingChanges: CentreChange[] = [];
   let isRunning = false;
 
   async function drainQueue(): Promise<void> {
     isRunning = true;
-    while (pendingIds.size > 0) {
-      const centreIds = [...pendingIds];
-      pendingIds.clear();
+    while (pendingChanges.length > 0) {
       await Promise.all([
-        invalidateCentres(queryClient, centreIds),
+        invalidateChanges(queryClient, pendingChanges.splice(0)),
         new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS)),
       ]);
     }
     isRunning = false;
   }
 
-  return (centreIds) => {
-    centreIds.forEach((centreId) => pendingIds.add(centreId));
+  return (changes) => {
+    pendingChanges.push(...changes);
     if (!isRunning) void drainQueue();
   };
 }

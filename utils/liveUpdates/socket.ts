@@ -4,12 +4,17 @@ const ACCESS_DENIED_CLOSE_CODE = 4403;
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
-type ServerMessage = { type: 'subscribed' } | { type: 'centreChanged'; centreId: string };
+export interface CentreChange {
+  centreId: string;
+  isCareOnly: boolean;
+}
+
+type ServerMessage = { type: 'subscribed' } | ({ type: 'centreChanged' } & CentreChange);
 
 interface SocketListeners {
   /** `isReconnection` is true when events may have been missed. */
   onSubscribe: (isReconnection: boolean) => void;
-  onChange: (centreId: string) => void;
+  onChange: (change: CentreChange) => void;
   onClose: (isAccessDenied: boolean) => void;
 }
 
@@ -27,7 +32,7 @@ export function subscribeToCentreChanges(listeners: SocketListeners): () => void
 
   function handleMessage(message: ServerMessage): void {
     if (message.type === 'centreChanged') {
-      listeners.onChange(message.centreId);
+      listeners.onChange(message);
     } else {
       listeners.onSubscribe(failureCount > 0);
       failureCount = 0;

@@ -70,7 +70,8 @@ def apply_records(membership: CentreMembership, inputs: Sequence[RecordInput]) -
     ]
     ratios_before = None if context.is_care_only else get_ratio_report(centre)
 
-    result = RecordsResult(RecordsContent(items=[], notes=[]), records=[])
+    content = RecordsContent(items=[], notes=[], is_care_only=context.is_care_only)
+    result = RecordsResult(content, records=[])
     for record_input in inputs:
         item, records = _apply_item(context, record_input)
         result.content.items.append(item)

@@ -41,7 +41,7 @@ def confirm_records(
     action.save()
     _mark_corrected_actions([record for record in result.records if record.voided_at])
     enqueue_records(action.centre, (build_outbox_record(record) for record in result.records))
-    publish_centre_change(action.centre_id)
+    publish_centre_change(action.centre_id, is_care_only=result.content.is_care_only)
 
 
 def _select_inputs(shown: RecordsContent, selected_ids: list[UUID] | None) -> list[RecordInput]:

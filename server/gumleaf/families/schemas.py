@@ -103,7 +103,7 @@ class BalanceReport:
     accounts: list[FamilyBalance]
 
 
-# Parsing is slow, and each phone refreshes its centre's few hundred numbers every minute.
+# Parsing is slow, and each phone refetches its centre's few hundred numbers with the roll.
 @lru_cache(maxsize=100_000)
 def _format_phone(phone: str) -> str:
     try:

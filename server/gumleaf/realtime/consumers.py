@@ -15,6 +15,7 @@ TIMEOUT_CLOSE_CODE = 4408
 class ChangeEvent(TypedDict):
     event_id: str
     centre_id: str
+    is_care_only: bool
 
 
 class CentreChangeConsumer(AsyncJsonWebsocketConsumer):
@@ -56,7 +57,13 @@ class CentreChangeConsumer(AsyncJsonWebsocketConsumer):
         if self.subscription is None:
             return
         if await is_recipient(self.subscription.session_id, event["event_id"], event["centre_id"]):
-            await self.send_json({"type": "centreChanged", "centreId": event["centre_id"]})
+            await self.send_json(
+                {
+                    "type": "centreChanged",
+                    "centreId": event["centre_id"],
+                    "isCareOnly": event["is_care_only"],
+                }
+            )
         else:
             # On reconnecting, the client subscribes to whichever centres it still has.
             self.subscription = None

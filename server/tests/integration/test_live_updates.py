@@ -28,7 +28,7 @@ def test_sign_in_on_one_server_reaches_a_socket_on_another(deployment):
         save_staff_sign_in(writer, room)
         event = json.loads(socket.recv(START_TIMEOUT_SECONDS))
 
-    assert event == {"type": "centreChanged", "centreId": str(room.centre_id)}
+    assert event == {"type": "centreChanged", "centreId": str(room.centre_id), "isCareOnly": False}
 
 
 def test_sign_in_is_saved_and_polled_during_a_redis_outage(deployment):

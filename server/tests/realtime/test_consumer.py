@@ -73,7 +73,15 @@ async def test_member_receives_an_event_that_names_only_the_centre(subscribed_so
 
     event = await subscribed_socket.receive_json_from(RECEIVE_TIMEOUT_SECONDS)
 
-    assert event == {"type": "centreChanged", "centreId": str(centre.id)}
+    assert event == {"type": "centreChanged", "centreId": str(centre.id), "isCareOnly": False}
+
+
+async def test_care_only_flag_reaches_the_socket(subscribed_socket, centre):
+    await publish_change(centre.id, is_care_only=True)
+
+    event = await subscribed_socket.receive_json_from(RECEIVE_TIMEOUT_SECONDS)
+
+    assert event["isCareOnly"] is True
 
 
 async def test_another_centres_event_is_not_received(subscribed_socket, other_centre):

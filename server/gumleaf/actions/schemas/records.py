@@ -85,3 +85,5 @@ class RecordsContent:
     kind: Literal["records"] = "records"
     items: list[RecordItem]
     notes: list[Note]
+    # Every item adds or corrects a care record, so attendance and ratios are unchanged.
+    is_care_only: bool = False

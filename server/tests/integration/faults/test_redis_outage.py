@@ -63,4 +63,4 @@ def test_open_socket_gets_events_again_after_a_restart(
         deployment.start_redis()
         event = json.loads(wait_until(save_and_receive_event))
 
-    assert event == {"type": "centreChanged", "centreId": str(centre.id)}
+    assert event == {"type": "centreChanged", "centreId": str(centre.id), "isCareOnly": True}
