@@ -12,6 +12,8 @@ from gumleaf.assistant.interpreter.entities.name_recovery import MIN_SCORE, list
 from gumleaf.assistant.interpreter.text.word_recovery import list_word_readings
 from gumleaf.assistant.interpreter.tokens import Kind, Reading, Tokens, has_kind
 
+MAX_RECOVERED_LENGTH = 40
+"""Each reading is classified in full, so the cost is quadratic in the number of tokens."""
 MAX_DOUBTED_LENGTH = 12
 MAX_DOUBTED_SCORE = 0.8
 MIN_SCORE_GAIN = 0.6
@@ -40,6 +42,8 @@ def interpret_with_recovery(
 ) -> Interpretation:
     """Keep another reading only when it fills a gap or is much more like a request."""
     best = interpret(tokens)
+    if len(tokens) > MAX_RECOVERED_LENGTH:
+        return best
     searches: list[Callable[[Tokens], Iterator[Reading]]] = [list_word_readings]
     if not has_kind(tokens, Kind.CHILD) or any(map(lacks_name, best.calls)):
         searches.insert(0, partial(list_name_readings, request_text=request_text, context=context))
