@@ -25,6 +25,7 @@ from tests.assistant.interpreter.support import (
         ("Ava had some lunch, mostly rice", "meal_portion", "some"),
         ("The Koalas have all had lunch", "meal_portion", None),
         ("Made 180 ml for Ava and she left 30", "amount_ml", 150),
+        ("Ava had 20 ml left out of 150", "amount_ml", 130),
         ("Ava had 60 of her 180 ml", "amount_ml", 60),
         ("Ava refused her 180 ml bottle", "amount_ml", 0),
         ("0945 bottle Ava 120", "amount_ml", 120),

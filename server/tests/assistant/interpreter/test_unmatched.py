@@ -68,6 +68,8 @@ def test_unmatched_part_has_its_nearest_tools():
         "Gave Ava her antibiotic, 5 ml",
         "Ava had 5 ml, it was Panadol",
         "Ava had her reflux meds in her bottle",
+        "Ava had 10 ml keppra",
+        "Ava had 15ml of the pink stuff from the doctor",
     ],
 )
 def test_medication_never_becomes_a_bottle(text):

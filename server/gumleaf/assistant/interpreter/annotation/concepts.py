@@ -8,6 +8,7 @@ from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, get_
 from gumleaf.assistant.interpreter.vocabulary import get_words, is_word, load_lists, skip_words
 
 CONCEPT_FILES = ("concepts.yaml", "cues.yaml")
+MAX_DOSE_ML = 20
 
 
 def tag_concepts(tokens: Tokens) -> list[Token]:
@@ -25,7 +26,19 @@ def tag_concepts(tokens: Tokens) -> list[Token]:
             concepts=tokens[index].concepts.union(concepts_by_index.get(index, ())),
             continues_phrase=index in continuing_indexes,
         )
+    result = [tag_unlisted_medicine(result, index) for index in range(len(result))]
     return [demote_circumstance(result, index) for index in range(len(result))]
+
+
+def tag_unlisted_medicine(tokens: Tokens, index: int) -> Token:
+    """No list has every medicine, so a dose-sized amount of an unknown substance counts as one."""
+    token = tokens[index]
+    if not is_unexplained_word(token):
+        return token
+    amount = get_token(tokens, skip_words(tokens, index - 1, "substance_link", step=-1))
+    if amount.kind is Kind.AMOUNT and amount.number and amount.number <= MAX_DOSE_ML:
+        return token._replace(concepts=frozenset({"medication"}))
+    return token
 
 
 def demote_circumstance(tokens: Tokens, index: int) -> Token:
@@ -65,9 +78,11 @@ def states_event(tokens: Tokens) -> bool:
     )
 
 
-def count_unexplained_words(tokens: Tokens) -> int:
-    return sum(
-        token.kind is Kind.WORD
-        and not (token.concepts or token.continues_phrase or is_word(token, "function_word"))
-        for token in tokens
+def is_unexplained_word(token: Token) -> bool:
+    return token.kind is Kind.WORD and not (
+        token.concepts or token.continues_phrase or is_word(token, "function_word")
     )
+
+
+def count_unexplained_words(tokens: Tokens) -> int:
+    return sum(is_unexplained_word(token) for token in tokens)

@@ -10,7 +10,6 @@ from gumleaf.assistant.interpreter.tokens import (
     Tokens,
     get_token,
     has_concept,
-    has_kind,
     select_kind,
 )
 from gumleaf.assistant.interpreter.tools import Tool
@@ -69,13 +68,23 @@ def select_times(tokens: Tokens, tool: Tool) -> list[Token]:
     return stated if stated or split_stretches(tokens)[1:] else times
 
 
+def is_total(tokens: Tokens, index: int) -> bool:
+    return is_word(get_token(tokens, index - 1), "total_link")
+
+
 def is_leftover(tokens: Tokens, index: int) -> bool:
+    if is_total(tokens, index):
+        return False
     previous_index = skip_words(tokens, index - 1, "approximation", step=-1)
     while get_token(tokens, previous_index).continues_phrase:
         previous_index -= 1
-    following = tokens[index + 1 : index + 3]
-    is_followed = has_concept(following, "leftover") and not has_kind(
-        tokens[index + 1 : index + 5], Kind.AMOUNT, Kind.NUMBER
+    # "Left" belongs to the next number in "150, left 20", but not in "20 left out of 150".
+    has_competing_number = any(
+        get_token(tokens, later).kind in (Kind.AMOUNT, Kind.NUMBER) and not is_total(tokens, later)
+        for later in range(index + 1, index + 5)
+    )
+    is_followed = (
+        has_concept(tokens[index + 1 : index + 3], "leftover") and not has_competing_number
     )
     previous = get_token(tokens, previous_index)
     return is_followed or "leftover" in previous.concepts or previous.text == "last"

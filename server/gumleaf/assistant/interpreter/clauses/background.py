@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from gumleaf.assistant.interpreter.annotation.concepts import (
+    MAX_DOSE_ML,
     collect_concepts,
     count_unexplained_words,
     get_concept_group,
@@ -15,8 +16,6 @@ from gumleaf.assistant.interpreter.clauses.clause import UNSUPPORTED, Clause
 from gumleaf.assistant.interpreter.tokens import Kind, get_token, has_concept, has_kind, select_kind
 from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, READ_TOOLS, STAFF_TOOLS, Tool
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
-
-MAX_DOSE_ML = 20
 
 
 def is_subordinate(fragment: Clause) -> bool:

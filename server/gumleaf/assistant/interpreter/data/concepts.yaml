@@ -360,7 +360,8 @@ drink: >
 offer: offered, offer, made, made up, prepared, warmed, out of
 leftover: >
   left, left over, leftover, remaining, leaving, remained, tipped out, short of,
-  left (about/around/only/just?) ({number}/{amount}), all but ({number}/{amount})
+  left (about/around/only/just?) ({number}/{amount}), all but ({number}/{amount}),
+  left out of ({number}/{amount})
 
 sunscreen: >
   sunscreen, sunscreened, sunscreening, suncreamed, spf, spf {number}, zinc, zinced,

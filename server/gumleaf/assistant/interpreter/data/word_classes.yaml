@@ -295,6 +295,8 @@ record_verb: >
 time_conjunction: until before after when as
 occasion_marker: before after during since until following despite
 occasion_link: $own going falling having being big long little short last morning afternoon
+substance_link: of the his her their some
+total_link: of from
 clause_subject: $subject_pronoun we {staff} $relative
 plural_verb: are were have
 request_link: $addition .
