@@ -69,6 +69,8 @@ def test_unmatched_part_has_its_nearest_tools():
         "Ava had 5 ml, it was Panadol",
         "Ava had her reflux meds in her bottle",
         "Ava had 10 ml keppra",
+        "Ava had 30 ml parachoc",
+        "Ava had 100 ml of gastrolyte",
         "Ava had 15ml of the pink stuff from the doctor",
     ],
 )
@@ -76,3 +78,11 @@ def test_medication_never_becomes_a_bottle(text):
     interpretation = interpret_text(text)
 
     assert (interpretation.calls, interpretation.acts) == ((), {DialogueAct.MEDICATION})
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Ava had 120 ml of karicare", "Ava had 120 ml of goat milk", "Ava had 120 ml happily"],
+)
+def test_feed_is_not_taken_for_an_unlisted_medicine(text):
+    assert [call.amount_ml for call in interpret_text(text).calls] == [120]

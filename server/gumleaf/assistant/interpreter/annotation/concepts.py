@@ -4,7 +4,16 @@ from collections import defaultdict
 from functools import cache, lru_cache
 
 from gumleaf.assistant.interpreter.phrases import load_matcher
-from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, get_token, has_kind
+from gumleaf.assistant.interpreter.text.language_model import get_english_frequency
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    Mood,
+    Token,
+    Tokens,
+    get_token,
+    has_concept,
+    has_kind,
+)
 from gumleaf.assistant.interpreter.vocabulary import get_words, is_word, load_lists, skip_words
 
 CONCEPT_FILES = ("concepts.yaml", "cues.yaml")
@@ -31,14 +40,21 @@ def tag_concepts(tokens: Tokens) -> list[Token]:
 
 
 def tag_unlisted_medicine(tokens: Tokens, index: int) -> Token:
-    """No list has every medicine, so a dose-sized amount of an unknown substance counts as one."""
+    """No list has every medicine, so an amount of an unknown substance counts as one."""
     token = tokens[index]
-    if not is_unexplained_word(token):
+    if not is_unexplained_word(token) or has_concept(tokens[index + 1 : index + 3], "bottle"):
         return token
-    amount = get_token(tokens, skip_words(tokens, index - 1, "substance_link", step=-1))
-    if amount.kind is Kind.AMOUNT and amount.number and amount.number <= MAX_DOSE_ML:
-        return token._replace(concepts=frozenset({"medication"}))
-    return token
+    amount_index = skip_words(tokens, index - 1, "substance_link", step=-1)
+    amount = get_token(tokens, amount_index)
+    if amount.kind is not Kind.AMOUNT or not amount.number:
+        return token
+    # Directly after a feed-sized amount, an English word is a remark: "120 ml happily".
+    is_substance = (
+        amount.number <= MAX_DOSE_ML
+        or tokens[amount_index + 1].text == "of"
+        or not get_english_frequency(token.text)
+    )
+    return token._replace(concepts=frozenset({"medication"})) if is_substance else token
 
 
 def demote_circumstance(tokens: Tokens, index: int) -> Token:

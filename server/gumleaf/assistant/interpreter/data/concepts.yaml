@@ -349,7 +349,8 @@ portion_none: >
 half: half
 bottle: >
   bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, (a) top up,
-  top up (of/bottle/feed), ({amount}) top up
+  top up (of/bottle/feed), ({amount}) top up, karicare, aptamil, novalac, bellamys, neocate,
+  alfare, elecare, alula, oli6, lactogen, similac, enfamil
 drink: >
   $drink, sculled, skulled, guzzled, downed, chugged, necked, drained, sipped, gulped, knocked back,
   sucked * down, slurped, did/would/does/do/will not even? drink, no/not drink,

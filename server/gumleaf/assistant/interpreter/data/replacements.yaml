@@ -176,7 +176,9 @@ still asleep: still a sleep
 fast asleep: fast/sound a sleep
 awake: a wake, ('s/is/now) a week/weak ($punctuation/from/now/at/and)
 woke up: wokeup, work up
-bottle: bot bot, botty, bottie, btl, bott, $bottle_symbol, (a/his/her) battle/model/bottel
+bottle: >
+  bot bot, botty, bottie, btl, bott, bottel, botle, botel, bottl, $bottle_symbol,
+  (a/his/her) battle/model
 helpdesk: help desk
 kiosk: key osk/ask
 anaphylaxis: anna/ana phylaxis/filaxis/phylactic
@@ -235,7 +237,7 @@ responsible person: responsible/irresponsible purse on/in
 except: >
   (everyone/room/{room}/all) accept/expect/exempt, accept/expect (for?) ({child}), cept, xcept,
   exept
-formula: for mula, form you/u la
+formula: for mula, form you/u la, formular, fomula, forumla
 out: (sign/signed) ({child}/him/her/me) put/our/oit/ot/ou
 see you: seeya, cya, seeyas, seeyou, c u/ya, catchya, cu
 :: colon
@@ -313,7 +315,7 @@ grownups: grown ups
 kids: little ones/people/humans/guys, big kids (in) ({room}/school)
 sunscreened: sun/son screamed/screened/creamed
 in charge: in charged/charges, uncharge, incharged
-ml: m l/ls, milli litres/liters, em el/els
+ml: m l/ls, milli litres/liters, em el/els, mill litres, mil litres
 minutes: m (ago)
 but: yet ($past_verb/he/she/{child})
 tldr: tl $punctuation dr
