@@ -35,7 +35,7 @@ def answer_remaining_parts(text: str, interpretation: Interpretation, scope: Cha
     for part in interpretation.skipped_parts:
         if part.act in _UNSUPPORTED_RECORD_NOTES:
             reply.extend(Reply(notes=[_UNSUPPORTED_RECORD_NOTES[part.act]]))
-        elif part.act in (DialogueAct.INTENTION, DialogueAct.NEGATION) and not emergency_reply:
+        elif _is_non_event(part, has_other_answer) and not emergency_reply:
             reply.extend(Reply(lines=[_describe_non_event(part, has_other_answer)]))
 
     if emergency_reply and not interpretation.calls:
@@ -57,6 +57,11 @@ def _answer_unmatched_parts(interpretation: Interpretation, scope: ChatScope) ->
         lines=[f"I didn't understand {quotes}. Say it another way, or pick one of these."],
         suggestions=suggestions,
     )
+
+
+def _is_non_event(part: SkippedPart, has_other_answer: bool) -> bool:
+    is_remark = part.act is DialogueAct.SMALL_TALK and has_other_answer
+    return is_remark or part.act in (DialogueAct.INTENTION, DialogueAct.NEGATION)
 
 
 def _describe_non_event(part: SkippedPart, has_other_answer: bool) -> str:

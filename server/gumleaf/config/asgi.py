@@ -22,7 +22,7 @@ def create_application() -> ProtocolTypeRouter:
     from gumleaf.config.body_limit import BodyLimitMiddleware
     from gumleaf.realtime.routing import websocket_urlpatterns
 
-    # Otherwise each worker's first request would import every view and fit the classifier.
+    # Otherwise each worker's first request would import every view and load the interpreter.
     import_module(settings.ROOT_URLCONF)
     load_interpreter()
     if settings.ASSISTANT_MODEL_URL or settings.TRANSCRIPTION_URL:

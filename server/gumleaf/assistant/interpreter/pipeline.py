@@ -6,44 +6,56 @@ from functools import partial
 
 from gumleaf.assistant.interpreter.annotation.concepts import tag_concepts
 from gumleaf.assistant.interpreter.annotation.exclusions import mark_exclusions
-from gumleaf.assistant.interpreter.annotation.self_corrections import match_self_correction
+from gumleaf.assistant.interpreter.arguments.adoption import adopt_earlier_tool
 from gumleaf.assistant.interpreter.arguments.follow_ups import (
-    adopt_earlier_tool,
     inherit_earlier_target,
     resolve_follow_ups,
 )
 from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls, link_clauses
 from gumleaf.assistant.interpreter.arguments.reconciliation import reconcile_calls
-from gumleaf.assistant.interpreter.calls import HistoryEntry, Interpretation, UnmatchedPart
-from gumleaf.assistant.interpreter.classification.classifier import load_classifier
-from gumleaf.assistant.interpreter.clauses.grouping import split_clauses
+from gumleaf.assistant.interpreter.calls import (
+    HistoryEntry,
+    Interpretation,
+    ToolCall,
+    UnmatchedPart,
+)
+from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.clauses.drafts import extend_drafts
+from gumleaf.assistant.interpreter.clauses.ellipsis import resolve_ellipses
+from gumleaf.assistant.interpreter.clauses.safeguards import apply_safeguards
+from gumleaf.assistant.interpreter.clauses.segmentation import relabel_follow_up, split_clauses
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.entities.extraction import extract_entities
+from gumleaf.assistant.interpreter.linear_model import load_models
 from gumleaf.assistant.interpreter.recovery import interpret_with_recovery
 from gumleaf.assistant.interpreter.text.language_model import (
     load_english_dictionary,
     load_language_model,
 )
-from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, has_kind, replace_spans
-from gumleaf.assistant.interpreter.tools import FREE_TEXT_TOOLS
+from gumleaf.assistant.interpreter.tokens import Tokens
 from gumleaf.assistant.interpreter.unmatched import find_skipped_parts, find_unmatched_parts
 
 MAX_REQUEST_LENGTH = 2000
 
 
 def load_interpreter() -> None:
-    """Fit the models now, so that the first request does not have to."""
-    load_classifier()
+    """Load the models now, so that the first request does not have to."""
+    load_models()
     load_language_model()
     load_english_dictionary()
 
 
-def annotate_tokens(entity_tokens: Tokens, *, is_follow_up: bool) -> list[Token]:
-    tokens = tag_concepts(entity_tokens)
-    if is_follow_up and tokens and tokens[0].text == "no" and not has_kind(tokens, Kind.CHILD):
-        # After a card, "no soiled" is a correction without its comma and not a negation.
-        tokens[0] = tokens[0]._replace(concepts=tokens[0].concepts - {"negator"})
-    return mark_exclusions(replace_spans(tokens, match_self_correction))
+def find_clauses(
+    entity_tokens: Tokens, text: str, context: RequestContext, latest_calls: Sequence[ToolCall]
+) -> list[Clause]:
+    tokens = mark_exclusions(tag_concepts(entity_tokens))
+    clauses = split_clauses(tokens, latest_calls[-1].tool if latest_calls else None)
+    for index, clause in enumerate(clauses):
+        clauses[index] = adopt_earlier_tool(clause, latest_calls, text, context)
+        if clauses[index].tool and not clauses[index].is_elliptical:
+            break
+    clauses = [relabel_follow_up(clause) for clause in resolve_ellipses(clauses)]
+    return extend_drafts([apply_safeguards(clause, tokens) for clause in clauses])
 
 
 def interpret_tokens(
@@ -51,11 +63,7 @@ def interpret_tokens(
 ) -> Interpretation:
     latest = (history[-1].calls or ()) if history else ()
     all_earlier = [call for entry in history for call in entry.calls or ()]
-    clauses = split_clauses(annotate_tokens(tokens, is_follow_up=bool(latest)))
-    for index, clause in enumerate(clauses):
-        clauses[index] = adopt_earlier_tool(clause, latest, text, context)
-        if clauses[index].tool and not clauses[index].is_elliptical:
-            break
+    clauses = find_clauses(tokens, text, context, latest)
     follow_ups = resolve_follow_ups(link_clauses(clauses, text, context), history, context)
     entries = [
         inherit_earlier_target(ClauseCalls(clause, list(follow_up.calls)), all_earlier)
@@ -75,24 +83,6 @@ def interpret_tokens(
     )
 
 
-def interpret_with_repairs(
-    tokens: Tokens, text: str, context: RequestContext, history: Sequence[HistoryEntry]
-) -> Interpretation:
-    """Read "Ava had 120 at 1, sorry, 150" as a request followed by its own correction."""
-    tagged_tokens = tag_concepts(tokens)
-    index = next((i for i, t in enumerate(tagged_tokens) if i > 1 and "repair" in t.concepts), 0)
-    first = interpret_tokens(tokens[:index], text, context, history) if index else Interpretation()
-    if first.calls and not first.is_correction and first.calls[-1].tool not in FREE_TEXT_TOOLS:
-        second = interpret_tokens(tokens[index:], text, context, [HistoryEntry(text, first.calls)])
-        if second.is_correction:
-            return Interpretation(
-                calls=second.retained_calls + second.calls,
-                skipped_parts=first.skipped_parts + second.skipped_parts,
-                unmatched_parts=first.unmatched_parts + second.unmatched_parts,
-            )
-    return interpret_tokens(tokens, text, context, history)
-
-
 def interpret_text(
     text: str, context: RequestContext, history: Sequence[HistoryEntry]
 ) -> Interpretation:
@@ -101,7 +91,7 @@ def interpret_text(
     if ambiguous and len(text.strip(" .")) == 1 and text.strip(" .").isalpha():
         text = f"{ambiguous[0].spoken_name} {text}"  # A surname's initial answers "which Mia?".
     tokens = extract_entities(text, context, latest[-1].date if latest else None)
-    interpret = partial(interpret_with_repairs, text=text, context=context, history=history)
+    interpret = partial(interpret_tokens, text=text, context=context, history=history)
     return interpret_with_recovery(tokens, text, context, interpret)
 
 

@@ -55,14 +55,14 @@ class Token(NamedTuple):
     """The value of a NUMBER, the millilitres of an AMOUNT or the minutes of a DURATION."""
     ounces: float | None = None
     clock: Clock | None = None
-    is_upcoming: bool = False
-    """The TIME is later today."""
     date: dt.date | None = None
     concepts: frozenset[str] = frozenset()
     """The concepts of the vocabulary phrases that begin at this token."""
     continues_phrase: bool = False
     mood: Mood = Mood.ASSERTED
     is_excluded: bool = False
+    ignored_kind: Kind | None = None
+    """The former kind of an entity that is no argument, and so counts as a WORD."""
 
 
 Tokens = Sequence[Token]
@@ -101,6 +101,11 @@ def has_kind(tokens: Tokens, *kinds: Kind) -> bool:
 
 def has_concept(tokens: Tokens, *concepts: str) -> bool:
     return any(not token.concepts.isdisjoint(concepts) for token in tokens)
+
+
+def ignore_entity(token: Token) -> Token:
+    is_entity = token.kind not in (Kind.WORD, Kind.PUNCTUATION)
+    return token._replace(kind=Kind.WORD, ignored_kind=token.kind) if is_entity else token
 
 
 def list_word_spans(tokens: Tokens, max_length: int = 3) -> list[tuple[int, int]]:

@@ -8,6 +8,7 @@ import yaml
 from gumleaf.assistant.interpreter.tokens import Token, Tokens
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
+FITTED_DIRECTORY = DATA_DIRECTORY / "fitted"
 
 
 @cache

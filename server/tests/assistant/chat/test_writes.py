@@ -3,7 +3,7 @@ import datetime as dt
 import pytest
 
 from gumleaf.actions.models import PendingAction
-from gumleaf.attendance.models import Attendance
+from gumleaf.attendance.models import Attendance, AttendanceEvent
 from gumleaf.care.models import CareEventType
 from tests.action_requests import get_field_errors, get_items, get_note_codes
 from tests.chat_requests import (
@@ -213,3 +213,19 @@ def test_child_is_found_by_preferred_name(ask, create_present_child):
     create_present_child("Wilhelmina Harlow", preferred_name="Pixie")
 
     assert get_ticks(ask("Pixie had 120 ml")) == {"Wilhelmina Harlow": True}
+
+
+def test_absence_on_two_days_is_saved_for_both(ask, educator_client, child):
+    dates = {dt.date(2027, 2, 11), dt.date(2027, 2, 12)}
+    for date in dates:
+        BookingFactory(child=child, date=date)
+
+    confirm_reply(educator_client, ask("Ava's away Thursday and Friday"))
+
+    assert set(AttendanceEvent.objects.values_list("date", flat=True)) == dates
+
+
+def test_remark_that_sounds_like_a_record_is_acknowledged(ask, noah):
+    reply = ask("Noah's asleep, he was up all night")
+
+    assert "Nothing to record for “he was up all night”." in reply["text"]

@@ -12,8 +12,9 @@ from gumleaf.assistant.interpreter import (
     StaffEntry,
     interpret_request,
 )
+from gumleaf.assistant.interpreter.annotation.concepts import tag_concepts
+from gumleaf.assistant.interpreter.annotation.exclusions import mark_exclusions
 from gumleaf.assistant.interpreter.entities.extraction import extract_entities
-from gumleaf.assistant.interpreter.pipeline import annotate_tokens
 
 CONTEXT = RequestContext(
     now=datetime.fromisoformat("2027-02-09T03:30:00+00:00"),
@@ -40,7 +41,7 @@ CONTEXT = RequestContext(
 
 
 def annotate_text(text):
-    return annotate_tokens(extract_entities(text, CONTEXT), is_follow_up=False)
+    return mark_exclusions(tag_concepts(extract_entities(text, CONTEXT)))
 
 
 def interpret_text(*texts):

@@ -147,3 +147,39 @@ def test_refusal_covers_both_of_its_objects():
     meal, bottle = interpret_text("Ava refused lunch and her bottle").calls
 
     assert (meal.meal_portion, bottle.amount_ml) == ("none", 0)
+
+
+def test_name_and_a_bare_amount_is_a_bottle():
+    assert get_only_call("Leo 120").amount_ml == 120
+
+
+def test_undo_is_only_for_the_child_whose_record_is_named():
+    call = get_only_call("Remove Ava's bottle, that was Leo's")
+
+    assert [child.id for child in call.children] == ["Ava"]
+
+
+def test_absence_has_a_call_for_each_day():
+    calls = list_call_records("Ava's away Thursday and Friday")
+
+    assert [call["date"] for call in calls] == ["2027-02-11", "2027-02-12"]
+
+
+def test_day_of_return_is_not_a_day_of_absence():
+    assert get_only_call("Leo's off sick today, back on Thursday").date is None
+
+
+def test_edit_from_one_amount_to_another_takes_the_second():
+    assert get_only_call("Change Ava's bottle from 120 to 150").amount_ml == 150
+
+
+def test_absence_over_a_range_covers_its_weekdays():
+    calls = list_call_records("Ava's away Thursday to Monday")
+
+    assert [call["date"] for call in calls] == ["2027-02-11", "2027-02-12", "2027-02-15"]
+
+
+def test_second_message_has_no_recipient_in_its_text():
+    calls = interpret_text("Tell Ava's mum we need nappies and Leo's mum we need wipes").calls
+
+    assert [call.text for call in calls] == ["we need nappies", "we need wipes"]

@@ -1,15 +1,18 @@
 import pytest
 
-from gumleaf.assistant.interpreter.clauses.clause import Clause
-from gumleaf.assistant.interpreter.clauses.grouping import split_clauses, withhold_doubtful_write
+from gumleaf.assistant.interpreter.clauses.candidates import list_spans
+from gumleaf.assistant.interpreter.entities.extraction import extract_entities
+from gumleaf.assistant.interpreter.pipeline import find_clauses
 from gumleaf.assistant.interpreter.tokens import quote_tokens
-from tests.assistant.interpreter.support import (
-    annotate_text,
-)
+from tests.assistant.interpreter.support import CONTEXT
+
+
+def list_clauses(text):
+    return find_clauses(extract_entities(text, CONTEXT), text, CONTEXT, latest_calls=())
 
 
 def list_clause_texts(text):
-    return [quote_tokens(clause.tokens, text) for clause in split_clauses(annotate_text(text))]
+    return [quote_tokens(clause.tokens, text) for clause in list_clauses(text)]
 
 
 @pytest.mark.parametrize(
@@ -49,25 +52,30 @@ def test_separate_requests_are_split(expected_texts):
     ],
 )
 def test_one_request_stays_whole(text, expected_tool):
-    assert [clause.tool for clause in split_clauses(annotate_text(text)) if clause.tool] == [
-        expected_tool
-    ]
+    assert [clause.tool for clause in list_clauses(text) if clause.tool] == [expected_tool]
 
 
 def test_elliptical_clause_takes_the_previous_tool():
-    clauses = split_clauses(annotate_text("Ava did a wee on the toilet, Leo a poo"))
+    clauses = list_clauses("Ava did a wee on the toilet, Leo a poo")
 
     assert [clause.tool for clause in clauses] == ["record_toilet", "record_toilet"]
 
 
 def test_elliptical_child_after_the_user_takes_the_childs_tool():
-    clauses = split_clauses(annotate_text("Sign me in at 8 and Ava at 8:10"))
+    clauses = list_clauses("Sign me in at 8 and Ava at 8:10")
 
     assert [clause.tool for clause in clauses] == ["sign_in_staff", "sign_in_child"]
 
 
-@pytest.mark.parametrize(
-    ("label", "expected_tool"), [("start_sleep", None), ("get_ratios", "get_ratios")]
-)
-def test_doubtful_score_withholds_only_a_write(label, expected_tool):
-    assert withhold_doubtful_write(Clause([], label, score=-0.3)).tool == expected_tool
+def test_span_count_grows_linearly_with_the_cuts():
+    assert len(list_spans(range(200))) < 10 * 200
+
+
+def test_whole_request_is_a_span_however_many_cuts_it_has():
+    assert (0, 199) in list_spans(range(200))
+
+
+def test_second_record_of_an_undo_is_not_recorded_again():
+    clauses = list_clauses("Delete Ava's bottle and Leo's nappy")
+
+    assert [clause.tool for clause in clauses] == ["void_record", "void_record"]

@@ -91,3 +91,54 @@ def test_restated_round_replaces_the_open_one():
 
 def test_round_at_another_time_replaces_nothing():
     assert not interpret_text("Everyone wet at 9", "Everyone wet at 11").is_correction
+
+
+@pytest.mark.parametrize(
+    ("first_text", "follow_up", "equivalent_text"),
+    [
+        ("Mia ate all her lunch", "the one in Koalas", "Mia Rossi ate all her lunch"),
+        ("Sign me in", "into Koalas", "Sign me in to Koalas"),
+        ("Sunscreen on the Koalas", "everyone but Jack", "Sunscreen on the Koalas except Jack"),
+        ("Sign Ava in", "no, out", "Sign Ava out"),
+        ("Ava had 4 oz", "make it 5", "Ava had 5 oz"),
+    ],
+)
+def test_answer_is_read_against_the_open_card(first_text, follow_up, equivalent_text):
+    assert list_call_records(first_text, follow_up) == list_call_records(equivalent_text)
+
+
+def test_same_time_is_the_time_of_the_earlier_request():
+    (call,) = interpret_text("Ava arrived at 8:10", "Leo came at the same time").calls
+
+    assert call.time == dt.time(8, 10)
+
+
+def test_amount_relative_to_another_is_not_copied():
+    calls = interpret_text("Ava had 120 ml", "Leo had 20 less").calls
+
+    assert 120 not in [call.amount_ml for call in calls]
+
+
+@pytest.mark.parametrize("text", ["Leo 120", "Leo poo", "Leo's gone"])
+@pytest.mark.parametrize(
+    "first_text",
+    ["Sign Ava out at 1", "Tell Ava's mum she has a rash", "Remove Ava's bottle", "Mia had 90"],
+)
+def test_terse_request_takes_nothing_from_an_unrelated_card(first_text, text):
+    assert interpret_text(first_text, text) == interpret_text(text)
+
+
+def test_same_childs_record_at_another_time_replaces_nothing():
+    assert not interpret_text("Ava had 120 ml at 11", "Ava had 90 ml at 2").is_correction
+
+
+def test_correction_that_cannot_change_a_draft_is_reported():
+    interpretation = interpret_text("Tell Ava's mum pickup is at 3", "actually 4")
+
+    assert (interpretation.calls, len(interpretation.unmatched_parts)) == ((), 1)
+
+
+def test_statement_after_an_empty_ticket_is_its_text():
+    (call,) = interpret_text("Log a ticket", "the kiosk keeps freezing").calls
+
+    assert call.text == "the kiosk keeps freezing"

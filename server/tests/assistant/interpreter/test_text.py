@@ -1,8 +1,17 @@
 import pytest
 
+from gumleaf.assistant.interpreter.text.language_model import LanguageModel
 from gumleaf.assistant.interpreter.text.normalization import normalize_text
 from gumleaf.assistant.interpreter.text.numbers import parse_numbers
 from gumleaf.assistant.interpreter.text.spelling import correct_spelling
+
+PAIR_COUNTS = {
+    (".", "wet"): 90_000,
+    ("wet", "nappy"): 90_000,
+    ("nappy", "."): 90_000,
+    ("nappyy", "."): 10,
+    ("walrus", "."): 1,
+}
 
 
 def join_words(tokens):
@@ -62,3 +71,21 @@ def test_correct_words_are_kept(text):
 )
 def test_number_is_read(text, expected):
     assert [token.number for token in parse_numbers(normalize_text(text))] == [expected]
+
+
+def test_rare_example_word_is_not_vocabulary():
+    assert "walrus" not in LanguageModel(PAIR_COUNTS, {}, ()).vocabulary
+
+
+def test_recurring_typo_in_the_examples_is_not_vocabulary():
+    assert "nappyy" not in LanguageModel(PAIR_COUNTS, {}, ()).vocabulary
+
+
+def test_fit_does_not_depend_on_the_number_of_examples():
+    tokens = normalize_text("wet nappy")
+    tripled_counts = {pair: 3 * count for pair, count in PAIR_COUNTS.items()}
+
+    fit = LanguageModel(PAIR_COUNTS, {}, ()).score_fit("nappy", tokens, 1, 2)
+    tripled_fit = LanguageModel(tripled_counts, {}, ()).score_fit("nappy", tokens, 1, 2)
+
+    assert tripled_fit == pytest.approx(fit)

@@ -4,11 +4,18 @@ from dataclasses import replace
 import pytest
 
 from gumleaf.assistant.interpreter import interpret_request
+from gumleaf.assistant.interpreter.entities.extraction import extract_entities
+from gumleaf.assistant.interpreter.tokens import Kind, select_kind
 from tests.assistant.interpreter.support import (
     CONTEXT,
     get_only_call,
     interpret_text,
 )
+
+
+def list_times(text):
+    tokens = select_kind(extract_entities(text, CONTEXT), Kind.TIME)
+    return [(token.clock.hour, token.clock.minute) for token in tokens]
 
 
 @pytest.mark.parametrize(
@@ -86,6 +93,8 @@ def test_sleep_period_has_a_start_and_an_end(text):
         ("summary for Friday", 5),
         ("who's working Monday next week", 15),
         ("bookings for 17/2", 17),
+        ("bookings for the 18th please", 18),
+        ("am I working a week from today", 16),
         ("summary for the 3rd of February", 3),
     ],
 )
@@ -99,3 +108,48 @@ def test_day_in_a_remark_is_not_the_date_of_the_record():
 
 def test_next_week_is_a_week_offset():
     assert get_only_call("my roster for next week").week_offset == 1
+
+
+def test_minutes_to_the_hour_after_since_are_not_a_range():
+    assert list_times("Leo has been sleeping since ten to two") == [(1, 50)]
+
+
+def test_range_end_without_an_hour_follows_its_start():
+    assert list_times("Leo rested from 11:05 to half past") == [(11, 5), (11, 30)]
+
+
+def test_passed_as_a_verb_is_not_a_time():
+    assert list_times("Ava and Leo have passed urine") == []
+
+
+def test_list_markers_are_not_numbers():
+    tokens = extract_entities("1. Ava asleep 2. Leo awake", CONTEXT)
+
+    assert select_kind(tokens, Kind.NUMBER, Kind.TIME) == []
+
+
+def test_times_that_end_sentences_are_not_list_markers():
+    assert list_times("Ava slept at 1. She woke at 2. Thanks") == [(1, 0), (2, 0)]
+
+
+def test_holiday_is_a_date():
+    assert get_only_call("am I working on Anzac Day").date == dt.date(2027, 4, 25)
+
+
+@pytest.mark.parametrize("time_text", ["9.45", "0945", "nine forty five"])
+def test_number_written_as_a_time_needs_no_preposition(time_text):
+    assert get_only_call(f"Ava in {time_text}").time == dt.time(9, 45)
+
+
+def test_fraction_of_a_meal_is_not_a_date():
+    assert get_only_call("Ava 3/4 of her lunch").date is None
+
+
+def test_length_after_a_start_gives_the_end():
+    calls = interpret_text("My break started at 1 and lasted 20 minutes").calls
+
+    assert [call.time for call in calls] == [dt.time(13), dt.time(13, 20)]
+
+
+def test_minutes_before_that_count_from_the_open_card():
+    assert get_only_call("Ava left at 2", "no, ten minutes before that").time == dt.time(13, 50)

@@ -86,3 +86,15 @@ def test_medication_never_becomes_a_bottle(text):
 )
 def test_feed_is_not_taken_for_an_unlisted_medicine(text):
     assert [call.amount_ml for call in interpret_text(text).calls] == [120]
+
+
+def test_remark_that_sounds_like_a_record_is_acknowledged():
+    interpretation = interpret_text("Ava's asleep, she was up all night")
+
+    assert [part.text for part in interpretation.skipped_parts] == ["she was up all night"]
+
+
+def test_pleasantry_beside_a_request_needs_no_reply():
+    interpretation = interpret_text("What a morning, Ava's asleep")
+
+    assert (interpretation.skipped_parts, interpretation.unmatched_parts) == ((), ())

@@ -68,6 +68,8 @@ def follows_negative_phrase(tokens: Tokens, index: int) -> bool:
 
 
 def starts_negation(tokens: Tokens, index: int) -> bool:
+    if "repair" in tokens[index].concepts:
+        return False
     if "negator" not in tokens[index].concepts:
         return follows_negative_phrase(tokens, index)
     if tokens[index].text != "no" or get_token(tokens, index + 1).continues_phrase:

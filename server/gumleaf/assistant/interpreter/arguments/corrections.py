@@ -3,30 +3,45 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from gumleaf.assistant.interpreter.arguments.inheritance import list_stated_fields, overlay_call
-from gumleaf.assistant.interpreter.arguments.quantities import MIN_BARE_AMOUNT_ML
-from gumleaf.assistant.interpreter.arguments.targets import References, deduplicate_references
+from gumleaf.assistant.interpreter.arguments.inheritance import (
+    has_value,
+    list_stated_fields,
+    overlay_call,
+)
+from gumleaf.assistant.interpreter.arguments.targets import (
+    References,
+    deduplicate_references,
+    find_rooms,
+)
 from gumleaf.assistant.interpreter.calls import Reference, ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
-from gumleaf.assistant.interpreter.entities.amounts import ML_PER_OUNCE
-from gumleaf.assistant.interpreter.tokens import Kind, has_concept, select_kind
+from gumleaf.assistant.interpreter.context import RequestContext
+from gumleaf.assistant.interpreter.tokens import has_concept
 
 
 def share_candidate(child: Reference, others: References) -> bool:
     return any(set(child.candidate_ids) & set(other.candidate_ids) for other in others)
 
 
-def narrow_reference(child: Reference, earlier: References) -> Reference:
-    """ "Thompson" answers "which Jack?" even when two children have that surname."""
-    earlier_ids = {each for other in earlier if not other.id for each in other.candidate_ids}
-    shared_ids = tuple(each for each in child.candidate_ids if each in earlier_ids)
+def narrow_reference(child: Reference, allowed_ids: set[str]) -> Reference:
+    shared_ids = tuple(each for each in child.candidate_ids if each in allowed_ids)
     return replace(child, candidate_ids=shared_ids) if shared_ids else child
+
+
+def narrow_by_room(earlier: ToolCall, clause: Clause, context: RequestContext) -> ToolCall:
+    room_ids = {each for room in find_rooms(clause.tokens, context) for each in room.candidate_ids}
+    child_ids = {child.id for child in context.children if child.room_id in room_ids}
+    return replace(
+        earlier, children=tuple(narrow_reference(each, child_ids) for each in earlier.children)
+    )
 
 
 def correct_children(earlier: References, stated: References, rejected: References) -> References:
     """Replace the rejected or unresolved children, or all of them when there are none."""
-    stated = tuple(narrow_reference(child, earlier) for child in stated)
+    # "Thompson" answers "which Jack?" even when two children have that surname.
+    ambiguous_ids = {each for child in earlier if not child.id for each in child.candidate_ids}
+    stated = tuple(narrow_reference(child, ambiguous_ids) for child in stated)
     kept = [
         child
         for child in earlier
@@ -35,6 +50,14 @@ def correct_children(earlier: References, stated: References, rejected: Referenc
     if stated and len(kept) == len(earlier):
         return stated
     return deduplicate_references([*kept, *stated])
+
+
+def correct_exclusions(earlier: References, stated: References, clause: Clause) -> References:
+    """Add to the exceptions, unless one is named again: "it's Max who missed out, not Eli"."""
+    added = [child for child in stated if not share_candidate(child, earlier)]
+    is_swap = added and has_concept(clause.tokens[-3:], "correction")
+    kept = [child for child in earlier if not (is_swap and share_candidate(child, stated))]
+    return deduplicate_references([*kept, *added])
 
 
 def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCall:
@@ -55,7 +78,7 @@ def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCal
     ):
         stated = replace(stated, text=f"{earlier.text}. {stated.text}")
     if earlier.room and not stated.children:
-        excluded = deduplicate_references([*earlier.excluded_children, *stated.excluded_children])
+        excluded = correct_exclusions(earlier.excluded_children, stated.excluded_children, clause)
         return overlay_call(earlier, replace(stated, excluded_children=excluded))
     if stated.room:
         return overlay_call(earlier, stated)
@@ -63,12 +86,18 @@ def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCal
     return replace(overlay_call(earlier, stated), children=children, excluded_children=())
 
 
-def read_bare_ounces(stated: ToolCall, earlier: ToolCall, clause: Clause) -> ToolCall:
-    """After "4 oz", "make it 5" is ounces and not 5 o'clock."""
-    ounces = next((token.number for token in select_kind(clause.tokens, Kind.NUMBER)), None)
-    if not (earlier.amount_oz and ounces and ounces < MIN_BARE_AMOUNT_ML and clause.is_elliptical):
+def read_implied_room(stated: ToolCall, earlier: ToolCall, clause: Clause) -> ToolCall:
+    """After a record for the Koalas, "everyone but Kofi" means that room and not the user's."""
+    is_implied = (
+        stated.room and not stated.room.spoken_name and not has_concept(clause.tokens, "my_room")
+    )
+    is_new_round = (
+        has_value(stated) and has_value(earlier) and not has_concept(clause.tokens, "correction")
+    )
+    if not (is_implied and clause.is_elliptical) or is_new_round:
         return stated
-    return replace(stated, time=None, amount_oz=ounces, amount_ml=round(ounces * ML_PER_OUNCE))
+    is_for_everyone = has_concept(clause.tokens, "whole_room") and not has_value(stated)
+    return replace(stated, room=earlier.room or (stated.room if is_for_everyone else None))
 
 
 def fills_gap(earlier: ToolCall, stated: ToolCall) -> bool:

@@ -22,7 +22,7 @@ INSTRUCTION_CONCEPTS = {
 
 def find_message_lead_end(tokens: Tokens, verb_index: int) -> int:
     """Return the index after "tell Ava's mum", "let the Possums families know" and the like."""
-    end = verb_index + 1
+    end = verb_index + 1 + is_word(get_token(tokens, verb_index + 1), "child_pronoun")
     has_recipient = has_word(tokens[:end], "recipient")
     for index in range(end, len(tokens)):
         token = tokens[index]
@@ -41,6 +41,13 @@ def find_instruction(tokens: Tokens, tool: Tool) -> tuple[int, int]:
     """Return the span of the words that ask for the draft, such as "log a ticket"."""
     concepts = INSTRUCTION_CONCEPTS[tool]
     index = next((i for i, token in enumerate(tokens) if has_concept([token], *concepts)), None)
+    if (
+        index is None
+        and tool is Tool.CREATE_MESSAGE_DRAFT
+        and has_word(tokens[:4], "relative")
+        and is_word(tokens[0], "addition")
+    ):
+        return 0, find_message_lead_end(tokens, 0)  # "... and Leo's mum that we need wipes."
     if index is None:
         return 0, skip_words(tokens, 0, "append_lead") if has_concept(tokens, "append") else 0
     start = skip_words(tokens, index - 1, "instruction_word", step=-1) + 1

@@ -1,13 +1,17 @@
 """Fills in what a call leaves unsaid from an earlier call."""
 
+import datetime as dt
 from dataclasses import fields, replace
 
+from gumleaf.assistant.interpreter.annotation.concepts import states_event
+from gumleaf.assistant.interpreter.arguments.quantities import has_quantity
 from gumleaf.assistant.interpreter.arguments.read_calls import CHILD_READ_TOOLS, ROOM_READ_TOOLS
+from gumleaf.assistant.interpreter.arguments.timing import add_minutes
 from gumleaf.assistant.interpreter.calls import ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
-from gumleaf.assistant.interpreter.clauses.tool_relations import find_counterpart
-from gumleaf.assistant.interpreter.tokens import has_concept
-from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, READ_TOOLS, STAFF_TOOLS, Tool
+from gumleaf.assistant.interpreter.entities.amounts import ML_PER_OUNCE
+from gumleaf.assistant.interpreter.tokens import Kind, has_concept, has_kind, select_kind
+from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, DRAFT_TOOLS, READ_TOOLS, Tool
 
 ROOM_TARGET_TOOLS = CHILD_RECORD_TOOLS | {Tool.CREATE_MESSAGE_DRAFT}
 CHILD_TARGET_TOOLS = ROOM_TARGET_TOOLS | {
@@ -17,7 +21,14 @@ CHILD_TARGET_TOOLS = ROOM_TARGET_TOOLS | {
     Tool.UPDATE_RECORD,
 }
 UNSCOPED_READ_TOOLS = {Tool.SEARCH_HELP, Tool.LIST_CAPABILITIES, Tool.SWITCH_CENTRE}
-LIVE_READ_TOOLS = (Tool.GET_RATIOS, Tool.GET_DUE_CARE_TASKS, Tool.GET_HEALTH_ALERTS)
+SCOPED_TOOLS = READ_TOOLS - UNSCOPED_READ_TOOLS | {Tool.RECORD_HEADCOUNT}
+DATED_READ_TOOLS = (
+    Tool.GET_BRIEFING,
+    Tool.GET_ROOM_SUMMARY,
+    Tool.GET_ATTENDANCE,
+    Tool.GET_ROSTER,
+    Tool.GET_TEAM,
+)
 VALUE_TOOLS = (Tool.RECORD_NAPPY, Tool.RECORD_TOILET, Tool.RECORD_MEAL, Tool.RECORD_BOTTLE)
 OPTIONAL_TARGET_TOOLS = (Tool.GET_BALANCE, Tool.VOID_RECORD, Tool.RECORD_SLEEP_CHECK)
 
@@ -67,54 +78,53 @@ def overlay_call(base: ToolCall, stated: ToolCall) -> ToolCall:
 def repeat_call(source: ToolCall, stated: ToolCall, clause: Clause) -> ToolCall:
     """ "Same for Kai" copies the time too; "and Kai had 90" is an event with its own time."""
     is_exception = source.room is not None and stated.room is None
-    is_own_event = has_value(stated) and not (is_exception or has_concept(clause.tokens, "same"))
-    if is_own_event or any(token.text == "now" for token in clause.tokens):
+    is_copy = is_exception or has_concept(clause.tokens, "same")
+    is_own_event = (has_value(stated) or states_event(clause.tokens)) and not is_copy
+    if stated.tool in DRAFT_TOOLS and has_concept(clause.tokens, "same"):
+        stated = replace(stated, text=None)
+    if is_own_event or any(token.text in ("now", Kind.TIME.placeholder) for token in clause.tokens):
         source = replace(source, time=None)
+    if has_concept(clause.tokens, "first_person"):
+        source = replace(source, staff=None)
+    if not stated.time and has_quantity(clause.tokens):
+        source = replace(source, amount_ml=None, amount_oz=None)  # "Ivy had 20 less."
     return overlay_call(source, stated)
+
+
+def read_bare_ounces(stated: ToolCall, source: ToolCall, clause: Clause) -> ToolCall:
+    """After "4 oz", "make it 5" is ounces and not 5 o'clock."""
+    numbers = select_kind(clause.tokens, Kind.NUMBER) or clause.tokens
+    ounces = next((token.number for token in reversed(numbers) if token.text.isdigit()), None)
+    if not (source.amount_oz and ounces and stated.tool is source.tool) or stated.amount_ml:
+        return stated
+    time = stated.time if has_kind(clause.tokens, Kind.TIME) else None
+    return replace(stated, time=time, amount_oz=ounces, amount_ml=round(ounces * ML_PER_OUNCE))
+
+
+def inherit_time(call: ToolCall, source: ToolCall, clause: Clause, now: dt.datetime) -> ToolCall:
+    """Read "that day", "at the same time" and "ten minutes later" against `source`."""
+    if has_concept(clause.tokens, "same_day"):
+        call = replace(call, date=call.date or source.date)
+    if call.time or not source.time:
+        return call
+    delays = [token.number or 0 for token in clause.tokens if "afterwards" in token.concepts]
+    delays += [-(token.number or 0) for token in clause.tokens if "beforehand" in token.concepts]
+    if delays or has_concept(clause.tokens, "same_time"):
+        return replace(call, time=add_minutes(source.time, sum(delays), now))
+    return call
 
 
 def share_scope(call: ToolCall, source: ToolCall) -> ToolCall:
     """Apply the room, centre and day of "attendance and allergies for Emus" to both reads."""
     if call.tool is Tool.RECORD_HEADCOUNT:
         return replace(call, room=call.room or source.room or source.destination_room)
-    is_source_scoped = source.tool in READ_TOOLS or source.tool is Tool.RECORD_HEADCOUNT
-    if (
-        call.tool not in READ_TOOLS
-        or not is_source_scoped
-        or {call.tool, source.tool} & UNSCOPED_READ_TOOLS
-    ):
+    if not {call.tool, source.tool} <= SCOPED_TOOLS:
         return call
+    if not (call.centre or call.all_centres):
+        call = replace(call, centre=source.centre, all_centres=source.all_centres)
     return replace(
         call,
         children=call.children or (source.children if call.tool in CHILD_READ_TOOLS else ()),
         room=call.room or (source.room if call.tool in ROOM_READ_TOOLS else None),
-        centre=call.centre or source.centre,
-        all_centres=call.all_centres or (source.all_centres and not call.centre),
-        date=call.date or (source.date if call.tool not in LIVE_READ_TOOLS else None),
+        date=call.date or (source.date if call.tool in DATED_READ_TOOLS else None),
     )
-
-
-def inherit_target(call: ToolCall, source: ToolCall, clause: Clause) -> ToolCall:
-    """Give `call` the children, room or colleague of `source` when it names none."""
-    has_pronoun = has_concept(clause.tokens, "child_pronoun")
-    is_about_group = has_concept(clause.tokens, "they") and not has_concept(clause.tokens, "who")
-    is_same_room = has_concept(clause.tokens, "there") or clause.first_word.text == "me"
-    if (is_same_room or is_about_group) and not (call.destination_room or call.room):
-        room = source.destination_room or source.room
-        is_move = call.tool in (Tool.MOVE_CHILD, Tool.MOVE_STAFF)
-        if is_move or call.tool not in CHILD_TARGET_TOOLS | STAFF_TOOLS:
-            call = replace(call, destination_room=room) if is_move else replace(call, room=room)
-    if call.tool is Tool.GET_CHILD_STATUS and source.staff and not call.children:
-        return replace(call, tool=Tool.GET_TEAM, staff=source.staff)  # "Where's Bec? Is she in?"
-    if source.staff and has_pronoun and not has_target(call):
-        call = replace(call, tool=find_counterpart(call.tool, is_for_child=False))
-    if call.tool in STAFF_TOOLS and has_pronoun and not has_concept(clause.tokens, "first_person"):
-        return replace(call, staff=call.staff or source.staff)
-    if call.tool not in CHILD_TARGET_TOOLS or has_target(call):
-        return call
-    if call.tool in OPTIONAL_TARGET_TOOLS and not has_pronoun and not source.room:
-        return call
-    if source.children or call.tool not in ROOM_TARGET_TOOLS:
-        return replace(call, children=source.children)
-    excluded = call.excluded_children or source.excluded_children
-    return replace(call, room=source.room, excluded_children=excluded)

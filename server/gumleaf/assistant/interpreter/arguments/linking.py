@@ -4,17 +4,19 @@ from collections.abc import Sequence
 from dataclasses import replace
 from typing import NamedTuple
 
+from gumleaf.assistant.interpreter.arguments.antecedents import inherit_target
 from gumleaf.assistant.interpreter.arguments.inheritance import (
     has_target,
     has_value,
-    inherit_target,
+    inherit_time,
     lacks_value,
+    read_bare_ounces,
     repeat_call,
     share_scope,
 )
 from gumleaf.assistant.interpreter.arguments.read_calls import build_read_calls
 from gumleaf.assistant.interpreter.arguments.targets import deduplicate_references
-from gumleaf.assistant.interpreter.arguments.timing import add_minutes, find_write_date
+from gumleaf.assistant.interpreter.arguments.timing import find_dates
 from gumleaf.assistant.interpreter.arguments.write_calls import (
     UNTIMED_TOOLS,
     build_write_calls,
@@ -45,11 +47,17 @@ def build_tool_calls(clause: Clause, request_text: str, context: RequestContext)
 def find_antecedent(earlier: Sequence[ClauseCalls], context: RequestContext) -> ToolCall | None:
     """Return the latest call with a target. A clause with no call still lends its child."""
     for clause, calls in reversed(earlier):
-        if not calls and clause.children:
-            date = find_write_date(clause.tokens, Tool.GET_CHILD_STATUS, context.local_now.date())
+        if clause.children and not any(map(has_target, calls)):
+            date = find_dates(clause.tokens, context.local_now.date(), is_past=True)[0]
             return set_target(ToolCall(Tool.GET_CHILD_STATUS, date=date), clause.tokens, context)[0]
         for call in calls[-1:]:
-            if has_target(call) or call.excluded_children or call.destination_room or call.staff:
+            if (
+                has_target(call)
+                or call.excluded_children
+                or call.destination_room
+                or call.staff
+                or call.centre
+            ):
                 return call
     return None
 
@@ -69,15 +77,10 @@ def inherit_occasion(
     if was_refused and lacks_value(call) and not has_word(tokens, "finite_verb"):
         refusal = Token("refused", concepts=frozenset({"portion_none"}))
         call = set_values(call, [refusal, *tokens], "")  # "Refused lunch and her bottle."
-    if call.time or not source.time:
-        return call
-    if has_concept(tokens, "afterwards") and (durations := select_kind(tokens, Kind.DURATION)):
-        minutes = durations[0].number or 0
-        return replace(call, time=add_minutes(source.time, minutes, context.local_now))
+    call = inherit_time(call, source, clause, context.local_now)
     leading = select_kind(previous.clause.tokens, Kind.TIME, Kind.CHILD)
     is_heading = call.tool is source.tool and (not leading or leading[-1].kind is Kind.CHILD)
-    is_shared = is_heading or has_concept(tokens, "same_time")
-    return replace(call, time=source.time) if is_shared else call
+    return replace(call, time=call.time or source.time) if is_heading else call
 
 
 def is_listed_read(clause: Clause) -> bool:
@@ -93,14 +96,18 @@ def link_to_earlier(
     previous = next((each for each in reversed(earlier) if each.calls), None)
     antecedent = find_antecedent(earlier, context)
     if antecedent and antecedent.excluded_children:
-        refers_back = has_concept(clause.tokens, "child_pronoun", "who") or not clause.openers
-        is_about_room = has_concept(clause.tokens, "they") and clause.is_addition
+        refers_back = has_concept(clause.tokens, "child_pronoun", "who", "both") or (
+            not clause.openers and earlier[-1].clause.tokens[-1].is_excluded
+        )
+        is_about_room = has_concept(clause.tokens, "they") and (
+            clause.is_addition or clause.tool in READ_TOOLS
+        )
         if clause.tool is antecedent.tool or (refers_back and not is_about_room):
             antecedent = ToolCall(antecedent.tool, children=antecedent.excluded_children)
     if (
         antecedent
         and len(antecedent.children) == 1
-        and has_concept(clause.tokens[:3], "both", "they")
+        and has_concept(clause.tokens, "both", "same_group")
     ):
         children = (child for each in earlier for call in each.calls for child in call.children)
         antecedent = replace(antecedent, children=deduplicate_references(children))
@@ -108,6 +115,7 @@ def link_to_earlier(
         calls = [inherit_target(call, antecedent, clause) for call in calls]
     if previous is None:
         return calls
+    calls = [read_bare_ounces(call, previous.calls[-1], clause) for call in calls]
     if is_listed_read(clause) and not has_kind(clause.tokens, Kind.DATE, Kind.CENTRE):
         return [share_scope(call, previous.calls[-1]) for call in calls]
     if clause.is_elliptical and len(calls) == 1:
@@ -142,13 +150,16 @@ def link_to_next(entry: ClauseCalls, following: ClauseCalls) -> list[ToolCall]:
         calls = [replace(call, time=call.time or source.time) for call in calls]
     if source.tool is clause.tool:
         calls = [replace(call, meal_type=call.meal_type or source.meal_type) for call in calls]
-    if source.tool in CHILD_RECORD_TOOLS and following.clause.first_word.kind is not Kind.CHILD:
-        return [c if c.excluded_children else inherit_target(c, source, clause) for c in calls]
-    is_heading = source.tool is clause.tool and has_value(source) and bool(source.children)
+    if source.tool is clause.tool and has_value(source) and source.children:
+        # "Nappies are done" only heads the list that follows it.
+        calls = [
+            call for call in calls if call.children or call.excluded_children or has_value(call)
+        ]
+    if source.tool not in CHILD_RECORD_TOOLS or clause.is_elliptical:
+        return calls
     return [
-        call
+        call if has_target(call) or call.excluded_children else inherit_target(call, source, clause)
         for call in calls
-        if call.children or call.excluded_children or has_value(call) or not is_heading
     ]
 
 

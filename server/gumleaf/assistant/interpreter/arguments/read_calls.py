@@ -1,23 +1,22 @@
 """Builds the calls of a read tool: one for each room, centre and day that is named."""
 
-import datetime as dt
 from dataclasses import replace
 from itertools import product
 
 from gumleaf.assistant.interpreter.arguments.free_text import find_free_text
+from gumleaf.assistant.interpreter.arguments.relatives import find_relation
 from gumleaf.assistant.interpreter.arguments.targets import (
     collect_references,
     find_children,
     find_rooms,
-    get_word_before,
 )
-from gumleaf.assistant.interpreter.arguments.values import find_relation
+from gumleaf.assistant.interpreter.arguments.timing import find_dates
 from gumleaf.assistant.interpreter.calls import Reference, ToolCall
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.entities.dates import find_week_offset, resolve_date
+from gumleaf.assistant.interpreter.entities.dates import find_week_offset
 from gumleaf.assistant.interpreter.tokens import Kind, Tokens, has_concept, select_kind
 from gumleaf.assistant.interpreter.tools import Tool
-from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
+from gumleaf.assistant.interpreter.vocabulary import has_word
 
 CHILD_READ_TOOLS = (Tool.GET_CHILD_STATUS, Tool.GET_CONTACTS, Tool.GET_BALANCE)
 ROOM_READ_TOOLS = (
@@ -44,22 +43,10 @@ def find_other_centres(tokens: Tokens, context: RequestContext) -> list[Referenc
     return [None if c.candidate_ids == (context.centre_id,) else c for c in centres] or [None]
 
 
-def find_read_dates(tokens: Tokens, tool: Tool, today: dt.date) -> list[dt.date | None]:
-    is_past = tool in HISTORY_TOOLS or has_word(tokens, "past_tense")
-    dates = [resolve_date(each, today, is_past=is_past) for each in select_kind(tokens, Kind.DATE)]
-    return list(dict.fromkeys(dates)) or [None]
-
-
 def build_switch_call(tokens: Tokens, context: RequestContext) -> ToolCall:
     if has_concept(tokens, "all_centres"):
         return ToolCall(Tool.SWITCH_CENTRE, all_centres=True)
-    destinations = [
-        token
-        for index, token in enumerate(tokens)
-        if token.kind is not Kind.CENTRE
-        or not is_word(get_word_before(tokens, index), "origin_marker")
-    ]
-    centres = find_centres(destinations, context)
+    centres = find_centres(tokens, context)
     return ToolCall(Tool.SWITCH_CENTRE, centre=centres[-1] if centres else None)
 
 
@@ -83,7 +70,8 @@ def build_read_calls(
     )
     rooms = find_rooms(tokens, context) if tool in ROOM_READ_TOOLS else ()
     centres = [None] if call.all_centres else find_other_centres(tokens, context)
-    dates = find_read_dates(tokens, tool, context.local_now.date())
+    is_past = tool in HISTORY_TOOLS or has_word(tokens, "past_tense")
+    dates = find_dates(tokens, context.local_now.date(), is_past=is_past)
     return [
         replace(call, room=room, centre=centre, date=date)
         for room, centre, date in product(rooms or [None], centres, dates)

@@ -1,9 +1,10 @@
 """Sets the time and date of a write, and expands a period into its two ends."""
 
+import calendar
 import datetime as dt
 from dataclasses import replace
+from itertools import cycle, takewhile
 
-from gumleaf.assistant.interpreter.annotation.concepts import count_unexplained_words, states_event
 from gumleaf.assistant.interpreter.annotation.moods import split_stretches
 from gumleaf.assistant.interpreter.arguments.quantities import select_times
 from gumleaf.assistant.interpreter.calls import ToolCall
@@ -13,52 +14,51 @@ from gumleaf.assistant.interpreter.entities.times import get_preceding_word, res
 from gumleaf.assistant.interpreter.tokens import (
     Clock,
     Kind,
-    Mood,
     Token,
     Tokens,
-    get_token,
     has_concept,
-    has_kind,
     select_kind,
 )
-from gumleaf.assistant.interpreter.tools import Tool
-from gumleaf.assistant.interpreter.vocabulary import is_word
+from gumleaf.assistant.interpreter.tools import CARE_TOOLS, Tool
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
 
 ARRIVAL_TOOLS = (Tool.SIGN_IN_CHILD, Tool.SIGN_IN_STAFF)
+REPEATED_TOOLS = CARE_TOOLS - {Tool.RECORD_REST, Tool.RECORD_MEAL}
+"""Each time of "checked at 1 and 1:10" is a record. Other tools take the first time."""
 
 
-def is_remark_date(tokens: Tokens, index: int) -> bool:
-    """Recognise the day in "see you tomorrow" and "better than yesterday"."""
-    if has_concept(tokens[:index][-4:], "farewell") or is_word(
-        get_token(tokens, index - 1), "comparison"
-    ):
-        return True
-    stretch = next(each for each in split_stretches(tokens) if tokens[index] in each)
-    is_about_record = (
-        states_event(stretch)
-        or has_kind(stretch, Kind.TIME)
-        or has_concept(stretch, "log", "entry", "forget")
-    )
-    return not is_about_record and count_unexplained_words(stretch) > 0
+def find_dates(tokens: Tokens, today: dt.date, *, is_past: bool) -> list[dt.date | None]:
+    """Return each day that is named, with None for today."""
+    dates = [
+        resolve_date(each, today, is_past=is_past)
+        for each in select_kind(tokens, Kind.DATE, Kind.TIME)
+        if each.date
+    ]
+    return list(dict.fromkeys(dates)) or [None]
 
 
-def find_write_date(tokens: Tokens, tool: Tool, today: dt.date) -> dt.date | None:
-    for index, token in enumerate(tokens):
-        date = resolve_date(token, today, is_past=tool is not Tool.MARK_CHILD_ABSENT)
-        if date is None or is_remark_date(tokens, index):
-            continue
-        is_stated = token.mood is Mood.ASSERTED or (date < today and token.mood is Mood.NEGATED)
-        if is_stated or tool is Tool.MARK_CHILD_ABSENT:
-            return date
-    return None
+def find_absent_dates(tokens: Tokens, today: dt.date) -> list[dt.date | None]:
+    """Add the weekdays inside "Wednesday to Friday"."""
+    dates = {date or today for date in find_dates(tokens, today, is_past=False)}
+    for first, link, last in zip(tokens, tokens[1:], tokens[2:], strict=False):
+        if (
+            first.date
+            and last.date
+            and {first.date, last.date} <= dates
+            and is_word(link, "range_link")
+        ):
+            days = (
+                first.date + dt.timedelta(offset) for offset in range((last.date - first.date).days)
+            )
+            dates |= {day for day in days if day.weekday() < calendar.SATURDAY}
+    return [None if date == today else date for date in sorted(dates)]
 
 
-def set_time(call: ToolCall, token: Token, tokens: Tokens, now: dt.datetime) -> ToolCall:
-    clock = token.clock or Clock(0, 0)
+def resolve_time(token: Token, call: ToolCall, tokens: Tokens, now: dt.datetime) -> dt.time:
     is_morning = call.tool in ARRIVAL_TOOLS or has_concept(tokens, "morning", "breakfast")
     is_evening = call.date is not None or has_concept(tokens, "evening")
     latest = dt.time.max if is_evening else now.time()
-    return replace(call, time=resolve_clock(clock, latest=latest, is_arrival=is_morning))
+    return resolve_clock(token.clock or Clock(0, 0), latest=latest, is_arrival=is_morning)
 
 
 def add_minutes(time: dt.time | None, minutes: float, now: dt.datetime) -> dt.time:
@@ -66,41 +66,78 @@ def add_minutes(time: dt.time | None, minutes: float, now: dt.datetime) -> dt.ti
     return (start + dt.timedelta(minutes=minutes)).time().replace(second=0, microsecond=0)
 
 
-def expand_sleep_duration(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[ToolCall]:
-    durations = [t for t in select_kind(tokens, Kind.DURATION) if not t.continues_phrase]
-    if not durations or not has_concept(tokens, "sleep", "sleep_start", "slept", "down"):
+def is_end_time(tokens: Tokens, *, default: bool) -> bool:
+    """The nearest verb before the time tells which end of a period it is."""
+    preceding = list(takewhile(lambda token: token.kind is not Kind.TIME, tokens))
+    if preceding and preceding[-1].text == "from":
+        return False
+    for token in reversed(preceding):
+        if token.concepts & {"wake", "up", "finish", "back", "came"}:
+            return True
+        if token.concepts & {"start", "sleep_start", "down"}:
+            return False
+    return default
+
+
+def expand_duration(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[ToolCall]:
+    """Work out the other end of "woke at 1 after 40 minutes" or "slept an hour from noon"."""
+    period_tools = find_period_tools(call.tool)
+    durations = [each for each in select_kind(tokens, Kind.DURATION) if not each.concepts]
+    if not durations:
         return [call]
     minutes = durations[0].number or 0
-    start, end = replace(call, tool=Tool.START_SLEEP), replace(call, tool=Tool.END_SLEEP)
-    if call.tool is Tool.END_SLEEP:
-        return [replace(start, time=add_minutes(call.time, -minutes, now)), end]
-    if call.time:
-        return [start, replace(end, time=add_minutes(call.time, minutes, now))]
-    start = replace(start, time=add_minutes(None, -minutes, now))
-    return [start, end] if has_concept(tokens, "slept", "sleep") else [call]
+    earlier_time = add_minutes(call.time, -minutes, now)
+    if not call.time and has_concept(tokens, "ongoing"):
+        return [replace(call, time=earlier_time)]
+    if not period_tools:
+        return [call]
+    start, end = (replace(call, tool=tool) for tool in period_tools)
+    if not call.time or is_end_time(tokens, default=call == end):
+        return [replace(start, time=earlier_time), end]
+    return [start, replace(end, time=add_minutes(call.time, minutes, now))]
+
+
+def is_in_remark(token: Token, tokens: Tokens) -> bool:
+    """Recognise the time in "sunscreen on everyone, we're going out at 3"."""
+    return any(
+        token in stretch and has_word(stretch, "finite_verb")
+        for stretch in split_stretches(tokens)[1:]
+    )
+
+
+def follows_until(token: Token, tokens: Tokens) -> bool:
+    return get_preceding_word(tokens, tokens.index(token)).text == "until"
+
+
+def find_times(call: ToolCall, tokens: Tokens, now: dt.datetime) -> dict[Token, dt.time]:
+    """A time later today is only a plan when it is in a remark or follows "until"."""
+    times_by_token: dict[Token, dt.time] = {}
+    for token in select_times(tokens, call.record_tool or call.tool):
+        time = resolve_time(token, call, tokens, now)
+        is_upcoming = time > now.time() and not call.date
+        if not (
+            is_upcoming
+            and (
+                is_in_remark(token, tokens) or (follows_until(token, tokens) and not times_by_token)
+            )
+        ):
+            times_by_token[token] = time
+    return times_by_token
 
 
 def apply_timing(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[ToolCall]:
     """Return `call` with its time, or two calls for "slept 12 to 1:30"."""
-    call = replace(call, date=find_write_date(tokens, call.tool, now.date()))
-    times = select_times(tokens, call.record_tool or call.tool)
-    durations = select_kind(tokens, Kind.DURATION)
+    call = replace(call, date=find_dates(tokens, now.date(), is_past=True)[0])
+    times_by_token = find_times(call, tokens, now)
+    times = list(times_by_token.values())
     period_tools = find_period_tools(call.tool)
-    if period_tools and len(times) > 1:
-        return [
-            set_time(replace(call, tool=period_tools[index % 2]), token, tokens, now)
-            for index, token in enumerate(times)
-        ]
-    if period_tools and times and has_concept(tokens, "until_now"):
-        start, end = (replace(call, tool=tool) for tool in period_tools)
-        return [set_time(start, times[0], tokens, now), end]
-    if times and get_preceding_word(tokens, tokens.index(times[0])).text == "until":
-        if not period_tools or times[0].is_upcoming:
-            return [call]
-        call = replace(call, tool=period_tools[1])
-    if times:
-        call = set_time(call, times[-1 if call.tool is Tool.UPDATE_RECORD else 0], tokens, now)
-    elif durations and has_concept(tokens, "ongoing"):
-        return [replace(call, time=add_minutes(None, -(durations[0].number or 0), now))]
-    is_sleep = call.tool in (Tool.START_SLEEP, Tool.END_SLEEP)
-    return expand_sleep_duration(call, tokens, now) if is_sleep else [call]
+    if period_tools and times and (times[1:] or has_concept(tokens, "until_now")):
+        # The end may be stated first: "woke at 11 after going down at 9:45".
+        ends = zip(cycle(period_tools), sorted(times) if times[1:] else [*times, None])
+        return [replace(call, tool=tool, time=time) for tool, time in ends]
+    if any(follows_until(token, tokens) for token in list(times_by_token)[:1]):
+        call, times = (replace(call, tool=period_tools[1]), times) if period_tools else (call, [])
+    calls = [
+        replace(call, time=time) for time in (times if call.tool in REPEATED_TOOLS else times[:1])
+    ]
+    return [expanded for each in calls or [call] for expanded in expand_duration(each, tokens, now)]

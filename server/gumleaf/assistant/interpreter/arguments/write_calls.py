@@ -2,23 +2,26 @@
 
 from dataclasses import replace
 
-from gumleaf.assistant.interpreter.arguments import targets, values
+from gumleaf.assistant.interpreter.annotation.moods import split_stretches
+from gumleaf.assistant.interpreter.arguments import targets
+from gumleaf.assistant.interpreter.arguments.bottles import find_amount_drunk
 from gumleaf.assistant.interpreter.arguments.free_text import (
     find_free_text,
     select_recipient_tokens,
 )
-from gumleaf.assistant.interpreter.arguments.quantities import find_amount_drunk
 from gumleaf.assistant.interpreter.arguments.read_calls import find_other_centres
-from gumleaf.assistant.interpreter.arguments.timing import apply_timing
+from gumleaf.assistant.interpreter.arguments.relatives import find_collector, find_relation
+from gumleaf.assistant.interpreter.arguments.saved_records import find_record_tool
+from gumleaf.assistant.interpreter.arguments.timing import apply_timing, find_absent_dates
 from gumleaf.assistant.interpreter.calls import ToolCall
+from gumleaf.assistant.interpreter.classification.values import find_value
 from gumleaf.assistant.interpreter.clauses.tool_relations import (
     STAFF_TOOLS_BY_CHILD_TOOL,
     find_counterpart,
 )
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.tokens import Kind, Tokens, has_concept, has_kind
+from gumleaf.assistant.interpreter.tokens import Kind, Tokens, has_concept, has_kind, ignore_entity
 from gumleaf.assistant.interpreter.tools import STAFF_TOOLS, Tool
-from gumleaf.assistant.interpreter.vocabulary import has_word
 
 UNTIMED_TOOLS = (Tool.CREATE_MESSAGE_DRAFT, Tool.CREATE_TICKET)
 
@@ -26,16 +29,28 @@ UNTIMED_TOOLS = (Tool.CREATE_MESSAGE_DRAFT, Tool.CREATE_TICKET)
 def set_values(call: ToolCall, tokens: Tokens, request_text: str) -> ToolCall:
     match call.record_tool or call.tool:
         case (Tool.RECORD_NAPPY | Tool.RECORD_TOILET) as tool:
-            return replace(call, detail=values.find_detail(tokens, tool))
+            detail = find_value("detail", tokens, call.tool)
+            is_valid = detail != "accident" or tool is Tool.RECORD_TOILET
+            return replace(call, detail=detail if is_valid else None)
         case Tool.RECORD_MEAL:
-            portion, meal_type = values.find_meal_portion(tokens), values.find_meal_type(tokens)
-            return replace(call, meal_portion=portion, meal_type=meal_type)
+            return replace(
+                call,
+                meal_portion=find_value("meal_portion", tokens, call.tool),
+                meal_type=find_value("meal_type", tokens, call.tool),
+            )
         case Tool.RECORD_BOTTLE if amount := find_amount_drunk(tokens):
             return replace(call, amount_ml=round(amount.number or 0), amount_oz=amount.ounces)
         case Tool.SIGN_OUT_CHILD:
-            collector = values.find_collector(tokens, request_text)
-            return replace(call, collected_by=collector, relation=values.find_relation(tokens))
+            collector = find_collector(tokens, request_text)
+            return replace(call, collected_by=collector, relation=find_relation(tokens))
     return call
+
+
+def is_about_own_room(tokens: Tokens, tool: Tool) -> bool:
+    """A sleep check with no target gets the room later, unless it inherits a child first."""
+    needs_cue = tool in (Tool.RECORD_SLEEP_CHECK, Tool.MOVE_CHILD)
+    has_cue = has_concept(tokens, "whole_room")
+    return (has_cue or not needs_cue) and find_value("scope", tokens, tool) is not None
 
 
 def set_target(call: ToolCall, tokens: Tokens, context: RequestContext) -> list[ToolCall]:
@@ -44,28 +59,26 @@ def set_target(call: ToolCall, tokens: Tokens, context: RequestContext) -> list[
     if children := targets.find_children(tokens):
         return [replace(call, children=children)]
     rooms = [room for room in targets.find_rooms(tokens, context) if room != call.destination_room]
-    if not rooms and has_concept(tokens, "whole_room"):
+    if call.tool is Tool.MOVE_CHILD and not find_value("scope", tokens, call.tool):
+        return [call]  # The other room is where the child was.
+    if not rooms and is_about_own_room(tokens, call.tool):
         rooms = [targets.get_user_room(context)]
     return [replace(call, room=room) for room in rooms] or [call]
 
 
-def build_message_calls(call: ToolCall, tokens: Tokens, context: RequestContext) -> list[ToolCall]:
-    """The recipients come from the instruction; a child in the body is not one."""
-    lead = select_recipient_tokens(tokens)
-    call = replace(call, relation=values.find_relation(lead))
-    rooms = targets.find_rooms(lead, context)
-    if children := targets.find_children(lead):
-        return [replace(call, children=children)]
-    if not rooms and has_concept(lead, "whole_room", "all_families"):
-        is_about_child = targets.find_children(tokens) or has_word(lead, "singular_reference")
-        if has_concept(lead, "whole_room") or not is_about_child:
-            rooms = (targets.get_user_room(context),)
-    if not rooms and (children := targets.find_first_children(tokens)):
-        return [replace(call, children=children)]
-    if not rooms and not has_word(lead, "singular_reference"):
-        rooms = targets.find_rooms(tokens, context)[:1]
-    excluded = targets.find_excluded_children(tokens)
-    return [replace(call, room=room, excluded_children=excluded) for room in rooms] or [call]
+def build_message_calls(
+    tokens: Tokens, request_text: str, context: RequestContext
+) -> list[ToolCall]:
+    """When the instruction names the recipients, a child or room in the body is never one."""
+    tool, lead = Tool.CREATE_MESSAGE_DRAFT, select_recipient_tokens(tokens)
+    call = ToolCall(
+        tool, relation=find_relation(lead), text=find_free_text(tokens, tool, request_text)
+    )
+    if targets.find_children(lead) or has_kind(lead, Kind.ROOM):
+        tokens = [
+            each if each in lead or each.is_excluded else ignore_entity(each) for each in tokens
+        ]
+    return set_target(call, tokens, context)
 
 
 def build_staff_calls(tool: Tool, tokens: Tokens, context: RequestContext) -> list[ToolCall]:
@@ -76,7 +89,7 @@ def build_staff_calls(tool: Tool, tokens: Tokens, context: RequestContext) -> li
         calls = [ToolCall(tool, destination_room=destination, non_contact=is_non_contact)]
     elif tool is Tool.END_BREAK and destination and destination.id != context.user_room_id:
         calls.append(ToolCall(Tool.MOVE_STAFF, destination_room=destination))
-    colleagues = targets.find_other_staff(tokens)
+    colleagues = targets.find_other_staff(tokens, context)
     return [replace(call, staff=staff) for call in calls for staff in colleagues] or calls
 
 
@@ -87,17 +100,18 @@ def build_untimed_calls(
         case Tool.CREATE_TICKET:
             return [ToolCall(tool, text=find_free_text(tokens, tool, request_text))]
         case Tool.CREATE_MESSAGE_DRAFT:
-            call = ToolCall(tool, text=find_free_text(tokens, tool, request_text))
-            return build_message_calls(call, tokens, context)
+            return build_message_calls(tokens, request_text, context)
         case Tool.CREATE_INCIDENT_DRAFT:
             text = find_free_text(tokens, tool, request_text)
-            return [ToolCall(tool, targets.find_injured_children(tokens), text=text)]
+            return [ToolCall(tool, targets.find_children(tokens), text=text)]
         case Tool.RECORD_HEADCOUNT:
             rooms = targets.find_rooms(tokens, context)
             return [ToolCall(tool, room=room) for room in rooms] or [ToolCall(tool)]
         case Tool.VOID_RECORD | Tool.UPDATE_RECORD:
-            children = targets.find_first_children(tokens)
-            call = ToolCall(tool, children, record_tool=values.find_record_tool(tokens))
+            # The child after the comma in "remove Noah's bottle, that was Leo's" has no record.
+            named = (targets.find_children(stretch) for stretch in split_stretches(tokens))
+            children = next(filter(None, named), ())
+            call = ToolCall(tool, children, record_tool=find_record_tool(tokens))
             return [call if tool is Tool.VOID_RECORD else set_values(call, tokens, request_text)]
         case Tool.MOVE_CHILD:
             call = ToolCall(tool, destination_room=targets.find_destination(tokens, context))
@@ -113,6 +127,9 @@ def build_write_calls(
     calls = build_untimed_calls(tokens, tool, request_text, context)
     if tool in UNTIMED_TOOLS:
         return calls
+    if tool is Tool.MARK_CHILD_ABSENT:
+        dates = find_absent_dates(tokens, context.local_now.date())
+        return [replace(call, date=date) for call in calls for date in dates]
     if (
         has_concept(tokens, "child_and_user")
         and find_counterpart(tool, is_for_child=True) in STAFF_TOOLS_BY_CHILD_TOOL

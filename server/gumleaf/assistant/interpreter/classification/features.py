@@ -1,20 +1,22 @@
-"""Turns a clause into weighted word, character, concept and word-class n-grams."""
+"""Turns a clause into word, character, concept and word-class n-grams."""
 
 from functools import lru_cache
 from itertools import chain, combinations, groupby, pairwise
 
+from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
 from gumleaf.assistant.interpreter.annotation.name_lists import is_inside_list
-from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens
+from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, get_text, get_token
 from gumleaf.assistant.interpreter.vocabulary import get_words, is_word, skip_words
 
-CHARACTER_WEIGHT = 0.5
-MOOD_WEIGHT = 2.0
+LEAD_LENGTH = 4
 MAX_PAIRED_CONCEPTS = 8
 SHAPE_CLASSES = ("be", "have", "own", "thing", "clothes")
+CONTEXT_EVENT_COUNT = 3
+SUBJECTS = ("child", "staff", "first_person", "child_pronoun", "whole_room")
 
 
 def select_content_tokens(tokens: Tokens) -> list[Token]:
-    """Drop fillers, asides, punctuation, exclusions and the separators of name lists."""
+    """Drop fillers, asides, punctuation, excluded names and the separators of name lists."""
     result = []
     is_aside = False
     for index in range(skip_words(tokens, 0, "connective"), len(tokens)):
@@ -49,25 +51,69 @@ def list_bigrams(words: list[str]) -> list[str]:
     return [f"{left} {right}" for left, right in pairwise(distinct_words)]
 
 
-def extract_features(tokens: Tokens) -> dict[str, float]:
-    content = select_content_tokens(tokens)
+def extract_content_features(content: Tokens) -> set[str]:
     words = [token.text for token in content]
-    symbols, outline, features = [], [], {}
+    features, outline = set(words), []
     for token in content:
         if len(token.text) > 4 and token.kind is Kind.WORD:
-            features[f"{token.text[:4]}-"] = features[f"-{token.text[-3:]}"] = CHARACTER_WEIGHT
+            features |= {f"{token.text[:4]}-", f"-{token.text[-3:]}"}
         if token.mood is not Mood.ASSERTED:
-            features[f"#{token.mood}"] = MOOD_WEIGHT
+            features.add(f"#{token.mood}")
         if token.concepts or token.kind is not Kind.WORD:
-            token_symbols = list_symbols(token)
-            symbols += [*token_symbols, *(f"#any:{concept}" for concept in sorted(token.concepts))]
-            outline += token_symbols
+            features |= {f"#any:{concept}" for concept in token.concepts}
+            outline += list_symbols(token)
         elif not token.continues_phrase:
             outline.append(token.text)
     # A word suggests different tools in a question and a statement, with a child and without.
     frame = "?" * (f"#{Mood.QUESTION}" in features) + "@" * (Kind.CHILD.placeholder in words)
-    framed_words = (f"{frame}:{word}" for word in words)
-    paired_symbols = [each for each in dict.fromkeys(outline) if each[0] in "#{"]
-    pairs = map("+".join, combinations(sorted(paired_symbols[:MAX_PAIRED_CONCEPTS]), 2))
-    bigrams = map(list_bigrams, (words, outline, list(map(get_shape, outline))))
-    return features | dict.fromkeys(chain(words, framed_words, symbols, pairs, *bigrams), 1.0)
+    symbols = [each for each in dict.fromkeys(outline) if each[0] in "#{"]
+    return features.union(
+        symbols,
+        (f"{frame}:{word}" for word in words),
+        (f"lead:{each}" for each in chain(words[:LEAD_LENGTH], outline[:LEAD_LENGTH])),
+        map("+".join, combinations(sorted(symbols[:MAX_PAIRED_CONCEPTS]), 2)),
+        *map(list_bigrams, (words, outline, list(map(get_shape, outline)))),
+    )
+
+
+def list_events(tokens: Tokens) -> list[str]:
+    neutral = get_concept_group("neutral")
+    return [
+        event
+        for token in tokens
+        for event in (["amount"] if token.kind is Kind.AMOUNT else sorted(token.concepts - neutral))
+    ]
+
+
+def list_subjects(tokens: Tokens) -> list[str]:
+    return [
+        subject
+        for token in tokens
+        for subject in SUBJECTS
+        if subject == token.kind or subject in token.concepts
+    ]
+
+
+def extract_label_features(tokens: Tokens, preceding: Tokens, following: Tokens) -> set[str]:
+    """Describe a clause, and the rest of the request before and after it."""
+    subject, earlier_subject = list_subjects(tokens)[:1], list_subjects(preceding)[-1:]
+    has_event = bool(list_events(tokens))
+    moods = sorted({token.mood.value for token in tokens if list_events([token])})
+    position = (bool(preceding), bool(following))
+    frame = f"{subject} {has_event}"
+    return extract_content_features(select_content_tokens(tokens)).union(
+        {
+            f"position:{position} {frame}",
+            f"moods:{moods}",
+            f"moods:{moods} {subject}",
+            f"moods:{moods} {tokens[0].text} {tokens[-1].text == '?'}",
+            f"subjects:{earlier_subject} {subject}",
+            f"opener:{position} {tokens[0].text}",
+            f"mood:{get_token(preceding, len(preceding) - 1).mood} {tokens[0].text} {subject}",
+            f"next:{get_text(following, 0)}",
+            f"end:{tokens[-1].text == '?'} {subject}",
+            f"exclusion:{any(token.is_excluded for token in tokens)} {has_event}",
+        },
+        (f"after:{event} {has_event}" for event in list_events(preceding)[-CONTEXT_EVENT_COUNT:]),
+        (f"before:{event}" for event in list_events(following)[:CONTEXT_EVENT_COUNT]),
+    )

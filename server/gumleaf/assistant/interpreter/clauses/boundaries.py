@@ -1,89 +1,122 @@
-"""Decides whether a fragment continues the current clause or begins another request."""
+"""Describes each position of a request as the possible start of a further clause."""
 
-from gumleaf.assistant.interpreter.calls import DialogueAct
-from gumleaf.assistant.interpreter.clauses.clause import Clause
-from gumleaf.assistant.interpreter.clauses.conflicts import (
-    changes_subject,
-    moves_to_other_child,
-    repeats_argument,
-)
-from gumleaf.assistant.interpreter.clauses.free_text_extent import (
-    ends_free_text,
-    introduces_free_text,
-)
-from gumleaf.assistant.interpreter.clauses.tool_relations import (
-    CONTRADICTORY_TOOLS,
-    describe_same_event,
-)
-from gumleaf.assistant.interpreter.tokens import Kind, has_concept, has_kind
-from gumleaf.assistant.interpreter.tools import (
-    CHILD_RECORD_TOOLS,
-    FREE_TEXT_TOOLS,
-    READ_TOOLS,
-    RECORD_EDIT_TOOLS,
-    Tool,
-)
-from gumleaf.assistant.interpreter.vocabulary import has_word
+from itertools import product
+from typing import NamedTuple
 
-SEPARATE_ACTS = (DialogueAct.MEDICATION, DialogueAct.TEMPERATURE, DialogueAct.INTENTION)
+from gumleaf.assistant.interpreter.annotation.concepts import collect_concepts, get_concept_group
+from gumleaf.assistant.interpreter.annotation.moods import is_separator
+from gumleaf.assistant.interpreter.classification.token_features import (
+    TokenViews,
+    get_coarse_class,
+    get_fine_class,
+)
+from gumleaf.assistant.interpreter.linear_model import LinearModel
+from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, get_token
+from gumleaf.assistant.interpreter.vocabulary import skip_words
+
+START, INSIDE = "start", "inside"
+SIDE_LENGTH = 8
+WINDOWS = (
+    *((start, start + 1) for start in range(-2, 2)),
+    *((start, start + 2) for start in range(-2, 2)),
+    *((start, start + 3) for start in range(-3, 1)),
+    (-2, 2),
+)
 
 
-def stands_alone(clause: Clause, *, is_listed: bool) -> bool:
-    """A statement that names nobody needs a higher score to count as a request of its own."""
-    content = clause.tokens[len(clause.openers) :]
-    if not has_kind(content, Kind.WORD, Kind.AMOUNT):
-        return False  # The bare name in "staff on leave, Hillside" is an argument.
-    is_about_user = clause.tool not in CHILD_RECORD_TOOLS and has_concept(content, "first_person")
-    is_explicit = (
-        is_listed
-        or clause.is_instruction
-        or clause.is_question
-        or has_kind(content, Kind.TIME, Kind.AMOUNT)
-        or ((clause.has_target or is_about_user) and clause.tool not in READ_TOOLS)
+class Surroundings(NamedTuple):
+    """`left` and `right` reach the nearest separator. `link` holds the words between them."""
+
+    earlier: Tokens
+    left: Tokens
+    link: Tokens
+    right: Tokens
+    later: Tokens
+
+
+def find_surroundings(tokens: Tokens, index: int, separators: list[int]) -> Surroundings:
+    left_end = skip_words(tokens, index - 1, "punctuation", step=-1) + 1
+    right_start = skip_words(tokens, index, "opener")
+    left_start = max([0, left_end - SIDE_LENGTH, *(i for i in separators if i < left_end)])
+    right_end = min([right_start + SIDE_LENGTH, *(i for i in separators if i > right_start)])
+    return Surroundings(
+        earlier=tokens[:index],
+        left=tokens[left_start:left_end],
+        link=tokens[left_end:right_start],
+        right=tokens[right_start:right_end],
+        later=tokens[right_end:],
     )
-    return clause.is_confident_tool if is_explicit else clause.is_clear_tool
 
 
-def is_second_request(current: Clause, fragment: Clause) -> bool:
-    if current.tool is None or fragment.tool is None:
-        return False
-    if describe_same_event(current.tool, fragment.tool):
-        is_asked = fragment.is_question or fragment.is_instruction
-        is_later = has_concept(fragment.tokens, "move") or has_word(fragment.openers, "sequence")
-        return current.tool is not fragment.tool and fragment.is_addition and (is_asked or is_later)
-    if {current.tool, fragment.tool} in CONTRADICTORY_TOOLS:
-        return fragment.is_instruction or has_kind([*current.tokens, *fragment.tokens], Kind.TIME)
-    if fragment.tool in READ_TOOLS and fragment.tokens[0].text in ("or", "i"):
-        return False  # "Any allergies I should know about?"
-    return all(stands_alone(each, is_listed=fragment.is_addition) for each in (current, fragment))
+def list_facts(tokens: Tokens) -> list[str]:
+    """Return the concepts and entity kinds of `tokens`, in order."""
+    return [
+        fact
+        for token in tokens
+        if token.kind is not Kind.PUNCTUATION
+        for fact in (sorted(token.concepts) if token.kind is Kind.WORD else [token.kind.value])
+    ]
 
 
-def is_separate_from_edit(current: Clause, fragment: Clause) -> bool:
-    """An undo describes the record that it removes, which must not be recorded again."""
-    is_other_child = moves_to_other_child(current, fragment)
-    if fragment.tool is None or (fragment.tool is current.tool and not is_other_child):
-        return False
-    is_marked = (
-        fragment.is_addition
-        or (current.is_instruction and fragment.is_instruction)
-        or (is_other_child and current.tool in RECORD_EDIT_TOOLS)
-    )
-    return is_marked and current.is_confident_tool and fragment.score > 0
+def select_events(facts: list[str]) -> list[str]:
+    neutral = get_concept_group("neutral")
+    return [fact for fact in facts if fact not in neutral and fact != Kind.CHILD]
 
 
-def starts_new_clause(current: Clause, fragment: Clause) -> bool:
-    if current.tool in FREE_TEXT_TOOLS:
-        return ends_free_text(current, fragment)
-    if fragment.tool in FREE_TEXT_TOOLS and (fragment.is_confident_tool or not current.tool):
-        return not introduces_free_text(current, fragment)
-    if current.tool in RECORD_EDIT_TOOLS or fragment.tool in RECORD_EDIT_TOOLS:
-        return is_separate_from_edit(current, fragment)
-    if changes_subject(current, fragment):
-        return True
-    if fragment.act in SEPARATE_ACTS:
-        return current.tool is not None or current.act in set(SEPARATE_ACTS) - {fragment.act}
-    if current.act is DialogueAct.MEDICATION and fragment.tool is Tool.RECORD_BOTTLE:
-        return has_concept(fragment.tokens, "bottle", "drink")  # A bare amount is the dose.
-    if current.act in SEPARATE_ACTS:
-        return fragment.tool is not None and fragment.tool is not Tool.CHECK_BREAK_COVERAGE
-    return repeats_argument(current, fragment) or is_second_request(current, fragment)
+def describe_surroundings(sides: Surroundings) -> set[str]:
+    earlier, left, right = map(list_facts, (sides.earlier, sides.left, sides.right))
+    left_events, right_events = select_events(left), select_events(right)
+    has_event, has_link = bool(select_events(earlier)), bool(sides.link)
+    link = " ".join(token.text for token in sides.link[:2])
+    fine_opening = [get_fine_class(token) for token in sides.right[:2]]
+    coarse_opening = [get_coarse_class(token) for token in sides.right[:2]]
+    left_opening = get_fine_class(get_token(sides.left, skip_words(sides.left, 0, "opener")))
+    frame = f"{has_link} {Kind.CHILD in earlier} {Kind.CHILD in right}"
+    drafts = get_concept_group("free_text").intersection(earlier)
+    later_drafts = get_concept_group("free_text") & collect_concepts(sides.later)
+    return {
+        f"link:{link} {frame} {has_event} {bool(right_events)} {bool(drafts)}",
+        f"link:{link} {coarse_opening} {has_event} {bool(drafts)}",
+        f"opening:{has_link} {fine_opening}",
+        f"opening:{frame} {fine_opening[:1]} {has_event} {bool(drafts)}",
+        f"left opening:{has_link} {left_opening}",
+        f"nearest:{left_events[-1:]} {right_events[:1]}",
+        f"nearest:{frame} {left_events[-1:]} {bool(right_events)}",
+        f"nearest:{frame} {has_event} {right_events[:1]}",
+        *(f"left:{has_link} {fact}" for fact in left),
+        *(f"right:{has_link} {fact}" for fact in right),
+        *(f"both:{has_link} {fact}" for fact in right if fact in earlier),
+        *(f"draft:{concept} {frame}" for concept in drafts),
+        *(f"draft:{concept} {link} {coarse_opening[:1]}" for concept in drafts),
+        *(f"in draft:{has_link} {fact}" for fact in right if drafts),
+        *(f"later draft:{has_link} {concept}" for concept in later_drafts),
+        *(f"pair:{pair}" for pair in product(left_events, right_events) if has_link),
+        *(f"left word:{token.text}" for token in sides.left if has_link),
+        *(f"right word:{token.text}" for token in sides.right if has_link),
+    }
+
+
+def can_start_clause(token: Token) -> bool:
+    """Punctuation stays with the clause before it."""
+    return token.kind is not Kind.PUNCTUATION and token.text != "'s"
+
+
+def extract_boundary_features(tokens: Tokens) -> dict[int, set[str]]:
+    """Return the features of each index at which a further clause could begin."""
+    views = TokenViews(tokens)
+    separators = [index for index in range(len(tokens)) if is_separator(tokens, index)]
+    return {
+        index: {
+            "boundary",
+            *describe_surroundings(find_surroundings(tokens, index, separators)),
+            *views.list_ngrams(index, WINDOWS),
+        }
+        for index in range(1, len(tokens))
+        if can_start_clause(tokens[index])
+    }
+
+
+def score_boundary(features: set[str], model: LinearModel) -> float:
+    """Return the log-odds that a clause begins at the position with `features`."""
+    inside_score, start_score = model.score_labels(features)
+    return float(start_score - inside_score)

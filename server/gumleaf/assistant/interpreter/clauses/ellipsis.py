@@ -1,63 +1,98 @@
 """Recognises a clause that only makes sense with an earlier tool: "Leo 150", "same for Kai"."""
 
+from collections.abc import Sequence
+from dataclasses import replace
+
 from gumleaf.assistant.interpreter.annotation.concepts import (
     collect_concepts,
     count_unexplained_words,
     get_concept_group,
 )
-from gumleaf.assistant.interpreter.arguments.quantities import select_times
-from gumleaf.assistant.interpreter.clauses.clause import FOLLOW_UP, Clause
-from gumleaf.assistant.interpreter.clauses.tool_relations import describe_same_event
+from gumleaf.assistant.interpreter.arguments.quantities import is_amount
+from gumleaf.assistant.interpreter.classification.labels import FOLLOW_UP
+from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.clauses.tool_relations import (
+    describe_same_event,
+    find_counterpart,
+    find_period_tools,
+)
 from gumleaf.assistant.interpreter.tokens import Kind, Mood, has_concept, has_kind
-from gumleaf.assistant.interpreter.tools import READ_TOOLS, STAFF_TOOLS, Tool
-from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
+from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, READ_TOOLS, Tool
 
-NAME_KINDS = (Kind.CHILD, Kind.STAFF, Kind.ROOM, Kind.CENTRE)
 MAX_UNEXPLAINED_WORDS = 2
 
 
-def has_other_tool(clause: Clause, tool: Tool) -> bool:
-    """Tell whether `clause` is a complete request for a tool unrelated to `tool`."""
-    if clause.tool is None or describe_same_event(clause.tool, tool):
-        return False
-    if clause.tool in STAFF_TOOLS and tool not in STAFF_TOOLS:
-        return has_word(clause.core_tokens, "first_person")
-    if clause.tool in READ_TOOLS:
-        is_switch = clause.tool is Tool.SWITCH_CENTRE and has_concept(clause.tokens, "switch")
-        is_asked = clause.is_question and clause.is_instruction and clause.is_clear_tool
-        return (is_switch or is_asked or tool not in READ_TOOLS) and clause.score > 0
-    # "Rose 820" may be a time, but "Rose had 120" is a bottle.
-    has_words = any(t.kind is Kind.WORD and not is_word(t, "opener") for t in clause.core_tokens)
-    is_untimed = not select_times(clause.tokens, tool)
+def fits_tool(clause: Clause, tool: Tool) -> bool:
+    """Rule out "Noah 120", "Isla poo" and "Leo pawpaw" as follow-ups to a sign-in."""
+    tokens = clause.tokens
+    if not clause.children or has_concept(tokens, "same", "correction", "mistake"):
+        return True
+    values = collect_concepts(tokens) & get_concept_group("value")
+    if any(is_amount(tokens, index) for index in range(len(tokens))):
+        return tool is Tool.RECORD_BOTTLE
+    if values:
+        return values <= get_concept_group(f"after {tool}")
+    has_own_predicate = clause.first_word.kind is Kind.CHILD and count_unexplained_words(tokens) > 0
+    return tool in READ_TOOLS or has_kind(tokens, Kind.TIME) or not has_own_predicate
+
+
+def is_bare_record_name(clause: Clause) -> bool:
+    """Recognise the end of "delete Noah's bottle and Leo's nappy"."""
+    words = [
+        token.text
+        for token in clause.tokens[len(clause.openers) :]
+        if token.kind is not Kind.PUNCTUATION and not token.continues_phrase
+    ]
     return (
-        (has_words or is_untimed)
-        and clause.score > 0
-        and not has_concept(clause.tokens, "correction", "edit", "portion_none")
+        clause.tool in CHILD_RECORD_TOOLS
+        and clause.is_addition
+        and words[:-1] == [Kind.CHILD.placeholder, "'s"]
     )
 
 
 def is_elliptical(clause: Clause, tool: Tool) -> bool:
-    """Tell whether `clause` states arguments of `tool` and no event of its own."""
-    tokens = clause.core_tokens
-    value_concepts = get_concept_group(f"after {tool}")
-    if has_concept(tokens, "same"):
-        value_concepts |= {"implied_some"}  # "River had some too."
-    concepts = collect_concepts(tokens, Mood.ASSERTED, Mood.QUESTION, Mood.FUTURE)
-    if concepts - value_concepts - get_concept_group("neutral"):
+    """On its own "Leo a poo" is a nappy, but it states no more than a value of record_toilet."""
+    if tool is Tool.VOID_RECORD and is_bare_record_name(clause):
+        return True
+    if clause.tool is None or not describe_same_event(clause.tool, tool):
+        return clause.label == FOLLOW_UP and fits_tool(clause, tool)
+    is_timed_move = clause.tool is Tool.MOVE_STAFF and has_kind(clause.tokens, Kind.TIME)
+    if clause.tool is not tool and (clause.tool is Tool.MOVE_CHILD or is_timed_move):
         return False
-    if has_kind(tokens, Kind.AMOUNT) and tool is not Tool.RECORD_BOTTLE:
-        return False
-    has_value = not concepts.isdisjoint(value_concepts) or any(
-        token.kind in (Kind.NUMBER, Kind.AMOUNT, Kind.TIME) and token.mood is not Mood.NEGATED
-        for token in tokens
-    )
-    if has_other_tool(clause, tool) or (tool in STAFF_TOOLS and clause.children):
-        return False
-    if not has_value and any(token.mood is Mood.NEGATED for token in tokens):
-        return clause.label == FOLLOW_UP and has_kind(tokens, *NAME_KINDS)
-    has_name = has_kind(tokens, *NAME_KINDS, Kind.DATE) or bool(
-        concepts & get_concept_group("scope")
-    )
-    is_marked = clause.label == FOLLOW_UP or has_concept(clause.tokens[:3], "repair", "correction")
-    allowance = MAX_UNEXPLAINED_WORDS * (has_value + is_marked)
-    return (has_value or has_name) and count_unexplained_words(tokens) <= allowance
+    events = collect_concepts(clause.tokens) - get_concept_group("neutral")
+    is_short = count_unexplained_words(clause.tokens) <= MAX_UNEXPLAINED_WORDS
+    return is_short and events <= get_concept_group(f"after {tool}")
+
+
+def adopt_tool(clause: Clause, earlier_tool: Tool) -> Clause:
+    """Give `clause` the form of `earlier_tool` for its subject: "sign me in, and Emre at 7:10"."""
+    tool = earlier_tool
+    is_for_staff = clause.first_word.text in ("me", "myself") or has_kind(clause.tokens, Kind.STAFF)
+    if clause.children or is_for_staff:
+        tool = find_counterpart(tool, is_for_child=bool(clause.children))
+    events = collect_concepts(clause.tokens, Mood.ASSERTED)
+    period_tools = find_period_tools(tool) or ()
+    cued_tools = [each for each in period_tools if events & get_concept_group(f"after {each}")]
+    if len(cued_tools) == 1 and not has_kind(clause.tokens, Kind.ROOM):
+        tool = cued_tools[0]  # "No, out", or "finished at 2".
+    return replace(clause, label=tool, is_elliptical=tool is earlier_tool)
+
+
+def is_list_item(clause: Clause) -> bool:
+    has_value = has_concept(clause.tokens, *get_concept_group("value"))
+    return clause.label == FOLLOW_UP and bool(clause.children) and has_value
+
+
+def resolve_ellipses(clauses: Sequence[Clause]) -> list[Clause]:
+    """Use the latest tool, or the first one for the list in "Ava all, Leo half, that's lunch"."""
+    result: list[Clause] = []
+    first_tool = next((clause.tool for clause in clauses if clause.tool), None)
+    latest_tool = None
+    for clause in clauses:
+        if latest_tool and not clause.is_elliptical and is_elliptical(clause, latest_tool):
+            clause = adopt_tool(clause, latest_tool)
+        elif first_tool and is_list_item(clause):
+            clause = adopt_tool(clause, first_tool)
+        latest_tool = clause.tool or latest_tool
+        result.append(clause)
+    return result

@@ -1,10 +1,17 @@
 # Each key is a category and its value. The phrase syntax is described in phrases.py.
 day -2: day before yesterday, the day before yesterday, 2 days ago
 day -3: 3 days ago
+day -7: a/1 week ago today?, this day last week
+day -14: a fortnight ago today?, 2 weeks ago today?
 day -1: yesterday, last night
 day 0: today, tonight
 day 1: tomorrow
-day 2: day after tomorrow, the day after tomorrow
+day 2: day after tomorrow, the day after tomorrow, in 2 days time, 2 days from today/now
+day 3: in 3 days time, 3 days from today/now
+day 4: in 4 days time, 4 days from today/now
+day 7: a/1 week from today/now, in a/1 week/weeks 's? time, this day next week
+day 8: a/1 week from tomorrow
+day 14: a fortnight from today/now, 2 weeks from today/now, in 2 weeks time
 step -1: the previous day, the day before ($punctuation/that)
 step 1: >
   the next/following day ($punctuation), the day after ($punctuation/that),

@@ -3,22 +3,11 @@
 # Word classes that count as concepts, even inside a longer phrase.
 word_class: child_pronoun, they, first_person, relative, who, question_word, now, child_noun
 
-detail: wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing
+# The cues for each enumerated argument.
+detail: wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing, both
 meal_portion: portion_all, portion_most, portion_some, portion_none, implied_all, implied_some
 meal_type: breakfast, morning_tea, lunch, afternoon_tea, late_snack
-scope: whole_room, my_room, all_centres, other_centre
-
-# A fragment beside a child record is about the user only with one of these.
-staff: first_person, break, clock_in, clock_out, responsible_person, cover, non_contact
-
-# A fragment with one of these is never dismissed as a remark.
-informative: >
-  wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing, portion_all, portion_most,
-  portion_some, portion_none, implied_all, implied_some, breakfast, morning_tea, lunch,
-  afternoon_tea, late_snack, mistake, entry, question_tag, cot, breathing, check, unchanged, nappy,
-  toilet, bottle, sleep, slept, sleep_start, wake, rest, sunscreen, whole_room, my_room, technology,
-  fault, body_part, first_aid, ratio, break, arrive, depart, collect, both, same, in, out, up, down,
-  gone, came, mishap
+scope: whole_room, my_room, all_families, others, except
 
 # "No" negates only these: "no sleep" is a negation and "no it was Leo" is not.
 negated_by_no: >
@@ -34,7 +23,8 @@ neutral: >
   both, bare_weekday, centre, all_centres, other_centre, switch, status, ongoing, cancel,
   afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient,
   forget, child_and_user, stumble, mutual, unnamed_victim, shared_time, in_nappy, hedge, addressee,
-  echo, dose, trial, nearly, uneaten, conditional
+  echo, dose, trial, nearly, uneaten, conditional, pronoun_and_child, except_pronoun, same_group,
+  including, listed_with_child, beforehand, same_day, same_family, fraction
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
 after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change, both
@@ -57,6 +47,8 @@ after get_room_summary: in
 after create_message_draft: all_families
 after sign_out_staff: out
 after end_sleep: finish
+after start_break: gone, start
+after end_break: finish
 after get_contacts: relative
 value: >
   wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing, portion_all, portion_most,
@@ -72,9 +64,9 @@ occasion: >
   sleep, sleep_start, rest, wake, meal, eat, breakfast, morning_tea, lunch, afternoon_tea,
   late_snack, bottle, nappy, change, sunscreen, break, collect, arrive, depart, gone, down, toilet
 
-# A colleague who is named apart from all of these is only being talked about.
-staff_event: >
-  break, lunch, back, clock_in, clock_out, sign_in, sign_out, arrive, depart, gone, in, out, here,
-  start, finish, move, non_contact, responsible_person, take_over, same
-after start_break: gone, start
-after end_break: finish
+# After one of these, an event may be content and not a request.
+free_text: message, tell, incident, injury, illness, ticket, fault, undo, mistake, how_to, absent
+
+# These change the meaning of a value beside them.
+value_modifier: >
+  correction, negator, repair, edit, meant, nearly, leftover, uneaten, both, same, attempt, except

@@ -46,7 +46,7 @@ wet_and_soiled: >
   full double, ones and twos, both barrels/kinds/sorts/types, double header/trouble/up/act, 2 for 1,
   twofer, the full set/works/catastrophe/house, number 1 and number? 2, (was) the lot,
   surf and turf, 1 of each, bit of everything, (nappy) (had/was/with) the lot
-both: both
+both: both, those/these 2, the pair
 nothing: >
   nothing, nil, nada, zilch, no luck/result/results/success/joy/go/action/output/dice,
   did/could not do anything, not a drop/thing/sausage, unsuccessful, false alarm, empty,
@@ -203,7 +203,7 @@ breathing: >
   breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising,
   colour $be? good, good colour, chest rise/rises/moving, breaths, airway, face uncovered/clear
 cot: cot, cots, bed, beds, mat, mats, stretcher, cot/sleep room, sleepers, crib, bassinet
-ongoing: been, for the last/past
+ongoing: been, for the last/past, since ({duration})
 unchanged: >
   still wide? awake/up/here/playing/eating/going/outside/there,
   stayed/stay/stays/staying/remained awake/up/down/asleep, fighting sleep/it,
@@ -220,7 +220,7 @@ eat: >
   nobody in/from? the/my? {room}/room/here? ate/touched/wanted, nobody would eat/touch,
   left no/none/0, too tired/excited/busy/upset/sleepy/full/sick/distracted/unwell/cranky/sad to eat
 meal: >
-  meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
+  portion, meal, meals, food, plate, bowl, solids, dinner, snack, tea, lunchbox, serve, serves, serving,
   servings, helping, helpings, cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
   clean/empty plate/bowl/plates/bowls, plate/bowl $be? clean/empty
 bites: bites, spoonfuls, mouthfuls, a few/couple of? bites/mouthfuls/spoonfuls, few/couple of? bites
@@ -229,13 +229,14 @@ food: >
   yoghurt, yogurt, puree, veggies, vegies, vegetables, banana, apple, crackers, cheese, spag bol,
   spaghetti, curry, soup, chicken, noodles, muffin, mash, pikelets, lasagne, watermelon, bolognese,
   risotto, sausages, pizza, wrap, oats, biscuit, bikkies, sushi
-breakfast: breakfast
-morning_tea: morning tea/snack/fruit, fruit time/break, recess, (at/for/his/her/their) little lunch
+breakfast: breakfast, breakfasts
+morning_tea: >
+  morning tea/teas/snack/fruit, fruit time/break, recess, (at/for/his/her/their) little lunch
 lunch: lunch, lunches, lunchtime, lunch time
-afternoon_tea: afternoon tea/snack, after school snack
+afternoon_tea: afternoon tea/teas/snack, after school snack
 late_snack: late snack/snacks, late afternoon snack/tea, evening/last snack, late tea, supper
 portion_all: >
-  all, everything, the lot, the whole thing/lot,
+  all, everything, the lot, the whole thing/lot, nothing was/is left,
   every last/single? bite/bit/crumb/mouthful/scrap/drop/spoonful/morsel, seconds, thirds,
   second/2/3 serve/serves/helping/helpings/serving/servings/bowl/bowls,
   cleaned/cleared/licked/emptied/scraped $own plate/bowl/plates/bowls,
@@ -338,7 +339,7 @@ portion_none: >
   could/can not get * to eat/drink/take/have/touch/try,
   did/would not have a/1 single? bite/mouthful/drop/sip/spoonful, turned his/her head/face away?,
   would not go near, not eat/drink/touch a bite/thing/bit/drop, a no from, shook his/her head,
-  spurned, would have none, not fussed on, zero, gave/sent it back,
+  spurned, would have none, not fussed on, 0 ($meal_noun/morning/afternoon), nowt, gave/sent it back,
   nobody in/from? the/my? {room}/room/here? ate/touched/wanted, nobody would eat/touch,
   not 1/a single? $child_noun (ate/touched), not 1 of them (ate/touched),
   not 1 of the/my ({room}/$children_noun),
@@ -346,11 +347,10 @@ portion_none: >
   went without, uneaten, ignored (his/her), wanted no/none, not willing to eat/drink,
   has not touched, no luck with ({child}) ('s) (bottle/lunch),
   left the/his/her whole/entire/full (bottle)
-half: half
 bottle: >
   bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, (a) top up,
   top up (of/bottle/feed), ({amount}) top up, karicare, aptamil, novalac, bellamys, neocate,
-  alfare, elecare, alula, oli6, lactogen, similac, enfamil
+  ({amount}) (of) (his/her/the) usual, alfare, elecare, alula, oli6, lactogen, similac, enfamil
 drink: >
   $drink, sculled, skulled, guzzled, downed, chugged, necked, drained, sipped, gulped, knocked back,
   sucked * down, slurped, did/would/does/do/will not even? drink, no/not drink,
@@ -1024,7 +1024,7 @@ centre: $centre_noun
 all_centres: >
   all/both/every/each of? my/our/the? 2/3/4? $centre_noun,
   across the/my/our? centres/services/sites/board/group/company/business/organisation,
-  across all/both, everywhere, any/either of? my/our/the? $centre_noun, company wide,
+  group of centres, across all/both, everywhere ($punctuation/please/now/{date}), any/either of? my/our/the? $centre_noun, company wide,
   which $centre_noun, my/our centres/services/sites, other centres/services/sites
 other_centre: other centre/center/service/site/location/campus
 
@@ -1040,7 +1040,8 @@ medication: >
   iron supplement, laxative, movicol, osmolax, sudocrem, sudocream, bepanthen,
   nappy/barrier/rash/zinc cream, nappy rash cream, paw paw, lactulose, prednisolone, augmentin,
   cetirizine, loratadine, telfast, coloxyl, mylanta, nilstat, maltofer, pentavite, elixir,
-  suspension, syringe
+  suspension, syringe, moisturiser, sorbolene, pawpaw, qv, dermeze, vaseline, calamine,
+  cream applied, applied cream
 temperature: >
   temperature, temp, temps, temperatures, degrees, thermometer, celsius,
   feels/feeling/felt a? bit? hot/warm
@@ -1063,16 +1064,20 @@ elsewhere: >
 
 # Scope
 whole_room: >
+  the remainder, every other ({room}/$child_noun), all the? other/remaining ({room}/$children_noun),
+  remaining ({room}/$children_noun), the rest of ({room}/$children_noun), (for/on) the rest ($punctuation),
   everyone, whole/entire/full room/group/class/gang/crew/mob/bunch,
   all of? the/my/our/these? little? $children_noun/ones/{room}/room/child/baby, all of them,
   them all, every/each single? $child_noun/1, every/each single? (nappy/cot),
-  the whole? lot of them, (they/we) ($be/$have?) all, (for/on/to) all, for/on/to the room/group,
+  the whole? lot of them, (they/we) ($be/$have?) all, (for/on) all, (sunscreen/applied/given/message) (to) all,
+  for/on/to the room/group,
   the room ($be/$have/ate/went), ({room}) ($children_noun/room?) ($be/$have?) all,
   nappy/toilet round/run/rounds, all round, all the? nappies, my/this whole? lot,
   my kids/children/mob/crew, the $children_noun ($be/$have/ate/went), the $children_noun all,
   all (except/but/bar/apart), room wide, for/on the whole? lot, all my/our/the? families/parents,
   the rest of them, the rest of the room/group/$children_noun/{room}, the others,
-  all the others/rest, everyone else, the rest ($be/$have/ate/wet/went/did/all/slept),
+  all the others/rest, everyone else,
+  the rest ($be/$have/$past_verb/wet/dry/soiled/dirty/all/most/some/up/down/asleep/awake),
   room ($be/$have) (had/all/asleep/awake/up/down/been/eaten),
   whole/entire/full tribe/troop/troupe/herd/flock/pack/squad/team/cohort/clan/posse/brood/circus/zoo,
   all ($be/$have/ate/eat/eating/$go/$drink/did/got/asleep/awake/down/up/sleeping/rested/resting/woke/slept/sunscreened/changed/refused/finished/fell/napping/wet/dry/soiled/dirty/lathered/creamed/slip/snoozing/conked/zonked/crashed/demolished/smashed/devoured/used/sat/took/lay/tucked/out/slopped/polished/nodded/drifted),
@@ -1105,8 +1110,11 @@ whole_room: >
   every/each single/little? $group_noun, (put/mark/log/record) the room/class/group,
   (they/we) ($be/$have?) all (gone), every last/single ({room})
 others: >
+  the remainder, every other ({room}/$child_noun), all the? other/remaining ({room}/$children_noun),
+  remaining ({room}/$children_noun), the rest of ({room}/$children_noun), (for/on) the rest ($punctuation),
   everyone else, the others, the rest of them, the rest of the room/group/$children_noun/{room},
-  all the others/rest, the rest ($be/$have/ate/wet/went/did/all/slept)
+  all the others/rest,
+  the rest ($be/$have/$past_verb/wet/dry/soiled/dirty/all/most/some/up/down/asleep/awake)
 my_room: >
   my/this/our own? room/group/class/classroom, in here, into here, my/this lot, my kids/children
 with_me: with me/us, to me/us, over here
@@ -1178,7 +1186,7 @@ future: >
   on his/her/their/the way, is/are to (go/have/be/get/sleep/come), could use a, (i) wish,
   wish (i/we/it/he/she/they)
 deferred: >
-  soon, later, shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
+  soon, later ($punctuation/on/{date}/this/in/after/when/if/but/and/so/i/we), shortly, in a minute/min/sec/second/moment/tick/bit/while/jiffy/mo, in a few/couple,
   in about? {duration}, after this, next week/month/year/term, in {number}/5/10 ($punctuation),
   any minute/second/moment, in the next,
   (goes/leaves/starts/finishes/comes/arrives/wakes/moves) (home/down/up/in?) at ({time}),
@@ -1241,10 +1249,13 @@ same: >
   so did/is/has/was/does/are/have ({child}) ($punctuation/and/at/too/as/{time}/{child}/now), copy,
   as did/has/is/was ({child}), joined him/her/them, going/went/came with him/her/them,
   followed suit, right/just/close behind him/her/them, not far behind
-same_time: same time
+same_time: same time, at which point, at that time, then (too/also/as), together ($punctuation)
 another: another, again, second, more, extra, a further
+beforehand: >
+  {duration} before/earlier
 afterwards: >
   {duration} later/after
+same_day: that/same day, that morning/afternoon
 morning: this morning, in the morning
 evening: this evening/afternoon, in the evening/afternoon
 
@@ -1273,7 +1284,7 @@ background: >
   count me/us (in/as/out), dog 's breakfast, a lie ($punctuation), (i) left (it/him/her/them),
   attended to, before he/she/they goes/go/went down/home, tucked up,
   without (a/any) (peep/fuss/fight/tear/murmur/sound/whimper/trouble/help), all down (his/her/the),
-  wee ({child}), (a) wee (bit/little/rest/sleep/nap/while/lie/snooze), for another day, home corner,
+  (a) wee (bit/little/rest/sleep/nap/while/lie/snooze), for another day, home corner,
   at/in nap/rest/sleep/quiet time, ended/end/ends/wound up, (not/it/toilet/potty/loo/there) in time,
   (tablet/medicine/water/milk) with lunch,
   bit (late/early/upset/teary/grumpy/red/sad/runny/tired/grizzly/cranky/unsettled/more/earlier/later/ago/before/after),

@@ -38,3 +38,13 @@ uneaten: >
   threw (the) (lot/whole/entire)
 trial: try, tried, tries, attempt, attempted, sat, sit, a go
 conditional: if (i)
+half: half (of/his/her/the/a/it/that/{amount}/{number}/$punctuation)
+pronoun_and_child: he/she/him/her and ({child}) ($plural_verb/both/$past_verb)
+except_pronoun: >
+  except/bar/but/besides/minus him/her/them ($punctuation), apart/aside from him/her/them
+same_group: all 3/4/5, (and) all ($be/$have/$past_verb), they, (all/lot/each) (of) them
+including: including/even/counting ({child}), ({child}) included
+listed_with_child: >
+  {staff} (and) ({child}), ({child}) (and) {staff}
+same_family: the/that/this family
+fraction: quarter/quarters/third/thirds/ounce (of) ($own) ({amount}/{number})

@@ -6,6 +6,7 @@ abraham: abe, bram
 addison: addie, addy
 adelaide: addie, addy, ada
 adeline: addie, addy
+aisha: ayesha
 aisling: ashling, ash
 alessandro: alex, sandro, ale
 alexander: alex, xander, zander, lex, sandy, al, alec, sasha
@@ -29,9 +30,10 @@ archibald: archie, arch
 arthur: artie, art
 ashleigh: ash
 audrey: aud, audie
-augustus: gus, auggie
 august: gus, auggie, augie
+augustus: gus, auggie
 aurora: rory, rora
+ayesha: aisha
 barnaby: barney
 bartholomew: bart, barty
 beatrice: bea, bee, trixie, beattie
@@ -41,7 +43,7 @@ benjamin: ben, benji, benny, benjy
 bernadette: bernie
 bethany: beth
 bradley: brad
-bridget: bridie, bridge
+bridget: bridie, bridge, brigid
 caitlin: cait, katie
 callum: cal
 cameron: cam, cammy
@@ -53,8 +55,9 @@ catherine: cat, cathy, kate, katie, kitty
 cecilia: cece, celia
 charles: charlie, chas, chuck
 charlotte: lottie, lotte, charlie, char, lotty
-christopher: chris, kit, topher
+chloe: chloey, cloey, clo
 christina: chrissy, tina
+christopher: chris, kit, topher
 cian: kian, keean
 ciara: keira, kiera
 cillian: killian
@@ -64,14 +67,15 @@ cooper: coop, coops
 cordelia: cordy, delia
 daniel: dan, danny
 darcy: darce
+dashiell: dash
 david: dave, davey
 declan: dec, dekkie
 dimitri: dimi, jim
 dominic: dom, nic
 dorothy: dot, dottie, dolly
+edith: edie
 edmund: ed, eddie, ned
 edward: ed, eddie, ted, teddy, ned
-edith: edie
 eilidh: ailey, aylee
 eleanor: ellie, nell, nora, elle, nellie
 elijah: eli
@@ -108,6 +112,7 @@ giuseppe: joe, beppe
 grace: gracie
 grainne: gronya, grawnya
 gregory: greg
+gurleen: girl lean
 gwendolyn: gwen
 hamish: hame, hamo, mish
 harold: harry, hal
@@ -123,8 +128,8 @@ imogen: immy, immie, imo
 isaac: zac, ike, izzy
 isabella: bella, izzy, issy, belle, izzie
 isabelle: izzy, issy, belle, bella, izzie
-isobel: izzy, issy, belle
 isla: eyela, aisla, islay, island
+isobel: izzy, issy, belle
 jackson: jax, jack, jacko
 jacob: jake, jakey, coby
 jacqueline: jackie, jacqui
@@ -144,13 +149,14 @@ joseph: joe, joey
 josephine: josie, jo, posy
 joshua: josh, joshy
 juan: wan, hwan
-juliet: jules, julie
 julian: jules
+juliet: jules, julie
 juniper: juni, june, junie
 katherine: kate, katie, kat, kathy, kitty, kit
 kenneth: ken, kenny
 kimberley: kim, kimmy
 konstantinos: kosta, con, costa
+krzysztof: kris, kristof
 lachlan: lachie, lachy, locky, lockie, lach, loch, locklan
 lawrence: laurie, larry
 leonard: leo, lenny, len
@@ -170,23 +176,29 @@ madison: maddie, maddy, mads
 maeve: mave, mayv
 margaret: maggie, meg, peggy, margie, daisy
 matilda: tilly, tillie, tilda, mattie, til
-matthew: matt, matty
+matthew: matt, matty, mat
 maximilian: max, maxi
 maximus: max, maxi
 maxwell: max, maxi
 michael: mike, mikey, mick, mickey
 millicent: millie, milly
 mitchell: mitch
-mohammed: mo, momo, moe
+mohammed: mo, momo, moe, muhammad
 montgomery: monty
 muhammad: mo, momo, moe, mohammed
 natalie: nat, natty
 natasha: tash, tasha, nat
 nathan: nate, nath
 nathaniel: nate, nat, nathan
+ngaire: nyree
 niamh: neve, neev, neeve, nieve
 nicholas: nick, nicky, nico
 nikolai: nik, niko
+nikolaos: nick, niko, nicholas
+nikolas: nick, niko
+noor: nour
+nour: noor
+odette: odie
 oisin: osheen, usheen, ocean
 oliver: ollie, olly, oli
 olivia: liv, livvy, livi, livvie, ollie, oli
@@ -234,6 +246,7 @@ tadhg: tige, tyg, taig, tiger
 theodora: thea, teddy, dora, theo
 theodore: theo, teddy, ted
 thomas: tom, tommy, tommo
+thuy: twee
 timothy: tim, timmy
 tobias: toby, tobes
 valentina: val, tina
@@ -250,4 +263,3 @@ yusuf: yousef, joseph
 zachariah: zac, zach, zack
 zachary: zac, zach, zack, zak
 zoe: zoey, zo, zozo, zoie
-chloe: chloey, cloey, clo

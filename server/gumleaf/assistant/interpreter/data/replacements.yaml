@@ -42,7 +42,9 @@ he will: he'll
 she will: she'll
 he had: he'd
 she had: she'd
+so is: so 's
 let us: let 's, lets
+must have: must've
 should have: should've, shouldve, shoulda, should of
 did not: didn't, didnt, dint, didn, didnot, dident, didint
 does not: doesn't, doesnt, dosnt
@@ -72,6 +74,7 @@ anyone: anybody, any one/body, any 1
 anyone 's: anyones
 someone: somebody, some one
 nobody: noone, no one/body
+no one: no one ($tens_word/fifteen/hundred/oh)
 and: >
   n, $and_symbol, aand, aaand, aaaand, adn, nad, ({child}) as well as ({child}),
   along/together with ({child}), followed by ({child}), closely followed by ({child}),
@@ -86,7 +89,7 @@ please: pls, plz, plse, pleas, kindly
 thanks: ta, thx, thanx, ty, thank you, thankyou, cheers, tks, thnx
 okay: ok, k, kk, okey, oki, okie
 yes: yep, yup, yeh, yea, yess
-"no": nope, nah, naw
+"no": nope, nah, naw, (wet/dry/soiled/dirty) know (poo/wee)
 sorry: soz, sry, sory
 oops: whoops, woops, oop, oopsie, opps
 actually: actualy, acually, actully
@@ -108,8 +111,9 @@ today: 2 day, tday, tdy, to day
 today 's: todays
 afternoon: arvo, arvy, after noon, aftn, avo, aft
 morning tea: >
-  morning tee/t/tree, mourning tea/tee, mt, m $slash t, mtea, m tea, morn tea, morno, mornos, am tea
-afternoon tea: afternoon/arvo tee/t/tree, after noon tee, a $slash t, atea, pm tea
+  morning tee/t/tree, mourning tea/tee, mt, m $slash t/tea, mtea, m tea, morn tea,
+  morno, mornos, am tea
+afternoon tea: afternoon/arvo tee/t/tree, after noon tee, a $slash t/tea, atea, pm tea
 breakfast: brekkie, brekky, breaky, brekki, bfast, break fast, brecky, breakie, brekie
 oclock: o'clock, o clock, oclk
 message: msg, mssg, massage, sms, txt
@@ -132,7 +136,7 @@ wee: >
   (a) week/way (on/in) (the) (toilet/potty/loo), pea (on/in/and) (the/his/her/poo/poop)
 did a wee: did/done a we
 wee and poo: we and/n a? poo/pooh/poop
-poo and wee: poo/pooh and a? we
+poo and wee: poo/pooh and a we, poo/pooh and we ($punctuation/on/in/at/for/nappy)
 sign: sine, sighn, sgin, sigh, sien, sing ({child}/me/him/her)
 signed: sined, signd, sighed, singed, sang (in/out)
 sign in: signin, sing in, sign inn
@@ -141,11 +145,15 @@ in: >
   inn, (sign/signed/clock) ({child}/him/her/me) im/un/ib/and ($punctuation/at),
   (sign/signed) ({child}/him/her/me) i/and/an ($punctuation/at)
 some: >
-  sum, 10/20/25/30/40 $percent_symbol/percent,
+  sum, 1 $slash 3/4 (of/his/her/their/$meal_noun),
+  10/20/25/30/40 $percent_symbol/percent,
   ($meal_noun/$eat/had) 1 $slash 3/4 ($punctuation/of/his/her/$meal_noun/at/and)
 none: nun, 0/zero $percent_symbol/percent, (lunch/tea/breakfast/snack) 0/zero ($punctuation)
 whole: hole
 break: brake
+break 's: brakes (over/done/finished)
+apart from: a part from
+other than: other then
 check: cheque, czech, chk, chq
 checks: cheques, czechs, chex
 due: >
@@ -164,8 +172,9 @@ headcount: >
   head count/counts, headcounts, hc, head counted, had count, head cant/can't/account, head cow
 sunscreen: >
   sun/son screen/cream/block/scream/lotion/screens, suncream, sunblock, sunscream, sunscreens,
-  $sunscreen_symbol
-asleep: $sleep_symbol, ({child}) a sleep, (fell/is/fast/'s/fallen/still) a slip/sheep/leap/sweep
+  $sunscreen_symbol, sun/son 's green/cream/screen, suns/sons green/cream/screen
+asleep: >
+  $sleep_symbol, aslp, ({child}) a sleep, (fell/is/fast/'s/fallen/still) a slip/sheep/leap/sweep
 is asleep: is a sleep
 "'s asleep": >
   's a sleep
@@ -189,7 +198,7 @@ preschool: pre school
 preschoolers: pre schoolers
 picked up: pickedup, p $slash u
 undo: un do, undue
-accident: axe ident/dent
+accident: axe a? ident/dent
 incident: insident, insid ent, in sedent, incidence
 ".": full stop, fullstop, new line/paragraph, exclamation mark/point, period ($punctuation)
 ",": comma
@@ -232,7 +241,7 @@ nap: (a/his/her) nab/knap/map
 toilet: toy let/lit
 summary: summery, some marry/mary, sum mary
 ticket: tick it
-allergies: all or/a geez/gees, allergy 's, aller geez
+allergies: all or/a geez/gees, allergy 's, aller geez, a ler gees/geez
 responsible person: responsible/irresponsible purse on/in
 except: >
   (everyone/room/{room}/all) accept/expect/exempt, accept/expect (for?) ({child}), cept, xcept,
@@ -244,9 +253,10 @@ see you: seeya, cya, seeyas, seeyou, c u/ya, catchya, cu
 going on: brb
 two: >
   (at/until/since/by/about/around/past) to/too ($minute_word/$punctuation),
+  too (fifteen/twenty/thirty/forty/fifty),
   to/too (hundred/ounces/oclock/hours), (number) to/too ($punctuation/in/on/for/nappy)
 four: >
-  (at/until/since/by/past) for/fore ($minute_word/$punctuation),
+  (at/until/since/by/past/from) for/fore ($minute_word/$punctuation/until/till),
   (had/drank/took/about) for (hundred/ounces/oz)
 eight: (at/until/since/by/about/around/past/from) ate, ate (ounces/oz/oclock/thirty/fifteen/forty)
 one: (at/until/since/by/about/around/past/from/to) won, won ($tens_word/fifteen)
@@ -260,18 +270,20 @@ six: (at/until/past/from) sex/sics/sicks
 nine: (at/until/past/from) nein/mine/line
 twelve: (at/until/past/from) twelfth/twelves
 quarter: (at) court/quota/corner a/er?, caught/court a (past/to)
-half past: ha/hop/halve/have past/passed/pass, half pass/passed
+half past: ha/hop/halve past/passed/pass, have past/passed/pass ($hour_word), half pass/passed
 thirty: >
-  (one/two/three/four/five/six/seven/eight/nine/ten/eleven/twelve) dirty/thirsty ($punctuation/pm/am)
+  ($hour_word) dirty/thirsty ($punctuation/pm/am)
 snack: (late) snake/snap/smack
 allergy: alley g/gee, aller g
 arrived: a rived, arrive d
 percent: $percent_symbol, per cent
-all: 100/hundred $percent_symbol/percent, al/awl/oil (his/her/of/$punctuation)
+all: 100/hundred $percent_symbol/percent, al/awl/oil (his/her/of/$punctuation), al ($meal_noun)
 most: >
+  3 $slash 4 (of/his/her/their/$meal_noun), 2 $slash 3 (of/his/her/their/$meal_noun),
   70/75/80/85/90/95 $percent_symbol/percent,
   ($meal_noun/$eat/had/about) 3 $slash 4 ($punctuation/of/his/her/$meal_noun/at/and)
 half: >
+  1 $slash 2 (of/his/her/their/$meal_noun),
   50/fifty $percent_symbol/percent,
   ($meal_noun/$eat/had/about) 1 $slash 2 ($punctuation/of/his/her/$meal_noun/at/and)
 monday: mon/mun/money day
@@ -281,14 +293,15 @@ thursday: thirst/thurs/thirsty day
 friday: fry/fri/fried/pry day
 saturday: sat her/a day, satter day
 off: >
-  ($clock/$sign/knock/knocking/dropped/nodded/dozed/drifted) (me/him/her?) of ($punctuation/at/now/for/by/to/please)
+  ($clock/$sign/knock/knocking/dropped/nodded/dozed/drifted) (me/him/her?) of/oof ($punctuation/at/now/for/by/to/please)
 from: (slept/back/up/asleep/moved/move/{child}/me) form
 for: >
   ($before_for) 4/four ({child}/{room}/{centre}/{date}/the/everyone/a/me/my/all/lunch/today/tomorrow)
 to: >
   (me/switch/go/going/went/move/moved/gone) ({child}?) 2 ({room}/{centre}/sleep/lunch/the/bed),
-  (me/switch/go/going/went/move/moved/gone/over/back/off/{child}/message/need/want/how/change/swap/quarter) two ({room}/{centre}/sleep/lunch/the/bed/all/{child}/$command),
+  (me/switch/go/going/went/move/moved/gone/over/back/in/off/{child}/message/need/want/how/change/swap/quarter) two ({room}/{centre}/sleep/lunch/the/bed/all/{child}/$command),
   (one/nine/eleven/twelve/thirty/fifteen/quarter) two (one/two/three/ten/eleven/twelve),
+  ($hour_word/$minute_word/quarter) too ($hour_word),
   ($minute) before (noon/midday), too ({room}/{centre}/sleep/bed/the/lunch)
 past: (quarter/five/ten/twenty/5/10/20/25) passed
 too: ({child}/me/it) two ($punctuation)
@@ -299,7 +312,7 @@ nodded: noted/knotted (off)
 threw up: ({child}/he/she/just) through up
 attendance: attendants, a ten dance
 delete: the lead/leet (that/the)
-back: bag/black/pack (from) (break/lunch/my)
+back: bk, bag/black/pack (from) (break/lunch/my)
 tell: till/til ({child}) ('s)
 team: teem
 knee: (his/her) need ($punctuation/on/and/in/outside)
@@ -315,7 +328,7 @@ grownups: grown ups
 kids: little ones/people/humans/guys, big kids (in) ({room}/school)
 sunscreened: sun/son screamed/screened/creamed
 in charge: in charged/charges, uncharge, incharged
-ml: m l/ls, milli litres/liters, em el/els, mill litres, mil litres
+ml: m l/ls, milli/milly/millie/mill/mil/mila/{child} litres/liters, em el/els
 minutes: m (ago)
 but: yet ($past_verb/he/she/{child})
 tldr: tl $punctuation dr
@@ -329,4 +342,16 @@ their: >
 who: hoo, ({child}) 's $comma? which
 will: (i/we/he/she/they) shall
 money: (what/the/which) sum (is/does/do/owing/owed/due)
+record: rec
+the: teh
+when: wen (do/did/does/am/are/will/can), wen (was/is) ({child}/{staff}/my/the)
+weetbix: weet/wheat bix
+hello: kia ora
+alerts: a lurts/lerts
+twenty fourth of december: christmas/xmas eve
+twenty fifth of december: christmas/xmas day
+twenty sixth of december: boxing day
+thirty first of december: new year 's eve, new years eve
+twenty sixth of january: australia day
+twenty fifth of april: anzac day
 tea: (morning/afternoon/mornin) tae/eta

@@ -10,6 +10,7 @@ hour: hour hours hr hrs h
 minute: minute minutes min mins mn
 minute_word: >
   five ten fifteen twenty thirty forty fifty oh o oclock pm hundred 05 10 15 20 25 30 35 40 45 50 55
+hour_word: one two three four five six seven eight nine ten eleven twelve
 tens_word: ten twenty thirty forty fifty sixty seventy eighty ninety hundred five
 ago: ago back earlier before
 spoken_zero: oh o
@@ -20,6 +21,7 @@ approximation: >
   round a the another good full oh
 approximation_suffix: or so ish
 time_preposition: at since from by until between before after
+instant_preposition: between at since by of
 range_link: to until -
 range_cue: from slept sleep nap napped asleep sleeping rested rest break
 before_hour: to before until
@@ -29,20 +31,11 @@ counted_noun: >
   helpings piece pieces slices times nappies children kids babies heads puff puffs sips degrees mg
   days weeks months years year more staff educators percent present plus
 consumed: $drink $take had managed finished
-before_volume: $handover_object fed had gave given took of
 before_for: >
   nappy nappies sunscreen cream screen bottle check ratio ratios summary headcount count contacts
   contact details balance lunch tea due same number numbers report incident message roster briefing
   bookings attendance allergies alerts rest sleep status out off done going home ready mils ml wet
   soiled dry
-after_bare_time: >
-  and then but this so please with when today thanks okay lol hang mate sorry btw haha on exactly i
-  yesterday for
-before_bare_time: >
-  . , : - {child} {date} about around approx roughly was is it that to and asleep sleep nap down up
-  awake woke woken in out arrived left home on off collected meant mean actually sorry no say like
-  lunch tea wet soiled dry sunscreen break start started finished oops slept rest of here there
-  exactly collect pickup nappy came went gone as be make
 
 # People
 mother: >
@@ -81,7 +74,6 @@ staff_noun: >
   worker workers casuals coworkers adults crew grownups relievers reliever floaters floater leaders
   trainees
 sibling_group: twins kids children boys girls siblings brothers sisters triplets
-surname_cue: $sibling_group family child kid boy girl twin baby bub account one
 child_pronoun: he she him her his hers himself herself $they
 they: they them their theirs
 singular_reference: he she him her his hers who whose
@@ -109,18 +101,16 @@ generic_site_word: >
 room_qualifier: in from of the ,
 never_before_child: >
   $relative the a an his her their some my our this that as by dr doctor mrs ms thanks hi hey hello
-  any no very all of
+  any no very all of from at into
 before_child: $sign changed fed gave sunscreened called named
-never_in_name: has had was did the and nappy wet ate none most everyone
+never_in_name: has had was did the and nappy wet ate none most everyone 's $break_noun
 determiner: the a an this his her their my some any early $ordinal_suffix
 handover_verb: picked collected dropped brought took grabbed
 handover_object: >
   {child} him her them
-companion_marker: with by than as like from beside behind near
 takes_child: >
   for on to with of and little baby miss mr the by changed change put gave give move moved sign
   signed fed tell call ring message let offered checked took when where after before while
-object_marker: for on to changed fed sunscreened
 agent_marker: by with
 aggression_verb: >
   bit bite bites bitten biting hit hits pushed push shoved scratched scratch kicked kick pinched
@@ -128,11 +118,7 @@ aggression_verb: >
   donged clobbered tackled pulled grabbed elbowed clonked struck belted walloped nipped bonked
   clipped yanked clawed decked thumped rammed shouldered kneed bashed swiped booted barged squeezed
   stabbed jabbed slugged punted headbutt sconed
-impact_preposition: at into on onto over of in
-origin_marker: from of left leaving leave not than
 destination_marker: to into in
-colleague_marker: >
-  for from with of by until than giving helping help replacing joining assisting thanks
 exclusion_link: for on from little baby the of um uh to miss 2 both young poor old wee mr master our
 exclusion_tail: >
   's $relative out off though please
@@ -143,9 +129,6 @@ punctuation: >
   . , : ? - /
 conjunction: and but then so because or plus although however meanwhile while whereas
 connective: $punctuation and but so then also plus um uh okay oh
-subordinator: when where after before once while because since as until
-contrast: while whereas
-comparison: than unlike like as since until
 filler: >
   um uh er ah oh hmm lol haha tbh please just really well okay righto yeah literally finally like
   the a an at omg ugh hey fyi btw lmao umm ummm uhh erm hmmm hahaha asap gumleaf honestly basically
@@ -154,15 +137,9 @@ opener: >
   $punctuation $conjunction um uh er ah oh hmm okay righto right alright well hey hi also now please
   yeah sorry actually quick quickly anyway gumleaf fyi btw lol omg ugh oi yo
 addition: and also then plus
-sequence: then
-topic_change_word: also then plus separately
-topic_change: $topic_change_word .
+topic_change: also then plus separately
 question_word: who whose what when where which why how
-question_opener: who what which how did has does is can
 question_determiner: any anyone anything reckon
-embeds_question: >
-  me us know see check out of like wondering ask asking asked show list about sure anyone everyone
-  $child_noun $staff_noun guess look
 auxiliary: did does do has have is are was were am can could will would should may shall had
 question_subject: >
   {child} {staff} {room} {centre} he she they we i you there anyone anybody any everyone someone it
@@ -170,21 +147,10 @@ question_subject: >
 possible_object: my our his her their it everyone {room} all
 subject_pronoun: he she they i
 subject: $subject_pronoun we {child} {staff} everyone it there you his her
-continues_clause: >
-  $auxiliary $question_word $relative that if whether after before until as since once think said
-  say says saying know hope time long much often old days day hours shift shifts room not nappy
-  bottle one thing entry record reckon sure stuff anything things something everything who kids
-  children he she it there chance way possible possibility okay alright fine mind next
 singular_verb: is was has 's
 predicate_start: >
   $singular_verb are were have had ate drank did went fell woke got took refused slept arrived left
   came only just finished saw rested wet needs
-incomplete_ending: >
-  $takes_child $auxiliary $subject $subject_pronoun a an his her their my some most all half just
-  only after before from during while when at in into 's not went got been being fell up's am now
-  also but so then still already finally please me us can you this that quick new parent last second
-  first
-time_phrase: at {time} {number} {amount} about around
 negation_end: just only instead he she they i refused rejected declined
 intensifier: more actual real proper
 adverb: >
@@ -196,25 +162,18 @@ command: >
   phone make do add switch check list undo delete remove raise open create draft write let note
   enter set bring pull lodge submit report notify remind ask inform flick shoot change update fix
   tick chuck pop find display view cancel take count
-request_opener: also sign clock undo delete tell message call ring show move send
-request_object: $object $own in out on off $command $question_word can
 past_verb: >
   was were had ate drank did went fell woke got took came arrived left slept finished downed smashed
   demolished sculled
 finite_verb: $past_verb is are am has have called rang went gone said says looks seems
-never_corrected: not no never will might may nearly almost soon later
 past_tense: was were did worked came attended had
-"no": "no"
-repair_cue: sorry mean meant actually wait oops correction rather make scratch
-rejection: not scratch forget scrap
-repair_link: $repair_cue , . - no not i that it um uh oh er at hang on or a
 function_word: >
   $filler $opener $auxiliary $subject $child_pronoun $first_person $approximation 's it that this
   those these to for of in on with from by as be been being one ones make mean meant said say no not
   yes too same again what how about only instead rather room time got went there here now then
   though thanks sorry wait oops actually put down log record add change our us kids lot done also
   both all so them do does did ish was were little baby child boy girl talking surname name last
-  thinking pre post mid re non against under young
+  having thinking pre post mid re non against under young
 
 # Free text
 recipient: $relative lot everyone them
@@ -231,7 +190,7 @@ instruction_word: >
   i we need want like help me quick also and so then let us now must report onto on give chuck tell
   contact ask email flag escalate request tech mob people guys team pop drop fire know form
 body_opener: >
-  , . : - that saying say and know because
+  , . : - 's that saying say and know because
 append_lead: $opener add mention say that put in include can you tell her him them
 
 # Symbols, which the phrase syntax cannot spell
@@ -292,11 +251,8 @@ recipient_phrase: $recipient {child} {room} 's all his her their
 record_verb: >
   log record sign put mark note add enter undo delete clock logging recording signing putting
   marking noting adding clocking moving sending
-time_conjunction: until before after when as
 occasion_marker: before after during since until following despite
 occasion_link: $own going falling having being big long little short last morning afternoon
 substance_link: of the his her their some
 total_link: of from
-clause_subject: $subject_pronoun we {staff} $relative
 plural_verb: are were have
-request_link: $addition .

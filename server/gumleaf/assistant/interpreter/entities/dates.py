@@ -66,7 +66,11 @@ def read_calendar_date(tokens: Tokens, index: int, today: dt.date) -> DateReadin
         tokens[index].text == "the"
         and (is_word(get_token(tokens, end - 1), "ordinal_suffix") or day > 3)
         and get_token(tokens, end - 1).kind is Kind.WORD
-        and (get_token(tokens, end).kind is not Kind.WORD or get_text(tokens, index - 1) == "on")
+        and (
+            get_token(tokens, end).kind is not Kind.WORD
+            or get_text(tokens, index - 1) == "on"
+            or is_word(get_token(tokens, end), "opener")
+        )
     )
     date = find_nearest_date(day, month, today) if month or is_ordinal_alone else None
     return (end, date) if date else None

@@ -27,9 +27,10 @@ def extract_names(text: str, context: RequestContext) -> list[Token]:
     matchers: tuple[SpanMatcher, ...] = (
         partial(exact.match_name, weakest_form=Form.INITIALLED),
         inexact.match_split_name,
-        exact.match_name,
+        partial(exact.match_name, weakest_form=Form.NICKNAME),
         phrases.match_age_group,
-        phrases.match_given_name,
+        exact.match_name,
+        phrases.match_inverted_name,
         phrases.match_surname,
         inexact.match_similar_name,
         inexact.match_unknown_child,
@@ -54,5 +55,4 @@ def extract_entities(
         times.match_time,
         partial(times.match_hourless_time, now=now),
     )
-    tokens = reduce(replace_spans, matchers, parse_numbers(extract_names(text, context)))
-    return times.mark_upcoming_times(tokens, now.time())
+    return reduce(replace_spans, matchers, parse_numbers(extract_names(text, context)))

@@ -1,13 +1,8 @@
-"""Weighs the reading of a word as a name against its reading as a typo."""
+"""Scores how well a name fits between the words around it."""
 
-import math
 from functools import cache
 
-from gumleaf.assistant.interpreter.text.language_model import (
-    count_example_words,
-    load_language_model,
-)
-from gumleaf.assistant.interpreter.text.spelling import find_correction
+from gumleaf.assistant.interpreter.text.language_model import load_language_model
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
     Tokens,
@@ -20,8 +15,6 @@ MIN_FIT = -1.0
 GOOD_FIT = 0.5
 STRONG_FIT = 1.8
 SLOT_BONUS = 2.0
-FIT_PER_LETTER = 0.7
-FIT_PER_LOG_COUNT = 0.6
 
 
 @cache
@@ -41,15 +34,3 @@ def score_name_fit(tokens: Tokens, start: int, end: int, kind: Kind = Kind.CHILD
     return (
         load_language_model().score_fit(kind.placeholder, tokens, start, end) + SLOT_BONUS * is_slot
     )
-
-
-def is_likelier_typo(tokens: Tokens, index: int, name_fit: float) -> bool:
-    """A long word is seldom near a vocabulary word by chance, least of all a frequent one."""
-    correction = find_correction(tokens, index)
-    if correction is None:
-        return False
-    length = len(tokens[index].text)
-    surplus_letter_count = min(max(length, 5), 9) - 2 - 3 * correction.edit_count
-    log_count = math.log(count_example_words()[correction.words[0]] + 1)
-    frequency_bonus = min(FIT_PER_LOG_COUNT * log_count - FIT_PER_LETTER, length / 2 - 1)
-    return correction.fit + FIT_PER_LETTER * surplus_letter_count + frequency_bonus > name_fit

@@ -1,5 +1,7 @@
 """Looks up children, staff, rooms and centres by any form of their names."""
 
+import re
+from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from enum import IntEnum, auto
@@ -26,8 +28,11 @@ from gumleaf.assistant.interpreter.text.phonetics import (
 from gumleaf.assistant.interpreter.tokens import Kind, Tokens, quote_tokens
 from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists, read_sections
 
+SILENT_E_PATTERN = re.compile(r"(?<=\w[aeiou][^aeiou ])e(?= )")
 SHORTLIST_SIMILARITY = 0.5
 SHORTLIST_LENGTH = 8
+SIMILAR_CACHE_SIZE = 1024
+SINGULAR_ENDINGS = {"s": "", "ies": "y", "hes": "h", "oes": "o", "xes": "x"}
 CLEAR_LEAD = 0.04
 """A name that scores within this of the best one is plausible too, so the card asks."""
 
@@ -73,7 +78,8 @@ def pronounce_span(span: Tokens, request_text: str) -> str:
     words = [
         token.text.replace("'", "") for token in split_tokens(quote_tokens(span, request_text))
     ]
-    return "".join(letters.get(word, word) for word in words)
+    spoken = " ".join(letters.get(word, word) for word in words)
+    return SILENT_E_PATTERN.sub("", spoken).replace(" ", "")
 
 
 @cache
@@ -120,7 +126,10 @@ def list_site_keys(name: str) -> Iterator[tuple[str, Form]]:
     key = "".join(distinctive)
     if not key.isdigit() and len(key) > 1:
         yield key, Form.FULL if len(distinctive) > 1 else Form.GIVEN
-        yield key.removesuffix("s") if key.endswith("s") else f"{key}s", Form.NICKNAME
+        for plural, singular in SINGULAR_ENDINGS.items():
+            if key.endswith(plural):
+                yield key.removesuffix(plural) + singular, Form.NICKNAME
+        yield f"{key}s", Form.NICKNAME
         yield from list_diminutives(key)
     yield from ((part, Form.PARTIAL) for part in distinctive if len(part) > 3)
 
@@ -131,6 +140,7 @@ class NameIndex:
         for name_key in name_keys:
             owners_by_key[name_key.key].append(name_key)
         self._matches = {key: self._choose_owners(owners) for key, owners in owners_by_key.items()}
+        self._sorted_keys = sorted(self._matches)
         self._fuzzy_keys = sorted(
             key
             for key, match in self._matches.items()
@@ -139,12 +149,18 @@ class NameIndex:
         self._phonetic_keys = [build_phonetic_key(key) for key in self._fuzzy_keys]
         given_names = (key for key, match in self._matches.items() if match.form is Form.GIVEN)
         self._given_name_sounds = set(map(build_phonetic_key, given_names))
+        # The same ordinary words are looked up in one request after another.
+        self._find_sound_scores = lru_cache(SIMILAR_CACHE_SIZE)(self._score_shortlist)
 
     @staticmethod
     def _choose_owners(owners: Sequence[NameKey]) -> NameMatch:
         best = min(owners, key=lambda owner: owner.form)
         ids = (owner.id for owner in owners if (owner.form, owner.kind) == (best.form, best.kind))
         return NameMatch(best.kind, best.form, tuple(dict.fromkeys(ids)))
+
+    def has_prefix(self, prefix: str) -> bool:
+        index = bisect_left(self._sorted_keys, prefix)
+        return index < len(self._sorted_keys) and self._sorted_keys[index].startswith(prefix)
 
     def find_exact(self, key: str) -> NameMatch | None:
         """A guessed short form yields to a name that sounds the same: "Marko" is Marco."""
@@ -167,13 +183,16 @@ class NameIndex:
             )
         ]
 
+    def _score_shortlist(self, key: str) -> dict[str, float]:
+        return {each: score_sound(key, each) for each in dict.fromkeys(self._shortlist_keys(key))}
+
     def find_similar(self, key: str, *, by_sound_only: bool = False) -> NameMatch | None:
         """Return the closest name, with the ids of every owner that is about as close."""
         matches = []
-        for candidate in dict.fromkeys(self._shortlist_keys(key)):
+        for candidate, sound_score in self._find_sound_scores(key).items():
             match = self._matches[candidate]
             spelling_score = 0.0 if by_sound_only else score_spelling(key, candidate)
-            score = max(score_sound(key, candidate), spelling_score)
+            score = max(sound_score, spelling_score)
             penalty = 0.0 if match.form <= Form.GIVEN else 1.5 * CLEAR_LEAD
             matches.append(match._replace(score=score - penalty))
         if not matches:

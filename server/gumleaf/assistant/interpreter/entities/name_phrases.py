@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.entities.name_index import pronounce_span, split_name
+from gumleaf.assistant.interpreter.entities.name_index import split_name
 from gumleaf.assistant.interpreter.entities.names import build_name_token
 from gumleaf.assistant.interpreter.phrases import load_matcher
 from gumleaf.assistant.interpreter.text.language_model import load_language_model
@@ -57,6 +57,7 @@ class NamePhraseMatcher:
         scores = [
             (score, -end, child_id)
             for end in range(index + 2 + is_usual_word, min(index + 4, len(tokens)) + 1)
+            if not (following.text == "and" and get_ids(tokens[end - 1]))
             for score, child_id in self._score_surnames(get_ids(child), tokens[index + 1 : end])
         ]
         score, negated_end, child_id = max(scores, default=(0.0, 0, ""))
@@ -64,18 +65,13 @@ class NamePhraseMatcher:
             return -negated_end, self._build_child(tokens[index:-negated_end], (child_id,))
         return self._match_other_surname(tokens, index)
 
-    def match_given_name(self, tokens: Tokens, index: int) -> SpanMatch | None:
-        """Join a misheard given name to the surname after it: "a meal kovac" for Emil Kovac."""
-        end = index + 1 + (get_token(tokens, index + 1).kind is Kind.WORD)
-        surname = get_token(tokens, end)
-        if tokens[index].kind is not Kind.WORD or surname.kind is not Kind.CHILD:
-            return None
-        spoken = pronounce_span(tokens[index:end], self.request_text)
-        for child in (each for each in self.context.children if each.id in get_ids(surname)):
-            given_name = "".join(split_name(child.first_name))
-            rival_score = score_sound(pronounce_span([surname], self.request_text), given_name)
-            if score_sound(spoken, given_name) >= MIN_SURNAME_SCORE > rival_score:
-                return end + 1, self._build_child(tokens[index : end + 1], (child.id,))
+    def match_inverted_name(self, tokens: Tokens, index: int) -> SpanMatch | None:
+        """Join a surname and the given name after it, as on a roll: "Rossi, Isabella"."""
+        end = index + 2 + (get_text(tokens, index + 1) == ",")
+        surname, given_name = tokens[index], get_token(tokens, end - 1)
+        shared_ids = tuple(each for each in get_ids(surname) if each in get_ids(given_name))
+        if len(shared_ids) == 1 and (1, *shared_ids) in self._score_surnames(shared_ids, [surname]):
+            return end, self._build_child(tokens[index:end], shared_ids)
         return None
 
     def _match_other_surname(self, tokens: Tokens, index: int) -> SpanMatch | None:
@@ -128,14 +124,16 @@ class NamePhraseMatcher:
         """Turn "the Thompson twins" and "both Mias" into one token for each child."""
         result: list[Token] = []
         for index, token in enumerate(tokens):
-            is_both = get_text(tokens, skip_words(tokens, index - 1, "article", step=-1)) in (
-                "both",
-                "two",
-            )
+            quantifier_index = skip_words(tokens, index - 1, "article", step=-1)
+            is_both = get_text(tokens, quantifier_index) in ("both", "two")
+            is_one_of = [get_text(tokens, quantifier_index + step) for step in (-1, 0)] == [
+                "one",
+                "of",
+            ]
             is_plural = is_word(get_token(tokens, index + 1), "sibling_group") or (
                 is_both and get_text(tokens, index + 1) == "'s"
             )
-            if token.kind is Kind.CHILD and is_plural and get_ids(token):
+            if token.kind is Kind.CHILD and is_plural and get_ids(token) and not is_one_of:
                 result.extend(self._build_child([token], (each,)) for each in get_ids(token))
             else:
                 result.append(token)

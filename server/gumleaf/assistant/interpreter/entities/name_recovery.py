@@ -4,17 +4,14 @@ from collections.abc import Iterator
 from itertools import pairwise
 
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.entities.name_fit import score_name_fit
+from gumleaf.assistant.interpreter.entities.name_fit import MIN_FIT, score_name_fit
 from gumleaf.assistant.interpreter.entities.name_index import (
     Form,
     build_name_index,
     pronounce_span,
 )
 from gumleaf.assistant.interpreter.entities.names import build_name_token
-from gumleaf.assistant.interpreter.text.language_model import (
-    count_example_words,
-    load_language_model,
-)
+from gumleaf.assistant.interpreter.text.language_model import load_language_model
 from gumleaf.assistant.interpreter.tokens import Kind, Reading, Tokens, list_word_spans
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
 
@@ -22,7 +19,6 @@ MIN_SCORE = 0.68
 FAMILIARITY_WEIGHT = 0.15
 SITE_BONUS = 0.08
 """There are so few rooms and centres that a chance resemblance is less likely."""
-MIN_FIT = -1.0
 
 
 def get_familiarity(tokens: Tokens, start: int, end: int) -> float:
@@ -34,7 +30,7 @@ def get_familiarity(tokens: Tokens, start: int, end: int) -> float:
         is_natural |= is_word(span[0], "function_word") or len(span[0].text) == 1
     else:
         is_natural = all(model.has_pair(left.text, right.text) for left, right in pairwise(span))
-    is_in_examples = all(count_example_words()[token.text] for token in span)
+    is_in_examples = all(model.get_frequency(token.text) for token in span)
     return 1.0 if is_natural else (is_in_examples + has_word(span, "never_in_name")) / 2
 
 

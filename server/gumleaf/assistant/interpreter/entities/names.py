@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass
+from itertools import takewhile
 
 from gumleaf.assistant.interpreter.calls import Reference
 from gumleaf.assistant.interpreter.entities.name_index import (
@@ -12,7 +13,6 @@ from gumleaf.assistant.interpreter.entities.name_index import (
 )
 from gumleaf.assistant.interpreter.phrases import load_matcher
 from gumleaf.assistant.interpreter.text.language_model import (
-    count_example_words,
     get_english_frequency,
     load_language_model,
 )
@@ -24,17 +24,18 @@ from gumleaf.assistant.interpreter.tokens import (
     Tokens,
     get_text,
     get_token,
-    has_kind,
     merge_tokens,
     quote_tokens,
 )
-from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
+from gumleaf.assistant.interpreter.vocabulary import is_word
 
 MAX_NAME_LENGTH = 5
+NAME_PART_KINDS = (Kind.WORD, Kind.NUMBER)
+MAX_ANSWER_LENGTH = 5
 COMMON_WORD_FREQUENCY = 5000
-MIN_EXAMPLE_COUNT = 3
+MIN_EXAMPLE_FREQUENCY = 3
 CAPITAL_BONUS = 4.0
-WORD_COUNT_WEIGHT = 0.4
+FREQUENCY_WEIGHT = 0.6
 FORM_BONUSES = {
     Form.GIVEN: 2.5,
     Form.NICKNAME: 0.0,
@@ -68,38 +69,47 @@ def is_in_noun_position(tokens: Tokens, index: int) -> bool:
     )
 
 
+def is_ordinary_word(tokens: Tokens, index: int) -> bool:
+    """Recognise "Evie drew a picture" and "bear with me", at a centre with a Drew and a Bear."""
+    phrase = load_matcher("concepts.yaml").match_longest(tokens, index)
+    if phrase and phrase.name == "aside" and phrase.end > index + 1:
+        return True
+    is_lower_case_word = (
+        not tokens[index].is_capitalised and get_english_frequency(tokens[index].text) > 0
+    )
+    has_object = is_word(get_token(tokens, index + 1), "own")
+    previous = get_token(tokens, index - 1)
+    has_subject = previous.kind is Kind.CHILD or is_word(previous, "subject_pronoun")
+    return is_lower_case_word and has_object and has_subject
+
+
 def is_used_as_name(tokens: Tokens, index: int, match: NameMatch) -> bool:
     """Tell the child in "will had 140 ml" from the verb in "will you sign May out"."""
     model = load_language_model()
-    word, following = tokens[index].text, get_token(tokens, index + 1)
+    word = tokens[index].text
     name_fit = model.score_fit(match.kind.placeholder, tokens, index, index + 1)
-    if match.form is Form.SHORTENED and is_in_noun_position(tokens, index):
+    is_weak = match.form is Form.SHORTENED or (match.kind, match.form) == (
+        Kind.CHILD,
+        Form.NICKNAME,
+    )
+    if (is_weak and is_in_noun_position(tokens, index)) or (
+        match.form is Form.GIVEN and is_ordinary_word(tokens, index)
+    ):
         return False
-    is_plain_word = get_english_frequency(word) > 0 and not tokens[index].is_capitalised
-    is_surname = (match.kind, match.form) == (Kind.CHILD, Form.PARTIAL)
-    preceding = tokens[: skip_words(tokens, index - 1, "child_list", step=-1) + 1]
-    if is_surname and is_plain_word and has_kind(preceding, Kind.CHILD):
-        return False  # "Kobe's turned up bright and early" is not about Joshua Bright.
     if word not in model.vocabulary and get_english_frequency(word) < COMMON_WORD_FREQUENCY:
         correction = find_correction(tokens, index) if match.form is not Form.GIVEN else None
         return correction is None or correction.fit < max(name_fit, 0) + 2
     if match.form is Form.SHORTENED and word in model.vocabulary:
         return False
-    cue = "surname_cue" if match.kind is Kind.CHILD else "generic_site_word"
-    if is_word(following, cue) and not model.has_pair(word, following.text):
-        return True
-    if match.kind is Kind.STAFF and following.kind is Kind.CHILD and word in model.vocabulary:
-        return False
-    if match.form is Form.GIVEN and count_example_words()[word] < MIN_EXAMPLE_COUNT:
+    if match.form is Form.GIVEN and model.get_frequency(word) < MIN_EXAMPLE_FREQUENCY:
         return match.kind in (Kind.ROOM, Kind.CENTRE) or not is_in_noun_position(tokens, index)
-    if len(tokens) < 6 and [t for t in tokens if not is_word(t, "function_word")] == [
-        tokens[index]
-    ]:
+    content_words = [token for token in tokens if not is_word(token, "function_word")]
+    if len(tokens) <= MAX_ANSWER_LENGTH and content_words == [tokens[index]]:
         return True
     name_fit += FORM_BONUSES[match.form]
     name_fit += CAPITAL_BONUS * is_capitalised_mid_sentence(tokens, index)
     word_fit = model.score_fit(word, tokens, index, index + 1)
-    return name_fit > word_fit + WORD_COUNT_WEIGHT * math.log(model.get_count(word) + 1)
+    return name_fit > word_fit + FREQUENCY_WEIGHT * math.log(2 * model.get_frequency(word) + 1)
 
 
 def ends_with_initial(tokens: Tokens, end: int) -> bool:
@@ -117,17 +127,22 @@ class ExactNameMatcher:
     request_text: str
 
     def _find_longest(self, tokens: Tokens, index: int) -> tuple[int, NameMatch] | None:
-        for end in range(min(index + MAX_NAME_LENGTH, len(tokens)), index, -1):
-            span = tokens[index:end]
-            if any(token.kind not in (Kind.WORD, Kind.NUMBER) for token in span):
-                continue
-            match = self.name_index.find_exact("".join(list_key_parts(span)))
+        if not self.name_index.has_prefix(tokens[index].text.replace("'", "")):
+            return None
+        span = list(
+            takewhile(
+                lambda token: token.kind in NAME_PART_KINDS, tokens[index : index + MAX_NAME_LENGTH]
+            )
+        )
+        parts = list_key_parts(span)
+        for end in range(index + len(parts), index, -1):
+            match = self.name_index.find_exact("".join(parts[: end - index]))
             if match and self._is_valid_span(tokens, index, end, match):
                 return end, match
         return None
 
     def _is_valid_span(self, tokens: Tokens, index: int, end: int, match: NameMatch) -> bool:
-        if tokens[end - 1].text == "'s":
+        if "'s" in (tokens[index].text, tokens[end - 1].text):
             return match.kind is Kind.ROOM and match.form <= Form.GIVEN
         if match.form is Form.INITIALLED:
             return end - index > 1 and ends_with_initial(tokens, end)
@@ -135,6 +150,14 @@ class ExactNameMatcher:
             return True
         is_phrase = load_language_model().has_pair(tokens[index].text, tokens[index + 1].text)
         return match.form is not Form.SHORTENED and not is_phrase
+
+    def _is_command(self, tokens: Tokens, index: int) -> bool:
+        """Recognise the verb in "Mark Drew as arrived", where Mark is a child too."""
+        following = get_token(tokens, index + 1)
+        match = self.name_index.find_exact(following.text)
+        precedes_name = following.kind is Kind.CHILD or bool(match and match.form is Form.GIVEN)
+        starts_clause = is_word(get_token(tokens, index - 1), "opener")
+        return is_word(tokens[index], "command") and starts_clause and precedes_name
 
     def match_certain_name(self, tokens: Tokens, index: int) -> SpanMatch | None:
         """Match a name that cannot be an ordinary word, before any word is rewritten."""
@@ -160,7 +183,11 @@ class ExactNameMatcher:
         is_single_word = end - index == 1 and match.form is not Form.FULL
         # The "will" that "won't" expands to is never a child.
         is_expansion = sum(token.start == tokens[index].start for token in tokens) > 1
-        if is_single_word and (is_expansion or not is_used_as_name(tokens, index, match)):
+        if is_single_word and (
+            is_expansion
+            or self._is_command(tokens, index)
+            or not is_used_as_name(tokens, index, match)
+        ):
             return None
         return end, build_name_token(tokens[index:end], match.kind, match.ids, self.request_text)
 

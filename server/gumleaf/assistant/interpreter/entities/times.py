@@ -11,7 +11,6 @@ from gumleaf.assistant.interpreter.tokens import (
     Tokens,
     get_text,
     get_token,
-    has_kind,
     merge_tokens,
 )
 from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
@@ -19,6 +18,7 @@ from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_wor
 OPENING_TIME = dt.time(6)
 CLOSING_TIME = dt.time(19)
 FRACTION_MINUTES = {"quarter": 15, "half": 30}
+MIN_NUMERIC_TIME = 600
 SPOKEN_OFFSETS = (5, 10, 20, 25)
 
 
@@ -32,7 +32,10 @@ def match_relative_time(tokens: Tokens, index: int, now: dt.datetime) -> SpanMat
     if duration.kind is not Kind.DURATION or duration.number is None:
         return None
     last_index = skip_words(tokens, index + 1, "approximation_suffix")
-    if not is_word(get_token(tokens, last_index), "ago"):
+    has_other_origin = get_text(tokens, last_index + 1) in ("that", "than", "him", "her", "noon")
+    if not is_word(get_token(tokens, last_index), "ago") or (
+        has_other_origin and get_text(tokens, last_index) != "ago"
+    ):
         return None
     instant = now.astimezone(dt.UTC) - dt.timedelta(minutes=duration.number)
     local = instant.astimezone(now.tzinfo)
@@ -65,7 +68,7 @@ def is_range_start(tokens: Tokens, index: int) -> bool:
     is_one_end = is_word(preceding, "range_link") or is_word(
         get_token(tokens, index + 3), "range_link"
     )
-    if preceding.text == "at" or is_one_end or token.number == 5:
+    if is_word(preceding, "instant_preposition") or is_one_end or token.number == 5:
         return False
     return has_word(tokens[max(index - 4, 0) : index], "range_cue")
 
@@ -90,14 +93,26 @@ def read_offset_time(tokens: Tokens, index: int) -> tuple[int, Clock] | None:
     return end, Clock((clock.hour - 1) % 24 or 12, 60 - max(int(minutes), 1), clock.is_exact)
 
 
+def is_written_as_time(number: float, length: int) -> bool:
+    """Recognise "9.45", "0945" and "nine forty five", but not "750" or "eight hundred"."""
+    may_be_volume = number in range(0, 1000, 50) and length != 4
+    return number % 1 > 0 or (number >= MIN_NUMERIC_TIME and not may_be_volume)
+
+
 def has_time_context(tokens: Tokens, index: int) -> bool:
     """Tell whether the words around a bare number make it a time."""
     token, following = tokens[index], get_token(tokens, index + 1)
     preceding = get_preceding_word(tokens, index)
     is_volume = (token.number or 0) > 12 and is_word(get_token(tokens, index - 1), "own")
+    is_bottle_change = preceding.text in ("from", "to") and any(
+        each.text == "bottle" for each in tokens[:index]
+    )
+    is_volume |= is_bottle_change and (token.number or 0) > 24
     if is_volume or is_word(following, "counted_noun"):
         return False
     if token.number is None or is_word(preceding, "time_preposition"):
+        return True
+    if is_written_as_time(token.number, token.end - token.start):
         return True
     other_end = get_token(tokens, skip_words(tokens, index + 2, "approximation"))
     if is_word(following, "range_link") and (other_end.clock or other_end.text in FRACTION_MINUTES):
@@ -129,15 +144,18 @@ def match_time(tokens: Tokens, index: int) -> SpanMatch | None:
 
 
 def match_hourless_time(tokens: Tokens, index: int, now: dt.datetime) -> SpanMatch | None:
-    """Match "at ten past" and "at quarter to", which mean the latest such time."""
+    """Match "at ten past" as the latest such time, and "3 till ten past" as 3:10."""
     token, direction = tokens[index], get_text(tokens, index + 1)
     minutes = FRACTION_MINUTES.get(token.text) or token.number or (token.clock and token.clock.hour)
     is_last = get_token(tokens, index + 2).kind is Kind.PUNCTUATION
     if not minutes or minutes > 30 or not (direction == "past" or (direction == "to" and is_last)):
         return None
     minute = int(minutes if direction == "past" else 60 - minutes)
-    hour = (now.hour - (minute > now.minute)) % 24
-    return index + 2, build_time(tokens[index : index + 2], Clock(hour, minute, is_exact=True))
+    clock = Clock((now.hour - (minute > now.minute)) % 24, minute, is_exact=True)
+    start = get_token(tokens, index - 2).clock
+    if start and is_word(get_token(tokens, index - 1), "range_link"):
+        clock = Clock((start.hour + (minute <= start.minute)) % 24, minute, start.is_exact)
+    return index + 2, build_time(tokens[index : index + 2], clock)
 
 
 def resolve_clock(clock: Clock, *, latest: dt.time, is_arrival: bool = False) -> dt.time:
@@ -149,14 +167,3 @@ def resolve_clock(clock: Clock, *, latest: dt.time, is_arrival: bool = False) ->
     if morning < OPENING_TIME:
         return evening
     return morning if is_arrival or evening > min(CLOSING_TIME, latest) else evening
-
-
-def mark_upcoming_times(tokens: Tokens, now: dt.time) -> list[Token]:
-    if has_kind(tokens, Kind.DATE):
-        return list(tokens)
-    return [
-        token._replace(is_upcoming=resolve_clock(token.clock, latest=now) > now)
-        if token.kind is Kind.TIME and token.clock
-        else token
-        for token in tokens
-    ]

@@ -17,6 +17,7 @@ TOKEN_PATTERN = re.compile(
     re.VERBOSE | re.IGNORECASE,
 )
 LETTER_FOR_ZERO_PATTERN = re.compile(r"(?<=[0-9])o(?=(?:mls?)?\b)", re.IGNORECASE)
+LIST_MARKER_PATTERN = re.compile(r"(?<!\S)([1-9])[.)](?=\s)")
 TYPOGRAPHY = str.maketrans("’‘`–—…|", "'''--.,")
 PUNCTUATION = {"!": ".", "\n": ".", ";": ".", "(": ",", ")": ","}
 
@@ -41,8 +42,21 @@ def build_token(match: re.Match[str]) -> Token:
     return Token(word, *match.span(), is_capitalised=text[0].isupper() and not text.isupper())
 
 
+def replace_list_markers(text: str) -> str:
+    """Turn the markers of "1. Zoe wet 2. Kai dry" into full stops, keeping every offset."""
+    markers: list[re.Match[str]] = []
+    for match in LIST_MARKER_PATTERN.finditer(text):
+        starts_sentence = text[: match.start()].rstrip(" ")[-1:] in ".:\n"
+        if int(match[1]) == len(markers) + 1 and (markers or starts_sentence):
+            markers.append(match)
+    for match in markers if len(markers) > 1 else ():
+        separator = "  " if match is markers[0] else ". "
+        text = text[: match.start()] + separator + text[match.end() :]
+    return text
+
+
 def split_tokens(text: str) -> list[Token]:
-    plain_text = LETTER_FOR_ZERO_PATTERN.sub("0", text.translate(TYPOGRAPHY))
+    plain_text = LETTER_FOR_ZERO_PATTERN.sub("0", replace_list_markers(text.translate(TYPOGRAPHY)))
     return [build_token(match) for match in TOKEN_PATTERN.finditer(plain_text)]
 
 

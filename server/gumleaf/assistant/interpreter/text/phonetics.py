@@ -38,14 +38,19 @@ def reduce_to_sound_classes(key: str) -> str:
     return collapse_repeats(key.translate(SOUND_CLASSES))
 
 
-def score_sound(first: str, second: str) -> float:
-    """Return a similarity from 0 to 1 in which a confusable sound costs half an edit."""
-    first_key, second_key = build_phonetic_key(first), build_phonetic_key(second)
+def score_keys(first_key: str, second_key: str) -> float:
     key_score = OSA.normalized_similarity(first_key, second_key)
     class_score = OSA.normalized_similarity(
         reduce_to_sound_classes(first_key), reduce_to_sound_classes(second_key)
     )
     return SAME_SOUND_SCORE * (key_score + class_score) / 2
+
+
+def score_sound(first: str, second: str) -> float:
+    """Return a similarity from 0 to 1 in which a confusable sound costs half an edit."""
+    # "Ch" is soft in Charlie and hard in Chiara.
+    readings = {(first, second), (first.replace("ch", "k"), second.replace("ch", "k"))}
+    return max(score_keys(*map(build_phonetic_key, reading)) for reading in readings)
 
 
 def score_spelling(first: str, second: str) -> float:

@@ -10,7 +10,6 @@ from rapidfuzz.distance import OSA
 
 from gumleaf.assistant.interpreter.phrases import load_matcher
 from gumleaf.assistant.interpreter.text.language_model import (
-    count_example_words,
     get_english_frequency,
     load_language_model,
 )
@@ -22,14 +21,13 @@ from gumleaf.assistant.interpreter.tokens import (
     replace_spans,
 )
 
-MIN_KEYWORD_COUNT = 5
 MIN_LENGTH_FOR_RARE_WORD = 4
 MIN_LENGTH_FOR_TWO_EDITS = 6
 EDIT_PENALTY = 4.0
 SAME_LETTERS_BONUS = 1.5
 FIRST_LETTER_BONUS = 1.0
 FREQUENCY_WEIGHT = 0.6
-MIN_FIT_TO_REPLACE_ENGLISH = 2.0
+ENGLISH_FIT_MARGIN = 0.55
 
 
 class Correction(NamedTuple):
@@ -44,14 +42,15 @@ def list_spellings() -> list[str]:
     """Return what a typo may be corrected to. "Fri" and "Dec" are too close to other words."""
     abbreviations = {word for word in load_matcher("calendar.yaml").list_words() if len(word) < 5}
     replaced_words = {w for w in load_matcher("replacements.yaml").list_words() if len(w) > 4}
-    rare_abbreviations = abbreviations - count_example_words().keys()
-    words = (load_language_model().vocabulary | replaced_words) - rare_abbreviations
+    model = load_language_model()
+    rare_abbreviations = {word for word in abbreviations if not model.get_frequency(word)}
+    words = (model.vocabulary | replaced_words) - rare_abbreviations
     return sorted(filter(str.isalpha, words))
 
 
 def is_plausible_double_typo(word: str, candidate: str) -> bool:
     """Unlisted slang is often two edits from some word: "yoinked" is not "zonked"."""
-    is_familiar = len(candidate) >= 8 or count_example_words()[candidate] > 1
+    is_familiar = len(candidate) >= 8 or load_language_model().get_frequency(candidate) > 1
     return is_familiar and word[0] == candidate[0] and len(set(word) - set(candidate)) <= 1
 
 
@@ -66,12 +65,12 @@ def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
         if edit_count > 1 and not is_plausible_double_typo(word, candidate):
             continue
         is_doubtful = len(word) < MIN_LENGTH_FOR_RARE_WORD or word[0] != candidate[0]
-        if is_doubtful and not count_example_words()[candidate]:
+        if is_doubtful and not model.get_frequency(candidate):
             continue
         fit = model.score_fit(candidate, tokens, index, index + 1)
         score = (
             fit
-            + FREQUENCY_WEIGHT * math.log(count_example_words()[candidate] + 3)
+            + FREQUENCY_WEIGHT * math.log(model.get_frequency(candidate) + 3)
             + SAME_LETTERS_BONUS * (set(word) <= set(candidate))
             + FIRST_LETTER_BONUS * (word[0] == candidate[0])
             - EDIT_PENALTY * edit_count
@@ -95,8 +94,8 @@ def find_correction(tokens: Tokens, index: int) -> Correction | None:
     is_one_edit = best is not None and best.edit_count == 1
     if frequency := get_english_frequency(word):
         # The more common the word is in English, the likelier it is to have been meant.
-        min_fit = max(math.log10(frequency) - 1, MIN_FIT_TO_REPLACE_ENGLISH)
-        is_keyword = best is not None and count_example_words()[best.words[0]] >= MIN_KEYWORD_COUNT
+        min_fit = math.log10(frequency) + ENGLISH_FIT_MARGIN
+        is_keyword = best is not None and best.words[0] in load_language_model().keywords
         return best if best and is_one_edit and is_keyword and best.fit >= min_fit else None
     return best if is_one_edit else find_missing_space(word) or best
 
@@ -116,7 +115,7 @@ def match_split_word(tokens: Tokens, index: int) -> SpanMatch | None:
         words = [token.text for token in tokens[index:end] if token.kind is Kind.WORD]
         word = "".join(words)
         is_split = len(words) == end - index and not all(starmap(model.has_pair, pairwise(words)))
-        if is_split and len(word) >= MIN_LENGTH_FOR_TWO_EDITS and count_example_words()[word]:
+        if is_split and len(word) >= MIN_LENGTH_FOR_TWO_EDITS and model.get_frequency(word):
             return end, Token(word, tokens[index].start, tokens[end - 1].end)
     return None
 

@@ -50,7 +50,7 @@ class Command(BaseCommand):
 
     def print_benchmark(self, cases: Sequence[Case], context: RequestContext) -> None:
         benchmark = run_benchmark(cases, context)
-        self.stdout.write(f"Fit: {benchmark.fit_seconds:.2f} s")
+        self.stdout.write(f"Start-up: {benchmark.load_seconds:.2f} s")
         self.stdout.write(
             f"{len(cases)} requests with {CHILD_COUNT} children: "
             f"median {benchmark.median_ms:.1f} ms, p95 {benchmark.p95_ms:.1f} ms, "

@@ -1,0 +1,96 @@
+"""Cuts a request into labelled clauses."""
+
+import numpy as np
+
+from gumleaf.assistant.interpreter.classification.classifier import rank_labels
+from gumleaf.assistant.interpreter.classification.labels import ACTS_BY_LABEL, FOLLOW_UP, LABELS
+from gumleaf.assistant.interpreter.classification.roles import apply_roles
+from gumleaf.assistant.interpreter.clauses.boundaries import (
+    extract_boundary_features,
+    score_boundary,
+)
+from gumleaf.assistant.interpreter.clauses.candidates import Candidate, build_candidates, list_spans
+from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.clauses.lattice import (
+    compute_token_probabilities,
+    find_best_path,
+)
+from gumleaf.assistant.interpreter.clauses.tool_relations import (
+    describe_same_event,
+    find_period_tools,
+)
+from gumleaf.assistant.interpreter.linear_model import Array, load_models
+from gumleaf.assistant.interpreter.tokens import Tokens, has_concept
+from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, Tool
+
+MIN_BOUNDARY_LOG_ODDS = -3.0
+FOLLOW_UP_BIAS = 1.5
+"""The log-odds by which an earlier request favours a follow-up, and the lack of one opposes it."""
+CORRECTION_BIAS = 2.5
+
+
+def score_candidate(candidate: Candidate, *, has_history: bool) -> Array:
+    scores = load_models()["labels"].score_labels(candidate.label_features)
+    if candidate.start == 0:
+        is_correction = (
+            has_concept(candidate.tokens[:1], "correction") and len(candidate.tokens) > 1
+        )
+        bias = CORRECTION_BIAS if is_correction else FOLLOW_UP_BIAS
+        scores[LABELS.index(FOLLOW_UP)] += bias if has_history else -FOLLOW_UP_BIAS
+    return scores + load_models()["spans"].score_labels(candidate.span_features)
+
+
+def list_equivalent_labels(label: str, latest_tool: Tool | None) -> list[str]:
+    """Return the labels that would lead to the same tool as `label`, or likewise to none."""
+    if latest_tool and label == FOLLOW_UP:
+        related_tools = {tool for tool in Tool if describe_same_event(tool, latest_tool)}
+        return [FOLLOW_UP, *related_tools.union(find_period_tools(latest_tool) or ())]
+    if label == latest_tool or label in CHILD_RECORD_TOOLS:
+        return [label, FOLLOW_UP]
+    return list(ACTS_BY_LABEL) if label in ACTS_BY_LABEL else [label]
+
+
+def splits_exclusion(tokens: Tokens, index: int) -> bool:
+    """The "out" of "leave Leo out" belongs to its phrase."""
+    return tokens[index].continues_phrase and tokens[index - 1].is_excluded
+
+
+def split_clauses(tokens: Tokens, latest_tool: Tool | None = None) -> list[Clause]:
+    """`latest_tool` is the last tool of the previous request, if there is one."""
+    if not tokens:
+        return []
+    boundaries = {
+        index: features
+        for index, features in extract_boundary_features(tokens).items()
+        if score_boundary(features, load_models()["boundaries"]) >= MIN_BOUNDARY_LOG_ODDS
+        and not splits_exclusion(tokens, index)
+    }
+    spans = list_spans([0, *boundaries, len(tokens)])
+    candidates = build_candidates(tokens, spans, boundaries)
+    scores = np.array([score_candidate(each, has_history=bool(latest_tool)) for each in candidates])
+    token_probabilities = compute_token_probabilities(spans, scores)
+    clauses = []
+    for row in find_best_path(spans, scores):
+        (start, end), label = spans[row], LABELS[scores[row].argmax()]
+        columns = [LABELS.index(each) for each in list_equivalent_labels(label, latest_tool)]
+        label_probability = float(token_probabilities[start:end, columns].sum(axis=1).max())
+        clause_tokens, role_probability = apply_roles(candidates[row].tokens, label)
+        clauses.append(Clause(clause_tokens, label, label_probability * role_probability))
+        latest_tool = clauses[-1].tool or latest_tool
+    return clauses
+
+
+def relabel_follow_up(clause: Clause) -> Clause:
+    """Read a follow-up that fits no earlier tool as a request of its own."""
+    if clause.label != FOLLOW_UP or has_concept(clause.tokens, "same", "except", "meant"):
+        return clause
+    tokens = [
+        token._replace(kind=token.ignored_kind or token.kind, ignored_kind=None)
+        for token in clause.tokens
+    ]
+    scores, labels = zip(
+        *(each for each in rank_labels(tokens) if each.label != FOLLOW_UP), strict=True
+    )
+    label_probability = float(np.exp(scores[0] - np.logaddexp.reduce(scores)))
+    tokens, role_probability = apply_roles(tokens, labels[0])
+    return Clause(tokens, labels[0], label_probability * role_probability)

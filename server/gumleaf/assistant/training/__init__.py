@@ -1,0 +1,1 @@
+"""Fits the interpreter's models from its data files. The server only loads the result."""
