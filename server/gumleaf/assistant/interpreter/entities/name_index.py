@@ -8,9 +8,6 @@ from enum import IntEnum, auto
 from functools import cache, lru_cache
 from typing import NamedTuple
 
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
-
 from gumleaf.assistant.interpreter.context import (
     CentreEntry,
     ChildEntry,
@@ -18,10 +15,12 @@ from gumleaf.assistant.interpreter.context import (
     RoomEntry,
     StaffEntry,
 )
+from gumleaf.assistant.interpreter.text.fuzzy_search import FuzzySearch
 from gumleaf.assistant.interpreter.text.normalization import split_tokens
 from gumleaf.assistant.interpreter.text.numbers import load_number_words
 from gumleaf.assistant.interpreter.text.phonetics import (
     build_phonetic_key,
+    list_pronunciations,
     score_sound,
     score_spelling,
 )
@@ -29,9 +28,8 @@ from gumleaf.assistant.interpreter.tokens import Kind, Tokens, quote_tokens
 from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists, read_sections
 
 SILENT_E_PATTERN = re.compile(r"(?<=\w[aeiou][^aeiou ])e(?= )")
-SHORTLIST_SIMILARITY = 0.5
-SHORTLIST_LENGTH = 8
-SIMILAR_CACHE_SIZE = 1024
+LETTERS_PER_EDIT = 3
+SOUNDS_PER_EDIT = 4
 SINGULAR_ENDINGS = {"s": "", "ies": "y", "hes": "h", "oes": "o", "xes": "x"}
 CLEAR_LEAD = 0.04
 """A name that scores within this of the best one is plausible too, so the card asks."""
@@ -141,16 +139,19 @@ class NameIndex:
             owners_by_key[name_key.key].append(name_key)
         self._matches = {key: self._choose_owners(owners) for key, owners in owners_by_key.items()}
         self._sorted_keys = sorted(self._matches)
-        self._fuzzy_keys = sorted(
+        fuzzy_keys = [
             key
             for key, match in self._matches.items()
             if match.form not in (Form.INITIALLED, Form.SHORTENED) and len(key) > 1
-        )
-        self._phonetic_keys = [build_phonetic_key(key) for key in self._fuzzy_keys]
+        ]
+        self._keys_by_sound: dict[str, list[str]] = defaultdict(list)
+        for key in sorted(fuzzy_keys):
+            for pronunciation in list_pronunciations(key):
+                self._keys_by_sound[pronunciation.sound_classes].append(key)
+        self._sounds = FuzzySearch(self._keys_by_sound)
+        self._spellings = FuzzySearch(fuzzy_keys)
         given_names = (key for key, match in self._matches.items() if match.form is Form.GIVEN)
         self._given_name_sounds = set(map(build_phonetic_key, given_names))
-        # The same ordinary words are looked up in one request after another.
-        self._find_sound_scores = lru_cache(SIMILAR_CACHE_SIZE)(self._score_shortlist)
 
     @staticmethod
     def _choose_owners(owners: Sequence[NameKey]) -> NameMatch:
@@ -169,32 +170,28 @@ class NameIndex:
             return None if build_phonetic_key(key) in self._given_name_sounds else match
         return match
 
-    def _shortlist_keys(self, key: str) -> list[str]:
-        searches = ((key, self._fuzzy_keys), (build_phonetic_key(key), self._phonetic_keys))
-        return [
-            self._fuzzy_keys[index]
-            for query, choices in searches
-            for _, _, index in process.extract(
-                query,
-                choices,
-                scorer=OSA.normalized_similarity,
-                score_cutoff=SHORTLIST_SIMILARITY,
-                limit=SHORTLIST_LENGTH,
-            )
-        ]
+    def _score_by_sound(self, key: str) -> dict[str, float]:
+        return {
+            candidate: score_sound(key, candidate)
+            for _, query in list_pronunciations(key)
+            for sound, _ in self._sounds.list_similar(query, (len(query) + 1) // SOUNDS_PER_EDIT)
+            for candidate in self._keys_by_sound[sound]
+        }
 
-    def _score_shortlist(self, key: str) -> dict[str, float]:
-        return {each: score_sound(key, each) for each in dict.fromkeys(self._shortlist_keys(key))}
+    def _score_by_spelling(self, key: str) -> dict[str, float]:
+        return {
+            candidate: max(score_spelling(key, candidate), score_sound(key, candidate))
+            for candidate, _ in self._spellings.list_similar(key, len(key) // LETTERS_PER_EDIT)
+        }
 
     def find_similar(self, key: str, *, by_sound_only: bool = False) -> NameMatch | None:
         """Return the closest name, with the ids of every owner that is about as close."""
+        scores = self._score_by_sound(key) | ({} if by_sound_only else self._score_by_spelling(key))
         matches = []
-        for candidate, sound_score in self._find_sound_scores(key).items():
-            match = self._matches[candidate]
-            spelling_score = 0.0 if by_sound_only else score_spelling(key, candidate)
-            score = max(sound_score, spelling_score)
-            penalty = 0.0 if match.form <= Form.GIVEN else 1.5 * CLEAR_LEAD
-            matches.append(match._replace(score=score - penalty))
+        for candidate, score in scores.items():
+            kind, form, owner_ids, _ = self._matches[candidate]
+            penalty = 0.0 if form <= Form.GIVEN else 1.5 * CLEAR_LEAD
+            matches.append(NameMatch(kind, form, owner_ids, score - penalty))
         if not matches:
             return None
         best = max(matches, key=lambda match: match.score)

@@ -2,7 +2,8 @@
 
 import re
 from functools import cache, lru_cache
-from itertools import groupby
+from itertools import product
+from typing import NamedTuple
 
 from rapidfuzz.distance import OSA
 
@@ -10,6 +11,7 @@ from gumleaf.assistant.interpreter.vocabulary import load_lists
 
 # Australian English drops r, and h, w and y only colour the vowel, unless a vowel follows.
 SILENT_LETTER_PATTERN = re.compile(r"(?<=[aeiou])r(?![aeiou])|(?<=.)h|(?<=[aeiou])w")
+REPEATED_LETTER_PATTERN = re.compile(r"(.)(?=\1)")
 SOUND_CLASSES = str.maketrans("eioubdgvjm", "aaaaptkfcn")
 SAME_SOUND_SCORE = 0.95
 
@@ -23,10 +25,9 @@ def load_spelling_rules() -> tuple[re.Pattern[str], dict[str, str]]:
 
 
 def collapse_repeats(text: str) -> str:
-    return "".join(letter for letter, _ in groupby(text))
+    return REPEATED_LETTER_PATTERN.sub("", text)
 
 
-@lru_cache(maxsize=16384)
 def build_phonetic_key(name: str) -> str:
     """Respell `name` by sound. Unlike Metaphone it keeps vowels, which short names differ by."""
     pattern, sounds = load_spelling_rules()
@@ -34,23 +35,26 @@ def build_phonetic_key(name: str) -> str:
     return collapse_repeats(SILENT_LETTER_PATTERN.sub("", collapse_repeats(respelt)))
 
 
-def reduce_to_sound_classes(key: str) -> str:
-    return collapse_repeats(key.translate(SOUND_CLASSES))
+class Pronunciation(NamedTuple):
+    key: str
+    sound_classes: str
+    """The key with each group of confusable sounds reduced to one letter."""
 
 
-def score_keys(first_key: str, second_key: str) -> float:
-    key_score = OSA.normalized_similarity(first_key, second_key)
-    class_score = OSA.normalized_similarity(
-        reduce_to_sound_classes(first_key), reduce_to_sound_classes(second_key)
-    )
-    return SAME_SOUND_SCORE * (key_score + class_score) / 2
+@lru_cache(maxsize=16384)
+def list_pronunciations(name: str) -> tuple[Pronunciation, ...]:
+    """Return two for a name with "ch", which is soft in Charlie and hard in Chiara."""
+    keys = map(build_phonetic_key, dict.fromkeys((name, name.replace("ch", "k"))))
+    return tuple(Pronunciation(key, collapse_repeats(key.translate(SOUND_CLASSES))) for key in keys)
 
 
 def score_sound(first: str, second: str) -> float:
     """Return a similarity from 0 to 1 in which a confusable sound costs half an edit."""
-    # "Ch" is soft in Charlie and hard in Chiara.
-    readings = {(first, second), (first.replace("ch", "k"), second.replace("ch", "k"))}
-    return max(score_keys(*map(build_phonetic_key, reading)) for reading in readings)
+    return SAME_SOUND_SCORE * max(
+        OSA.normalized_similarity(left.key, right.key) / 2
+        + OSA.normalized_similarity(left.sound_classes, right.sound_classes) / 2
+        for left, right in product(list_pronunciations(first), list_pronunciations(second))
+    )
 
 
 def score_spelling(first: str, second: str) -> float:

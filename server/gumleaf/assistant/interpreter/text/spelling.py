@@ -5,10 +5,8 @@ from functools import cache
 from itertools import pairwise, starmap
 from typing import NamedTuple
 
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
-
 from gumleaf.assistant.interpreter.phrases import load_matcher
+from gumleaf.assistant.interpreter.text.fuzzy_search import FuzzySearch
 from gumleaf.assistant.interpreter.text.language_model import (
     get_english_frequency,
     load_language_model,
@@ -38,14 +36,14 @@ class Correction(NamedTuple):
 
 
 @cache
-def list_spellings() -> list[str]:
+def load_spellings() -> FuzzySearch:
     """Return what a typo may be corrected to. "Fri" and "Dec" are too close to other words."""
     abbreviations = {word for word in load_matcher("calendar.yaml").list_words() if len(word) < 5}
     replaced_words = {w for w in load_matcher("replacements.yaml").list_words() if len(w) > 4}
     model = load_language_model()
     rare_abbreviations = {word for word in abbreviations if not model.get_frequency(word)}
     words = (model.vocabulary | replaced_words) - rare_abbreviations
-    return sorted(filter(str.isalpha, words))
+    return FuzzySearch(filter(str.isalpha, words))
 
 
 def is_plausible_double_typo(word: str, candidate: str) -> bool:
@@ -59,9 +57,7 @@ def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
     word = tokens[index].text
     max_edits = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
     corrections = []
-    for candidate, edit_count, _ in process.extract(
-        word, list_spellings(), scorer=OSA.distance, score_cutoff=max_edits, limit=None
-    ):
+    for candidate, edit_count in load_spellings().list_similar(word, max_edits):
         if edit_count > 1 and not is_plausible_double_typo(word, candidate):
             continue
         is_doubtful = len(word) < MIN_LENGTH_FOR_RARE_WORD or word[0] != candidate[0]
@@ -75,7 +71,7 @@ def list_corrections(tokens: Tokens, index: int) -> list[Correction]:
             + FIRST_LETTER_BONUS * (word[0] == candidate[0])
             - EDIT_PENALTY * edit_count
         )
-        corrections.append(Correction(score, (candidate,), int(edit_count), fit))
+        corrections.append(Correction(score, (candidate,), edit_count, fit))
     return corrections
 
 
