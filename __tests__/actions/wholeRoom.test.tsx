@@ -89,3 +89,17 @@ test('ticking one of 30 children re-renders one row', async () => {
 
   expect(mockOnRowRender.mock.calls.map(([id]) => id)).toEqual(['Child 7']);
 });
+
+test('an absence over several days lists each day without a time', async () => {
+  const items = ['2027-02-10', '2027-02-11'].map((date) =>
+    buildItem(
+      'Ava',
+      { tool: 'mark_child_absent' },
+      { id: date, occurredAt: `${date}T10:00:00+11:00` },
+    ),
+  );
+
+  await renderCard(buildRecordsAction(items));
+
+  expect(screen.getByText('Thursday 11 February')).toBeOnTheScreen();
+});

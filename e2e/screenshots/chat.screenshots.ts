@@ -39,6 +39,8 @@ test('chat: answers', async ({ page, app, captureScreen }) => {
     help: 'How do I mark a child absent?',
     balance: 'Who owes money?',
     emergency: 'Fire drill',
+    remark: "Noah's asleep, he was up all night",
+    'absence-days': 'Ava will be away tomorrow and the day after tomorrow',
     'not-understood': 'Noah did the thing with the stuff',
   };
 

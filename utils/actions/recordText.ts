@@ -2,9 +2,11 @@ import i18n from '@/i18n';
 import { getServerTime } from '@/utils/api/serverClock';
 import {
   formatClockTime,
+  formatLongDate,
   formatNameList,
   formatRecentTime,
   getFirstName,
+  getLocalDate,
   joinDetails,
 } from '@/utils/format';
 
@@ -29,6 +31,9 @@ export function formatItemTime(
   { occurredAt, arguments: args }: RecordItem,
   timezone: string,
 ): string {
+  if (occurredAt && args.tool === 'mark_child_absent') {
+    return formatLongDate(getLocalDate(occurredAt, timezone));
+  }
   if (occurredAt) return formatRecentTime(occurredAt, timezone, getServerTime());
   // occurredAt is null for a local time that daylight saving skips.
   return args.time ? formatClockTime(args.time) : i18n.t('actions.choose');

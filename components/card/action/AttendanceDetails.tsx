@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/ui/Callout';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { needsArrivalTime } from '@/utils/actions/recordGroups';
+import { formatItemTime } from '@/utils/actions/recordText';
 import type { Schema } from '@/utils/api/types';
-import { formatClockTime, formatLongDate, getLocalDate } from '@/utils/format';
+import { formatClockTime } from '@/utils/format';
 
 import { CandidateList } from './CandidateList';
 import { EditableRow } from './EditableRow';
@@ -37,10 +38,7 @@ export function AttendanceDetails({ args, ...props }: AttendanceDetailsProps) {
         />
       ) : null}
       {tool === 'mark_child_absent' && item.occurredAt ? (
-        <DetailRow
-          label={t('actions.fields.day')}
-          value={formatLongDate(getLocalDate(item.occurredAt, editor.timezone))}
-        />
+        <DetailRow label={t('actions.fields.day')} value={formatItemTime(item, editor.timezone)} />
       ) : (
         <TimeRow {...props} />
       )}
