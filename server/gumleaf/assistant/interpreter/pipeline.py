@@ -11,8 +11,11 @@ from gumleaf.assistant.interpreter.arguments.follow_ups import (
     inherit_earlier_target,
     resolve_follow_ups,
 )
+from gumleaf.assistant.interpreter.arguments.history import select_corrected_history
 from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls, link_clauses
+from gumleaf.assistant.interpreter.arguments.occasions import share_occasions
 from gumleaf.assistant.interpreter.arguments.reconciliation import reconcile_calls
+from gumleaf.assistant.interpreter.arguments.repetitions import merge_repetitions
 from gumleaf.assistant.interpreter.calls import (
     HistoryEntry,
     Interpretation,
@@ -22,7 +25,8 @@ from gumleaf.assistant.interpreter.calls import (
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.drafts import extend_drafts
 from gumleaf.assistant.interpreter.clauses.ellipsis import resolve_ellipses
-from gumleaf.assistant.interpreter.clauses.safeguards import apply_safeguards
+from gumleaf.assistant.interpreter.clauses.exceptions import split_exception
+from gumleaf.assistant.interpreter.clauses.safeguards import guard_clauses
 from gumleaf.assistant.interpreter.clauses.segmentation import relabel_follow_up, split_clauses
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.entities.extraction import extract_entities
@@ -46,25 +50,28 @@ def load_interpreter() -> None:
 
 
 def find_clauses(
-    entity_tokens: Tokens, text: str, context: RequestContext, latest_calls: Sequence[ToolCall]
+    tokens: Tokens, text: str, context: RequestContext, latest_calls: Sequence[ToolCall]
 ) -> list[Clause]:
-    tokens = mark_exclusions(tag_concepts(entity_tokens))
     clauses = split_clauses(tokens, latest_calls[-1].tool if latest_calls else None)
     for index, clause in enumerate(clauses):
         clauses[index] = adopt_earlier_tool(clause, latest_calls, text, context)
         if clauses[index].tool and not clauses[index].is_elliptical:
             break
     clauses = [relabel_follow_up(clause) for clause in resolve_ellipses(clauses)]
-    return extend_drafts([apply_safeguards(clause, tokens) for clause in clauses])
+    clauses = [part for clause in clauses for part in split_exception(clause)]
+    return extend_drafts(guard_clauses(clauses, tokens))
 
 
 def interpret_tokens(
-    tokens: Tokens, text: str, context: RequestContext, history: Sequence[HistoryEntry]
+    entity_tokens: Tokens, text: str, context: RequestContext, history: Sequence[HistoryEntry]
 ) -> Interpretation:
+    tokens = mark_exclusions(tag_concepts(entity_tokens))
+    history = select_corrected_history(tokens, history)
     latest = (history[-1].calls or ()) if history else ()
     all_earlier = [call for entry in history for call in entry.calls or ()]
     clauses = find_clauses(tokens, text, context, latest)
-    follow_ups = resolve_follow_ups(link_clauses(clauses, text, context), history, context)
+    entries = share_occasions(link_clauses(clauses, text, context), context.local_now.date())
+    follow_ups = resolve_follow_ups(entries, history, context)
     entries = [
         inherit_earlier_target(ClauseCalls(clause, list(follow_up.calls)), all_earlier)
         for clause, follow_up in zip(clauses, follow_ups, strict=True)
@@ -73,7 +80,7 @@ def interpret_tokens(
     replaced = [call for follow_up in follow_ups for call in follow_up.replaced_calls]
     retained = [call for call in latest if replaced and call not in replaced]
     retained += [call for follow_up in follow_ups for call in follow_up.split_calls]
-    calls = tuple(dict.fromkeys(call for entry in entries for call in entry.calls))
+    calls = tuple(merge_repetitions(entries))
     return Interpretation(
         calls=calls,
         replaced_calls=tuple(dict.fromkeys(replaced)),
@@ -90,7 +97,7 @@ def interpret_text(
     ambiguous = [child for call in latest for child in call.children if child.candidate_ids[1:]]
     if ambiguous and len(text.strip(" .")) == 1 and text.strip(" .").isalpha():
         text = f"{ambiguous[0].spoken_name} {text}"  # A surname's initial answers "which Mia?".
-    tokens = extract_entities(text, context, latest[-1].date if latest else None)
+    tokens = extract_entities(text, context, latest[-1] if latest else None)
     interpret = partial(interpret_tokens, text=text, context=context, history=history)
     return interpret_with_recovery(tokens, text, context, interpret)
 

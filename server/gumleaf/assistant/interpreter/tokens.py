@@ -56,6 +56,7 @@ class Token(NamedTuple):
     ounces: float | None = None
     clock: Clock | None = None
     date: dt.date | None = None
+    is_today: bool = False
     concepts: frozenset[str] = frozenset()
     """The concepts of the vocabulary phrases that begin at this token."""
     continues_phrase: bool = False
@@ -106,6 +107,10 @@ def has_concept(tokens: Tokens, *concepts: str) -> bool:
 def ignore_entity(token: Token) -> Token:
     is_entity = token.kind not in (Kind.WORD, Kind.PUNCTUATION)
     return token._replace(kind=Kind.WORD, ignored_kind=token.kind) if is_entity else token
+
+
+def restore_entity(token: Token) -> Token:
+    return token._replace(kind=token.ignored_kind or token.kind, ignored_kind=None)
 
 
 def list_word_spans(tokens: Tokens, max_length: int = 3) -> list[tuple[int, int]]:

@@ -9,6 +9,7 @@ from itertools import chain, pairwise
 import numpy as np
 from sklearn.linear_model import LogisticRegression
 
+from gumleaf.assistant.interpreter.classification.values import ATTRIBUTES
 from gumleaf.assistant.interpreter.linear_model import LinearModel
 from gumleaf.assistant.interpreter.tokens import BOUNDARY
 from gumleaf.assistant.training.augmentation import add_dictated_examples
@@ -29,8 +30,7 @@ WEIGHT_STEP = 1 / 64
 # The inverse strength of each model's regularisation. The boundary model's is the strongest, so
 # that it shortlists as many wrong positions in an example as in an unseen request.
 BOUNDARY_C = 0.05
-ROLE_C = 0.2
-VALUE_C = 3.0
+C_BY_MODEL = {"slots": 0.3, "roles": 0.2, **dict.fromkeys(ATTRIBUTES, 3.0)}
 
 
 def fit_logistic_model(rows: Sequence[Row], inverse_regularization: float) -> LinearModel:
@@ -57,7 +57,7 @@ def fit_models(examples: Sequence[Example], executor: Executor) -> dict[str, Lin
     build_example_lattice = partial(build_lattice, boundary_model=boundary_model)
     lattices = list(executor.map(build_example_lattice, examples, chunksize=CHUNK_SIZE))
     futures = {
-        name: executor.submit(fit_logistic_model, rows, ROLE_C if name == "roles" else VALUE_C)
+        name: executor.submit(fit_logistic_model, rows, C_BY_MODEL[name])
         for name, rows in rows_by_model.items()
     }
     models = {"boundaries": boundary_model, **fit_clause_models(lattices)}

@@ -21,8 +21,11 @@ from gumleaf.assistant.interpreter.clauses.candidates import (
     list_spans,
     select_clause_tokens,
 )
+from gumleaf.assistant.interpreter.entities.name_fit import SLOT_KINDS, extract_slot_features
 from gumleaf.assistant.interpreter.linear_model import FeatureIds, LinearModel, hash_features
+from gumleaf.assistant.interpreter.tokens import Kind
 from gumleaf.assistant.interpreter.tools import Tool
+from gumleaf.assistant.interpreter.vocabulary import is_word
 from gumleaf.assistant.training.examples import Example
 
 MIN_BOUNDARY_LOG_ODDS = -4.0
@@ -77,6 +80,18 @@ def list_role_rows(example: Example) -> list[Row]:
     return rows
 
 
+def list_slot_rows(example: Example) -> list[Row]:
+    """Label the surroundings of each name with its kind, and those of a content word as WORD."""
+    return [
+        Row(
+            hash_features(extract_slot_features(example.tokens, index, index + 1)), token.kind.value
+        )
+        for index, token in enumerate(example.tokens)
+        if token.kind in SLOT_KINDS
+        and (token.kind is not Kind.WORD or not is_word(token, "function_word"))
+    ]
+
+
 def list_value_rows(example: Example, attribute_name: str) -> list[Row]:
     """A follow-up to an earlier request may be about any tool, so it teaches every attribute."""
     values, tools = ATTRIBUTES[attribute_name]
@@ -94,8 +109,9 @@ def list_value_rows(example: Example, attribute_name: str) -> list[Row]:
 
 
 def list_argument_rows(example: Example) -> list[tuple[str, Row]]:
-    """Return the rows of the role and value models, each with the name of its model."""
-    role_rows = [("roles", row) for row in list_role_rows(example)]
-    return role_rows + [
-        (name, row) for name in ATTRIBUTES for row in list_value_rows(example, name)
+    """Return the rows of the slot, role and value models, each with the name of its model."""
+    return [
+        *(("slots", row) for row in list_slot_rows(example)),
+        *(("roles", row) for row in list_role_rows(example)),
+        *((name, row) for name in ATTRIBUTES for row in list_value_rows(example, name)),
     ]

@@ -18,6 +18,7 @@ from tests.assistant.interpreter.support import (
         ("Ava tried the potty, no luck", "detail", "dry"),
         ("Jack wet his pants", "detail", "accident"),
         ("Changed Ava", "detail", None),
+        ("Ava nappy not dirty", "detail", None),
         ("Ava ate nearly all her lunch", "meal_portion", "most"),
         ("Ava ate all her lunch except the peas", "meal_portion", "most"),
         ("Ava refused all of her lunch", "meal_portion", "none"),

@@ -1,14 +1,13 @@
 import pytest
 
 from gumleaf.assistant.interpreter.clauses.candidates import list_spans
-from gumleaf.assistant.interpreter.entities.extraction import extract_entities
 from gumleaf.assistant.interpreter.pipeline import find_clauses
 from gumleaf.assistant.interpreter.tokens import quote_tokens
-from tests.assistant.interpreter.support import CONTEXT
+from tests.assistant.interpreter.support import CONTEXT, annotate_text
 
 
 def list_clauses(text):
-    return find_clauses(extract_entities(text, CONTEXT), text, CONTEXT, latest_calls=())
+    return find_clauses(annotate_text(text), text, CONTEXT, latest_calls=())
 
 
 def list_clause_texts(text):

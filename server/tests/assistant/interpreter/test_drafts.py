@@ -2,7 +2,7 @@ import pytest
 
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.drafts import extend_drafts
-from tests.assistant.interpreter.support import annotate_text, get_only_call
+from tests.assistant.interpreter.support import annotate_text, get_only_call, interpret_text
 
 
 def build_clause(text, label):
@@ -76,3 +76,24 @@ def test_words_directly_after_the_recipient_are_the_message():
     ]
 
     assert [clause.tool for clause in extend_drafts(clauses)] == ["create_message_draft"]
+
+
+def test_second_recipient_of_a_message_keeps_their_own_text():
+    calls = interpret_text("Message Ava's mum about the form and Leo's dad about his shoes").calls
+
+    assert [(call.children[0].id, "shoes" in call.text) for call in calls] == [
+        ("Ava", False),
+        ("Leo", True),
+    ]
+
+
+def test_parents_after_a_named_child_are_not_every_family():
+    message = interpret_text("Get me Leo's contacts and draft a message to the parents").calls[-1]
+
+    assert ([child.id for child in message.children], message.room) == (["Leo"], None)
+
+
+def test_reminder_to_parents_after_a_record_is_for_the_room():
+    message = interpret_text("Sign Ava out and remind parents to bring hats tomorrow").calls[-1]
+
+    assert message.room.id == "Possums"

@@ -22,6 +22,13 @@ from tests.assistant.interpreter.support import (
         ("Move Ava to Possums", "not Possums, Koalas", "Move Ava to Koalas"),
         ("Sign in Ava and Leo", "and it's Isla not Leo", "Sign in Ava and Isla"),
         ("Sign Ava in at 2", "sorry I meant out", "Sign Ava out at 2"),
+        ("Sign Ava in at 8", "make it ten past", "Sign Ava in at 8:10"),
+        ("Mia is asleep", "Rossi, sorry, forgot there's two", "Mia Rossi is asleep"),
+        (
+            "Ava ate most of her lunch",
+            "sorry it was morning tea, not lunch",
+            "Ava ate most of her morning tea",
+        ),
         ("Sunscreen on everyone", "except Leo", "Sunscreen on everyone except Leo"),
     ],
 )
@@ -142,3 +149,53 @@ def test_statement_after_an_empty_ticket_is_its_text():
     (call,) = interpret_text("Log a ticket", "the kiosk keeps freezing").calls
 
     assert call.text == "the kiosk keeps freezing"
+
+
+def test_second_exception_keeps_the_first():
+    assert list_call_records("Sunscreen on everyone", "minus Leo", "and minus Ava") == (
+        list_call_records("Sunscreen on everyone except Leo and Ava")
+    )
+
+
+def test_correction_of_a_named_child_reaches_past_the_latest_request():
+    interpretation = interpret_text(
+        "Sign Ava in at 9", "Leo is asleep", "Ava's time should be 9:20"
+    )
+
+    assert interpretation.replaced_calls == interpret_text("Sign Ava in at 9").calls
+
+
+def test_rejected_child_who_is_not_on_the_card_gets_no_record():
+    records = list_call_records("Wet nappy for Ava", "not Leo")
+
+    assert not any("Leo" in record.get("children", ()) for record in records)
+
+
+def test_new_request_does_not_take_the_hour_of_the_open_card():
+    (record,) = list_call_records("Sign Ava in at 8", "sleep check at ten past")
+
+    assert record["time"] == "14:10"
+
+
+def test_value_is_not_copied_to_a_child_who_is_denied_it():
+    records = list_call_records("lunch: Ava all, Leo no")
+
+    assert [record["children"] for record in records if record.get("meal_portion") == "all"] == [
+        ["Ava"]
+    ]
+
+
+def test_correction_of_the_child_stays_with_the_latest_request():
+    texts = ("Wet nappy for Ava at 10", "Dirty nappy for Leo at 2")
+
+    correction = interpret_text(*texts, "oops that was Ava's nappy")
+
+    assert correction.replaced_calls == interpret_text(texts[1]).calls
+
+
+def test_round_for_another_room_replaces_nothing():
+    assert not interpret_text("Sunscreen on Possums", "same for Koalas except Jack").is_correction
+
+
+def test_candidate_who_is_ruled_out_is_not_chosen():
+    assert list_call_records("Sign out Mia", "Rossi is staying") == []

@@ -201,3 +201,31 @@ def test_name_between_a_subject_and_an_object_is_a_verb():
     tokens = annotate_text("ava and leo jack the toy car up")
 
     assert [token.reference.id for token in tokens if token.reference] == ["Ava", "Leo"]
+
+
+@pytest.mark.parametrize(
+    ("text", "name"),
+    [
+        ("had to chase Ava round the yard", "Chase Lee"),
+        ("had to pat Ava for ages", "Pat Lee"),
+        ("Ava's woken up and she's miles happier", "Miles Lee"),
+        ("Ava was away on the 3rd of June", "June Lee"),
+    ],
+)
+def test_name_that_is_used_as_a_word_is_not_a_child(text, name):
+    assert list_candidate_ids(text, build_context("Ava Thompson", name)) == [("Ava Thompson",)]
+
+
+def test_word_that_is_used_as_a_name_is_a_child():
+    assert list_candidate_ids("chase had a wet nappy", build_context("Chase Lee")) == [
+        ("Chase Lee",)
+    ]
+
+
+def test_baby_narrows_a_shared_name_to_the_youngest_room():
+    assert list_candidate_ids("baby Mia is asleep") == [("Mia C",)]
+
+
+@pytest.mark.parametrize("text", ["Ava wet, will dry", "Ava woke at 1, will at 2"])
+def test_name_that_the_keyboard_left_in_lower_case_is_a_child(text):
+    assert list_candidate_ids(text) == [("Ava",), ("Will",)]

@@ -2,7 +2,7 @@ import pytest
 
 from gumleaf.assistant.interpreter.annotation.moods import mark_moods
 from gumleaf.assistant.interpreter.clauses.clause import Clause
-from gumleaf.assistant.interpreter.clauses.safeguards import apply_safeguards
+from gumleaf.assistant.interpreter.clauses.safeguards import apply_safeguards, guard_clauses
 from gumleaf.assistant.interpreter.tokens import ignore_entity
 from tests.assistant.interpreter.support import annotate_text
 
@@ -47,3 +47,25 @@ def test_day_of_another_event_needs_more_confidence():
     text = "Ava's asleep, she barely slept last night"
 
     assert get_guarded_label(text, "start_sleep", 0.9) == "unsupported"
+
+
+@pytest.mark.parametrize(
+    ("text", "label"),
+    [
+        ("Ava refused her bottle at 9 but took 110 ml at 10", "record_bottle"),
+        ("sign Ava in at 9:20 4", "sign_in_child"),
+        ("everyone is resting except whatsit", "record_rest"),
+    ],
+)
+def test_record_that_cannot_hold_its_words_is_withheld(text, label):
+    assert get_guarded_label(text, label, 1.0) == "unsupported"
+
+
+def test_clause_that_borrows_a_withheld_tool_is_withheld():
+    first, second = annotate_text("Ava at 1,"), annotate_text("Leo at 2")
+    clauses = [
+        Clause(first, "start_sleep", 0.4),
+        Clause(second, "start_sleep", 1.0, is_elliptical=True),
+    ]
+
+    assert [clause.tool for clause in guard_clauses(clauses, [*first, *second])] == [None, None]

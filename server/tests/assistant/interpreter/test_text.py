@@ -89,3 +89,7 @@ def test_fit_does_not_depend_on_the_number_of_examples():
     tripled_fit = LanguageModel(tripled_counts, {}, ()).score_fit("nappy", tokens, 1, 2)
 
     assert tripled_fit == pytest.approx(fit)
+
+
+def test_lengthened_vowel_is_shortened():
+    assert join_words(normalize_text("nooo not meee")) == "no not me"

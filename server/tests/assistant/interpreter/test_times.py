@@ -29,6 +29,11 @@ def list_times(text):
         ("at ten to twelve", "11:50"),
         ("at half two", "14:30"),
         ("at noon", "12:00"),
+        ("at nine and thirty", "09:30"),
+        ("at 13h45", "13:45"),
+        ("3/4 of an hour ago", "13:45"),
+        ("15 ago", "14:15"),
+        ("before ten minutes", "14:20"),
         ("at 2:30am", "02:30"),
         ("about 1ish", "13:00"),
         ("an hour and a half ago", "13:00"),
@@ -153,3 +158,16 @@ def test_length_after_a_start_gives_the_end():
 
 def test_minutes_before_that_count_from_the_open_card():
     assert get_only_call("Ava left at 2", "no, ten minutes before that").time == dt.time(13, 50)
+
+
+@pytest.mark.parametrize("text", ["5 minutes before pickup", "after three stories"])
+def test_number_that_counts_from_another_event_is_no_time(text):
+    assert list_times(text) == []
+
+
+def test_time_tonight_is_in_the_evening():
+    assert get_only_call("sign me out at 6:10 tonight").time == dt.time(18, 10)
+
+
+def test_length_of_a_break_that_starts_now_does_not_end_it():
+    assert get_only_call("going on a 15 minute break").tool == "start_break"

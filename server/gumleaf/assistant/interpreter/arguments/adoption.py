@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from gumleaf.assistant.interpreter.annotation.concepts import (
     collect_concepts,
@@ -13,13 +14,23 @@ from gumleaf.assistant.interpreter.arguments.inheritance import (
     list_stated_fields,
 )
 from gumleaf.assistant.interpreter.arguments.linking import build_tool_calls
+from gumleaf.assistant.interpreter.arguments.quantities import has_quantity
 from gumleaf.assistant.interpreter.arguments.targets import find_children
 from gumleaf.assistant.interpreter.calls import DialogueAct, ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.ellipsis import adopt_tool, is_elliptical
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.tokens import Kind, has_concept, has_kind
+from gumleaf.assistant.interpreter.entities.name_phrases import get_ids
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    Token,
+    has_concept,
+    has_kind,
+    restore_entity,
+    select_kind,
+)
 from gumleaf.assistant.interpreter.tools import DRAFT_TOOLS, Tool
+from gumleaf.assistant.interpreter.vocabulary import is_word
 
 
 def answers_which_child(clause: Clause, earlier: ToolCall) -> bool:
@@ -32,6 +43,27 @@ def answers_which_child(clause: Clause, earlier: ToolCall) -> bool:
         and collect_concepts(clause.tokens) <= get_concept_group("neutral") | {"in"}
         and not any(child.id for child in find_children(clause.tokens))
     )
+
+
+def restore_name(token: Token) -> Token:
+    return restore_entity(token)._replace(is_excluded=False) if token.reference else token
+
+
+def names_candidate(clause: Clause, earlier: ToolCall) -> bool:
+    """Recognise "Rossi, sorry, I forgot there are two" as the answer to "which Mia?"."""
+    tokens = list(map(restore_name, clause.tokens))
+    candidate_ids = {
+        each for child in earlier.children if not child.id for each in child.candidate_ids
+    }
+    names = select_kind(tokens, Kind.CHILD)
+    is_narrowed = len(names) == 1 and len(candidate_ids.intersection(get_ids(names[0]))) == 1
+    has_predicate = any(
+        token.reference and is_word(following, "predicate_start")
+        for token, following in pairwise(tokens)
+    )
+    is_rejected = has_predicate or any(token.text in ("not", "other") for token in tokens)
+    is_request = states_event(tokens) or has_quantity(tokens) or clause.is_question
+    return is_narrowed and not (is_rejected or is_request or has_concept(tokens, "negator"))
 
 
 def adds_to_draft(clause: Clause, earlier: ToolCall) -> bool:
@@ -57,6 +89,9 @@ def adopt_earlier_tool(
     for call in reversed(earlier):
         if adds_to_draft(clause, call):
             return replace(clause, label=call.tool, confidence=1.0)
+        if names_candidate(clause, call) and clause.tool is not call.tool:
+            tokens = list(map(restore_name, clause.tokens))
+            return Clause(tokens, call.tool, confidence=1.0, is_elliptical=True)
         if answers_which_child(clause, call):
             return adopt_tool(clause, call.tool)
         if is_elliptical(clause, call.tool):

@@ -9,13 +9,15 @@ from gumleaf.assistant.interpreter.arguments.inheritance import (
     ROOM_TARGET_TOOLS,
     has_target,
 )
-from gumleaf.assistant.interpreter.arguments.targets import deduplicate_references
+from gumleaf.assistant.interpreter.arguments.targets import deduplicate_references, has_implied_room
 from gumleaf.assistant.interpreter.calls import ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import find_counterpart
 from gumleaf.assistant.interpreter.tokens import get_token, has_concept
 from gumleaf.assistant.interpreter.tools import READ_TOOLS, STAFF_TOOLS, Tool
 from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
+
+FAMILY_MATTER_TOOLS = (Tool.CREATE_INCIDENT_DRAFT, Tool.GET_CONTACTS)
 
 
 def has_unknown_subject(clause: Clause) -> bool:
@@ -28,7 +30,10 @@ def has_unknown_subject(clause: Clause) -> bool:
 def inherit_destination(call: ToolCall, source: ToolCall, clause: Clause) -> ToolCall:
     room = source.destination_room or source.room
     is_named = call.destination_room and call.destination_room.spoken_name
-    is_same_room = has_concept(clause.tokens, "there", "with_me") or clause.first_word.text == "me"
+    is_same_room = (
+        has_concept(clause.tokens, "there", "with_me", "with_them")
+        or clause.first_word.text == "me"
+    )
     return replace(call, destination_room=room) if room and is_same_room and not is_named else call
 
 
@@ -51,9 +56,13 @@ def inherit_colleague(call: ToolCall, source: ToolCall, clause: Clause) -> ToolC
 
 def means_earlier_group(call: ToolCall, source: ToolCall, clause: Clause) -> bool:
     """In "they've all had lunch", the group is the earlier one and not the user's room."""
-    if not call.room or call.room.spoken_name or not has_target(source):
+    if not (has_implied_room(call, clause.tokens) and has_target(source)):
         return False
-    names_room = has_concept(clause.tokens, "whole_room", "my_room", "all_families")
+    if call.tool is Tool.CREATE_MESSAGE_DRAFT and source.tool in FAMILY_MATTER_TOOLS:
+        # After an incident or a child's contacts, "the parents" are that child's.
+        has_families = any(token.text == "families" for token in clause.tokens)
+        return not (has_families or has_concept(clause.tokens, "whole_room"))
+    names_room = has_concept(clause.tokens, "whole_room", "all_families")
     is_bare = not names_room and (source.room is not None or call.tool is Tool.RECORD_SLEEP_CHECK)
     return has_concept(clause.tokens, "same_group") or is_bare
 

@@ -8,6 +8,7 @@ from gumleaf.assistant.interpreter.tokens import (
     Mood,
     Token,
     Tokens,
+    get_text,
     get_token,
     has_concept,
     select_kind,
@@ -16,7 +17,13 @@ from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_wor
 
 
 def is_total(tokens: Tokens, index: int) -> bool:
-    return is_word(get_token(tokens, index - 1), "total_link")
+    return is_word(get_token(tokens, skip_words(tokens, index - 1, "own", step=-1)), "total_link")
+
+
+def is_offered(tokens: Tokens, index: int) -> bool:
+    """Recognise the first amount of "made up 210, he stopped at 170"."""
+    is_first = not any(is_amount(tokens, earlier) for earlier in range(index))
+    return is_total(tokens, index) or (is_first and has_concept(tokens[:index], "offer"))
 
 
 def is_leftover(tokens: Tokens, index: int) -> bool:
@@ -26,7 +33,10 @@ def is_leftover(tokens: Tokens, index: int) -> bool:
     while get_token(tokens, previous_index).continues_phrase:
         previous_index -= 1
     # "Left" belongs to the next number in "150, left 20", but not in "20 left out of 150".
-    has_competing_number = any(
+    is_closed = has_concept([get_token(tokens, index + 1)], "leftover") and (
+        get_token(tokens, index + 2).kind is Kind.PUNCTUATION
+    )
+    has_competing_number = not is_closed and any(
         get_token(tokens, later).kind in (Kind.AMOUNT, Kind.NUMBER) and not is_total(tokens, later)
         for later in range(index + 1, index + 5)
     )
@@ -38,6 +48,10 @@ def is_leftover(tokens: Tokens, index: int) -> bool:
 
 
 def is_stated_as_drunk(tokens: Tokens, index: int) -> bool:
+    if "offer" in get_token(tokens, index + 1).concepts and get_text(tokens, index + 1) != "out":
+        return False
+    if get_text(tokens, index + 1) == "drunk":
+        return True
     verb_index = skip_words(tokens, index - 1, "approximation", step=-1)
     verbs = tokens[max(verb_index - 1, 0) : verb_index + 1]
     return has_word(verbs[-1:], "consumed") or has_concept(verbs, "drink", "eat", "implied_all")
@@ -58,7 +72,15 @@ def compute_volume(tokens: Tokens, volumes: dict[int, float], leftover: float) -
         if is_top_up and not has_concept(tokens, "offer"):
             return sum(volumes.values())
         is_part = (
-            is_stated_as_drunk(tokens, index) or get_token(tokens, index - 1).kind is not Kind.WORD
+            is_stated_as_drunk(tokens, index)
+            or get_token(tokens, index - 1).kind is Kind.PUNCTUATION
+            or (
+                all(is_offered(tokens, other) for other in volumes if other != index)
+                and (
+                    has_word(tokens[:index][-3:], "partial_intake")
+                    or is_total(tokens, max(volumes))
+                )
+            )
         )
         return volume if is_part and len(select_kind(tokens, Kind.CHILD)) < len(volumes) else None
     if leftover:
@@ -78,7 +100,7 @@ def find_amount_drunk(tokens: Tokens) -> Token | None:
     leftovers = [volumes.pop(index) for index in list(volumes) if is_leftover(tokens, index)]
     is_refused = "portion_none" in collect_concepts(tokens, Mood.ASSERTED)
     if is_refused and not any(is_stated_as_drunk(tokens, index) for index in volumes):
-        is_certain = all(is_bottle_size(tokens, index) for index in volumes)
+        is_certain = all(is_bottle_size(tokens, index) or not volumes[index] for index in volumes)
         return Token(Kind.AMOUNT.placeholder, number=0) if is_certain else None
     volume = compute_volume(tokens, volumes, sum(leftovers[:1])) if volumes else None
     if volume is None:

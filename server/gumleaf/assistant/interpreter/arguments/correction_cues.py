@@ -50,10 +50,19 @@ def states_only_names(stated: ToolCall, clause: Clause) -> bool:
     return has_only_names and not (states_event(clause.tokens) or has_quantity(clause.tokens))
 
 
+def only_adds_exception(stated: ToolCall, earlier: ToolCall, clause: Clause) -> bool:
+    """Recognise "and minus Pippa", which the "and" would otherwise make a further record."""
+    is_same_room = stated.room in (None, earlier.room) and not stated.children
+    is_bare = clause.is_elliptical and states_only_names(stated, clause)
+    return bool(stated.excluded_children) and is_same_room and is_bare
+
+
 def is_correction(stated: ToolCall, earlier: ToolCall, clause: Clause) -> bool:
     tokens = clause.tokens
     if stated.tool in READ_TOOLS or earlier.tool in READ_TOOLS or has_concept(tokens, "another"):
         return False
+    if earlier.room and only_adds_exception(stated, earlier, clause):
+        return True
     is_addition = has_concept(tokens, "same", "forget") or clause.is_addition
     is_marked = is_marked_as_correction(clause)
     is_same_target = not (stated.room or stated.staff) and all(

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from gumleaf.assistant.interpreter.arguments.inheritance import (
+    clear_contested_values,
     has_value,
     list_stated_fields,
     overlay_call,
@@ -12,6 +13,7 @@ from gumleaf.assistant.interpreter.arguments.targets import (
     References,
     deduplicate_references,
     find_rooms,
+    has_implied_room,
 )
 from gumleaf.assistant.interpreter.calls import Reference, ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
@@ -60,6 +62,14 @@ def correct_exclusions(earlier: References, stated: References, clause: Clause) 
     return deduplicate_references([*kept, *added])
 
 
+def rejects_nobody(earlier: ToolCall, stated: ToolCall, clause: Clause) -> bool:
+    """Josie is the right child in "no, Josie's mum", since she is not on the card to take off."""
+    is_on_card = any(share_candidate(each, earlier.children) for each in stated.excluded_children)
+    rest = clause.tokens[clause.tokens[0].text == "no" :]
+    is_negated = has_concept(rest, "except", "leave_out", "negator")
+    return not (stated.children or is_on_card or is_negated)
+
+
 def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCall:
     if not clause.is_elliptical and stated.tool is not earlier.tool:
         detail = earlier.detail if describe_same_event(stated.tool, earlier.tool) else None
@@ -77,24 +87,24 @@ def correct_call(earlier: ToolCall, stated: ToolCall, clause: Clause) -> ToolCal
         and (is_addition or not has_concept(clause.tokens[:3], "correction"))
     ):
         stated = replace(stated, text=f"{earlier.text}. {stated.text}")
+    earlier = clear_contested_values(earlier, clause)
     if earlier.room and not stated.children:
         excluded = correct_exclusions(earlier.excluded_children, stated.excluded_children, clause)
         return overlay_call(earlier, replace(stated, excluded_children=excluded))
     if stated.room:
         return overlay_call(earlier, stated)
+    if rejects_nobody(earlier, stated, clause):
+        stated = replace(stated, children=stated.excluded_children, excluded_children=())
     children = correct_children(earlier.children, stated.children, stated.excluded_children)
     return replace(overlay_call(earlier, stated), children=children, excluded_children=())
 
 
 def read_implied_room(stated: ToolCall, earlier: ToolCall, clause: Clause) -> ToolCall:
     """After a record for the Koalas, "everyone but Kofi" means that room and not the user's."""
-    is_implied = (
-        stated.room and not stated.room.spoken_name and not has_concept(clause.tokens, "my_room")
-    )
     is_new_round = (
         has_value(stated) and has_value(earlier) and not has_concept(clause.tokens, "correction")
     )
-    if not (is_implied and clause.is_elliptical) or is_new_round:
+    if not (has_implied_room(stated, clause.tokens) and clause.is_elliptical) or is_new_round:
         return stated
     is_for_everyone = has_concept(clause.tokens, "whole_room") and not has_value(stated)
     return replace(stated, room=earlier.room or (stated.room if is_for_everyone else None))

@@ -151,7 +151,8 @@ def resolve_follow_ups(
 def inherit_earlier_target(entry: ClauseCalls, earlier: Calls) -> ClauseCalls:
     """Resolve "she" or "his mum" to the child of the latest request that had one."""
     clause, calls = entry
-    is_singular = has_word(clause.tokens, "singular_reference")
+    is_about_site = has_concept(clause.tokens, "there")
+    is_singular = has_word(clause.tokens, "singular_reference") and not is_about_site
     sources = [
         call
         for call in earlier

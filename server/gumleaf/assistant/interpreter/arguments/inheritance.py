@@ -2,8 +2,14 @@
 
 import datetime as dt
 from dataclasses import fields, replace
+from itertools import pairwise
+from typing import Any
 
-from gumleaf.assistant.interpreter.annotation.concepts import states_event
+from gumleaf.assistant.interpreter.annotation.concepts import (
+    count_unexplained_words,
+    get_concept_group,
+    states_event,
+)
 from gumleaf.assistant.interpreter.arguments.quantities import has_quantity
 from gumleaf.assistant.interpreter.arguments.read_calls import CHILD_READ_TOOLS, ROOM_READ_TOOLS
 from gumleaf.assistant.interpreter.arguments.timing import add_minutes
@@ -11,7 +17,13 @@ from gumleaf.assistant.interpreter.calls import ToolCall
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.entities.amounts import ML_PER_OUNCE
 from gumleaf.assistant.interpreter.tokens import Kind, has_concept, has_kind, select_kind
-from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, DRAFT_TOOLS, READ_TOOLS, Tool
+from gumleaf.assistant.interpreter.tools import (
+    CARE_TOOLS,
+    CHILD_RECORD_TOOLS,
+    DRAFT_TOOLS,
+    READ_TOOLS,
+    Tool,
+)
 
 ROOM_TARGET_TOOLS = CHILD_RECORD_TOOLS | {Tool.CREATE_MESSAGE_DRAFT}
 CHILD_TARGET_TOOLS = ROOM_TARGET_TOOLS | {
@@ -30,6 +42,7 @@ DATED_READ_TOOLS = (
     Tool.GET_TEAM,
 )
 VALUE_TOOLS = (Tool.RECORD_NAPPY, Tool.RECORD_TOILET, Tool.RECORD_MEAL, Tool.RECORD_BOTTLE)
+VALUE_NAMES = ("detail", "meal_portion", "meal_type")
 OPTIONAL_TARGET_TOOLS = (Tool.GET_BALANCE, Tool.VOID_RECORD, Tool.RECORD_SLEEP_CHECK)
 
 
@@ -67,12 +80,27 @@ def overlay_call(base: ToolCall, stated: ToolCall) -> ToolCall:
     if has_target(stated):
         base = replace(base, children=(), room=None, excluded_children=())
     if stated.centre or stated.all_centres:
-        base = replace(base, centre=None, all_centres=False)
+        room = None if base.tool in READ_TOOLS else base.room
+        base = replace(base, centre=None, all_centres=False, room=room)
     if stated.amount_ml is not None:
         base = replace(base, amount_oz=None)
     if stated.destination_room:
         base = replace(base, non_contact=False)
     return replace(base, **{name: getattr(stated, name) for name in list_stated_fields(stated)})
+
+
+def clear_contested_values(earlier: ToolCall, clause: Clause) -> ToolCall:
+    """When `clause` mentions a value that cannot be read, the card asks and drops the old one."""
+    cued = {name for name in VALUE_NAMES if has_concept(clause.tokens, *get_concept_group(name))}
+    cleared: dict[str, Any] = dict.fromkeys(cued)
+    return replace(earlier, **cleared)
+
+
+def may_differ(clause: Clause) -> bool:
+    """The value is not copied to "and Ivy only a smidgeon" or "Leo no"."""
+    is_denied = ("{child}", "no") in pairwise(token.text for token in clause.tokens)
+    is_same = has_concept(clause.tokens, "same", "same_time")
+    return is_denied or (count_unexplained_words(clause.tokens) > 0 and not is_same)
 
 
 def repeat_call(source: ToolCall, stated: ToolCall, clause: Clause) -> ToolCall:
@@ -88,7 +116,9 @@ def repeat_call(source: ToolCall, stated: ToolCall, clause: Clause) -> ToolCall:
         source = replace(source, staff=None)
     if not stated.time and has_quantity(clause.tokens):
         source = replace(source, amount_ml=None, amount_oz=None)  # "Ivy had 20 less."
-    return overlay_call(source, stated)
+    if stated.children and may_differ(clause):
+        source = replace(source, detail=None, meal_portion=None, amount_ml=None, amount_oz=None)
+    return overlay_call(clear_contested_values(source, clause), stated)
 
 
 def read_bare_ounces(stated: ToolCall, source: ToolCall, clause: Clause) -> ToolCall:
@@ -105,7 +135,9 @@ def inherit_time(call: ToolCall, source: ToolCall, clause: Clause, now: dt.datet
     """Read "that day", "at the same time" and "ten minutes later" against `source`."""
     if has_concept(clause.tokens, "same_day"):
         call = replace(call, date=call.date or source.date)
-    if call.time or not source.time:
+    # "I've been RP since" began at that time, but "she's had sunscreen since" came after it.
+    is_later = call.tool in CARE_TOOLS and any(token.text == "since" for token in clause.tokens)
+    if call.time or not source.time or is_later:
         return call
     delays = [token.number or 0 for token in clause.tokens if "afterwards" in token.concepts]
     delays += [-(token.number or 0) for token in clause.tokens if "beforehand" in token.concepts]

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from typing import NamedTuple
 
+from gumleaf.assistant.interpreter.annotation.moods import starts_question
 from gumleaf.assistant.interpreter.arguments.antecedents import inherit_target
 from gumleaf.assistant.interpreter.arguments.inheritance import (
     has_target,
@@ -15,7 +16,11 @@ from gumleaf.assistant.interpreter.arguments.inheritance import (
     share_scope,
 )
 from gumleaf.assistant.interpreter.arguments.read_calls import build_read_calls
-from gumleaf.assistant.interpreter.arguments.targets import deduplicate_references
+from gumleaf.assistant.interpreter.arguments.targets import (
+    collect_references,
+    deduplicate_references,
+    find_excluded_children,
+)
 from gumleaf.assistant.interpreter.arguments.timing import find_dates
 from gumleaf.assistant.interpreter.arguments.write_calls import (
     UNTIMED_TOOLS,
@@ -45,11 +50,16 @@ def build_tool_calls(clause: Clause, request_text: str, context: RequestContext)
 
 
 def find_antecedent(earlier: Sequence[ClauseCalls], context: RequestContext) -> ToolCall | None:
-    """Return the latest call with a target. A clause with no call still lends its child."""
+    """Return the latest call with a target. A clause with no call still lends its child or room."""
+    mention = ToolCall(Tool.GET_CHILD_STATUS)
     for clause, calls in reversed(earlier):
+        if not calls and (excluded := find_excluded_children(clause.tokens)) and len(earlier) == 1:
+            return replace(mention, excluded_children=excluded)
         if clause.children and not any(map(has_target, calls)):
             date = find_dates(clause.tokens, context.local_now.date(), is_past=True)[0]
-            return set_target(ToolCall(Tool.GET_CHILD_STATUS, date=date), clause.tokens, context)[0]
+            return set_target(replace(mention, date=date), clause.tokens, context)[0]
+        if not calls and (rooms := collect_references(select_kind(clause.tokens, Kind.ROOM))):
+            return replace(mention, destination_room=rooms[-1])
         for call in calls[-1:]:
             if (
                 has_target(call)
@@ -67,12 +77,12 @@ def inherit_occasion(
 ) -> ToolCall:
     """Carry the day, the meal and a leading time over from the previous clause."""
     source, tokens = previous.calls[-1], clause.tokens
+    if call.tool is Tool.RECORD_MEAL and not any(token.text == "now" for token in tokens):
+        call = replace(call, meal_type=call.meal_type or source.meal_type)
     if {call.tool, source.tool} & {*READ_TOOLS, *UNTIMED_TOOLS} or has_concept(tokens, "now"):
         return call
     if not has_kind(tokens, Kind.DATE) and source.tool is not Tool.MARK_CHILD_ABSENT:
         call = replace(call, date=call.date or source.date)
-    if call.tool is Tool.RECORD_MEAL:
-        call = replace(call, meal_type=call.meal_type or source.meal_type)
     was_refused = source.meal_portion == "none" or source.amount_ml == 0
     if was_refused and lacks_value(call) and not has_word(tokens, "finite_verb"):
         refusal = Token("refused", concepts=frozenset({"portion_none"}))
@@ -80,13 +90,29 @@ def inherit_occasion(
     call = inherit_time(call, source, clause, context.local_now)
     leading = select_kind(previous.clause.tokens, Kind.TIME, Kind.CHILD)
     is_heading = call.tool is source.tool and (not leading or leading[-1].kind is Kind.CHILD)
-    return replace(call, time=call.time or source.time) if is_heading else call
+    is_exception = call.tool is source.tool and source.room and call.children
+    return replace(call, time=call.time or source.time) if is_heading or is_exception else call
+
+
+def is_bare_item(clause: Clause) -> bool:
+    return clause.is_addition and not has_word(clause.tokens, "finite_verb")
 
 
 def is_listed_read(clause: Clause) -> bool:
     """Tell whether `clause` is a further item of a list, with no verb or question of its own."""
-    is_bare = not (clause.is_instruction or clause.is_question or clause.is_elliptical)
+    is_question = clause.is_question and starts_question(clause.tokens, len(clause.openers))
+    is_bare = not (clause.is_instruction or is_question or clause.is_elliptical)
     return (clause.tool in READ_TOOLS or clause.tool is Tool.RECORD_HEADCOUNT) and is_bare
+
+
+def select_repeated_calls(
+    earlier: list[ToolCall], stated: ToolCall, clause: Clause
+) -> list[ToolCall]:
+    """After a period, one time repeats its end, or its start in "and again from 2"."""
+    if not stated.time:
+        return earlier
+    same_tool = [call for call in earlier if call.tool is stated.tool]
+    return same_tool[-1:] if same_tool and has_concept(clause.tokens, "another") else earlier[-1:]
 
 
 def link_to_earlier(
@@ -121,7 +147,7 @@ def link_to_earlier(
     if clause.is_elliptical and len(calls) == 1:
         if len(previous.calls) == 1:
             calls = [inherit_occasion(calls[0], clause, previous, context)]
-        sources = previous.calls[-1:] if calls[0].time else previous.calls
+        sources = select_repeated_calls(previous.calls, calls[0], clause)
         return [repeat_call(source, calls[0], clause) for source in sources]
     return [inherit_occasion(call, clause, previous, context) for call in calls]
 
@@ -130,6 +156,7 @@ def link_to_next(entry: ClauseCalls, following: ClauseCalls) -> list[ToolCall]:
     """Share a trailing target or meal: "wet nappy and sunscreen for Ava"."""
     clause, calls = entry
     is_scoped = has_kind(clause.tokens, Kind.DATE, Kind.CENTRE, Kind.ROOM)
+    is_scoped |= has_word(following.clause.openers, "topic_change")
     if following.calls and is_listed_read(following.clause) and not is_scoped:
         return [share_scope(call, following.calls[0]) for call in calls]
     if not following.calls or clause.tool not in CHILD_RECORD_TOOLS:
@@ -146,14 +173,19 @@ def link_to_next(entry: ClauseCalls, following: ClauseCalls) -> list[ToolCall]:
     is_shared = has_concept(following.clause.tokens, "both", "portion_all")
     if is_unplaced and source.tool is Tool.RECORD_TOILET and is_shared:
         calls = [replace(call, tool=source.tool) for call in calls]
-    if has_concept(following.clause.tokens, "shared_time"):
-        calls = [replace(call, time=call.time or source.time) for call in calls]
     if source.tool is clause.tool:
         calls = [replace(call, meal_type=call.meal_type or source.meal_type) for call in calls]
     if source.tool is clause.tool and has_value(source) and source.children:
         # "Nappies are done" only heads the list that follows it.
         calls = [
             call for call in calls if call.children or call.excluded_children or has_value(call)
+        ]
+    is_same_list = clause.tokens[-1].kind is not Kind.PUNCTUATION and is_bare_item(following.clause)
+    if source.room and not following.clause.has_target and is_same_list:
+        # The exception in "everyone had a nappy change and sunscreen but not Bao" is from both.
+        calls = [
+            replace(call, excluded_children=call.excluded_children or source.excluded_children)
+            for call in calls
         ]
     if source.tool not in CHILD_RECORD_TOOLS or clause.is_elliptical:
         return calls

@@ -6,6 +6,7 @@ from gumleaf.assistant.interpreter.tokens import (
     Tokens,
     get_token,
     has_concept,
+    has_kind,
     select_kind,
 )
 from gumleaf.assistant.interpreter.tools import Tool
@@ -45,8 +46,11 @@ def is_time(tokens: Tokens, index: int, tool: Tool) -> bool:
     token = tokens[index]
     if token.kind is not Kind.NUMBER:
         return token.kind is Kind.TIME
-    if token.number == 1 and token.end - token.start > 1:  # "About one", or "the Murphy one".
-        return is_word(get_token(tokens, index - 1), "approximation")
+    # Dictation writes "ate" as "eight", and repeats an amount as "one eight".
+    is_spelt_out = token.text.isdigit() and token.end - token.start > 2
+    is_stray = is_spelt_out and (tool is Tool.RECORD_MEAL or has_kind(tokens, Kind.AMOUNT))
+    if is_stray or is_word(get_token(tokens, index - 1), "consumed"):
+        return False
     return not (tool is Tool.RECORD_BOTTLE and is_amount(tokens, index))
 
 

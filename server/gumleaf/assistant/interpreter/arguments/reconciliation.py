@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import takewhile
 
+from gumleaf.assistant.interpreter.arguments.explanations import is_dated_event, is_explanation
 from gumleaf.assistant.interpreter.arguments.inheritance import has_target, has_value
 from gumleaf.assistant.interpreter.arguments.linking import ClauseCalls
 from gumleaf.assistant.interpreter.arguments.targets import (
@@ -11,8 +12,10 @@ from gumleaf.assistant.interpreter.arguments.targets import (
     find_children,
     find_excluded_children,
     get_user_room,
+    has_implied_room,
 )
 from gumleaf.assistant.interpreter.calls import DialogueAct, Reference, ToolCall
+from gumleaf.assistant.interpreter.classification.labels import UNSUPPORTED
 from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.clauses.tool_relations import (
     describe_same_event,
@@ -21,14 +24,10 @@ from gumleaf.assistant.interpreter.clauses.tool_relations import (
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.tokens import Kind, has_concept
 from gumleaf.assistant.interpreter.tools import (
-    ATTENDANCE_TOOLS,
     CHILD_RECORD_TOOLS,
-    STAFF_TOOLS,
     Tool,
 )
 
-SLEEP_TOOLS = (Tool.RECORD_REST, Tool.RECORD_SLEEP_CHECK)
-REASON_TOOLS = ATTENDANCE_TOOLS | {Tool.START_SLEEP, Tool.END_SLEEP}
 ROOM_DEFAULT_TOOLS = (Tool.RECORD_HEADCOUNT, Tool.RECORD_SLEEP_CHECK)
 
 
@@ -39,7 +38,9 @@ def list_exceptions(room_call: ToolCall, entry: ClauseCalls) -> list[Reference]:
         is_contrary = clause.act in (DialogueAct.NEGATION, DialogueAct.INTENTION) or has_concept(
             clause.tokens, "unchanged", "portion_none", "not_yet"
         )
-        children = find_children(clause.tokens) if is_contrary else ()
+        # A child in words that were not understood may be an exception too.
+        is_set_apart = is_contrary or (clause.label == UNSUPPORTED and clause.is_elliptical)
+        children = find_children(clause.tokens) if is_set_apart else ()
         return [*children, *find_excluded_children(clause.tokens)]
     if clause.is_elliptical and all(call.room == room_call.room for call in calls):
         return list(find_excluded_children(clause.tokens))  # "..., leave Niamh out of it."
@@ -53,23 +54,19 @@ def list_exceptions(room_call: ToolCall, entry: ClauseCalls) -> list[Reference]:
     ]
 
 
-def is_dated_event(call: ToolCall, clause: Clause) -> bool:
-    return bool(call.time or call.date) or has_concept(clause.tokens, "now")
-
-
 def apply_mentioned_room(
     call: ToolCall, clause: Clause, entries: Sequence[ClauseCalls]
 ) -> ToolCall:
     """In "Emus lunch: Bo some, the others all", the others are the Emus and not the user's room."""
-    is_implied = (
-        call.room and not call.room.spoken_name and not has_concept(clause.tokens, "my_room")
-    )
     refers_back = has_concept(clause.tokens, "others", "same_group") or any(
         token.text == "them" for token in clause.tokens
     )
-    if not (is_implied and refers_back):
+    earlier = list(takewhile(lambda entry: entry.clause is not clause, entries))
+    follows_round = not call.excluded_children and any(
+        each.room and each.tool in CHILD_RECORD_TOOLS for entry in earlier for each in entry.calls
+    )
+    if not (has_implied_room(call, clause.tokens) and (refers_back or follows_round)):
         return call
-    earlier = takewhile(lambda entry: entry.clause is not clause, entries)
     rooms = [
         token.reference
         for entry in earlier
@@ -91,28 +88,6 @@ def add_exceptions(call: ToolCall, clause: Clause, entries: Sequence[ClauseCalls
     return replace(call, excluded_children=excluded)
 
 
-def is_reason_for_exception(call: ToolCall, all_calls: Sequence[ToolCall]) -> bool:
-    """Recognise the end of "sunscreen on everyone except Leo, he's asleep"."""
-    earlier_calls = all_calls[: all_calls.index(call)]
-    return call.tool in REASON_TOOLS and any(
-        other.tool not in SLEEP_TOOLS and set(call.children) & set(other.excluded_children)
-        for other in earlier_calls
-    )
-
-
-def is_explanation(call: ToolCall, clause: Clause, all_calls: Sequence[ToolCall]) -> bool:
-    """Tell whether `call` only explains another, as in "Tom's back, so I'm off to lunch"."""
-    if clause.is_instruction or clause.is_elliptical or call.time is not None:
-        return False
-    if call.staff and call.tool in STAFF_TOOLS:
-        return any(other.tool in STAFF_TOOLS and not other.staff for other in all_calls)
-    if call.tool not in CHILD_RECORD_TOOLS or has_value(call):
-        return False
-    if not has_target(call):
-        return len(all_calls) > 1
-    return is_reason_for_exception(call, all_calls) and not is_dated_event(call, clause)
-
-
 def drop_detailed_children(call: ToolCall, all_calls: Sequence[ToolCall]) -> list[ToolCall]:
     """In "changed Max and Eli, Max was wet", the first clause adds nothing about Max."""
     if len(call.children) < 2 or has_value(call):
@@ -127,11 +102,14 @@ def drop_detailed_children(call: ToolCall, all_calls: Sequence[ToolCall]) -> lis
     return [replace(call, children=children)] if children else []
 
 
-def apply_defaults(call: ToolCall, context: RequestContext) -> ToolCall:
-    is_whole_room = call.tool in ROOM_DEFAULT_TOOLS or call.excluded_children
+def apply_defaults(call: ToolCall, clause: Clause, context: RequestContext) -> ToolCall:
+    is_taken_back = any(token.ignored_kind is Kind.CHILD for token in clause.tokens)
+    is_marked = has_concept(clause.tokens, "except", "leave_out", "negator", "correction")
+    has_exception = call.excluded_children and is_marked and not is_taken_back
+    is_whole_room = call.tool in ROOM_DEFAULT_TOOLS or has_exception
     if is_whole_room and not has_target(call):
         return replace(call, room=get_user_room(context))
-    return replace(call, excluded_children=()) if call.children else call
+    return call if call.room else replace(call, excluded_children=())
 
 
 def reconcile_calls(entries: Sequence[ClauseCalls], context: RequestContext) -> list[ClauseCalls]:
@@ -139,7 +117,7 @@ def reconcile_calls(entries: Sequence[ClauseCalls], context: RequestContext) -> 
         ClauseCalls(
             clause,
             [
-                apply_mentioned_room(apply_defaults(call, context), clause, entries)
+                apply_mentioned_room(apply_defaults(call, clause, context), clause, entries)
                 for call in calls
             ],
         )

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from gumleaf.assistant.interpreter.calls import Reference
+from gumleaf.assistant.interpreter.calls import Reference, ToolCall
 from gumleaf.assistant.interpreter.context import RequestContext
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
@@ -46,6 +46,12 @@ def get_user_room(context: RequestContext) -> Reference:
     if context.user_room_id is None:
         return Reference("", tuple(room.id for room in context.rooms))
     return Reference("", (context.user_room_id,))
+
+
+def has_implied_room(call: ToolCall, tokens: Tokens) -> bool:
+    """Tell whether `call` is for the user's room only because `tokens` name no room."""
+    is_unnamed = call.room is not None and not call.room.spoken_name
+    return is_unnamed and not has_concept(tokens, "my_room")
 
 
 def find_rooms(tokens: Tokens, context: RequestContext) -> References:

@@ -82,7 +82,12 @@ def is_end_time(tokens: Tokens, *, default: bool) -> bool:
 def expand_duration(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[ToolCall]:
     """Work out the other end of "woke at 1 after 40 minutes" or "slept an hour from noon"."""
     period_tools = find_period_tools(call.tool)
-    durations = [each for each in select_kind(tokens, Kind.DURATION) if not each.concepts]
+    ends_later = call.time and call.tool is Tool.START_SLEEP and has_concept(tokens, "wake", "up")
+    durations = [
+        token
+        for token in select_kind(tokens, Kind.DURATION)
+        if not token.concepts or (ends_later and token.concepts == {"afterwards"})
+    ]
     if not durations:
         return [call]
     minutes = durations[0].number or 0
@@ -92,6 +97,11 @@ def expand_duration(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[To
     if not period_tools:
         return [call]
     start, end = (replace(call, tool=tool) for tool in period_tools)
+    is_past = has_word(tokens, "past_verb") or has_concept(tokens, "slept")
+    if call == start and not call.time and not is_past:
+        return [call]  # "Going on a 15 minute break."
+    if durations[0].concepts:  # "Fell asleep at 10 and woke an hour later."
+        return [start, replace(end, time=add_minutes(call.time, minutes, now))]
     if not call.time or is_end_time(tokens, default=call == end):
         return [replace(start, time=earlier_time), end]
     return [start, replace(end, time=add_minutes(call.time, minutes, now))]
@@ -129,7 +139,7 @@ def apply_timing(call: ToolCall, tokens: Tokens, now: dt.datetime) -> list[ToolC
     """Return `call` with its time, or two calls for "slept 12 to 1:30"."""
     call = replace(call, date=find_dates(tokens, now.date(), is_past=True)[0])
     times_by_token = find_times(call, tokens, now)
-    times = list(times_by_token.values())
+    times = list(dict.fromkeys(times_by_token.values()))
     period_tools = find_period_tools(call.tool)
     if period_tools and times and (times[1:] or has_concept(tokens, "until_now")):
         # The end may be stated first: "woke at 11 after going down at 9:45".

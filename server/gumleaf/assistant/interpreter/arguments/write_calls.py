@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from gumleaf.assistant.interpreter.annotation.exclusions import has_room_target
 from gumleaf.assistant.interpreter.annotation.moods import split_stretches
 from gumleaf.assistant.interpreter.arguments import targets
 from gumleaf.assistant.interpreter.arguments.bottles import find_amount_drunk
@@ -20,8 +21,16 @@ from gumleaf.assistant.interpreter.clauses.tool_relations import (
     find_counterpart,
 )
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.tokens import Kind, Tokens, has_concept, has_kind, ignore_entity
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    Tokens,
+    get_token,
+    has_concept,
+    has_kind,
+    ignore_entity,
+)
 from gumleaf.assistant.interpreter.tools import STAFF_TOOLS, Tool
+from gumleaf.assistant.interpreter.vocabulary import skip_words
 
 UNTIMED_TOOLS = (Tool.CREATE_MESSAGE_DRAFT, Tool.CREATE_TICKET)
 
@@ -53,11 +62,19 @@ def is_about_own_room(tokens: Tokens, tool: Tool) -> bool:
     return (has_cue or not needs_cue) and find_value("scope", tokens, tool) is not None
 
 
+def opens_with_own_record(tokens: Tokens) -> bool:
+    """Recognise the start of "apart from Ruan, who had none, the Numbats ate it all"."""
+    is_exception_first = get_token(tokens, skip_words(tokens, 0, "opener")).is_excluded
+    return is_exception_first and has_concept(tokens, "who") and not has_room_target(tokens)
+
+
 def set_target(call: ToolCall, tokens: Tokens, context: RequestContext) -> list[ToolCall]:
     """Return `call` for the named children, or one copy for each room."""
     call = replace(call, excluded_children=targets.find_excluded_children(tokens))
     if children := targets.find_children(tokens):
         return [replace(call, children=children)]
+    if call.excluded_children and opens_with_own_record(tokens):
+        return [replace(call, children=call.excluded_children, excluded_children=())]
     rooms = [room for room in targets.find_rooms(tokens, context) if room != call.destination_room]
     if call.tool is Tool.MOVE_CHILD and not find_value("scope", tokens, call.tool):
         return [call]  # The other room is where the child was.

@@ -4,6 +4,7 @@ from functools import lru_cache
 from itertools import chain, combinations, groupby, pairwise
 
 from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
+from gumleaf.assistant.interpreter.annotation.moods import split_stretches
 from gumleaf.assistant.interpreter.annotation.name_lists import is_inside_list
 from gumleaf.assistant.interpreter.tokens import Kind, Mood, Token, Tokens, get_text, get_token
 from gumleaf.assistant.interpreter.vocabulary import get_words, is_word, skip_words
@@ -94,10 +95,24 @@ def list_subjects(tokens: Tokens) -> list[str]:
     ]
 
 
+def describe_stretches(tokens: Tokens) -> set[str]:
+    """Set the parts of a long clause apart, since one of them usually holds the request."""
+    stretches = [each for each in map(select_content_tokens, split_stretches(tokens)) if each]
+    features = set()
+    for stretch in stretches:
+        symbols = [symbol for token in stretch for symbol in list_symbols(token)]
+        features.add(f"stretch:{symbols[:LEAD_LENGTH]}")
+        features.update(f"stretch:{get_shape(stretch[0].text)} {symbol}" for symbol in symbols)
+    for stretch in stretches[1:][-1:]:
+        features.update(f"last:{symbol}" for token in stretch for symbol in list_symbols(token))
+    return features
+
+
 def extract_label_features(tokens: Tokens, preceding: Tokens, following: Tokens) -> set[str]:
     """Describe a clause, and the rest of the request before and after it."""
     subject, earlier_subject = list_subjects(tokens)[:1], list_subjects(preceding)[-1:]
-    has_event = bool(list_events(tokens))
+    events, earlier_events = list_events(tokens), list_events(preceding)
+    has_event = bool(events)
     moods = sorted({token.mood.value for token in tokens if list_events([token])})
     position = (bool(preceding), bool(following))
     frame = f"{subject} {has_event}"
@@ -114,6 +129,8 @@ def extract_label_features(tokens: Tokens, preceding: Tokens, following: Tokens)
             f"end:{tokens[-1].text == '?'} {subject}",
             f"exclusion:{any(token.is_excluded for token in tokens)} {has_event}",
         },
-        (f"after:{event} {has_event}" for event in list_events(preceding)[-CONTEXT_EVENT_COUNT:]),
+        (f"after:{event} {has_event}" for event in earlier_events[-CONTEXT_EVENT_COUNT:]),
+        (f"sequel:{event} {events}" for event in earlier_events if len(events) == 1),
+        describe_stretches(tokens),
         (f"before:{event}" for event in list_events(following)[:CONTEXT_EVENT_COUNT]),
     )

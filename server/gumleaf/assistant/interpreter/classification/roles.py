@@ -1,5 +1,6 @@
 """Decides which entities of a clause are its arguments: Leo, not Ava, in "Ava bit Leo"."""
 
+from collections import defaultdict
 from enum import StrEnum, auto
 
 from gumleaf.assistant.interpreter.annotation.concepts import collect_concepts, states_event
@@ -7,11 +8,21 @@ from gumleaf.assistant.interpreter.annotation.exclusions import has_room_target
 from gumleaf.assistant.interpreter.annotation.moods import is_separator
 from gumleaf.assistant.interpreter.annotation.name_lists import find_name_lists
 from gumleaf.assistant.interpreter.classification.labels import FOLLOW_UP, TOOLS_BY_LABEL
+from gumleaf.assistant.interpreter.classification.relevance import (
+    affects_call,
+    get_entity_key,
+    is_incidental_number,
+)
 from gumleaf.assistant.interpreter.classification.token_features import TokenViews, get_fine_class
 from gumleaf.assistant.interpreter.linear_model import load_models
-from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens, ignore_entity
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    Token,
+    Tokens,
+    ignore_entity,
+)
 from gumleaf.assistant.interpreter.tools import READ_TOOLS, Tool
-from gumleaf.assistant.interpreter.vocabulary import skip_words
+from gumleaf.assistant.interpreter.vocabulary import has_word, skip_words
 
 NUMERIC_KINDS = (Kind.TIME, Kind.NUMBER, Kind.AMOUNT)
 WINDOWS_BEFORE = ((-1, 0), (-2, 0), (-3, 0), (-2, -1))
@@ -82,9 +93,14 @@ def describe_entity(
         states_event([*before, *after]),
         states_event(tokens[end:]),
     )
+    position = f"{index == first} {index == last} {tokens[last - 1].text}"
+    list_ngrams = [
+        *views.list_ngrams(first, WINDOWS_BEFORE),
+        *views.list_ngrams(last, WINDOWS_AFTER),
+    ]
     return describe_rivals(tokens, first, last).union(
-        views.list_ngrams(first, WINDOWS_BEFORE),
-        views.list_ngrams(last, WINDOWS_AFTER),
+        (f"{position} {ngram}" for ngram in list_ngrams if first < last),
+        list_ngrams,
         views.list_ngrams(index, [(-1, 2), (0, 1)]),
         (f"before:{each}" for each in {*collect_concepts(before), *(each.text for each in before)}),
         (f"after:{each}" for each in {*collect_concepts(after), *(each.text for each in after)}),
@@ -104,6 +120,8 @@ def extract_role_features(tokens: Tokens, label: str) -> dict[int, set[str]]:
     features_by_index = {}
     for kind in list_argument_kinds(label):
         for name_list in find_name_lists(tokens, kind):
+            if len(name_list) == 1 and is_incidental_number(tokens, name_list[0]):
+                continue
             # An entity can only be taken back or outranked by a rival, so each case has weights.
             rivals = [bool(each) for each in find_rivals(tokens, name_list[0], name_list[-1])]
             prefixes = (f"{rivals} ", f"{kind} ", f"{kind} {any(rivals)} ", f"{kind} {label} ")
@@ -115,16 +133,31 @@ def extract_role_features(tokens: Tokens, label: str) -> dict[int, set[str]]:
     return features_by_index
 
 
+def is_plain_exception(tokens: Tokens, index: int) -> bool:
+    """The child in "nappies changed apart from Leo" must never be the one who is recorded."""
+    preceding = tokens[:index]
+    has_marker = has_word([token for token in preceding if token.is_excluded], "strict_exception")
+    return tokens[index].is_excluded and has_marker and states_event(preceding)
+
+
 def apply_roles(tokens: Tokens, label: str) -> tuple[list[Token], float]:
-    """Return `tokens` with their roles marked, and the probability of the least certain role."""
-    result, confidence = list(tokens), 1.0
+    """Return `tokens` with their roles marked, and the probability of the least certain role.
+
+    A name or value that is said twice is as certain as its more certain mention.
+    """
+    result = [
+        ignore_entity(token) if is_incidental_number(tokens, index) and token.number != 0 else token
+        for index, token in enumerate(tokens)
+    ]
+    probabilities: dict[object, float] = defaultdict(float)
     for index, features in extract_role_features(tokens, label).items():
         role, probability = load_models()["roles"].predict_label(features)
+        if role == Role.ARGUMENT and is_plain_exception(tokens, index):
+            role, probability = Role.EXCLUDED, 1.0
         token = tokens[index]._replace(is_excluded=role == Role.EXCLUDED)
-        result[index] = (
-            token
-            if role == Role.ARGUMENT or (token.is_excluded and token.kind is Kind.CHILD)
-            else ignore_entity(token)
-        )
-        confidence = min(confidence, probability)
-    return result, confidence
+        is_kept = role == Role.ARGUMENT or (token.is_excluded and token.kind is Kind.CHILD)
+        result[index] = token if is_kept else ignore_entity(token)
+        if affects_call(tokens, index, label):
+            key = get_entity_key(token)
+            probabilities[key] = max(probabilities[key], probability)
+    return result, min(probabilities.values(), default=1.0)

@@ -1,9 +1,9 @@
 """Reads the enumerated arguments of a clause, such as a nappy's detail or a meal's portion."""
 
-from itertools import combinations
+from itertools import combinations, pairwise
 from typing import NamedTuple
 
-from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
+from gumleaf.assistant.interpreter.annotation.concepts import collect_concepts, get_concept_group
 from gumleaf.assistant.interpreter.classification.features import (
     extract_content_features,
     list_bigrams,
@@ -11,7 +11,7 @@ from gumleaf.assistant.interpreter.classification.features import (
     select_content_tokens,
 )
 from gumleaf.assistant.interpreter.linear_model import load_models
-from gumleaf.assistant.interpreter.tokens import Tokens, has_concept
+from gumleaf.assistant.interpreter.tokens import Mood, Tokens, has_concept
 from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, Tool
 
 UNSTATED = "unstated"
@@ -61,10 +61,28 @@ def extract_value_features(name: str, tokens: Tokens, label: str) -> set[str]:
     )
 
 
+def find_only_cued_value(name: str, tokens: Tokens) -> str | None:
+    """A concept named "wet" or "portion_most" states that value, unless another cue competes."""
+    cues = collect_concepts(tokens, Mood.ASSERTED) & get_concept_group(name)
+    if has_concept(tokens, "shared_time"):
+        cues -= {"both", "portion_all"}
+    values = [cue.removeprefix("portion_") for cue in cues]
+    return values[0] if len(values) == 1 and values[0] in ATTRIBUTES[name].values else None
+
+
+def is_denied(value: str, tokens: Tokens) -> bool:
+    """Recognise "nappy not dirty", in which the only mention of `value` is negated."""
+    is_asserted = value in collect_concepts(tokens, Mood.ASSERTED)
+    denials = (left.text == "not" and value in right.concepts for left, right in pairwise(tokens))
+    return any(denials) and not is_asserted
+
+
 def find_value(name: str, tokens: Tokens, tool: Tool) -> str | None:
     value, probability = load_models()[name].predict_label(
         extract_value_features(name, tokens, tool)
     )
     is_cued = has_concept(tokens, *get_concept_group(name))
     min_probability = MIN_CUED_PROBABILITY if is_cued else MIN_UNCUED_PROBABILITY
-    return value if value != UNSTATED and probability >= min_probability else None
+    if probability >= min_probability:
+        return None if value == UNSTATED or is_denied(value, tokens) else value
+    return find_only_cued_value(name, tokens)

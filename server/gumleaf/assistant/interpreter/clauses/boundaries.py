@@ -63,6 +63,10 @@ def select_events(facts: list[str]) -> list[str]:
     return [fact for fact in facts if fact not in neutral and fact != Kind.CHILD]
 
 
+def has_value(facts: list[str]) -> bool:
+    return Kind.AMOUNT in facts or not get_concept_group("value").isdisjoint(facts)
+
+
 def describe_surroundings(sides: Surroundings) -> set[str]:
     earlier, left, right = map(list_facts, (sides.earlier, sides.left, sides.right))
     left_events, right_events = select_events(left), select_events(right)
@@ -72,11 +76,15 @@ def describe_surroundings(sides: Surroundings) -> set[str]:
     coarse_opening = [get_coarse_class(token) for token in sides.right[:2]]
     left_opening = get_fine_class(get_token(sides.left, skip_words(sides.left, 0, "opener")))
     frame = f"{has_link} {Kind.CHILD in earlier} {Kind.CHILD in right}"
+    has_times = f"{Kind.TIME in left} {Kind.TIME in right}"
+    has_room = "whole_room" in earlier or Kind.ROOM in earlier
     drafts = get_concept_group("free_text").intersection(earlier)
     later_drafts = get_concept_group("free_text") & collect_concepts(sides.later)
     return {
         f"link:{link} {frame} {has_event} {bool(right_events)} {bool(drafts)}",
         f"link:{link} {coarse_opening} {has_event} {bool(drafts)}",
+        f"exception:{has_room} {left[-1:]} {right[:1]} {has_value(earlier)} {has_value(right)}",
+        f"values:{has_link} {has_room} {has_value(left)} {has_value(right)} {has_times}",
         f"opening:{has_link} {fine_opening}",
         f"opening:{frame} {fine_opening[:1]} {has_event} {bool(drafts)}",
         f"left opening:{has_link} {left_opening}",

@@ -5,6 +5,7 @@ from itertools import combinations, groupby
 from typing import NamedTuple
 
 from gumleaf.assistant.interpreter.annotation.concepts import get_concept_group
+from gumleaf.assistant.interpreter.annotation.exclusions import has_room_target
 from gumleaf.assistant.interpreter.annotation.moods import is_separator, mark_moods
 from gumleaf.assistant.interpreter.annotation.name_lists import find_name_lists
 from gumleaf.assistant.interpreter.classification.features import (
@@ -45,6 +46,19 @@ def select_clause_tokens(tokens: Tokens, start: int, end: int) -> list[Token]:
     return mark_moods([*names, *tokens[names_end:end]])
 
 
+def list_value_outline(tokens: Tokens) -> list[str]:
+    """Return the order of a span's targets, times, meals and values, such as room value child."""
+    outline = []
+    for token in tokens:
+        outline += [token.kind.value] * (token.kind in (Kind.CHILD, Kind.TIME))
+        outline += ["room"] * has_room_target([token]) + ["repair"] * ("repair" in token.concepts)
+        outline += ["value"] * (token.kind is Kind.AMOUNT)
+        outline += [
+            name for name in ("value", "meal_type") if token.concepts & get_concept_group(name)
+        ]
+    return [name for name, _ in groupby(outline)]
+
+
 def extract_span_features(tokens: Tokens) -> set[str]:
     """Describe what makes a span more or less than one clause, such as a second time or name."""
     name_count = sum(not tokens[indexes[0]].is_excluded for indexes in find_name_lists(tokens))
@@ -56,6 +70,8 @@ def extract_span_features(tokens: Tokens) -> set[str]:
         "amounts": len(select_kind(tokens, Kind.AMOUNT, Kind.NUMBER)),
         "rooms": len(select_kind(tokens, Kind.ROOM)),
         "events": len(events),
+        "meals": len(get_concept_group("meal_type").intersection(events)),
+        "values": len(get_concept_group("value").intersection(events)),
         "repeats": len(events) - len(set(events)),
         "moods": len({token.mood for token in tokens if token.kind is not Kind.PUNCTUATION}),
         "separators": sum(is_separator(tokens, index) for index in range(1, len(tokens) - 1)),
@@ -75,6 +91,7 @@ def extract_span_features(tokens: Tokens) -> set[str]:
         *(f"repeated:{event}" for event in events if events.count(event) > 1),
         *(f"together:{pair}" for pair in combinations(sorted(set(events[:MAX_PAIRED_EVENTS])), 2)),
         f"outline:{outline}",
+        f"values:{list_value_outline(tokens)}",
         f"ends:{outline[:2]} {outline[-2:]}",
         f"ends:{outline[:1]} {outline[-1:]} {bool(events)} {name_count}",
     }

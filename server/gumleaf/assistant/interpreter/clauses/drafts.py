@@ -15,6 +15,7 @@ from gumleaf.assistant.interpreter.tokens import (
     has_concept,
     has_kind,
     ignore_entity,
+    restore_entity,
     select_kind,
 )
 from gumleaf.assistant.interpreter.tools import DRAFT_TOOLS, RECORD_TOOLS, Tool
@@ -82,7 +83,11 @@ def split_messages(clause: Clause) -> list[Clause]:
     starts = [
         index for index in range(len(clause.tokens)) if names_next_recipient(clause.tokens, index)
     ]
-    return [replace(clause, tokens=tokens) for tokens in cut_tokens(clause.tokens, starts)]
+    tokens = [
+        restore_entity(token) if index - 1 in starts else token
+        for index, token in enumerate(clause.tokens)
+    ]
+    return [replace(clause, tokens=part) for part in cut_tokens(tokens, starts)]
 
 
 def list_content_tokens(clause: Clause, draft: Clause) -> list[Token]:

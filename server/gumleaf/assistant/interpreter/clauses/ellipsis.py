@@ -20,6 +20,7 @@ from gumleaf.assistant.interpreter.tokens import Kind, Mood, has_concept, has_ki
 from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, READ_TOOLS, Tool
 
 MAX_UNEXPLAINED_WORDS = 2
+REFUSABLE_TOOLS = (Tool.RECORD_MEAL, Tool.RECORD_BOTTLE, Tool.RECORD_TOILET)
 
 
 def fits_tool(clause: Clause, tool: Tool) -> bool:
@@ -46,13 +47,24 @@ def is_bare_record_name(clause: Clause) -> bool:
     return (
         clause.tool in CHILD_RECORD_TOOLS
         and clause.is_addition
+        and has_concept(clause.tokens, *get_concept_group("record_name"))
         and words[:-1] == [Kind.CHILD.placeholder, "'s"]
     )
+
+
+def is_bare_refusal(clause: Clause) -> bool:
+    """Only the earlier tool says what "Leo refused" or "Leo nil" is about."""
+    events = collect_concepts(clause.tokens) - get_concept_group("neutral")
+    is_refusal = bool(events) and events <= {"portion_none", "nothing"}
+    is_short = count_unexplained_words(clause.tokens) <= MAX_UNEXPLAINED_WORDS
+    return clause.tool in REFUSABLE_TOOLS and is_refusal and is_short
 
 
 def is_elliptical(clause: Clause, tool: Tool) -> bool:
     """On its own "Leo a poo" is a nappy, but it states no more than a value of record_toilet."""
     if tool is Tool.VOID_RECORD and is_bare_record_name(clause):
+        return True
+    if is_bare_refusal(clause) and tool in REFUSABLE_TOOLS:
         return True
     if clause.tool is None or not describe_same_event(clause.tool, tool):
         return clause.label == FOLLOW_UP and fits_tool(clause, tool)
@@ -72,7 +84,11 @@ def adopt_tool(clause: Clause, earlier_tool: Tool) -> Clause:
         tool = find_counterpart(tool, is_for_child=bool(clause.children))
     events = collect_concepts(clause.tokens, Mood.ASSERTED)
     period_tools = find_period_tools(tool) or ()
-    cued_tools = [each for each in period_tools if events & get_concept_group(f"after {each}")]
+    cued_tools = [
+        each
+        for each in period_tools
+        if events & (get_concept_group(f"after {each}") | get_concept_group(f"period {each}"))
+    ]
     if len(cued_tools) == 1 and not has_kind(clause.tokens, Kind.ROOM):
         tool = cued_tools[0]  # "No, out", or "finished at 2".
     return replace(clause, label=tool, is_elliptical=tool is earlier_tool)

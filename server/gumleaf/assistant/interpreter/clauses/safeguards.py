@@ -1,27 +1,27 @@
 """Withholds a write that may be wrong, so that the reply asks instead of proposing it."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 from gumleaf.assistant.interpreter.annotation.concepts import (
     MAX_DOSE_ML,
     count_unexplained_words,
-    states_event,
 )
-from gumleaf.assistant.interpreter.annotation.moods import split_stretches
-from gumleaf.assistant.interpreter.annotation.name_lists import find_name_lists
 from gumleaf.assistant.interpreter.calls import DialogueAct
 from gumleaf.assistant.interpreter.classification.labels import UNSUPPORTED
 from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.clauses.warning_signs import (
+    is_misread_record,
+    is_suspect_record,
+    may_hold_two_records,
+)
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
-    Mood,
     Tokens,
     has_concept,
-    has_kind,
     select_kind,
 )
 from gumleaf.assistant.interpreter.tools import (
-    CHILD_RECORD_TOOLS,
     DRAFT_TOOLS,
     RECORD_TOOLS,
     WRITE_TOOLS,
@@ -45,34 +45,6 @@ def is_dose(clause: Clause, request_tokens: Tokens) -> bool:
     return has_concept(tokens, "medication") and not (volumes and has_concept(tokens, "bottle"))
 
 
-def ignores_every_child(tokens: Tokens) -> bool:
-    """A record that names a child, and is for nobody that it names, has been misread."""
-    is_named = any(token.ignored_kind is Kind.CHILD for token in tokens)
-    return is_named and not has_kind(tokens, Kind.CHILD) and not has_concept(tokens, "including")
-
-
-def asserts_no_event(tokens: Tokens) -> bool:
-    moods = {token.mood for token in tokens if states_event([token])}
-    return bool(moods) and Mood.ASSERTED not in moods
-
-
-def may_hold_two_records(tokens: Tokens) -> bool:
-    first_names = [tokens[indexes[0]] for indexes in find_name_lists(tokens)]
-    return len({token.reference for token in first_names if not token.is_excluded}) > 1
-
-
-def may_date_another_event(tokens: Tokens) -> bool:
-    """Recognise "Ava's asleep, she barely slept last night"."""
-    later_stretches = split_stretches(tokens)[1:]
-    is_dated = any(has_kind(each, Kind.DATE) and states_event(each) for each in later_stretches)
-    return is_dated and not has_kind(tokens, Kind.TIME)
-
-
-def is_suspect_record(tokens: Tokens) -> bool:
-    signs = (may_hold_two_records, may_date_another_event, asserts_no_event)
-    return has_concept(tokens, "medication") or any(has_sign(tokens) for has_sign in signs)
-
-
 def is_substantial_draft(clause: Clause) -> bool:
     """Withholding a long text, or a child's injury or illness, costs more than a spare card."""
     is_harm = bool(clause.children) and has_concept(clause.tokens, "injury", "illness")
@@ -82,7 +54,7 @@ def is_substantial_draft(clause: Clause) -> bool:
 
 def get_min_confidence(clause: Clause) -> float:
     tokens = clause.tokens
-    if clause.tool not in WRITE_TOOLS or (is_substantial_draft(clause)):
+    if clause.tool not in WRITE_TOOLS or is_substantial_draft(clause):
         return MIN_CONFIDENCE
     if clause.is_elliptical and not may_hold_two_records(tokens):
         return MIN_FOLLOW_UP_CONFIDENCE
@@ -102,12 +74,20 @@ def apply_safeguards(clause: Clause, request_tokens: Tokens) -> Clause:
         return replace(clause, label=DialogueAct.CANCEL)
     if clause.tool is Tool.RECORD_BOTTLE and is_dose(clause, request_tokens):
         return replace(clause, label=DialogueAct.MEDICATION)
-    is_misread = clause.tool in CHILD_RECORD_TOOLS and ignores_every_child(clause.tokens)
-    is_removal = (
-        clause.tool in RECORD_TOOLS
-        and "undo" in clause.first_word.concepts
-        and not clause.is_elliptical
-    )
-    if is_misread or is_removal or clause.confidence < get_min_confidence(clause):
+    if is_misread_record(clause) or clause.confidence < get_min_confidence(clause):
         return replace(clause, label=UNSUPPORTED)
     return clause
+
+
+def guard_clauses(clauses: Sequence[Clause], request_tokens: Tokens) -> list[Clause]:
+    """A clause that borrows the tool of a withheld clause is withheld with it."""
+    result = []
+    withheld_tool = None
+    for clause in clauses:
+        guarded = apply_safeguards(clause, request_tokens)
+        if clause.is_elliptical and clause.tool is withheld_tool:
+            guarded = replace(clause, label=UNSUPPORTED)
+        elif clause.tool and not clause.is_elliptical:
+            withheld_tool = None if guarded.tool else clause.tool
+        result.append(guarded)
+    return result

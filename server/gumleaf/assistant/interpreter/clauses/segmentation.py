@@ -2,8 +2,13 @@
 
 import numpy as np
 
+from gumleaf.assistant.interpreter.annotation.name_lists import LISTED_KINDS
 from gumleaf.assistant.interpreter.classification.classifier import rank_labels
-from gumleaf.assistant.interpreter.classification.labels import ACTS_BY_LABEL, FOLLOW_UP, LABELS
+from gumleaf.assistant.interpreter.classification.labels import (
+    ACTS_BY_LABEL,
+    FOLLOW_UP,
+    LABELS,
+)
 from gumleaf.assistant.interpreter.classification.roles import apply_roles
 from gumleaf.assistant.interpreter.clauses.boundaries import (
     extract_boundary_features,
@@ -11,17 +16,21 @@ from gumleaf.assistant.interpreter.clauses.boundaries import (
 )
 from gumleaf.assistant.interpreter.clauses.candidates import Candidate, build_candidates, list_spans
 from gumleaf.assistant.interpreter.clauses.clause import Clause
+from gumleaf.assistant.interpreter.clauses.label_equivalence import list_equivalent_labels
 from gumleaf.assistant.interpreter.clauses.lattice import (
     compute_token_probabilities,
     find_best_path,
 )
-from gumleaf.assistant.interpreter.clauses.tool_relations import (
-    describe_same_event,
-    find_period_tools,
-)
 from gumleaf.assistant.interpreter.linear_model import Array, load_models
-from gumleaf.assistant.interpreter.tokens import Tokens, has_concept
-from gumleaf.assistant.interpreter.tools import CHILD_RECORD_TOOLS, Tool
+from gumleaf.assistant.interpreter.tokens import (
+    Kind,
+    Tokens,
+    has_concept,
+    has_kind,
+    restore_entity,
+)
+from gumleaf.assistant.interpreter.tools import Tool
+from gumleaf.assistant.interpreter.vocabulary import is_word
 
 MIN_BOUNDARY_LOG_ODDS = -3.0
 FOLLOW_UP_BIAS = 1.5
@@ -40,19 +49,20 @@ def score_candidate(candidate: Candidate, *, has_history: bool) -> Array:
     return scores + load_models()["spans"].score_labels(candidate.span_features)
 
 
-def list_equivalent_labels(label: str, latest_tool: Tool | None) -> list[str]:
-    """Return the labels that would lead to the same tool as `label`, or likewise to none."""
-    if latest_tool and label == FOLLOW_UP:
-        related_tools = {tool for tool in Tool if describe_same_event(tool, latest_tool)}
-        return [FOLLOW_UP, *related_tools.union(find_period_tools(latest_tool) or ())]
-    if label == latest_tool or label in CHILD_RECORD_TOOLS:
-        return [label, FOLLOW_UP]
-    return list(ACTS_BY_LABEL) if label in ACTS_BY_LABEL else [label]
+def splits_phrase(tokens: Tokens, index: int) -> bool:
+    """The "out" of "leave Leo out" belongs to its phrase, as does the "and" of "me and Leo"."""
+    previous = tokens[index - 1]
+    return tokens[index].continues_phrase and (
+        previous.is_excluded or "child_and_user" in previous.concepts
+    )
 
 
-def splits_exclusion(tokens: Tokens, index: int) -> bool:
-    """The "out" of "leave Leo out" belongs to its phrase."""
-    return tokens[index].continues_phrase and tokens[index - 1].is_excluded
+def is_bare_list_item(tokens: Tokens) -> bool:
+    """Recognise "and Leo at 8:25" and "and for Friday", whose words say nothing of their tool."""
+    return has_kind(tokens, *LISTED_KINDS) and all(
+        token.kind in (*LISTED_KINDS, Kind.TIME, Kind.NUMBER) or is_word(token, "item_link")
+        for token in tokens
+    )
 
 
 def split_clauses(tokens: Tokens, latest_tool: Tool | None = None) -> list[Clause]:
@@ -63,16 +73,21 @@ def split_clauses(tokens: Tokens, latest_tool: Tool | None = None) -> list[Claus
         index: features
         for index, features in extract_boundary_features(tokens).items()
         if score_boundary(features, load_models()["boundaries"]) >= MIN_BOUNDARY_LOG_ODDS
-        and not splits_exclusion(tokens, index)
+        and not splits_phrase(tokens, index)
     }
     spans = list_spans([0, *boundaries, len(tokens)])
     candidates = build_candidates(tokens, spans, boundaries)
     scores = np.array([score_candidate(each, has_history=bool(latest_tool)) for each in candidates])
     token_probabilities = compute_token_probabilities(spans, scores)
-    clauses = []
+    clauses: list[Clause] = []
     for row in find_best_path(spans, scores):
         (start, end), label = spans[row], LABELS[scores[row].argmax()]
-        columns = [LABELS.index(each) for each in list_equivalent_labels(label, latest_tool)]
+        labels = list_equivalent_labels(label, tokens[start:end], latest_tool)
+        if clauses and latest_tool and is_bare_list_item(tokens[start:end]):
+            label, labels = FOLLOW_UP, set(LABELS)
+        elif clauses and clauses[-1].tool and label in ACTS_BY_LABEL:
+            labels.add(clauses[-1].label)  # The remark may be a part of that clause.
+        columns = list(map(LABELS.index, sorted(labels)))
         label_probability = float(token_probabilities[start:end, columns].sum(axis=1).max())
         clause_tokens, role_probability = apply_roles(candidates[row].tokens, label)
         clauses.append(Clause(clause_tokens, label, label_probability * role_probability))
@@ -84,10 +99,7 @@ def relabel_follow_up(clause: Clause) -> Clause:
     """Read a follow-up that fits no earlier tool as a request of its own."""
     if clause.label != FOLLOW_UP or has_concept(clause.tokens, "same", "except", "meant"):
         return clause
-    tokens = [
-        token._replace(kind=token.ignored_kind or token.kind, ignored_kind=None)
-        for token in clause.tokens
-    ]
+    tokens = list(map(restore_entity, clause.tokens))
     scores, labels = zip(
         *(each for each in rank_labels(tokens) if each.label != FOLLOW_UP), strict=True
     )

@@ -15,7 +15,7 @@ day 14: a fortnight from today/now, 2 weeks from today/now, in 2 weeks time
 step -1: the previous day, the day before ($punctuation/that)
 step 1: >
   the next/following day ($punctuation), the day after ($punctuation/that),
-  day after ($punctuation/that)
+  day after ($punctuation/that), the day after that
 week -1: last/previous week
 week 0: this week
 week 1: next/following week

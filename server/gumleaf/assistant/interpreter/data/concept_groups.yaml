@@ -24,7 +24,7 @@ neutral: >
   afterwards, farewell, aside, repair, until_now, separator, attempt, half_bottle, next_recipient,
   forget, child_and_user, stumble, mutual, unnamed_victim, shared_time, in_nappy, hedge, addressee,
   echo, dose, trial, nearly, uneaten, conditional, pronoun_and_child, except_pronoun, same_group,
-  including, listed_with_child, beforehand, same_day, same_family, fraction
+  including, listed_with_child, beforehand, same_day, same_family, fraction, with_them
 
 # The concepts that may stand alone after a tool, as in "Ava wet, Leo dry".
 after record_nappy: wet, soiled, dry, wet_and_soiled, nothing, portion_none, change, both
@@ -50,6 +50,10 @@ after end_sleep: finish
 after start_break: gone, start
 after end_break: finish
 after get_contacts: relative
+
+# In a follow-up, these point to one end of the earlier period: "no, she woke at 2".
+period start_sleep: sleep_start
+period end_sleep: wake
 value: >
   wet, soiled, dry, wet_and_soiled, accident, toilet_accident, nothing, portion_all, portion_most,
   portion_some, portion_none, implied_all, implied_some
@@ -70,3 +74,9 @@ free_text: message, tell, incident, injury, illness, ticket, fault, undo, mistak
 # These change the meaning of a value beside them.
 value_modifier: >
   correction, negator, repair, edit, meant, nearly, leftover, uneaten, both, same, attempt, except
+
+# Nouns for a saved record, as in "delete Noah's bottle and Leo's nappy".
+record_name: >
+  nappy, toilet, wet, soiled, accident, sleep, rest, sleep_check, meal, breakfast, morning_tea,
+  lunch,
+  afternoon_tea, late_snack, bottle, sunscreen, sign_in, sign_out, arrive, move, entry

@@ -16,11 +16,12 @@ wet: >
   wet pull up/ups, wettie, pissed, piss, leaked, wizz, whizz, pipi, wets,
   $wet_word and/$slash/plus a? $soiled_word, $soiled_word and/$slash/plus a? $wet_word, waterlogged,
   squishy, heavy, dripping, wringing, a leak, a slash, sprinkle, piddled, pissy, wetty, flooded,
-  moist, spent a penny, wet/soaked/leaked all? through? his/her/their/the $clothes, wet $clothes,
+  moist, spent/spend a penny, wet/soaked/leaked all? through? his/her/their/the $clothes,
+  wet $clothes,
   $clothes $be? all? wet/soaked, do/did/make/made a? small 1/job, full of? water, shee shee, xixi,
-  drizzle, dribble, trickle, splash, tiddle, passed water, urination, wetness, soppy, squelchy,
+  drizzle, dribble, trickle, splash, tiddle, passed/pass water, urination, wetness, soppy, squelchy,
   wetter, wettest, wet through, whizzed, wizzed, piddly, voided (in/on/urine), sloshing, wazz,
-  swimming pool, a lake
+  swimming pool, a lake, drained the lizard/main
 soiled: >
   soiled, dirty, poo, pooed, pooped, pooey, poopy, pooy, pooing, pooping, poohey, pooie, bm, bowel,
   bowels, bowel movement/motion, stool, stools, faeces, feces, number 2/3, number twos/threes,
@@ -36,14 +37,16 @@ soiled: >
   destroyed/wrecked/blew/blown/exploded out? (a/his/her/the) (nappy), bowel action, pooed up,
   poo explosion, poonado, poocalypse, nappy bomb, doodoo, doo doo, dookie, poopoo, cack, cacked,
   plop, plops, pellets, skiddy, mustard, stinkiest, smelliest, pongs, ponged, stunk, stench, rank,
-  defecated, defecation, faecal, code 2
+  dirtied, messed (his/her), minging, jobby, backed/snapped/punched 1 out/off,
+  laid/laying a/an? absolute? log/brick/cable, defecated, defecation, faecal, code 2
 dry: >
-  dry, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet,
+  dry, drier, dry pull up/ups, was/is/still clean, clean and dry, unsoiled, was/is not wet,
   no wet/wee/urine $comma/and/or? no poo/dirty/stool/soiled, not wet or/not dirty/soiled,
   neither wet nor dirty/soiled
 wet_and_soiled: >
   the works, double whammy, the double, combo, mixed, a bit of both, 1 and 2, the full monty,
-  full double, ones and twos, both barrels/kinds/sorts/types, double header/trouble/up/act, 2 for 1,
+  full double, ones and twos, 1 s and 2 s, both barrels/kinds/sorts/types,
+  double header/trouble/up/act, 2 for 1,
   twofer, the full set/works/catastrophe/house, number 1 and number? 2, (was) the lot,
   surf and turf, 1 of each, bit of everything, (nappy) (had/was/with) the lot
 both: both, those/these 2, the pair
@@ -60,7 +63,8 @@ nothing: >
   all for nothing, fruitless, unsuccessfully, in vain, with no result/success/luck, no outcome,
   nil output/result, nothing passed/produced, without going/result, did not pass/void,
   not pass/do/make anything, try only, but no ($punctuation), nobody produced/did/managed anything,
-  produced nothing
+  none/neither of them did/produced anything, none came, produced nothing,
+  without any result/success/luck, not 1/a result, diddly squat
 toilet: >
   toilet, toilets, toileting, toileted, potty, loo, dunny, bathroom, lavatory, pottie, wc, throne,
   potties, washroom, toilet round/run, bog, lav, toot, crapper, thunderbox, little boys/girls room,
@@ -76,11 +80,11 @@ toilet_accident: >
   wee/weed/peed/pooed all? on/over/in the floor/carpet/mat/couch/chair/sandpit/bed/rug,
   not quite? get/make it? to the toilet/potty/loo/bathroom/dunny in time,
   not quite? make it to the toilet/potty/loo/bathroom/dunny, wet through his/her $clothes,
-  not hold it/on, weed/peed/pooed all over, oopsie in, wee/poo down his/her leg/legs, sprung a leak,
-  $clothes and socks/shoes/$clothes $be? all? wet/soaked, oopsie, whoopsie,
+  not hold it/on, weed/peed/pooed all over, wee/poo down his/her leg/legs, sprung a leak,
+  $clothes and socks/shoes/$clothes $be? all? wet/soaked, an oops, whoopsie,
   new/spare/fresh undies/knickers, ({child}/he/she) $have? leaked (on/in), caught short,
   $wet_verb all? in/through/down/on? his/her/their/the $clothes,
-  $wet_verb himself/herself/themselves, (wee/poo/2/1/it) in his/her/their $clothes,
+  $wet_verb/wetting himself/herself/themselves, (wee/poo/2/1/it) in his/her/their $clothes,
   can/could not hold, $wet_verb on floor/carpet/mat/bed,
   (urine/stool/motion) in his/her/the? $clothes, not making it,
   not get to the toilet/potty/loo/bathroom/dunny, not reach the? toilet/potty/loo/bathroom,
@@ -95,7 +99,8 @@ sleep_start: >
   $put/got/rocked/patted/settled * off? to sleep/bed,
   conked/conk/zonked/flaked/crashed/sparked/konked/knocked/tuckered out, conked, zonked, crashed,
   flaked, sparko, nodded/dozed/drifted/nod/doze/drift/nodding/drifting off,
-  dropped/drifted/nodded off to sleep, out like a light, out cold, out for the count, land of nod,
+  dropped/drifted/nodded off to sleep, out like a light/busted/log/lamp, out cold,
+  out for the count, land of nod,
   dreamland, sleepy land, dead to the world, catching some? zs/zzz/z, out to it,
   dropped off in/on $own cot/bed/mat/pram/arms, off to sleep/bed, sleepy byes, beddy byes, ni nighs,
   nigh nighs, night night, $go sleep, passed out in/on $own cot/bed/mat/pram, off with the fairies,
@@ -127,7 +132,9 @@ sleep_start: >
   tapped out (in/on), clocked out (in/on), checked out (in/on) (his/her), gone sleepy, sleepies,
   away with the fairies/pixies, dead to it, spark out, sparked, stacking/pushing/cutting zs/zeds,
   getting some zs/zeds, having a moi, nunus, sleepybyes, snuggled down, passed clean out, soundo,
-  went under, fell/fallen/fall/falls off/back? to/into/in sleep, hit the wall
+  (has/have) dropped off ($punctuation/too/now/as/in/on), with the sandman,
+  pushing out some z/zs/zeds, went under, fell/fallen/fall/falls off/back? to/into/in sleep,
+  hit the wall
 down: >
   down, $go down, $put/laid/settled/got * down, settled, tucked * in,
   down for $own? nap/sleep/snooze/kip,
@@ -144,7 +151,8 @@ wake: >
   not asleep/sleeping anymore, done sleeping/napping, came to life, back from dreamland, emerged,
   up and playing/happy/smiling, $finish $own? sleeping/napping, up from $own? rest/quiet time?,
   $get up from $own? rest time?, awake/woke up? from/after $own? rest time?, rejoined us,
-  back online, rebooted, come/came to ($punctuation), roused, arisen, re surfaced, popped up, alive,
+  back online, rebooted, come/came to ($punctuation), roused, arose, arisen, re surfaced, popped up,
+  alive,
   up and kicking/going/chatting/crying/yelling/screaming, sitting/standing up in $own cot/bed,
   chatting/babbling/singing away? in $own cot, peepers, nap $be? over/done/finished, bushy tailed,
   back from the dead/land, open/opened the/his/her eyes/eye, no more sleeping/sleep,
@@ -203,7 +211,7 @@ breathing: >
   breathing, breathe, breathes, on his/her/their back/backs/side/tummy, chest rising,
   colour $be? good, good colour, chest rise/rises/moving, breaths, airway, face uncovered/clear
 cot: cot, cots, bed, beds, mat, mats, stretcher, cot/sleep room, sleepers, crib, bassinet
-ongoing: been, for the last/past, since ({duration})
+ongoing: been, ({duration}) already, for the last/past, since ({duration})
 unchanged: >
   still wide? awake/up/here/playing/eating/going/outside/there,
   stayed/stay/stays/staying/remained awake/up/down/asleep, fighting sleep/it,
@@ -247,7 +255,8 @@ portion_all: >
   not a crumb/scrap/skerrick/speck left, down to the last, clean sweep, whole shebang/kit,
   the entire thing/lot, all gone, went back for more, asked for more, full serve/portion/amount,
   2/3 lots/plates/rounds, double helping/helpings/serve, plate spotless, did not leave,
-  ($eat/it/had) all, the whole/entirety of (his/her/their/it/lunch/breakfast/morning/afternoon),
+  ($eat/it/had/them) all,
+  the whole/entirety of (his/her/their/it/lunch/breakfast/morning/afternoon),
   in full, in its entirety, entirely, every last/single? piece/grain/thing,
   came back empty/clean/spotless, spotless, 0/no crumbs/leftovers, all of his/her/their/it,
   (close) (to) all, every bit of, 2/3 plates/platefuls, cleaned up (at),
@@ -258,7 +267,7 @@ portion_all: >
   ($eat) full/complete/whole, left no/none/0, no leftovers, nothing remained/remaining,
   no food left, every last/single pea/noodle/skerrick/speck/lick,
   (lunch/tea/breakfast/snack) full/complete ($punctuation), did not touch the sides, and then some,
-  no waste, left a/an clean/empty plate/bowl
+  none left, there $be none left, the totality, no waste, left a/an clean/empty plate/bowl
 implied_all: >
   finished, finish, finishes, smashed, demolished, devoured, polished * off, inhaled, wolfed,
   scoffed, gobbled, hoovered, annihilated, destroyed, ate * up, knocked off (his/her),
@@ -304,13 +313,13 @@ portion_some: >
   left the majority, left most of, a little (lunch/breakfast/morning/afternoon), under half,
   a small serve/serving, a tiny taste, a morsel, not very? much, not a great deal, a token, minimal,
   poked at, toyed with, a few licks, partially, (ate/eat/eats) less,
-  bit of a pick/nibble/go/taste/try/graze, a pick, next to none, 1 piece/slice,
+  a corner of, bit of a peck/pick/nibble/go/taste/try/graze, a pick, next to none, 1 piece/slice,
   a piece/slice/corner/bit or 2, a smidgen, a skerrick, a sliver, a crumb ($punctuation), a quarter,
   a touch (of), a portion of, not heaps, sparingly, poorly (at), ate poorly/badly/lightly, so so,
   1 or 2 (bites/spoons/spoonfuls/mouthfuls), a taste or 2, sampled, few few, bit only, bits,
   scarcely, tiny/small/little serve/serving/quantity/helping, ($eat) only the,
   did not eat/have a lot, stuff/sod all, (got/made/only) halfway through,
-  small/tiny/little piece/slice/bite
+  small/tiny/little piece/slice/bite/part
 implied_some: >
   some, did not eat/have all, not eat all,
   did not finish (his/her/their/it/lunch/breakfast/morning/afternoon/$punctuation)
@@ -346,7 +355,9 @@ portion_none: >
   too tired/excited/busy/upset/sleepy/full/sick/distracted/unwell/cranky/sad to eat/drink,
   went without, uneaten, ignored (his/her), wanted no/none, not willing to eat/drink,
   has not touched, no luck with ({child}) ('s) (bottle/lunch),
-  left the/his/her whole/entire/full (bottle)
+  left the/his/her whole/entire/full (bottle), noped out, abstained, wide berth,
+  ($comma/and/but) no (lunch/breakfast/morning/afternoon/late), ghosted (his/her),
+  ($eat) 0, would not have (morning/afternoon/breakfast/late), not wanted anything/any
 bottle: >
   bottle, bottles, formula, ebm, milk, breastmilk, expressed, feed, feeds, bot, boba, (a) top up,
   top up (of/bottle/feed), ({amount}) top up, karicare, aptamil, novalac, bellamys, neocate,
@@ -358,9 +369,10 @@ drink: >
   never drank, could/can not get * to drink, put away ({number}/{amount}), guzzle, swigged,
   sucked down, demolished ({number}/{amount}), glugged, gulped * down, swilled, quaffed,
   inhaled ({number}/{amount})
-offer: offered, offer, made, made up, prepared, warmed, out of
+offer: offered, offer, made, made up, prepared, warmed up?, heated up?, held, out of
 leftover: >
-  left, left over, leftover, remaining, leaving, remained, tipped out, short of,
+  left, left over, leftover, remaining are/is?, discarded, wasted, leaving, remained, tipped out,
+  short of,
   left (about/around/only/just?) ({number}/{amount}), all but ({number}/{amount}),
   left out of ({number}/{amount})
 
@@ -369,8 +381,9 @@ sunscreen: >
   slip slop slap/slapped, slip slop, slopped, sun protection/safe, creamed * up, screened * up,
   sun screened/creamed, sunnies cream, lathered * up, uv cream, sunscreened * up, slip slopped,
   slopped * up, sunscreen up, sunsmart, sun smart, sun safe, suncreen, sun goo/goop, zinced * up,
-  blocked * up, sunblocked, banana boat, cancer council, lotioned, creamed (up), spfed,
-  greased * up, sunscreens, 30/50 and/plus (on/for/applied/$punctuation), factor 30/50,
+  blockout, (some) block out, blocked * up, sunblocked, banana boat, cancer council, lotioned,
+  creamed (up), spfed,
+  greased * up, sunscreens, {number} and/plus (on/for/applied/$punctuation), factor {number},
   sun stuff/spray/milk/stick, roll on (for/on), slathered * up, all lathered, sun ready
 
 # Attendance
@@ -572,7 +585,7 @@ log: >
 
 # Staff
 clock_in: >
-  $clock * in/on/into, $start my/the? shift/work/day/working, shift $have? $start,
+  $clock/punching * in/on/into, $start my/the? shift/work/day/working, shift $have? $start,
   reporting for duty, on deck, on the clock, here for my/the shift/work,
   arrived/come/came/got/am at/to/for work, i $have/am? just? $start, log/logging/tap me? on,
   i am on duty/shift, kicking off, i worked (from/{time}), bundying on/in, on for the day,
@@ -707,6 +720,7 @@ injury: >
   tumble, toppled, stacked, faceplanted, face planted, came a cropper, came off the/a/his/her,
   bumped, banged, bonked, smacked, grazed, graze, grazes, scraped, scrape, skinned, scratched,
   scratch, scratches, gash, bruise, bruised, bruising, swollen, swelling, lump, egg on, bleeding,
+  drew blood,
   bled, blood, bleed, nosebleed, bloody nose/lip, bitten, bite mark/marks, teeth marks, red mark,
   left a mark, stung, burnt, burned, scalded, caught/shut/trapped/squashed/slammed his/her,
   splinter, sprained, rolled his/her, hurt, hurts, injured, injure, collided, ran into,
@@ -1023,8 +1037,10 @@ switch: >
 centre: $centre_noun
 all_centres: >
   all/both/every/each of? my/our/the? 2/3/4? $centre_noun,
-  across the/my/our? centres/services/sites/board/group/company/business/organisation,
-  group of centres, across all/both, everywhere ($punctuation/please/now/{date}), any/either of? my/our/the? $centre_noun, company wide,
+  across/between the/my/our? centres/services/sites/board/group/company/business/organisation,
+  portfolio of? centres?, group of centres, across all/both,
+  everywhere ($punctuation/please/now/{date}), any/either of? my/our/the? 2/3/4? $centre_noun,
+  company wide,
   which $centre_noun, my/our centres/services/sites, other centres/services/sites
 other_centre: other centre/center/service/site/location/campus
 
@@ -1082,7 +1098,8 @@ whole_room: >
   whole/entire/full tribe/troop/troupe/herd/flock/pack/squad/team/cohort/clan/posse/brood/circus/zoo,
   all ($be/$have/ate/eat/eating/$go/$drink/did/got/asleep/awake/down/up/sleeping/rested/resting/woke/slept/sunscreened/changed/refused/finished/fell/napping/wet/dry/soiled/dirty/lathered/creamed/slip/snoozing/conked/zonked/crashed/demolished/smashed/devoured/used/sat/took/lay/tucked/out/slopped/polished/nodded/drifted),
   all the/my troops/gang/tribe/crew/mob/rascals/monsters/terrors/angels/darlings/rugrats/friends/sleepers,
-  each/all of them/us, each and every, across the room, (the) whole lot ($be/$have/ate/went),
+  each/all of them/us, each and every, across the room, whole lot ($be/$have/ate/went),
+  whole/entire batch/shebang ($be/$have/of),
   every last 1 of them, all $child_noun present, round/around the whole? room, (none) of them,
   (none) of the $children_noun,
   ($have/$be) all (gone/been/had/eaten/fallen/woken/got/done/just/now/finally),
@@ -1116,7 +1133,8 @@ others: >
   all the others/rest,
   the rest ($be/$have/$past_verb/wet/dry/soiled/dirty/all/most/some/up/down/asleep/awake)
 my_room: >
-  my/this/our own? room/group/class/classroom, in here, into here, my/this lot, my kids/children
+  my/this/our own? room/group/class/classroom, in here, into here, room i am in,
+  in mine ($punctuation), my/this lot, my kids/children
 with_me: with me/us, to me/us, over here
 there: there, that/same room/group
 except: >
@@ -1143,7 +1161,7 @@ negator: >
   smelt/smelled/looked (dirty/soiled/wet/like),
   forgot to (put/apply/do/give/change/feed/wake/check) (the/his/her/{child}?) ('s/a/his/her?) (sunscreen/nappy/bottle/headcount/$punctuation),
   no luck (getting/with/putting), nowhere near, far from, hold/holding/held off, decided against,
-  no chance of, no sign of, out of time to, no time to/for, showing as, shows as,
+  no chance/intention of, no sign of, out of time to, no time to/for, showing as, shows as,
   not yet (been/had/gone), hardly ever, neither (slept/napped), showing (asleep/awake/here/in/out),
   did not get to ({child}) ('s), ran/run out of time,
   nearly/almost (fell/tripped/slipped/bit/choked/had/hit/wet/woke/went),
@@ -1201,7 +1219,8 @@ polite: >
   can/could we/i (please?) (get/log/record/have/sign/put/add/mark/do/send/raise/undo/start/delete/remove) (a/an/the/that/{child}),
   would you mind, do you mind,
   i need/want/have to (log/record/sign/report/raise/undo/clock/message/send/write/delete/remove/tell/let/lodge),
-  i would like to, need you to, let us, just letting you know, too late (to) (delete/undo/remove),
+  i would/should like to, need you to, let us, just letting you know,
+  too late (to) (delete/undo/remove),
   if you could/can/would, if you do not mind, would it be possible/okay/alright to ($record_verb),
   is it okay/alright to ($record_verb), is it okay/alright if i ($record_verb),
   are you able to ($command), mind ($record_verb), any chance you could/can, reckon you could/can,
@@ -1233,7 +1252,8 @@ indirect_question: >
   what/how about (the/their/his/her/any?) (bottles/bottle/nappies/nappy/sleep/sleeps/sunscreen/lunch/meals),
   asking/asked about, whatever/whoever/whichever
 correction: >
-  actually, sorry, oops, meant, i mean, make that/it, should $have? be/been/say/read, correction,
+  just kidding, more exactly/precisely/accurately, actually, sorry, oops, meant, i mean,
+  make that/it, should $have? be/been/say/read, correction,
   wrong, instead, no, wait, my bad/mistake, typo, rather, change that/it, hang/hold on,
   scratch that, not, i tell a lie, silly me, my apologies, apologies, pardon, beg your pardon,
   misspoke, got that wrong, i lie, i mean ($punctuation),
@@ -1248,8 +1268,10 @@ same: >
   forgot {child}, repeat,
   so did/is/has/was/does/are/have ({child}) ($punctuation/and/at/too/as/{time}/{child}/now), copy,
   as did/has/is/was ({child}), joined him/her/them, going/went/came with him/her/them,
-  followed suit, right/just/close behind him/her/them, not far behind
-same_time: same time, at which point, at that time, then (too/also/as), together ($punctuation)
+  along with him/her/them, followed suit, right/just/close behind him/her/them, not far behind
+same_time: >
+  since ($punctuation), since/from then, same time, at which point, at that time,
+  then (too/also/as), together ($punctuation)
 another: another, again, second, more, extra, a further
 beforehand: >
   {duration} before/earlier
@@ -1339,10 +1361,9 @@ background: >
   ({room}/{child}/{centre}) next ($punctuation), ({number}/{amount}) total/altogether,
   rise and fall, rising and falling, (her/his/'s) chest (rise/rising/moving),
   all (good/day/over/by/done/fine/okay/right/clean/cleaned/smiles/sorted/fresh/well),
-  ({date}) just gone,
   (asleep/off/out/crashed) halfway/half/partway/midway/part way? through $own? lunch/breakfast/bottle/meal/feed/story,
   ({child}/he/she) (was/has/got) never (been?) ($sign), before/after/until close/closing/open,
-  catnapper, sleeper ($punctuation)
+  (even/not) make it to the end, catnapper, sleeper ($punctuation)
 
 # Conversation. The classifier ignores an aside.
 pleasantry: >

@@ -9,7 +9,9 @@ next_recipient: and ({child}) ('s) ($relative) (about/that/to)
 child_and_user: >
   {child} and me/i/myself (in/out/to/into/over/across/are/have/both/went/moved/just/back),
   me/myself and {child}, (us) both (in/out/to)
-shared_time: ($comma) both/all (at/around/about) ({time})
+shared_time: >
+  ($comma) both/all 2/3/4/5? of? them/those/nappies/bottles? (were/done?) (at/around/about) ({time}),
+  ({amount}/{number}/$wet_word/$soiled_word/dry) both (at/around/about) ({time})
 until_now: until/to just? now
 farewell: >
   see/catch you/everyone, back ({date}), back on ({date}), until ({date}),
@@ -39,12 +41,15 @@ uneaten: >
 trial: try, tried, tries, attempt, attempted, sat, sit, a go
 conditional: if (i)
 half: half (of/his/her/the/a/it/that/{amount}/{number}/$punctuation)
-pronoun_and_child: he/she/him/her and ({child}) ($plural_verb/both/$past_verb)
+pronoun_and_child: >
+  he/she/him/her and ({child}) ($plural_verb/both/$past_verb),
+  (on/for) him/her and ({child}) ($punctuation/at/too)
 except_pronoun: >
   except/bar/but/besides/minus him/her/them ($punctuation), apart/aside from him/her/them
 same_group: all 3/4/5, (and) all ($be/$have/$past_verb), they, (all/lot/each) (of) them
 including: including/even/counting ({child}), ({child}) included
 listed_with_child: >
   {staff} (and) ({child}), ({child}) (and) {staff}
+with_them: (going/went/gone/coming/staying) with him/her/them
 same_family: the/that/this family
 fraction: quarter/quarters/third/thirds/ounce (of) ($own) ({amount}/{number})

@@ -263,3 +263,4 @@ yusuf: yousef, joseph
 zachariah: zac, zach, zack
 zachary: zac, zach, zack, zak
 zoe: zoey, zo, zozo, zoie
+marigold: goldie

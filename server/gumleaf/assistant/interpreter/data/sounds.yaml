@@ -10,7 +10,7 @@ yu: ^you, ^eu
 yus: ^use
 "y": ^y
 c: sh, ch, tch, sch
-k: c, ke$, ck, q, kh, cq
+k: c, tg, ke$, ck, q, kh, cq
 kl: chl
 kr: chr
 ks: x

@@ -14,11 +14,17 @@ hour_word: one two three four five six seven eight nine ten eleven twelve
 tens_word: ten twenty thirty forty fifty sixty seventy eighty ninety hundred five
 ago: ago back earlier before
 spoken_zero: oh o
-time_suffix: oclock ish sharp hrs exactly
+time_suffix: oclock ish sharp hours hrs exactly
 ordinal_suffix: st nd rd th
 approximation: >
   about around approx approximately roughly like maybe only just nearly almost probably um uh er
   round a the another good full oh
+heading_preposition: for on over about regarding re
+time_approximation: about around approx approximately roughly round maybe probably
+other_origin: that than him her noon
+joined_time_preposition: at since from
+after_volume: was is of left remaining more
+elapsed: gone past passed
 approximation_suffix: or so ish
 time_preposition: at since from by until between before after
 instant_preposition: between at since by of
@@ -29,6 +35,7 @@ after_hour: past after passed
 counted_noun: >
   bite bites spoon spoons spoonful spoonfuls mouthful mouthfuls serve serves servings bowl bowls
   helpings piece pieces slices times nappies children kids babies heads puff puffs sips degrees mg
+  sip piece slice nibble crumbs winks
   days weeks months years year more staff educators percent present plus
 consumed: $drink $take had managed finished
 before_for: >
@@ -87,6 +94,8 @@ list_separator: >
   , and
 list_link: >
   , and or / plus um uh nor 's
+name_suffix: $punctuation 's
+item_link: $punctuation and then at about around for of also plus please
 child_list: >
   {child} $list_separator
 object: >
@@ -98,12 +107,13 @@ article: the a an our little baby
 generic_site_word: >
   room rooms class classroom group centre service campus site the early learning childcare child
   care education elc street st road rd avenue parade kids children 's
-room_qualifier: in from of the ,
+room_qualifier: in from of the , girl boy baby kid child twin
+infant: baby bub bubba infant
 never_before_child: >
-  $relative the a an his her their some my our this that as by dr doctor mrs ms thanks hi hey hello
-  any no very all of from at into
-before_child: $sign changed fed gave sunscreened called named
-never_in_name: has had was did the and nappy wet ate none most everyone 's $break_noun
+  $relative the a an his her their some my our this as by dr doctor mrs ms thanks hi hey hello
+  any no very all from at into
+arrival_verb: came come arrived arriving reported presented here
+never_in_name: wee has had was did the and nappy wet ate none most everyone 's $break_noun
 determiner: the a an this his her their my some any early $ordinal_suffix
 handover_verb: picked collected dropped brought took grabbed
 handover_object: >
@@ -118,11 +128,12 @@ aggression_verb: >
   donged clobbered tackled pulled grabbed elbowed clonked struck belted walloped nipped bonked
   clipped yanked clawed decked thumped rammed shouldered kneed bashed swiped booted barged squeezed
   stabbed jabbed slugged punted headbutt sconed
-destination_marker: to into in
+destination_marker: to into in with
 exclusion_link: for on from little baby the of um uh to miss 2 both young poor old wee mr master our
 exclusion_tail: >
   's $relative out off though please
 weak_exception: but
+strict_exception: except excluding apart
 
 # Clause structure
 punctuation: >
@@ -132,11 +143,12 @@ connective: $punctuation and but so then also plus um uh okay oh
 filler: >
   um uh er ah oh hmm lol haha tbh please just really well okay righto yeah literally finally like
   the a an at omg ugh hey fyi btw lmao umm ummm uhh erm hmmm hahaha asap gumleaf honestly basically
-  absolutely totally already bloody gosh geez jeez oi yo xx x
+  absolutely totally already bloody gosh geez jeez argh aargh oi yo xx x
 opener: >
   $punctuation $conjunction um uh er ah oh hmm okay righto right alright well hey hi also now please
   yeah sorry actually quick quickly anyway gumleaf fyi btw lol omg ugh oi yo
 addition: and also then plus
+sequence_marker: then after afterwards later reapplied redid redone
 topic_change: also then plus separately
 question_word: who whose what when where which why how
 question_determiner: any anyone anything reckon
@@ -173,7 +185,7 @@ function_word: >
   yes too same again what how about only instead rather room time got went there here now then
   though thanks sorry wait oops actually put down log record add change our us kids lot done also
   both all so them do does did ish was were little baby child boy girl talking surname name last
-  having thinking pre post mid re non against under young
+  having thinking after each pre post mid re non against under young
 
 # Free text
 recipient: $relative lot everyone them
@@ -202,6 +214,7 @@ and_symbol: >
 at_symbol: >
   @
 percent_symbol: "%"
+wet_symbol: 💦 💧
 poo_symbol: 💩
 sleep_symbol: 😴 💤
 bottle_symbol: 🍼
@@ -233,7 +246,8 @@ centre_noun: >
   centre centres center centers service services site sites location locations campus campuses
 meal_noun: lunch breakfast tea snack meal food lunches dinner plate bowl it
 clothes: >
-  pants undies shorts trousers knickers underwear leggings jocks clothes dress underpants trackies
+  pants undies shorts trousers knickers underwear leggings jocks jeans clothes dress underpants
+  trackies
   skirt daks dacks strides bloomers tights pj pjs nickers boxers outfit pant undie short trouser
   britches drawers
 wet_word: wet wee weed peed urine
@@ -254,5 +268,6 @@ record_verb: >
 occasion_marker: before after during since until following despite
 occasion_link: $own going falling having being big long little short last morning afternoon
 substance_link: of the his her their some
+partial_intake: only $consumed consumed stopped wanted interest quit got
 total_link: of from
 plural_verb: are were have

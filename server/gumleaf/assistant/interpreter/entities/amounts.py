@@ -9,7 +9,7 @@ from gumleaf.assistant.interpreter.tokens import (
     get_token,
     merge_tokens,
 )
-from gumleaf.assistant.interpreter.vocabulary import is_word
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
 
 BODY_TEMPERATURES = range(35, 43)
 MIN_FEED_ML = 10
@@ -31,6 +31,11 @@ def match_amount(tokens: Tokens, index: int) -> SpanMatch | None:
         return index + 2, amount._replace(number=value, concepts=concepts)
     if is_word(unit, "ounce"):
         return index + 2, amount._replace(number=value * ML_PER_OUNCE, ounces=value)
+    verb = get_token(tokens, skip_words(tokens, index - 1, "approximation", step=-1))
+    is_drunk = is_word(verb, "consumed") and value < MIN_FEED_ML
+    if is_drunk and unit.kind is Kind.PUNCTUATION and has_word(tokens[:index], "ounce"):
+        amount = merge_tokens([tokens[index]], Kind.AMOUNT)  # "Of the 6 ounces he drank 5."
+        return index + 1, amount._replace(number=value * ML_PER_OUNCE, ounces=value)
     return None
 
 

@@ -62,13 +62,15 @@ def read_calendar_date(tokens: Tokens, index: int, today: dt.date) -> DateReadin
     month = leading_month[1] if leading_month else None
     if month is None:
         end, month = read_month(tokens, end) or (end, None)
+    follows_weekday = index > 0 and read_calendar("weekday", tokens, index - 1) is not None
     is_ordinal_alone = (
-        tokens[index].text == "the"
+        (tokens[index].text == "the" or follows_weekday)
         and (is_word(get_token(tokens, end - 1), "ordinal_suffix") or day > 3)
         and get_token(tokens, end - 1).kind is Kind.WORD
         and (
             get_token(tokens, end).kind is not Kind.WORD
             or get_text(tokens, index - 1) == "on"
+            or follows_weekday
             or is_word(get_token(tokens, end), "opener")
         )
     )
@@ -92,6 +94,8 @@ def match_weekday(tokens: Tokens, index: int, today: dt.date) -> SpanMatch | Non
         return None
     if reading := read_calendar_date(tokens, end, today):
         return reading[0], build_date(tokens[index : reading[0]], reading[1])
+    if get_text(tokens, end) == "just" and is_word(get_token(tokens, end + 1), "elapsed"):
+        modifier, end = "last", end + 2
     difference = weekday - today.weekday()
     week_offset = find_week_offset(tokens)
     if week_offset is not None:
@@ -111,7 +115,9 @@ def match_date(
     for category, origin in (("day", today), ("step", earlier_date or today)):
         if relative_day := read_calendar(category, tokens, index):
             end, day_offset = relative_day
-            return end, build_date(tokens[index:end], origin + dt.timedelta(days=day_offset))
+            token = build_date(tokens[index:end], origin + dt.timedelta(days=day_offset))
+            concepts = frozenset({"evening"} if tokens[end - 1].text.endswith("night") else ())
+            return end, token._replace(is_today=token.date == today, concepts=concepts)
     if reading := read_calendar_date(tokens, index, today):
         return reading[0], build_date(tokens[index : reading[0]], reading[1])
     return match_weekday(tokens, index, today)

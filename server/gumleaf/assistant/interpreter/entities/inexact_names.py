@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from itertools import pairwise
 from typing import NamedTuple
 
-from gumleaf.assistant.interpreter.entities.name_evidence import score_evidence
+from gumleaf.assistant.interpreter.entities.name_evidence import SIMILAR_WEIGHTS, score_evidence
 from gumleaf.assistant.interpreter.entities.name_fit import STRONG_FIT, load_given_names
 from gumleaf.assistant.interpreter.entities.name_index import (
     Form,
@@ -15,11 +15,15 @@ from gumleaf.assistant.interpreter.entities.name_index import (
 from gumleaf.assistant.interpreter.entities.names import build_name_token
 from gumleaf.assistant.interpreter.entities.unknown_names import is_unknown_child
 from gumleaf.assistant.interpreter.text.language_model import load_language_model
+from gumleaf.assistant.interpreter.text.numbers import load_number_words
 from gumleaf.assistant.interpreter.text.spelling import is_unknown_word
-from gumleaf.assistant.interpreter.tokens import Kind, SpanMatch, Tokens
-from gumleaf.assistant.interpreter.vocabulary import has_word
+from gumleaf.assistant.interpreter.tokens import Kind, SpanMatch, Token, Tokens, get_token
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
 
 MAX_MISHEARD_LENGTH = 3
+MIN_OVERRIDING_LOG_ODDS = 3.0
+"""For a misheard name to outweigh a given name inside it, such as the Ash in "ash are"."""
+FULL_NAME_BONUS = 0.15
 MIN_TYPO_SCORE = 0.72
 MIN_OTHER_NAME_SCORE = 0.82
 """A listed given name probably belongs to somebody else, unless it sounds this much alike."""
@@ -40,7 +44,12 @@ def can_be_name(tokens: Tokens, start: int, end: int) -> bool:
         return False
     if len(span) > 1:
         return not all(model.has_pair(*pair) for pair in pairwise(words))
-    return len(words[0]) > 1 and model.score_fit(words[0], tokens, start, end) < STRONG_FIT
+    is_closed_class = is_word(span[0], "first_person") or words[0] in load_number_words()
+    return (
+        len(words[0]) > 1
+        and not is_closed_class
+        and model.score_fit(words[0], tokens, start, end) < STRONG_FIT
+    )
 
 
 @dataclass(frozen=True)
@@ -59,13 +68,26 @@ class InexactNameMatcher:
         min_score = MIN_OTHER_NAME_SCORE if is_other_name else MIN_TYPO_SCORE
         return match if match.score >= min_score else None
 
+    def _find_exact(self, token: Token) -> NameMatch | None:
+        """Also find the Ella in "ellas"."""
+        find_exact = self.name_index.find_exact
+        return find_exact(token.text) or find_exact(token.text.removesuffix("s"))
+
     def _find_best(self, tokens: Tokens, index: int) -> Candidate | None:
+        surname = self._find_exact(get_token(tokens, index + MAX_MISHEARD_LENGTH))
+        max_length = MAX_MISHEARD_LENGTH + (surname is not None and surname.form is Form.PARTIAL)
         candidates = (
-            Candidate(score_evidence(tokens, index, end, match), end, match)
-            for end in range(index + 1, min(index + MAX_MISHEARD_LENGTH, len(tokens)) + 1)
+            Candidate(score_evidence(tokens, index, end, match, SIMILAR_WEIGHTS), end, match)
+            for end in range(index + 1, min(index + max_length, len(tokens)) + 1)
             if can_be_name(tokens, index, end) and (match := self._find_similar(tokens[index:end]))
         )
-        return max((each for each in candidates if each.log_odds > 0), default=None)
+        # Of the spans for one name, the most similar has none of the words after it.
+        by_similarity = sorted(
+            candidates,
+            key=lambda each: each.match.score + FULL_NAME_BONUS * (each.match.form is Form.FULL),
+        )
+        closest = {each.match.ids: each for each in by_similarity if each.log_odds > 0}
+        return max(closest.values(), default=None)
 
     def match_similar_name(self, tokens: Tokens, index: int) -> SpanMatch | None:
         best = self._find_best(tokens, index)
@@ -79,11 +101,20 @@ class InexactNameMatcher:
 
     def match_split_name(self, tokens: Tokens, index: int) -> SpanMatch | None:
         """Match "row han" as Rohan before "han" can be taken for Hannah."""
-        if not any(self.name_index.find_exact(token.text) for token in tokens[index : index + 2]):
+        parts = [
+            self._find_exact(token) for token in tokens[index : index + MAX_MISHEARD_LENGTH + 1]
+        ]
+        best = self._find_best(tokens, index) if any(parts) else None
+        if best is None or best.end == index + 1 or best.match.form > Form.GIVEN:
             return None
-        _, end, match = self._find_best(tokens, index) or (0.0, index, None)
-        is_clear = match and match.form <= Form.GIVEN and match.score >= MIN_OTHER_NAME_SCORE
-        return self.match_similar_name(tokens, index) if is_clear and end > index + 1 else None
+        given_ids = [
+            each.ids for each in parts[: best.end - index] if each and each.form is Form.GIVEN
+        ]
+        is_padded = best.match.form is Form.GIVEN and best.match.ids in given_ids  # "On Milly."
+        is_clear = best.match.score >= MIN_OTHER_NAME_SCORE and (
+            not given_ids or best.log_odds > MIN_OVERRIDING_LOG_ODDS
+        )
+        return self.match_similar_name(tokens, index) if is_clear and not is_padded else None
 
     def match_unknown_child(self, tokens: Tokens, index: int) -> SpanMatch | None:
         if not is_unknown_child(tokens, index, self.name_index):

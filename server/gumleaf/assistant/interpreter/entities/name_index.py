@@ -129,7 +129,8 @@ def list_site_keys(name: str) -> Iterator[tuple[str, Form]]:
                 yield key.removesuffix(plural) + singular, Form.NICKNAME
         yield f"{key}s", Form.NICKNAME
         yield from list_diminutives(key)
-    yield from ((part, Form.PARTIAL) for part in distinctive if len(part) > 3)
+    words = (part for part in distinctive if len(part) > 3 and part not in load_number_words())
+    yield from ((word, Form.PARTIAL) for word in words)
 
 
 class NameIndex:

@@ -18,7 +18,7 @@ from gumleaf.assistant.interpreter.tokens import (
     get_token,
     quote_tokens,
 )
-from gumleaf.assistant.interpreter.vocabulary import is_word, skip_words
+from gumleaf.assistant.interpreter.vocabulary import has_word, is_word, skip_words
 
 MIN_SURNAME_SCORE = 0.68
 
@@ -104,6 +104,24 @@ class NamePhraseMatcher:
             return None
         return last_index + 1, self._build_child(tokens[index : last_index + 1], ids)
 
+    def match_infant(self, tokens: Tokens, index: int) -> SpanMatch | None:
+        """Narrow an ambiguous name by age: "baby Mia", "the Thompson baby"."""
+        ids = get_ids(tokens[index])
+        neighbours = (get_token(tokens, index - 1), get_token(tokens, index + 1))
+        if (
+            len(ids) < 2
+            or tokens[index].kind is not Kind.CHILD
+            or not has_word(neighbours, "infant")
+        ):
+            return None
+        room_ids = {room.id for room in self.context.rooms if room.age_band == "under2"}
+        infant_ids = tuple(
+            child.id
+            for child in self.context.children
+            if child.id in ids and child.room_id in room_ids
+        )
+        return (index + 1, self._build_child([tokens[index]], infant_ids)) if infant_ids else None
+
     def match_age_group(self, tokens: Tokens, index: int) -> SpanMatch | None:
         match = load_matcher("age_groups.yaml").match_longest(tokens, index)
         # In "any bubs due a bottle?" the word means children, not their room.
@@ -111,6 +129,10 @@ class NamePhraseMatcher:
             get_text(tokens, index - 1) == "any" and get_text(tokens, index + 1) != "room"
         )
         if match is None or is_quantified:
+            return None
+        # A child who "came to before school care" has arrived, and has not changed room.
+        is_arrival = has_word(tokens[max(index - 3, 0) : index], "arrival_verb")
+        if is_arrival and tokens[match.end - 1].text == "care":
             return None
         ids = tuple(room.id for room in self.context.rooms if room.age_band == match.name)
         if self.context.user_room_id is not None and self.context.user_room_id in ids:

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from itertools import pairwise
 
 from gumleaf.assistant.interpreter.context import RequestContext
-from gumleaf.assistant.interpreter.entities.name_fit import MIN_FIT, score_name_fit
+from gumleaf.assistant.interpreter.entities.name_fit import MIN_FIT, score_name_fits
 from gumleaf.assistant.interpreter.entities.name_index import (
     Form,
     build_name_index,
@@ -17,6 +17,7 @@ from gumleaf.assistant.interpreter.vocabulary import has_word, is_word
 
 MIN_SCORE = 0.68
 FAMILIARITY_WEIGHT = 0.15
+FIT_WEIGHT = 0.01
 SITE_BONUS = 0.08
 """There are so few rooms and centres that a chance resemblance is less likely."""
 
@@ -40,11 +41,10 @@ def list_name_readings(
     """Yield a reading for each span that sounds like a name: "use off" for Yusuf."""
     name_index = build_name_index(context.children, context.rooms, context.centres)
     for start, end in list_word_spans(tokens):
-        kinds = [
-            kind
-            for kind in (Kind.CHILD, Kind.ROOM, Kind.CENTRE)
-            if score_name_fit(tokens, start, end, kind) >= MIN_FIT
-        ]
+        if has_word(tokens[start:end], "first_person") and end - start == 1:
+            continue
+        fits = score_name_fits(tokens, start, end)
+        kinds = [kind for kind, fit in fits.items() if fit >= MIN_FIT]
         match = kinds and name_index.find_similar(pronounce_span(tokens[start:end], request_text))
         if not match or match.kind not in kinds or match.form is Form.PARTIAL:
             continue
@@ -52,5 +52,6 @@ def list_name_readings(
         score = match.score + SITE_BONUS * (match.kind is not Kind.CHILD)
         if score >= MIN_SCORE + FAMILIARITY_WEIGHT * familiarity:
             name = build_name_token(tokens[start:end], match.kind, match.ids, request_text)
-            plausibility = min(score + FAMILIARITY_WEIGHT * (1 - familiarity), 1.0)
+            bonus = FAMILIARITY_WEIGHT * (1 - familiarity) + FIT_WEIGHT * fits[match.kind]
+            plausibility = min(score + bonus, 1.0)
             yield Reading([*tokens[:start], name, *tokens[end:]], plausibility)

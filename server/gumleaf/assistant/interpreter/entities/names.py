@@ -1,10 +1,11 @@
 """Replaces the names that are spelt as in the name index."""
 
-import math
 from dataclasses import dataclass
 from itertools import takewhile
 
 from gumleaf.assistant.interpreter.calls import Reference
+from gumleaf.assistant.interpreter.entities.name_evidence import EXACT_WEIGHTS, score_evidence
+from gumleaf.assistant.interpreter.entities.name_fit import score_name_fit
 from gumleaf.assistant.interpreter.entities.name_index import (
     Form,
     NameIndex,
@@ -33,15 +34,7 @@ MAX_NAME_LENGTH = 5
 NAME_PART_KINDS = (Kind.WORD, Kind.NUMBER)
 MAX_ANSWER_LENGTH = 5
 COMMON_WORD_FREQUENCY = 5000
-MIN_EXAMPLE_FREQUENCY = 3
-CAPITAL_BONUS = 4.0
-FREQUENCY_WEIGHT = 0.6
-FORM_BONUSES = {
-    Form.GIVEN: 2.5,
-    Form.NICKNAME: 0.0,
-    Form.PARTIAL: -1.5,
-    Form.SHORTENED: -2.5,
-}
+RARE_WORD_FREQUENCY = 300
 
 
 def build_name_token(span: Tokens, kind: Kind, ids: tuple[str, ...], request_text: str) -> Token:
@@ -49,67 +42,48 @@ def build_name_token(span: Tokens, kind: Kind, ids: tuple[str, ...], request_tex
     return merge_tokens(span, kind)._replace(reference=reference)
 
 
-def is_capitalised_mid_sentence(tokens: Tokens, index: int) -> bool:
-    return tokens[index].is_capitalised and get_token(tokens, index - 1).text not in ".?"
-
-
 def is_in_noun_position(tokens: Tokens, index: int) -> bool:
-    """Recognise "this summer", "Ava's poppy", "it is sunny" and "5 April"."""
+    """Recognise "this summer", "Ava's poppy", "it is sunny" and "2 oz"."""
     preceding = [get_text(tokens, index - 2), get_text(tokens, index - 1)]
-    calendar_match = load_matcher("calendar.yaml").match_longest(tokens, index)
-    is_day_number = preceding[1].isdigit() and len(preceding[1]) <= 2 and preceding[0] != "at"
     return (
         is_word(get_token(tokens, index - 1), "determiner")
         or preceding == ["it", "is"]
+        or (preceding[1].isdigit() and is_word(tokens[index], "unit"))
         or (preceding[1] == "'s" and is_word(tokens[index], "relative"))
-        or (
-            calendar_match is not None
-            and (is_day_number or preceding[0] in ("st", "nd", "rd", "th"))
-        )
     )
 
 
-def is_ordinary_word(tokens: Tokens, index: int) -> bool:
-    """Recognise "Evie drew a picture" and "bear with me", at a centre with a Drew and a Bear."""
-    phrase = load_matcher("concepts.yaml").match_longest(tokens, index)
-    if phrase and phrase.name == "aside" and phrase.end > index + 1:
-        return True
-    is_lower_case_word = (
-        not tokens[index].is_capitalised and get_english_frequency(tokens[index].text) > 0
+def is_month_of_date(tokens: Tokens, index: int) -> bool:
+    """Recognise "5 April" and "the 3rd of June", but not "at 5 April left"."""
+    day_index = index - 1 - (get_text(tokens, index - 1) == "of")
+    day = get_token(tokens, day_index)
+    is_day_number = day.text.isdigit() and get_text(tokens, day_index - 1) in ("on", "for")
+    is_day = is_day_number or is_word(day, "ordinal_suffix")
+    has_verb = is_word(get_token(tokens, index + 1), "predicate_start") and is_day_number
+    return (
+        is_day
+        and not has_verb
+        and load_matcher("calendar.yaml").match_longest(tokens, index) is not None
     )
-    has_object = is_word(get_token(tokens, index + 1), "own")
-    previous = get_token(tokens, index - 1)
-    has_subject = previous.kind is Kind.CHILD or is_word(previous, "subject_pronoun")
-    return is_lower_case_word and has_object and has_subject
 
 
 def is_used_as_name(tokens: Tokens, index: int, match: NameMatch) -> bool:
     """Tell the child in "will had 140 ml" from the verb in "will you sign May out"."""
-    model = load_language_model()
     word = tokens[index].text
-    name_fit = model.score_fit(match.kind.placeholder, tokens, index, index + 1)
-    is_weak = match.form is Form.SHORTENED or (match.kind, match.form) == (
-        Kind.CHILD,
-        Form.NICKNAME,
-    )
-    if (is_weak and is_in_noun_position(tokens, index)) or (
-        match.form is Form.GIVEN and is_ordinary_word(tokens, index)
-    ):
+    is_domain_word = word in load_language_model().vocabulary
+    is_short_form = match.kind is Kind.CHILD and match.form in (Form.NICKNAME, Form.SHORTENED)
+    if is_month_of_date(tokens, index) or (is_short_form and is_in_noun_position(tokens, index)):
         return False
-    if word not in model.vocabulary and get_english_frequency(word) < COMMON_WORD_FREQUENCY:
+    if not is_domain_word and get_english_frequency(word) < RARE_WORD_FREQUENCY:
         correction = find_correction(tokens, index) if match.form is not Form.GIVEN else None
+        name_fit = score_name_fit(tokens, index, index + 1, match.kind)
         return correction is None or correction.fit < max(name_fit, 0) + 2
-    if match.form is Form.SHORTENED and word in model.vocabulary:
+    if match.form is Form.SHORTENED and is_domain_word:
         return False
-    if match.form is Form.GIVEN and model.get_frequency(word) < MIN_EXAMPLE_FREQUENCY:
-        return match.kind in (Kind.ROOM, Kind.CENTRE) or not is_in_noun_position(tokens, index)
     content_words = [token for token in tokens if not is_word(token, "function_word")]
     if len(tokens) <= MAX_ANSWER_LENGTH and content_words == [tokens[index]]:
         return True
-    name_fit += FORM_BONUSES[match.form]
-    name_fit += CAPITAL_BONUS * is_capitalised_mid_sentence(tokens, index)
-    word_fit = model.score_fit(word, tokens, index, index + 1)
-    return name_fit > word_fit + FREQUENCY_WEIGHT * math.log(2 * model.get_frequency(word) + 1)
+    return score_evidence(tokens, index, index + 1, match, EXACT_WEIGHTS) > 0
 
 
 def ends_with_initial(tokens: Tokens, end: int) -> bool:
@@ -145,7 +119,10 @@ class ExactNameMatcher:
         if "'s" in (tokens[index].text, tokens[end - 1].text):
             return match.kind is Kind.ROOM and match.form <= Form.GIVEN
         if match.form is Form.INITIALLED:
-            return end - index > 1 and ends_with_initial(tokens, end)
+            is_capital = (
+                self.request_text[tokens[end - 1].start] == "A" and not self.request_text.isupper()
+            )
+            return end - index > 1 and (is_capital or ends_with_initial(tokens, end))
         if end - index == 1 or match.form is Form.FULL:
             return True
         is_phrase = load_language_model().has_pair(tokens[index].text, tokens[index + 1].text)

@@ -26,29 +26,14 @@ def build_time(span: Tokens, clock: Clock) -> Token:
     return merge_tokens(span, Kind.TIME)._replace(clock=clock)
 
 
-def match_relative_time(tokens: Tokens, index: int, now: dt.datetime) -> SpanMatch | None:
-    """Match "ten minutes ago". The subtraction is in UTC, so that it spans a clock change."""
-    duration = tokens[index]
-    if duration.kind is not Kind.DURATION or duration.number is None:
-        return None
-    last_index = skip_words(tokens, index + 1, "approximation_suffix")
-    has_other_origin = get_text(tokens, last_index + 1) in ("that", "than", "him", "her", "noon")
-    if not is_word(get_token(tokens, last_index), "ago") or (
-        has_other_origin and get_text(tokens, last_index) != "ago"
-    ):
-        return None
-    instant = now.astimezone(dt.UTC) - dt.timedelta(minutes=duration.number)
-    local = instant.astimezone(now.tzinfo)
-    token = build_time(tokens[index : last_index + 1], Clock(local.hour, local.minute, True))
-    return last_index + 1, token._replace(date=None if local.date() == now.date() else local.date())
-
-
 def read_hour(tokens: Tokens, index: int) -> tuple[int, Clock] | None:
     if named_hour := read_phrase_value("clock.yaml", "hour", tokens, index):
         return named_hour[0], Clock(named_hour[1], 0, is_exact=True)
     token = get_token(tokens, index)
     hour, minute = divmod(int(token.number or 0), 60)
-    if token.kind is Kind.DURATION and 0 < hour < 24 and get_text(tokens, index - 1) == "at":
+    previous = get_token(tokens, index - 1)
+    is_late_hour = hour >= OPENING_TIME.hour and (minute > 0 or is_word(previous, "range_link"))
+    if token.kind is Kind.DURATION and 0 < hour < 24 and (previous.text == "at" or is_late_hour):
         return index + 1, Clock(hour, minute, is_exact=hour > 12)  # "At 9h15."
     return (index + 1, token.clock) if token.kind is Kind.NUMBER and token.clock else None
 
@@ -93,6 +78,23 @@ def read_offset_time(tokens: Tokens, index: int) -> tuple[int, Clock] | None:
     return end, Clock((clock.hour - 1) % 24 or 12, 60 - max(int(minutes), 1), clock.is_exact)
 
 
+def read_joined_time(tokens: Tokens, index: int) -> tuple[int, Clock] | None:
+    """Read "at seven and thirty", but not the two times of "at nine and ten"."""
+    hour, minutes = tokens[index], get_token(tokens, index + 2)
+    has_preposition = is_word(get_token(tokens, index - 1), "joined_time_preposition")
+    if get_text(tokens, index + 1) != "and" or is_word(
+        get_token(tokens, index + 3), "after_volume"
+    ):
+        return None
+    if hour.number not in range(1, 13) or minutes.kind is not Kind.NUMBER:
+        return None
+    hour_value, minute = int(hour.number or 0), int(minutes.number or 0)
+    is_spoken = minutes.end - minutes.start > 2 and minute != hour_value + 1
+    signs = (has_preposition, minute > 12, is_spoken)
+    is_minute = minute in range(5, 60, 5) and sum(signs) > 1
+    return (index + 3, Clock(hour_value, minute)) if is_minute else None
+
+
 def is_written_as_time(number: float, length: int) -> bool:
     """Recognise "9.45", "0945" and "nine forty five", but not "750" or "eight hundred"."""
     may_be_volume = number in range(0, 1000, 50) and length != 4
@@ -107,8 +109,18 @@ def has_time_context(tokens: Tokens, index: int) -> bool:
     is_bottle_change = preceding.text in ("from", "to") and any(
         each.text == "bottle" for each in tokens[:index]
     )
+    is_bottle_change |= preceding.text == "at" and get_text(tokens, index - 2) == "stopped"
+    is_bottle_change |= (
+        preceding.text == "from" and get_token(tokens, index - 2).kind is Kind.AMOUNT
+    )
     is_volume |= is_bottle_change and (token.number or 0) > 24
-    if is_volume or is_word(following, "counted_noun"):
+    is_count = is_word(following, "counted_noun") or (
+        preceding.text in ("after", "before")
+        and following.kind is Kind.WORD
+        and following.text.endswith("s")
+        and not is_word(following, "function_word")
+    )
+    if is_volume or (is_count and token.number is not None):
         return False
     if token.number is None or is_word(preceding, "time_preposition"):
         return True
@@ -118,7 +130,9 @@ def has_time_context(tokens: Tokens, index: int) -> bool:
     if is_word(following, "range_link") and (other_end.clock or other_end.text in FRACTION_MINUTES):
         return token.number <= 24 or has_word(tokens[:index], "range_cue")
     link_index = skip_words(tokens, index - 1, "approximation", step=-1)
-    is_linked = is_word(preceding, "range_link") or get_text(tokens, link_index - 2) == "between"
+    is_linked = is_word(preceding, "range_link") or (
+        preceding.text == "and" and any(each.text == "between" for each in tokens[:link_index][-4:])
+    )
     return (
         is_linked
         and get_token(tokens, link_index - 1).clock is not None
@@ -127,7 +141,11 @@ def has_time_context(tokens: Tokens, index: int) -> bool:
 
 
 def match_time(tokens: Tokens, index: int) -> SpanMatch | None:
-    reading = read_offset_time(tokens, index) or read_hour(tokens, index)
+    reading = (
+        read_offset_time(tokens, index)
+        or read_joined_time(tokens, index)
+        or read_hour(tokens, index)
+    )
     if reading is None:
         return None
     end, clock = reading
@@ -141,21 +159,6 @@ def match_time(tokens: Tokens, index: int) -> SpanMatch | None:
         if clock.hour <= 12 and not (clock.hour == 12 and tokens[end - 1].text == "morning"):
             clock = Clock(clock.hour % 12 + hour_offset, clock.minute, is_exact=True)
     return end, build_time(tokens[index:end], clock)
-
-
-def match_hourless_time(tokens: Tokens, index: int, now: dt.datetime) -> SpanMatch | None:
-    """Match "at ten past" as the latest such time, and "3 till ten past" as 3:10."""
-    token, direction = tokens[index], get_text(tokens, index + 1)
-    minutes = FRACTION_MINUTES.get(token.text) or token.number or (token.clock and token.clock.hour)
-    is_last = get_token(tokens, index + 2).kind is Kind.PUNCTUATION
-    if not minutes or minutes > 30 or not (direction == "past" or (direction == "to" and is_last)):
-        return None
-    minute = int(minutes if direction == "past" else 60 - minutes)
-    clock = Clock((now.hour - (minute > now.minute)) % 24, minute, is_exact=True)
-    start = get_token(tokens, index - 2).clock
-    if start and is_word(get_token(tokens, index - 1), "range_link"):
-        clock = Clock((start.hour + (minute <= start.minute)) % 24, minute, start.is_exact)
-    return index + 2, build_time(tokens[index : index + 2], clock)
 
 
 def resolve_clock(clock: Clock, *, latest: dt.time, is_arrival: bool = False) -> dt.time:

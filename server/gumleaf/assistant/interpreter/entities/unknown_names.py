@@ -1,5 +1,6 @@
 """Recognises a name that fits nobody, so that the reply can say "No child found"."""
 
+from gumleaf.assistant.interpreter.entities.name_evidence import is_capitalised_mid_sentence
 from gumleaf.assistant.interpreter.entities.name_fit import (
     GOOD_FIT,
     MIN_FIT,
@@ -8,10 +9,7 @@ from gumleaf.assistant.interpreter.entities.name_fit import (
     score_name_fit,
 )
 from gumleaf.assistant.interpreter.entities.name_index import Form, NameIndex, split_name
-from gumleaf.assistant.interpreter.entities.names import (
-    COMMON_WORD_FREQUENCY,
-    is_capitalised_mid_sentence,
-)
+from gumleaf.assistant.interpreter.entities.names import COMMON_WORD_FREQUENCY
 from gumleaf.assistant.interpreter.text.language_model import get_english_frequency
 from gumleaf.assistant.interpreter.text.spelling import find_correction, is_unknown_word
 from gumleaf.assistant.interpreter.tokens import (

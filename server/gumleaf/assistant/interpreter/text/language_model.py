@@ -5,7 +5,7 @@ import json
 import math
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Mapping
-from functools import cache
+from functools import cache, lru_cache
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -30,6 +30,7 @@ NUMERIC_PLACEHOLDERS = {kind.placeholder for kind in (Kind.AMOUNT, Kind.TIME, Ki
 PairCounts = Mapping[tuple[str, str], int]
 
 
+@lru_cache(maxsize=16384)
 def get_symbol(word: str) -> str:
     """Return the word, or one symbol for all numbers and one for all punctuation."""
     if word in NUMERIC_PLACEHOLDERS or word[0].isdigit() or word in load_number_words():
@@ -75,8 +76,11 @@ class LanguageModel:
         """Return the frequency of `word` in the examples, or 0 below MIN_FREQUENCY."""
         return self._frequencies.get(word, 0.0)
 
+    def get_pair_frequency(self, left: str, right: str) -> float:
+        return self._pairs.get((get_symbol(left), get_symbol(right)), 0.0)
+
     def has_pair(self, left: str, right: str) -> bool:
-        return self._pairs.get((get_symbol(left), get_symbol(right)), 0.0) >= MIN_FREQUENCY
+        return self.get_pair_frequency(left, right) >= MIN_FREQUENCY
 
     def _score_pair(self, left: str, right: str, word: str) -> float:
         """Return log(P(neighbour | word) / P(neighbour)), with Witten-Bell smoothing."""

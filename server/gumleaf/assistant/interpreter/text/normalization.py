@@ -9,14 +9,18 @@ from gumleaf.assistant.interpreter.tokens import Kind, Token, Tokens
 LETTER = r"(?:[^\W\d_]|[\u0300-\u036f])"
 TOKEN_PATTERN = re.compile(
     rf"""
-    (?P<number>[0-9]{{1,2}}[:;][0-9]{{2}}(?![0-9]) | [0-9]{{1,9}}(?:\.[0-9]{{1,2}}(?![0-9]))?)
+    (?P<number>(?:[0-9]{{1,2}}[:;] | (?<![0-9])[1-9],(?=[0-5]))[0-9]{{2}}(?![0-9])
+      | [0-9]{{1,9}}(?:\.[0-9]{{1,2}}(?![0-9]))?)
     | (?P<meridiem>(?<!{LETTER})[ap]\.m\b\.?)
     | (?P<word>'s\b | {LETTER}+(?:'(?!s\b){LETTER}+)* | [&+@%\u2600-\u27bf\U0001f300-\U0001faff])
     | (?P<punctuation>[.,;:!?\n()/] | (?<!{LETTER})- | -(?!{LETTER}))
     """,
     re.VERBOSE | re.IGNORECASE,
 )
-LETTER_FOR_ZERO_PATTERN = re.compile(r"(?<=[0-9])o(?=(?:mls?)?\b)", re.IGNORECASE)
+LETTER_FOR_ZERO_PATTERN = re.compile(
+    r"(?:(?<=[0-9])|(?<=[0-9]o))o(?=o?(?:mls?)?\b)|(?<=[0-9][.:])o(?=[0-9])", re.IGNORECASE
+)
+LENGTHENED_VOWEL_PATTERN = re.compile(r"([aeiouy])\1{2,}")
 LIST_MARKER_PATTERN = re.compile(r"(?<!\S)([1-9])[.)](?=\s)")
 TYPOGRAPHY = str.maketrans("’‘`–—…|", "'''--.,")
 PUNCTUATION = {"!": ".", "\n": ".", ";": ".", "(": ",", ")": ","}
@@ -35,8 +39,8 @@ def build_token(match: re.Match[str]) -> Token:
     if match.lastgroup == "punctuation":
         return Token(PUNCTUATION.get(text, text), *match.span(), Kind.PUNCTUATION)
     if match.lastgroup == "number":
-        return Token(text.replace(";", ":"), *match.span(), Kind.NUMBER)
-    word = fold_text(text) or text
+        return Token(text.replace(";", ":").replace(",", ":"), *match.span(), Kind.NUMBER)
+    word = LENGTHENED_VOWEL_PATTERN.sub(r"\1\1", fold_text(text)) or text
     if word != "'s":
         word = word.replace(".", "")
     return Token(word, *match.span(), is_capitalised=text[0].isupper() and not text.isupper())

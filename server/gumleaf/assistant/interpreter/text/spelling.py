@@ -111,6 +111,7 @@ def match_split_word(tokens: Tokens, index: int) -> SpanMatch | None:
         words = [token.text for token in tokens[index:end] if token.kind is Kind.WORD]
         word = "".join(words)
         is_split = len(words) == end - index and not all(starmap(model.has_pair, pairwise(words)))
+        is_split &= not model.keywords.issuperset(words)
         if is_split and len(word) >= MIN_LENGTH_FOR_TWO_EDITS and model.get_frequency(word):
             return end, Token(word, tokens[index].start, tokens[end - 1].end)
     return None
