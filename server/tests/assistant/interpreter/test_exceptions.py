@@ -33,3 +33,9 @@ def test_excepted_child_with_a_reason_is_not_the_one_recorded():
     call = get_only_call("nappies changed apart from Leo who went home")
 
     assert (call.room.id, [child.id for child in call.excluded_children]) == ("Possums", ["Leo"])
+
+
+def test_child_who_is_left_off_does_not_get_the_rooms_record():
+    call = get_only_call("the Koalas all did a wee on the toilet apart from Jack so leave him off")
+
+    assert [child.id for child in call.excluded_children] == ["Jack"]

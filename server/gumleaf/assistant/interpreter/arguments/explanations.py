@@ -55,7 +55,8 @@ def is_handover(call: ToolCall, all_calls: Sequence[ToolCall]) -> bool:
 def is_explanation(call: ToolCall, clause: Clause, all_calls: Sequence[ToolCall]) -> bool:
     """Tell whether `call` only explains another, as in "Tom's back, so I'm off to lunch"."""
     is_negated = any(token.mood is Mood.NEGATED for token in clause.tokens)
-    if is_negated and repeats_room_record(call, all_calls):
+    is_left_out = is_negated or has_concept(clause.tokens, "except", "leave_out")
+    if is_left_out and repeats_room_record(call, all_calls):
         return True  # "Everyone ate it all except Farid, who wasn't at the table."
     is_timed = call.time is not None and not is_handover(call, all_calls)
     if clause.is_instruction or clause.is_elliptical or is_timed:

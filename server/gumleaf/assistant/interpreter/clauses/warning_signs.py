@@ -15,6 +15,7 @@ from gumleaf.assistant.interpreter.clauses.clause import Clause
 from gumleaf.assistant.interpreter.tokens import (
     Kind,
     Mood,
+    Token,
     Tokens,
     has_concept,
     has_kind,
@@ -72,10 +73,14 @@ def lacks_excepted_child(tokens: Tokens) -> bool:
     return has_exception and has_room_target(tokens) and not has_kind(tokens, Kind.CHILD)
 
 
+def is_time(token: Token) -> bool:
+    return token.kind in (Kind.TIME, Kind.NUMBER) and token.clock is not None
+
+
 def has_garbled_time(tokens: Tokens) -> bool:
     """Recognise the stray number in "came at nine five nine zero five"."""
     return any(
-        {left.kind, right.kind} == {Kind.TIME, Kind.NUMBER} and right.clock and left.clock
+        Kind.NUMBER in (left.kind, right.kind) and is_time(left) and is_time(right)
         for left, right in pairwise(tokens)
     )
 

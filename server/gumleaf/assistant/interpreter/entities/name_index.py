@@ -30,6 +30,7 @@ from gumleaf.assistant.interpreter.vocabulary import get_words, load_lists, read
 SILENT_E_PATTERN = re.compile(r"(?<=\w[aeiou][^aeiou ])e(?= )")
 LETTERS_PER_EDIT = 3
 SOUNDS_PER_EDIT = 4
+SOUND_CACHE_SIZE = 1024
 SINGULAR_ENDINGS = {"s": "", "ies": "y", "hes": "h", "oes": "o", "xes": "x"}
 CLEAR_LEAD = 0.04
 """A name that scores within this of the best one is plausible too, so the card asks."""
@@ -153,6 +154,8 @@ class NameIndex:
         self._spellings = FuzzySearch(fuzzy_keys)
         given_names = (key for key, match in self._matches.items() if match.form is Form.GIVEN)
         self._given_name_sounds = set(map(build_phonetic_key, given_names))
+        # Several matchers look up the same words, in one request after another.
+        self._find_by_sound = lru_cache(SOUND_CACHE_SIZE)(self._score_by_sound)
 
     @staticmethod
     def _choose_owners(owners: Sequence[NameKey]) -> NameMatch:
@@ -187,7 +190,7 @@ class NameIndex:
 
     def find_similar(self, key: str, *, by_sound_only: bool = False) -> NameMatch | None:
         """Return the closest name, with the ids of every owner that is about as close."""
-        scores = self._score_by_sound(key) | ({} if by_sound_only else self._score_by_spelling(key))
+        scores = self._find_by_sound(key) | ({} if by_sound_only else self._score_by_spelling(key))
         matches = []
         for candidate, score in scores.items():
             kind, form, owner_ids, _ = self._matches[candidate]
