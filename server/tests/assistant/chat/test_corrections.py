@@ -190,3 +190,13 @@ def test_saved_round_is_corrected_for_children_who_have_since_left(ask, educator
     confirm_reply(educator_client, ask("Sign everyone out"))
 
     assert list_item_values(ask("actually 9:45"), "time") == [("Leo", "09:45"), ("Noah", "09:45")]
+
+
+def test_correction_that_names_a_child_cancels_that_childs_earlier_card(ask, noah, leo):
+    first_card = get_action(ask("Noah had 120 ml"))
+    ask("Leo's asleep")
+
+    reply = ask("Noah's should be 150")
+
+    assert reply["cancelledActionIds"] == [first_card["id"]]
+    assert list_item_values(reply, "amountMl") == [("Noah", 150)]
