@@ -53,6 +53,7 @@ def test_day_of_another_event_needs_more_confidence():
     ("text", "label"),
     [
         ("Ava refused her bottle at 9 but took 110 ml at 10", "record_bottle"),
+        ("Ava went down 10 minutes before Leo", "start_sleep"),
         ("sign Ava in at 9:20 4", "sign_in_child"),
         ("everyone is resting except whatsit", "record_rest"),
     ],

@@ -73,15 +73,24 @@ def lacks_excepted_child(tokens: Tokens) -> bool:
     return has_exception and has_room_target(tokens) and not has_kind(tokens, Kind.CHILD)
 
 
-def is_time(token: Token) -> bool:
+def has_clock(token: Token) -> bool:
     return token.kind in (Kind.TIME, Kind.NUMBER) and token.clock is not None
 
 
 def has_garbled_time(tokens: Tokens) -> bool:
     """Recognise the stray number in "came at nine five nine zero five"."""
     return any(
-        Kind.NUMBER in (left.kind, right.kind) and is_time(left) and is_time(right)
+        Kind.NUMBER in (left.kind, right.kind) and has_clock(left) and has_clock(right)
         for left, right in pairwise(tokens)
+    )
+
+
+def counts_from_another_child(tokens: Tokens) -> bool:
+    """The time in "went down 10 minutes before Leo" is stated, but cannot be worked out."""
+    return not has_kind(tokens, Kind.TIME) and any(
+        Kind.DURATION in (duration.kind, duration.ignored_kind)
+        for duration, link, child in zip(tokens, tokens[1:], tokens[2:], strict=False)
+        if link.text == "before" and Kind.CHILD in (child.kind, child.ignored_kind)
     )
 
 
@@ -107,6 +116,7 @@ def is_misread_record(clause: Clause) -> bool:
     is_removal = "undo" in clause.first_word.concepts and not clause.is_elliptical
     return (
         is_removal
+        or counts_from_another_child(tokens)
         or (tool in CHILD_RECORD_TOOLS and ignores_every_child(tokens))
         or (tool is not Tool.RECORD_BOTTLE and has_garbled_time(tokens))
         or (tool in CARE_TOOLS and has_values_at_several_times(tokens))
